@@ -1,0 +1,2 @@
+export * from './sample-forecast';
+export * from './sample-hours';

@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { DEFAULT_LANG, matchLang } from '../lang';
+
+const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+
+const calendarText = (shape: RegExp, message: string) =>
+  v.pipe(
+    v.string(message),
+    v.regex(shape, message),
+    v.check((text) => !Number.isNaN(Date.parse(text)), message),
+  );
+
+export const timestamp = calendarText(ISO_TIME, 'must be an ISO 8601 time with an offset');
+export const localDate = calendarText(ISO_DATE, 'must be a date such as 2027-03-28');
+
+export const shortText = (most: number) =>
+  v.pipe(v.string('must be text'), v.maxLength(most, `must be at most ${most} characters`));
+
+export function between(least: number, most: number) {
+  const message = `must be a number from ${least} to ${most}`;
+  return v.pipe(v.number(message), v.minValue(least, message), v.maxValue(most, message));
+}
+
+/** A value that its source may lack. Leaving it out means the same as `null`. */
+export const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
+
+export const webAddress = v.pipe(shortText(2000), v.regex(/^https?:\/\//, 'must be an http or https address'));
+
+export const latitude = between(-90, 90);
+export const longitude = between(-180, 180);
+
+const DECIMAL = 'must be a decimal number such as 52.37';
+const queryNumber = v.pipe(v.string(DECIMAL), v.trim(), v.decimal(DECIMAL), v.transform(Number));
+
+export const positionQuery = {
+  lat: v.pipe(queryNumber, latitude),
+  lon: v.pipe(queryNumber, longitude),
+};
+
+/** Any BCP-47 tag. One that we do not speak becomes English. */
+export const langTag = v.pipe(
+  shortText(35),
+  v.transform((tag) => matchLang(tag) ?? DEFAULT_LANG),
+);
+export const optionalLangTag = v.optional(langTag, DEFAULT_LANG);

@@ -1,0 +1,44 @@
+import { RADIANS_PER_DEGREE } from '../geo';
+import type { Hour } from '../schemas/forecast';
+import { roundTo } from './units';
+
+type Read = (row: Hour) => number | null | undefined;
+
+/** Combines the known values. With none known the figure is `null`, never 0. */
+const combining = (combine: (a: number, b: number) => number) => (rows: readonly Hour[], read: Read) => {
+  let figure: number | null = null;
+  for (const row of rows) {
+    const value = read(row);
+    if (typeof value === 'number') figure = figure === null ? value : combine(figure, value);
+  }
+  return figure;
+};
+
+export const highest = combining(Math.max);
+export const lowest = combining(Math.min);
+const sum = combining((a, b) => a + b);
+
+export const hoursIn = (rows: readonly Hour[]) => sum(rows, (row) => row.hours) ?? 0;
+
+export function total(rows: readonly Hour[], read: Read): number | null {
+  const amount = sum(rows, read);
+  return amount === null ? null : roundTo(amount, 1);
+}
+
+export function mean(rows: readonly Hour[], read: Read): number | null {
+  const known = rows.filter((row) => typeof read(row) === 'number');
+  const weighted = sum(known, (row) => (read(row) ?? 0) * row.hours);
+  return weighted === null ? null : roundTo(weighted / hoursIn(known));
+}
+
+/** The direction of the summed wind, so that 350° and 10° make north and a calm counts for little. */
+export function prevailingDirection(rows: readonly Hour[]): number | null {
+  const along = (axis: (radians: number) => number) =>
+    sum(rows, ({ windDirDeg, windKmh, hours }) =>
+      windDirDeg === null ? null : axis(windDirDeg * RADIANS_PER_DEGREE) * (windKmh || 1) * hours,
+    );
+  const east = along(Math.sin);
+  const north = along(Math.cos);
+  if (east === null || north === null) return null;
+  return (Math.round(Math.atan2(east, north) / RADIANS_PER_DEGREE) + 360) % 360;
+}

@@ -1,0 +1,21 @@
+import { SEVERITIES, type Warning, type WarningReport } from '../schemas/warnings';
+import { MINUTE } from '../time';
+import { ageOf } from './days';
+
+const ALL_CLEAR_LASTS_MS = 30 * MINUTE;
+
+export const warningEnd = ({ endsAt, expiresAt }: Warning) => Date.parse(endsAt ?? expiresAt);
+
+/** Warnings in force at some time in the span, the gravest first. With no end, all that are not over. */
+export const warningsBetween = (warnings: readonly Warning[], from: number, to = Number.POSITIVE_INFINITY) =>
+  warnings
+    .filter((warning) => Date.parse(warning.startsAt) < to && warningEnd(warning) > from)
+    .sort(
+      (a, b) =>
+        SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity) ||
+        Date.parse(a.startsAt) - Date.parse(b.startsAt),
+    );
+
+/** Only a recent reply from a feed that covers the place can say that there are no warnings. */
+export const canGiveAllClear = (report: WarningReport, now: number) =>
+  report.covered && ageOf(report, now) <= ALL_CLEAR_LASTS_MS;
