@@ -1,0 +1,33 @@
+import ipaddr from 'ipaddr.js';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from './clock';
+
+const MOST_CALLERS = 50_000;
+
+export interface Limiter {
+  /** Counts one use. Gives 0 if it is allowed, else the seconds until it will be. */
+  spend(key: string): number;
+}
+
+/** A fixed-window limit in this server's memory. Past `MOST_CALLERS`, the longest silent is forgotten. */
+export function createLimiter({ uses, windowMs, now }: { uses: number; windowMs: number; now: Clock }): Limiter {
+  const windows = new LRUCache<string, { used: number; endsAt: number }>({ max: MOST_CALLERS });
+  return {
+    spend(key) {
+      const time = now();
+      let window = windows.get(key);
+      if (!window || window.endsAt <= time) {
+        window = { used: 0, endsAt: time + windowMs };
+        windows.set(key, window);
+      }
+      return ++window.used <= uses ? 0 : Math.ceil((window.endsAt - time) / 1000);
+    },
+  };
+}
+
+/** What counts as one caller: an IPv4 address, or an IPv6 /64, since a household gets a whole one. */
+export function networkOf(address: string): string {
+  if (!address.includes(':') || !ipaddr.IPv6.isValid(address)) return address;
+  const parsed = ipaddr.IPv6.parse(address);
+  return parsed.isIPv4MappedAddress() ? parsed.toIPv4Address().toString() : parsed.parts.slice(0, 4).join(':');
+}

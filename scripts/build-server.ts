@@ -1,0 +1,30 @@
+import { cp, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import server from '../apps/server/package.json';
+import root from '../package.json';
+import { ROOT } from './run';
+
+const SERVER = join(ROOT, 'apps/server');
+
+/** Our own packages are bundled in. The libraries stay outside, named in the folder's own package.json. */
+export async function buildServer(folder: string): Promise<void> {
+  const dependencies = Object.fromEntries(
+    Object.entries(server.dependencies).filter(([name]) => !name.startsWith('@weather/')),
+  );
+  await build({
+    entryPoints: [join(SERVER, 'src/main.ts')],
+    outdir: join(folder, 'server'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: Object.keys(dependencies),
+  });
+  await cp(join(SERVER, 'data'), join(folder, 'data'), { recursive: true });
+
+  const { name, version, engines } = root;
+  const scripts = { start: 'node server/main.js' };
+  const manifest = { name, version, private: true, type: 'module', engines, scripts, dependencies };
+  await writeFile(join(folder, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
+}
