@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Text } from './text';
+import { makeStyles, space } from './theme';
+
+export interface Bar {
+  key: string;
+  /** Of the chart's height, from 0 to 1. Null leaves a gap. */
+  share: number | null;
+  strong?: boolean;
+}
+
+interface Props {
+  /** Says in words what the chart shows. */
+  label: string;
+  bars: readonly Bar[];
+  /** Spread evenly from the first bar to the last. */
+  ticks: readonly string[];
+}
+
+const HEIGHT = 48;
+const BASELINE = 2;
+
+const heightOf = (share: number | null) => (share === null ? 0 : Math.max(BASELINE, Math.min(share, 1) * HEIGHT));
+
+export function BarChart({ label, bars, ticks }: Props) {
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      <View style={styles.bars}>
+        {bars.map(({ key, share, strong }) => (
+          <View key={key} style={[styles.bar, strong && styles.strong, { height: heightOf(share) }]} />
+        ))}
+      </View>
+      <View style={styles.ticks}>
+        {[...new Set(ticks)].map((tick) => (
+          <Text key={tick} size="caption" color="muted" style={styles.tick}>
+            {tick}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  chart: { gap: space.xs },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT },
+  bar: { flex: 1, borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs, backgroundColor: colors.rainBar },
+  strong: { backgroundColor: colors.rain },
+  ticks: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  tick: { flexShrink: 1 },
+}));

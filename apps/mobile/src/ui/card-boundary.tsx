@@ -1,0 +1,13 @@
+import type { PropsWithChildren } from 'react';
+import { Banner } from './banner';
+import { ErrorBoundary } from './error-boundary';
+import { useUiLabels } from './ui-context';
+
+/** Keeps a card that fails to draw from taking its screen with it. */
+export function CardBoundary({ children }: PropsWithChildren) {
+  const labels = useUiLabels();
+  const notice = (retry: () => void) => (
+    <Banner message={labels.cardFailed} action={{ label: labels.retry, onPress: retry }} />
+  );
+  return <ErrorBoundary fallback={notice}>{children}</ErrorBoundary>;
+}

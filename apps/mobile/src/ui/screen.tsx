@@ -1,0 +1,52 @@
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from './keyboard';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { makeStyles, space } from './theme';
+
+interface Props extends ScreenHeaderProps {
+  /** Stays in view above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False for a screen that brings its own list. */
+  scroll?: boolean;
+}
+
+const COLUMN_WIDTH = 640;
+
+export function Screen({ footer, scroll = true, children, ...header }: PropsWithChildren<Props>) {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const scrollsUnderHomeBar = scroll && !footer;
+  const paddingBottom = scrollsUnderHomeBar ? 0 : bottom;
+  return (
+    <View role="main" style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom }]}>
+      <StatusBar style="auto" />
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
+        <View style={styles.column}>
+          <ScreenHeader {...header} />
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom - paddingBottom }}
+          >
+            <View style={[styles.column, styles.content]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

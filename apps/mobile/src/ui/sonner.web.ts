@@ -1,0 +1,2 @@
+// sonner-native would bring all of Reanimated into the web's first load.
+export { toast as sonner } from 'sonner';

@@ -1,0 +1,21 @@
+import 'react-native';
+
+/** Props that react-native-web reads and phones ignore. */
+declare module 'react-native' {
+  interface ViewProps {
+    dir?: 'ltr' | 'rtl';
+    href?: string;
+    hrefAttrs?: { target?: string; rel?: string };
+    onKeyDown?: (event: { key: string; repeat: boolean; preventDefault(): void }) => void;
+  }
+
+  interface TextProps {
+    dir?: 'ltr' | 'rtl' | 'auto';
+    lang?: string;
+    'aria-level'?: number;
+  }
+
+  interface PressableStateCallbackType {
+    readonly hovered: boolean;
+  }
+}
