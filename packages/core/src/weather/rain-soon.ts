@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '../time';
 import { ageOf } from './days';
 
 export const NOWCAST_MAX_AGE_MS = 15 * MINUTE;
-const QUARTER_MS = 15 * MINUTE;
+export const QUARTER_MS = 15 * MINUTE;
 const HORIZON_MS = 2 * HOUR;
 const WET_QUARTER_MM = 0.1;
 const ROUND_TO_MINUTES = 5;

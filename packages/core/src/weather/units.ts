@@ -3,7 +3,7 @@ import type { Units, WindUnit } from '../schemas/measures';
 export const KM_PER_MILE = 1.609344;
 export const MM_PER_INCH = 25.4;
 export const METRES_PER_FOOT = 0.3048;
-const KMH_PER: Record<WindUnit, number> = { kmh: 1, mph: KM_PER_MILE, ms: 3.6, kn: 1.852 };
+export const KMH_PER: Record<WindUnit, number> = { kmh: 1, mph: KM_PER_MILE, ms: 3.6, kn: 1.852 };
 
 /** Adding zero turns -0 into 0. */
 export const roundTo = (value: number, decimals = 0) => Math.round(value * 10 ** decimals) / 10 ** decimals + 0;

@@ -1,0 +1,97 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from '../clock';
+import type { Asker } from './asker';
+import { type Entry, LEASE_MS, type SharedStore } from './shared-store';
+import { createSingleFlight } from './single-flight';
+
+const POLL_MS = 50;
+
+export interface ShelfOptions {
+  /** Change it along with the values' shape, so that a new release does not read an old one's. */
+  name: string;
+  /** How long a value may stand in when no new one can be had. */
+  keepMs: number;
+  /** Values held in this server's memory. */
+  most: number;
+}
+
+export interface Fetched<Value> {
+  /** Anything that survives JSON. */
+  value: Value;
+  freshForMs: number;
+}
+type Fetch<Value> = (previous: Entry<Value> | undefined) => Promise<Fetched<Value>>;
+
+interface Needs {
+  store: SharedStore;
+  now: Clock;
+  chargeMiss(asker: Asker): void;
+}
+
+/** One kind of value in the cache: from memory, else the database, else one fetch for all callers and servers. */
+export function createShelf<Value>({ name, keepMs, most }: ShelfOptions, { store, now, chargeMiss }: Needs) {
+  const memory = new LRUCache<string, Entry<Value>>({ max: most });
+  const reads = createSingleFlight<void>();
+  const fetches = createSingleFlight<Entry<Value>>();
+  const rowKey = (key: string) => `${name}:${key}`;
+
+  function fresh(key: string) {
+    const entry = memory.get(key);
+    return entry && now() < entry.freshUntil ? entry : undefined;
+  }
+
+  function lastGood(key: string) {
+    const entry = memory.get(key);
+    return entry && now() < entry.fetchedAt + keepMs ? entry : undefined;
+  }
+
+  async function readShared(key: string) {
+    const shared = await store.read<Value>(rowKey(key));
+    if (shared && shared.fetchedAt > (memory.get(key)?.fetchedAt ?? 0)) memory.set(key, shared);
+  }
+
+  /** `undefined` when it falls to this server to fetch. */
+  async function fetchedByAnother(key: string) {
+    for (let waited = 0; waited < LEASE_MS && !(await store.claim(rowKey(key))); waited += POLL_MS) {
+      await sleep(POLL_MS);
+      await readShared(key);
+      if (fresh(key)) break;
+    }
+    return fresh(key);
+  }
+
+  async function fetchHere(key: string, fetch: Fetch<Value>) {
+    try {
+      const { value, freshForMs } = await fetch(lastGood(key));
+      const entry = { value, fetchedAt: now(), freshUntil: now() + freshForMs };
+      memory.set(key, entry);
+      await store.write(rowKey(key), entry, keepMs);
+      return entry;
+    } catch (error) {
+      await store.release(rowKey(key));
+      throw error;
+    }
+  }
+
+  async function refresh(key: string, asker: Asker, fetch: Fetch<Value>) {
+    try {
+      if (!fetches.has(key)) chargeMiss(asker);
+      return await fetches.run(key, async () => (await fetchedByAnother(key)) ?? fetchHere(key, fetch));
+    } catch (error) {
+      const entry = lastGood(key);
+      if (entry) return entry;
+      throw error;
+    }
+  }
+
+  return {
+    /** From this server's memory alone. */
+    fresh,
+    async get(key: string, asker: Asker, fetch: Fetch<Value>): Promise<Entry<Value>> {
+      if (!fresh(key) && !fetches.has(key)) await reads.run(key, () => readShared(key));
+      return fresh(key) ?? refresh(key, asker, fetch);
+    },
+  };
+}
+export type Shelf<Value> = ReturnType<typeof createShelf<Value>>;

@@ -1,0 +1,17 @@
+import type { ColumnType, Generated } from 'kysely';
+
+declare module '../tables' {
+  interface Tables {
+    provider_cache: {
+      key: string;
+      /** `null` while the first fetch is under way. */
+      value: ColumnType<unknown, string | undefined, string>;
+      fetched_at: Generated<Date>;
+      fresh_until: Generated<Date>;
+      kept_until: Date;
+      /** Until then one server is fetching, and the others wait for it. */
+      leased_until: Generated<Date>;
+    };
+    provider_quotas: { name: string; window_ms: number; ends_at: Date; used: number };
+  }
+}
