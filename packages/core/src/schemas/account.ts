@@ -4,7 +4,7 @@ import { MINUTE } from '../time';
 import { shortText, timestamp } from './fields';
 
 export const CODE_LENGTH = 6;
-export const CODE_LIFE_MINUTES = 10;
+export const CODE_LIFE_MS = 10 * MINUTE;
 export const CODE_RESEND_MS = MINUTE;
 
 /** Direction marks and zero-width characters, which come along when text is copied. */

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+import { createTransport } from 'nodemailer';
+import type { Log } from '../log';
+import type { Mail, Mailer } from './mailer';
+import { isBadAddress, isFinal, type SmtpFailure } from './refusals';
+
+interface MailSettings {
+  SMTP_URL?: string;
+  MAIL_FROM?: string;
+  PUBLIC_URL: string;
+}
+
+const RETRY_AFTER_MS = 500;
+const CONNECT_DEADLINE_MS = 7000;
+const REPLY_DEADLINE_MS = 20_000;
+const MOST_CONNECTIONS = { urgent: 4, ordinary: 12 };
+
+const openPool = (url: string, maxConnections: number) =>
+  createTransport({
+    url,
+    pool: true,
+    maxConnections,
+    // Retrying is ours, so that it happens once.
+    maxRequeues: 0,
+    connectionTimeout: CONNECT_DEADLINE_MS,
+    greetingTimeout: CONNECT_DEADLINE_MS,
+    socketTimeout: REPLY_DEADLINE_MS,
+  });
+
+/** `undefined` while `SMTP_URL` is unset. */
+export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: MailSettings, log: Log): Mailer | undefined {
+  if (!SMTP_URL) return undefined;
+  const { hostname } = new URL(PUBLIC_URL);
+  const from = MAIL_FROM ?? `Weather <weather@${hostname}>`;
+  const urgentPool = openPool(SMTP_URL, MOST_CONNECTIONS.urgent);
+  const ordinaryPool = openPool(SMTP_URL, MOST_CONNECTIONS.ordinary);
+
+  async function attempt({ to, envelopeFrom, urgent, headers, ...content }: Mail): Promise<SmtpFailure | undefined> {
+    try {
+      await (urgent ? urgentPool : ordinaryPool).sendMail({
+        ...content,
+        from,
+        to,
+        envelope: { from: envelopeFrom ?? from, to },
+        headers: { 'Auto-Submitted': 'auto-generated', ...headers },
+      });
+      return undefined;
+    } catch (err) {
+      const failure = err as SmtpFailure;
+      log.warn({ err, reply: failure.responseCode }, 'A mail was not sent');
+      return failure;
+    }
+  }
+
+  return {
+    senderAddress: /<(.+)>/.exec(from)?.[1] ?? from,
+    async send({ messageId = `<${randomUUID()}@${hostname}>`, ...rest }) {
+      const mail = { ...rest, messageId };
+      let failure = await attempt(mail);
+      if (failure && !isFinal(failure)) {
+        await pause(RETRY_AFTER_MS);
+        failure = await attempt(mail);
+      }
+      if (!failure) return 'sent';
+      return isBadAddress(failure) ? 'bad_address' : 'failed';
+    },
+    close() {
+      urgentPool.close();
+      ordinaryPool.close();
+    },
+  };
+}
