@@ -12,8 +12,8 @@ export interface Mail {
   urgent?: boolean;
 }
 
-/** `bad_address` is the recipient's fault alone. A fault of ours or of the relay is `failed`. */
-export type MailOutcome = 'sent' | 'bad_address' | 'failed';
+/** `bad_address` is the recipient's fault alone, and `failed` any other refusal. An `unreachable` relay said nothing. */
+export type MailOutcome = 'sent' | 'bad_address' | 'failed' | 'unreachable';
 
 export interface Mailer {
   senderAddress: string;

@@ -63,6 +63,7 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: MailSettin
         failure = await attempt(mail);
       }
       if (!failure) return 'sent';
+      if (!failure.responseCode) return 'unreachable';
       return isBadAddress(failure) ? 'bad_address' : 'failed';
     },
     close() {
