@@ -1,12 +1,39 @@
+import { type AirSource, realAirSource } from './features/air';
+import { type ForecastSource, realForecastSources } from './features/forecast';
+import { type NowcastSource, realNowcastSource } from './features/nowcast';
 import type { Clock } from './platform/clock';
 import type { Log } from './platform/log';
+import type { Mailer } from './platform/mail/mailer';
+import { createSmtpMailer } from './platform/mail/smtp-mailer';
+import { createProviderFetch } from './platform/providers/fetch';
+import { userAgentOf } from './platform/providers/settings';
 import type { Settings } from './settings';
 
-/** Everything that reaches outside the server and its database. An entry point hands these in. */
-export interface Adapters {
-  now: Clock;
+interface Sources {
+  forecastSources: ForecastSource[];
+  airSource: AirSource;
+  nowcastSource: NowcastSource;
 }
 
-export async function realAdapters(_settings: Settings, _log: Log): Promise<Adapters> {
-  return { now: Date.now };
+/** Everything that reaches outside the server and its database. An entry point hands these in. */
+export interface Adapters extends Sources {
+  now: Clock;
+  mailer: Mailer | undefined;
+}
+
+export async function realSources(settings: Settings, log: Log): Promise<Sources> {
+  const get = createProviderFetch({ userAgent: userAgentOf(settings) });
+  return {
+    forecastSources: realForecastSources(settings, get, log),
+    airSource: realAirSource(settings, get),
+    nowcastSource: realNowcastSource(settings, get),
+  };
+}
+
+export async function realAdapters(settings: Settings, log: Log): Promise<Adapters> {
+  return {
+    ...(await realSources(settings, log)),
+    now: Date.now,
+    mailer: createSmtpMailer(settings, log),
+  };
 }

@@ -1,5 +1,11 @@
 import type { Adapters } from './adapters';
+import { createAccounts, createSessions } from './features/accounts';
+import { createAir } from './features/air';
+import { createForecast } from './features/forecast';
+import { createNowcast } from './features/nowcast';
+import { createPlaces } from './features/places';
 import { createService } from './features/service';
+import { createSync } from './features/sync';
 import type { Database } from './platform/database';
 import { createApi } from './platform/http/api';
 import { notFound, sendError } from './platform/http/errors';
@@ -9,6 +15,7 @@ import type { Jobs } from './platform/jobs';
 import type { Log } from './platform/log';
 import { createMetrics } from './platform/metrics';
 import type { Platform } from './platform/platform';
+import { createProviders } from './platform/providers';
 import type { Settings } from './settings';
 
 export interface Dependencies extends Adapters {
@@ -29,15 +36,30 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
     trustedProxies: settings.TRUST_PROXY ?? [],
     addressLimitPerMinute: settings.ADDRESS_LIMIT_PER_MINUTE,
   });
-  const api = createApi(server, async () => undefined);
+  const sessions = createSessions({ db, now, appSecret });
+  const api = createApi(server, sessions.authenticate);
   const platform: Platform = { api, db, now, log, metrics, publicUrl, appSecret };
 
-  createService(platform, { email: false, transcription: false, webcams: false, push: [], webPushKey: null });
+  const places = createPlaces(platform);
+  const providers = createProviders(platform, settings.ADDRESS_MISSES_PER_HOUR);
+  const forecasts = createForecast(platform, { places, providers, sources: adapters.forecastSources });
+  const air = createAir(platform, { places, providers, source: adapters.airSource });
+  const nowcast = createNowcast(platform, { places, providers, source: adapters.nowcastSource });
+  const accounts = createAccounts(platform, { sessions, mailer: adapters.mailer, settings });
+  const sync = createSync(platform);
+
+  createService(platform, {
+    email: adapters.mailer !== undefined,
+    transcription: false,
+    webcams: false,
+    push: [],
+    webPushKey: null,
+  });
 
   if (webRoot) await server.register(serveWebApp, { root: webRoot, publicUrl });
   else server.setNotFoundHandler((_request, reply) => sendError(reply, notFound()));
 
-  const jobs: Jobs[] = [];
-  return { server, metrics, jobs, features: {} };
+  const jobs: Jobs[] = [providers.jobs, accounts.jobs, sync.jobs];
+  return { server, metrics, jobs, features: { places, providers, forecasts, air, nowcast } };
 }
 export type App = Awaited<ReturnType<typeof buildApp>>;

@@ -1,5 +1,9 @@
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
+import { accountSettings } from './features/accounts/settings';
+import { forecastSettings } from './features/forecast/settings';
+import { mailSettings } from './platform/mail/settings';
+import { providerSettings } from './platform/providers/settings';
 import { listSetting, originSetting, portSetting, urlSetting, wholeNumberSetting } from './platform/setting-types';
 import { parseSettings } from './platform/startup';
 
@@ -21,6 +25,10 @@ const SettingsSchema = v.pipe(
     PORT: v.optional(portSetting, '3000'),
     ADDRESS_LIMIT_PER_MINUTE: v.optional(wholeNumberSetting(1), '1200'),
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'), 'info'),
+    ...providerSettings,
+    ...forecastSettings,
+    ...mailSettings,
+    ...accountSettings,
   }),
   v.check(
     (settings) => settings.TRUST_PROXY !== undefined || !settings.PUBLIC_URL.startsWith('https:'),

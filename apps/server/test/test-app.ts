@@ -42,6 +42,10 @@ export async function startTestApp({ time, env, adapters, beside, webRoot } = {}
   const replaced = typeof adapters === 'function' ? await adapters({ settings, log, now: clock.now }) : adapters;
   const handedIn = { ...createStandIns(clock.now), ...replaced };
   const app = await buildApp({ settings, db, log, webRoot, ...handedIn });
+  // The app sets its clock by this header.
+  app.server.addHook('onRequest', async (_request, reply) => {
+    reply.header('date', new Date(clock.now()).toUTCString());
+  });
   const tasks = Object.assign({}, ...app.jobs.map((jobs) => jobs.tasks));
 
   return {
@@ -68,6 +72,7 @@ export async function startTestApp({ time, env, adapters, beside, webRoot } = {}
     },
     async close() {
       await app.server.close();
+      handedIn.mailer?.close();
       await pool.end();
       if (!beside) await database.drop();
     },

@@ -6,6 +6,8 @@ import type { Log } from './log';
 export interface Jobs {
   tasks: TaskList;
   cron?: CronItem[];
+  /** The flags of jobs that this server has no room for just now. They wait, or another server takes them. */
+  refusedFlags?(): string[];
 }
 
 const CONCURRENT_JOBS = 6;
@@ -22,6 +24,7 @@ export function startJobs(pool: pg.Pool, log: Log, jobs: Jobs[]) {
     logger: jobLogger(log),
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
+    forbiddenFlags: () => jobs.flatMap((feature) => feature.refusedFlags?.() ?? []),
     taskList: Object.assign({}, ...jobs.map((feature) => feature.tasks)),
     parsedCronItems: parseCronItems(jobs.flatMap((feature) => feature.cron ?? [])),
   });

@@ -1,0 +1,41 @@
+import cors from '@fastify/cors';
+import { MailDev } from 'maildev';
+import type { Adapters } from '../src/adapters';
+import { buildApp, type Dependencies } from '../src/app';
+import { createLog, type Log } from '../src/platform/log';
+import { createSmtpMailer } from '../src/platform/mail/smtp-mailer';
+import { serve } from '../src/serve';
+import { readSettings, type Settings } from '../src/settings';
+import { createStandIns } from './stand-ins';
+
+/** The dev app is served by Metro, on a port of its own. */
+async function buildForDevApp(dependencies: Dependencies) {
+  const app = await buildApp(dependencies);
+  await app.server.register(cors, {
+    origin: new RegExp(`^http://[^/]+:${new URL(dependencies.settings.PUBLIC_URL).port}$`),
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['date', 'retry-after'],
+  });
+  return app;
+}
+
+/** The real server with a local inbox, and stand-ins for all that `realParts` does not give. */
+export async function startDevServer(realParts?: (settings: Settings, log: Log) => Promise<Partial<Adapters>>) {
+  const { INBOX_PORT, INBOX_SMTP_PORT } = process.env;
+  const inbox = new MailDev({
+    ip: '127.0.0.1',
+    smtp: Number(INBOX_SMTP_PORT),
+    webIp: 'localhost',
+    web: Number(INBOX_PORT),
+    silent: true,
+  });
+  await inbox.start();
+
+  const settings = readSettings({ ...process.env, SMTP_URL: `smtp://127.0.0.1:${INBOX_SMTP_PORT}` });
+  const log = createLog(settings.LOG_LEVEL);
+  const mailer = createSmtpMailer(settings, log);
+  await serve(
+    { settings, log, ...createStandIns(Date.now), mailer, ...(await realParts?.(settings, log)) },
+    buildForDevApp,
+  );
+}

@@ -1,0 +1,4 @@
+import { runEntry } from '../src/platform/startup';
+import { startDevServer } from './dev-server';
+
+await runEntry(() => startDevServer());
