@@ -4,7 +4,8 @@ import { langTag, orNull, timestamp } from './fields';
 import { ClockStyleSchema, UnitsSchema, WindUnitSchema } from './measures';
 import { PlaceIdSchema } from './place';
 
-export const ScheduleKindSchema = v.picklist(['today', 'tomorrow'], 'must be today or tomorrow');
+export const SCHEDULE_KINDS = ['today', 'tomorrow'] as const;
+export const ScheduleKindSchema = v.picklist(SCHEDULE_KINDS, 'must be today or tomorrow');
 export type ScheduleKind = v.InferOutput<typeof ScheduleKindSchema>;
 
 export const ChannelSchema = v.picklist(['push', 'email'], 'must be push or email');

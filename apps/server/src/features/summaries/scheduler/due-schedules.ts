@@ -1,0 +1,85 @@
+import { HOUR } from '@weather/core';
+import { sql } from 'kysely';
+import type { Database } from '../../../platform/database';
+import { type Timing, type Turn, turnAfter } from '../schedules/turns';
+
+/** After an outage, a summary up to this late still goes out. */
+export const CATCH_UP_MS = 2 * HOUR;
+const BATCH_SIZE = 3000;
+const MAILBOX = '00000000-0000-0000-0000-000000000000';
+
+/** Schedules that share their timing, and so their next turn. */
+type Group = Timing & { nextAt: Date; ids: string[] };
+
+async function lockDue(trx: Database, now: number): Promise<Group[]> {
+  const { rows } = await sql<Group>`
+    select timezone, local_time as "localTime", weekdays, next_at as "nextAt", array_agg(id) as ids
+    from (
+      select id, timezone, local_time, weekdays, next_at from schedules
+      where next_at <= ${new Date(now)}
+      order by next_at, place_id limit ${BATCH_SIZE}
+      for no key update skip locked
+    ) due
+    group by timezone, local_time, weekdays, next_at
+  `.execute(trx);
+  return rows;
+}
+
+/** The turn to deliver now, unless the ones missed are all too late, and the turn to come. */
+function turnsOf(group: Group, now: number): { due?: Turn; next: Turn } {
+  const first = turnAfter(Math.max(group.nextAt.getTime(), now - CATCH_UP_MS) - 1, group);
+  return first.at <= now ? { due: first, next: turnAfter(now, group) } : { next: first };
+}
+
+function moveOn(trx: Database, groups: Group[], now: number) {
+  const moves = groups.map((group) => {
+    const { due, next } = turnsOf(group, now);
+    return { ids: group.ids, next_at: new Date(next.at), due_at: due && new Date(due.at), local_date: due?.date };
+  });
+  return sql`
+    with moves as (
+      select unnest(ids) as id, next_at, due_at, local_date
+      from json_to_recordset(${JSON.stringify(moves)})
+        as move (ids bigint[], next_at timestamptz, due_at timestamptz, local_date date)
+    ), moved as (
+      update schedules set next_at = moves.next_at from moves where schedules.id = moves.id
+      returning schedules.id, user_id, guest_id, channels, due_at, local_date
+    )
+    insert into deliveries (schedule_id, local_date, recipient, carrier, due_at, try_at)
+    select moved.id, local_date, recipient, carrier, due_at, due_at
+    from moved, lateral (
+      select device_id as recipient, platform as carrier from push_tokens
+      where 'push' = any (channels) and guest_id is not null and device_id = guest_id
+      union all
+      select device_id, platform from devices join push_tokens on device_id = devices.id
+      where 'push' = any (channels) and moved.user_id is not null and devices.user_id = moved.user_id
+      union all
+      select ${MAILBOX}::uuid, 'email' where 'email' = any (channels)
+    ) recipients
+    where due_at is not null
+    on conflict do nothing
+  `.execute(trx);
+}
+
+/**
+ * Enters one batch of due schedules in the ledger and moves them on to their next turn, in one transaction.
+ * `onMore` is called as soon as the batch is known to be full, so that another server can take the next.
+ */
+export const enterDueSchedules = (db: Database, now: number, onMore: () => Promise<unknown>) =>
+  db.transaction().execute(async (trx) => {
+    const groups = await lockDue(trx, now);
+    if (groups.length === 0) return;
+    if (groups.reduce((count, { ids }) => count + ids.length, 0) === BATCH_SIZE) await onMore();
+    await moveOn(trx, groups, now);
+  });
+
+/** The places with a summary coming up, the soonest first. */
+export const placesDueSoon = (db: Database, now: number, withinMs: number) =>
+  db
+    .selectFrom('schedules')
+    .where('next_at', '>', new Date(now))
+    .where('next_at', '<=', new Date(now + withinMs))
+    .groupBy('place_id')
+    .select(['place_id as placeId', (query) => query.fn.min<Date>('next_at').as('dueAt')])
+    .orderBy('dueAt')
+    .execute();
