@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Described } from './described';
 import { Text } from './text';
 import { makeStyles, space } from './theme';
 
@@ -25,7 +26,7 @@ const heightOf = (share: number | null) => (share === null ? 0 : Math.max(BASELI
 export function BarChart({ label, bars, ticks }: Props) {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={label} style={styles.chart}>
+    <Described label={label} style={styles.chart}>
       <View style={styles.bars}>
         {bars.map(({ key, share, strong }) => (
           <View key={key} style={[styles.bar, strong && styles.strong, { height: heightOf(share) }]} />
@@ -38,7 +39,7 @@ export function BarChart({ label, bars, ticks }: Props) {
           </Text>
         ))}
       </View>
-    </View>
+    </Described>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from './theme';
-import { useIsWide } from './use-layout';
+import { GUTTER, useIsWide } from './use-layout';
 
 /** One column on phones, two where they fit. The order of reading is the same in both. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
@@ -16,7 +15,7 @@ export function Columns({ first, second }: { first: ReactNode; second: ReactNode
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.md },
+  stack: { gap: GUTTER },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   half: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { TOUCH_SIZE } from './theme';
 import { Touchable } from './touchable';
 
 interface Props extends Pick<TextProps, 'size' | 'color'> {
-  url: string;
+  url: string | null;
   label: string;
 }
 
@@ -17,7 +17,7 @@ function opening(url: string) {
 }
 
 export function ExternalLink({ url, label, size, color = 'link' }: Props) {
-  if (!OPENABLE.test(url)) {
+  if (url === null || !OPENABLE.test(url)) {
     return (
       <Text size={size} color="muted">
         {label}

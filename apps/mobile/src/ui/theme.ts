@@ -135,6 +135,7 @@ export const useTheme = () => useContext(ThemeContext);
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
   const light = StyleSheet.create(build(LIGHT));
   const dark = StyleSheet.create(build(DARK));
+  // biome-ignore lint/correctness/noComponentHookFactories: each hook is made once, when its module loads.
   return function useStyles(): Styles {
     return useTheme().dark ? dark : light;
   };

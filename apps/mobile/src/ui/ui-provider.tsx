@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { DirectedView } from './directed-view';
 import { PlatformRoot } from './platform-root';
 import { TextScaleContext } from './text-scale';
 import { DARK, LIGHT, ThemeContext } from './theme';
@@ -19,9 +20,9 @@ export function UiProvider({ direction, labels, children }: PropsWithChildren<Pr
       <TextScaleContext value={textScale}>
         <DirectionContext value={direction}>
           <LabelsContext value={labels}>
-            <View dir={direction} style={{ flex: 1, backgroundColor: theme.colors.background }}>
+            <DirectedView direction={direction} style={{ flex: 1, backgroundColor: theme.colors.background }}>
               <PlatformRoot>{children}</PlatformRoot>
-            </View>
+            </DirectedView>
           </LabelsContext>
         </DirectionContext>
       </TextScaleContext>

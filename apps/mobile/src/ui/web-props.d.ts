@@ -4,6 +4,8 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     dir?: 'ltr' | 'rtl';
+    'aria-level'?: number;
+    'aria-pressed'?: boolean;
     href?: string;
     hrefAttrs?: { target?: string; rel?: string };
     onKeyDown?: (event: { key: string; repeat: boolean; preventDefault(): void }) => void;

@@ -1,0 +1,68 @@
+import { type Day, FORECAST_DAYS, type Hour, type LocalDate } from '@weather/core';
+import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePhrases } from '../../../state/language';
+import { Card } from '../../../ui/card';
+import { useTextScale } from '../../../ui/text-scale';
+import { useCardWidth } from '../../../ui/use-layout';
+import { HoursCard } from '../hours/hours-card';
+import { WEEK_INSET } from './day-button';
+import { DayRow } from './day-row';
+import { WeekChart } from './week-chart';
+
+/** The narrowest column that holds a weekday or "-25°" at the usual text size. */
+const LEAST_COLUMN_WIDTH = 38;
+
+interface Props {
+  days: readonly Day[];
+  hourly: readonly Hour[];
+  today: LocalDate;
+  now: number;
+  openOn?: LocalDate;
+}
+
+/** The days and the chosen one's hours. The choice is kept here, so that a tap redraws nothing else. */
+export function Week({ days, hourly, today, now, openOn }: Props) {
+  const { forecast: phrases } = usePhrases();
+  const cardWidth = useCardWidth();
+  const innerWidth = cardWidth - 2 * WEEK_INSET;
+  const columnsFit = innerWidth / FORECAST_DAYS >= LEAST_COLUMN_WIDTH * useTextScale();
+  const [chosenDate, choose] = useState(openOn);
+  const chosen = days.find(({ date }) => date === chosenDate) ?? days[0];
+  if (!chosen) return null;
+
+  const card = {
+    testID: 'week',
+    role: 'group',
+    'aria-label': phrases.week,
+    padded: false,
+    style: styles.card,
+  } as const;
+  const hours = (
+    <HoursCard day={chosen} hourly={hourly} today={today} now={now} width={columnsFit ? cardWidth : innerWidth} />
+  );
+
+  if (columnsFit) {
+    return (
+      <>
+        <Card {...card}>
+          <WeekChart days={days} today={today} width={innerWidth} chosenDate={chosen.date} onChoose={choose} />
+        </Card>
+        {hours}
+      </>
+    );
+  }
+
+  return (
+    <Card {...card}>
+      {days.map((day) => (
+        <Fragment key={day.date}>
+          <DayRow day={day} today={today} isChosen={day === chosen} onChoose={choose} />
+          {day === chosen && hours}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: WEEK_INSET } });

@@ -1,0 +1,59 @@
+import type { Place, Warning } from '@weather/core';
+import { StyleSheet, View } from 'react-native';
+import { usePhrases } from '../../state/language';
+import { Card } from '../../ui/card';
+import { CreditLine } from '../../ui/credit-line';
+import { dotted } from '../../ui/dotted';
+import { ExternalLink } from '../../ui/external-link';
+import { Text, type TextProps } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { useOfficialWarnings } from './use-official-warnings';
+import { usePeriod } from './use-period';
+import { WarningSummary } from './warning-summary';
+
+/** The issuer's words, unchanged and only ever as text. */
+const IssuerText = (props: TextProps) =>
+  props.children ? <Text selectable accessibilityLanguage={props.lang} {...props} /> : null;
+
+function WarningCard({ warning, period }: { warning: Warning; period: string }) {
+  const { warnings: phrases } = usePhrases();
+  const { lang, severity } = warning;
+  const detail = dotted(severity !== 'unknown' && phrases.severities[severity], period);
+  return (
+    <Card testID="warning" padded={false}>
+      <WarningSummary title={warning.event} detail={detail} heading={2} lang={lang} />
+      <View style={styles.body}>
+        <IssuerText lang={lang} weight="medium">
+          {warning.headline}
+        </IssuerText>
+        <IssuerText lang={lang} size="caption" color="muted">
+          {warning.area}
+        </IssuerText>
+        <IssuerText lang={lang}>{warning.description}</IssuerText>
+        {warning.instruction ? (
+          <View>
+            <Text weight="medium" heading={3}>
+              {phrases.whatToDo}
+            </Text>
+            <IssuerText lang={lang}>{warning.instruction}</IssuerText>
+          </View>
+        ) : null}
+        <View>
+          <Text size="caption" color="muted">
+            {phrases.issuedBy(warning.issuer)}
+          </Text>
+          <CreditLine credit={warning.credit} />
+          {warning.url ? <ExternalLink url={warning.url} label={phrases.original} /> : null}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function WarningList({ place }: { place: Place }) {
+  const periodOf = usePeriod(place);
+  const { warnings } = useOfficialWarnings(place);
+  return warnings.map((warning) => <WarningCard key={warning.id} warning={warning} period={periodOf(warning)} />);
+}
+
+const styles = StyleSheet.create({ body: { gap: space.md, padding: space.lg } });

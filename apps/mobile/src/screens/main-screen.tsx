@@ -1,0 +1,85 @@
+import type { Place } from '@weather/core';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+import { AirCard } from '../features/air/air-card';
+import { Forecast } from '../features/forecast/forecast';
+import { ForecastCredit } from '../features/forecast/forecast-credit';
+import { HazardsCard } from '../features/forecast/hazards-card';
+import { PlaceHeader } from '../features/forecast/place-header';
+import { RainSoonCard } from '../features/forecast/rain-soon-card';
+import { useSky } from '../features/forecast/sky';
+import { LocationBanner } from '../features/places/location-banner';
+import { SunCards } from '../features/sun/sun-cards';
+import { WarningBanner } from '../features/warnings/warning-banner';
+import { WarningCoverage } from '../features/warnings/warning-coverage';
+import { useActivePlace } from '../state/active-place';
+import { usePhrases } from '../state/language';
+import { useRefresh } from '../state/weather';
+import { CardBoundary } from '../ui/card-boundary';
+import { Columns } from '../ui/columns';
+import { IconButton } from '../ui/icon-button';
+import { SkyScreen } from '../ui/sky-screen';
+import type { ScreenProps } from './routes';
+
+/** What follows the forecast on a phone, and stands beside it on a tablet. */
+const FURTHER_CARDS: Record<string, ComponentType<{ place: Place }>> = {
+  RainSoonCard,
+  HazardsCard,
+  SunCards,
+  AirCard,
+  WarningCoverage,
+  ForecastCredit,
+};
+
+/** Browsers have no pull to refresh. */
+const HAS_REFRESH_BUTTON = Platform.OS === 'web';
+
+export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
+  const phrases = usePhrases();
+  const place = useActivePlace();
+  const sky = useSky(place);
+  const { isRefreshing, refresh } = useRefresh(place);
+
+  const header = (
+    <PlaceHeader place={place} onChangePlace={() => navigation.navigate('Places')}>
+      {HAS_REFRESH_BUTTON && (
+        <IconButton
+          variant="sky"
+          icon={RefreshCw}
+          label={phrases.forecast.refresh}
+          busy={isRefreshing}
+          onPress={refresh}
+        />
+      )}
+      <IconButton
+        variant="sky"
+        icon={Settings}
+        label={phrases.settings.title}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </PlaceHeader>
+  );
+
+  const urgent = (
+    <CardBoundary>
+      <WarningBanner place={place} onOpen={() => navigation.navigate('Warnings')} />
+      <LocationBanner />
+    </CardBoundary>
+  );
+
+  return (
+    <SkyScreen sky={sky} header={header} isRefreshing={isRefreshing} onRefresh={refresh}>
+      <Columns
+        key={place.id}
+        first={<Forecast place={place} date={route.params?.date} urgent={urgent} />}
+        second={Object.entries(FURTHER_CARDS).map(([name, FurtherCard]) => (
+          <CardBoundary key={name}>
+            <FurtherCard place={place} />
+          </CardBoundary>
+        ))}
+      />
+    </SkyScreen>
+  );
+}
