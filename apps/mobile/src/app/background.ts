@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { usePlacesUpkeep } from '../features/places/use-places-upkeep';
+import { useCapabilitiesUpkeep } from '../state/capabilities';
+import { watchDevice } from '../state/device';
+import { useAppDispatch } from '../state/hooks';
+
+/** The work that goes on whichever screen is open. */
+export function Background() {
+  useCapabilitiesUpkeep();
+  usePlacesUpkeep();
+
+  // Last, so that the hooks above hear the first opening.
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(watchDevice()), [dispatch]);
+  return null;
+}

@@ -1,0 +1,10 @@
+import { lazy, type ReactNode } from 'react';
+import { ActivePlaceContext, selectActivePlace } from '../state/active-place';
+import { useAppSelector } from '../state/hooks';
+
+const OnboardingScreen = lazy(() => import('../screens/onboarding-screen'));
+
+export function PlaceGate({ children }: { children: ReactNode }) {
+  const place = useAppSelector(selectActivePlace);
+  return place ? <ActivePlaceContext value={place}>{children}</ActivePlaceContext> : <OnboardingScreen />;
+}

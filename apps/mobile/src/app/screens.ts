@@ -1,0 +1,46 @@
+import { LINKS } from '@weather/core';
+import type { InterfacePhrases } from '@weather/languages/en/interface/index';
+import { type ComponentType, lazy } from 'react';
+import MainScreen from '../screens/main-screen';
+import PlaceLinkScreen from '../screens/place-link-screen';
+import type { Routes, ScreenProps } from '../screens/routes';
+
+interface ScreenEntry<Name extends keyof Routes> {
+  path: string;
+  component: ComponentType<ScreenProps<Name>>;
+  /** The page's title on the web. Left out, it is the place's name. */
+  title?(phrases: InterfacePhrases): string;
+  /** Onboarding stands in for the screen until there is an active place. */
+  needsPlace?: boolean;
+}
+
+export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
+  Main: { path: '', component: MainScreen, needsPlace: true },
+  PlaceLink: { path: LINKS.place, component: PlaceLinkScreen },
+  Places: {
+    path: '/search',
+    component: lazy(() => import('../screens/places-screen')),
+    title: ({ places }) => places.title,
+  },
+  Settings: {
+    path: LINKS.settings,
+    component: lazy(() => import('../screens/settings-screen')),
+    title: ({ settings }) => settings.title,
+  },
+  Language: {
+    path: '/language',
+    component: lazy(() => import('../screens/language-screen')),
+    title: ({ settings }) => settings.language,
+  },
+  Credits: {
+    path: '/credits',
+    component: lazy(() => import('../screens/credits-screen')),
+    title: ({ settings }) => settings.credits,
+  },
+  Warnings: {
+    path: '/official-warnings',
+    component: lazy(() => import('../screens/warnings-screen')),
+    title: ({ warnings }) => warnings.title,
+    needsPlace: true,
+  },
+};

@@ -1,0 +1,17 @@
+import { deviceLocator } from './device-locator';
+import { shareOnDevice } from './device-share';
+import { readDeviceLocale } from './locale';
+import { devicePresence } from './presence';
+import type { Services } from './services';
+import { deviceStorage } from './storage';
+
+/** The real services that run everywhere, Expo Go included. */
+export const createCommonServices = (serverUrl: string) =>
+  ({
+    serverUrl,
+    storage: deviceStorage,
+    locator: deviceLocator,
+    presence: devicePresence,
+    readLocale: readDeviceLocale,
+    share: shareOnDevice,
+  }) satisfies Partial<Services>;

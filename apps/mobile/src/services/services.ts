@@ -1,0 +1,15 @@
+import type { DeviceLocale } from './locale';
+import type { Locator } from './location';
+import type { Presence } from './presence';
+import type { ShareLink } from './share';
+import type { Storage } from './storage';
+
+/** Everything that the app needs of the device. An entry point builds it and hands it in. */
+export interface Services {
+  serverUrl: string;
+  storage: Storage;
+  locator: Locator;
+  presence: Presence;
+  readLocale(): DeviceLocale;
+  share: ShareLink;
+}

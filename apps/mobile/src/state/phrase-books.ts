@@ -1,0 +1,12 @@
+import type { Lang } from '@weather/core';
+import type { InterfacePhrases } from '@weather/languages/en/interface/index';
+
+/** Each is a file of its own on the web, so that only the language in use is fetched. */
+const PHRASE_BOOKS: Record<Lang, () => Promise<{ phrases: InterfacePhrases }>> = {
+  en: () => import('@weather/languages/en/interface/index'),
+  zh: () => import('@weather/languages/zh/interface/index'),
+  es: () => import('@weather/languages/es/interface/index'),
+  ar: () => import('@weather/languages/ar/interface/index'),
+};
+
+export const loadPhrases = async (lang: Lang) => (await PHRASE_BOOKS[lang]()).phrases;

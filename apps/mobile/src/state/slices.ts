@@ -1,0 +1,26 @@
+import { api } from './api';
+import { capabilitiesSlice, storedCapabilities } from './capabilities';
+import { clockSlice, storedClock } from './clock';
+import { deviceSlice } from './device';
+import { locationStatusSlice } from './location-status';
+import { placesSlice, storedPlaces } from './places';
+import { preferencesSlice, storedPreferences } from './preferences';
+import { savedPlacesSlice, storedSavedPlaces } from './saved-places';
+import { sessionSlice } from './session';
+import { weatherSlice } from './weather-cache';
+
+/** Each key is its slice's name. */
+export const reducers = {
+  api: api.reducer,
+  capabilities: capabilitiesSlice.reducer,
+  clock: clockSlice.reducer,
+  device: deviceSlice.reducer,
+  locationStatus: locationStatusSlice.reducer,
+  places: placesSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  savedPlaces: savedPlacesSlice.reducer,
+  session: sessionSlice.reducer,
+  weather: weatherSlice.reducer,
+};
+
+export const storedSlices = [storedCapabilities, storedClock, storedPlaces, storedPreferences, storedSavedPlaces];

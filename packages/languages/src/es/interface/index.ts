@@ -1,0 +1,22 @@
+import type { InterfacePhrases } from '../../en/interface/index';
+import { outlook } from '../outlook';
+import { terms } from '../terms';
+import { air } from './air';
+import { common } from './common';
+import { forecast } from './forecast';
+import { places } from './places';
+import { settings } from './settings';
+import { sun } from './sun';
+import { warnings } from './warnings';
+
+export const phrases: InterfacePhrases = {
+  terms,
+  outlook,
+  common,
+  places,
+  settings,
+  forecast,
+  warnings,
+  air,
+  sun,
+};

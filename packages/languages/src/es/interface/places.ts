@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'El tiempo donde estés',
+  whyLocation: 'Permite la ubicación exacta para ver tu pronóstico y la webcam más cercana.',
+  locationPrivacy:
+    'Tu posición se redondea a un kilómetro, más o menos, antes de salir de este dispositivo y nunca se vincula contigo.',
+  choose: 'Elige un lugar',
+  title: 'Lugares',
+  search: 'Buscar un lugar',
+  clear: 'Borrar la búsqueda',
+  searchFailed: 'No se pudo buscar',
+  notFound: 'No se encontró el lugar',
+  notFoundHint: 'Revisa cómo se escribe o prueba con una localidad cercana más grande.',
+  useMyLocation: 'Usar mi ubicación',
+  locating: 'Buscando tu ubicación…',
+  near: (name) => `Cerca de ${name}`,
+  approximate: 'Tu ubicación es aproximada, así que el pronóstico y la webcam pueden ser menos exactos.',
+  locationProblems: {
+    denied: 'El acceso a la ubicación está desactivado. Permítelo en los ajustes o busca un lugar.',
+    unasked: 'Permite la ubicación para ver el tiempo donde estás ahora.',
+    lost: 'No se pudo encontrar tu ubicación. Comprueba que esté activada o busca un lugar.',
+  },
+  saved: 'Guardados',
+  recent: 'Recientes',
+  noneSaved: 'Aún no hay lugares guardados',
+  noneSavedHint: 'Toca la estrella de un lugar para tener aquí su tiempo, incluso sin conexión.',
+  listFull: 'Tu lista está llena. Quita un lugar para guardar otro.',
+  edit: 'Editar',
+  done: 'Listo',
+  save: (name) => `Guardar ${name}`,
+  remove: (name) => `Quitar ${name}`,
+  moveUp: (name) => `Subir ${name}`,
+  moveDown: (name) => `Bajar ${name}`,
+  share: (name) => `Compartir ${name}`,
+  removed: (name) => `Se quitó ${name}`,
+  linkCopied: 'Enlace copiado',
+};
