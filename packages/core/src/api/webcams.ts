@@ -17,7 +17,10 @@ export const webcamRoutes = defineRoutes({
     ...anonymousRead,
     path: '/webcams/image',
     summary: "A webcam's still: the named version, or else a newer one",
-    query: v.object({ id: WebcamIdSchema, version: v.optional(shortText(64)) }),
+    query: v.object({
+      id: WebcamIdSchema,
+      version: v.optional(v.pipe(shortText(64), v.hexadecimal('must be a version that we gave'))),
+    }),
   },
   webcamTimelapse: {
     ...anonymousRead,

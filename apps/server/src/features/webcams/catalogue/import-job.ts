@@ -1,0 +1,49 @@
+import { HOUR } from '@weather/core';
+import { sql } from 'kysely';
+import type { Jobs } from '../../../platform/jobs';
+import type { Platform } from '../../../platform/platform';
+import type { OpenOperator } from '../camera';
+import type { WebcamSources } from '../sources';
+import { importCatalogue } from './import-catalogue';
+
+const TASK = 'import-webcams';
+/** Under a day, so that the daily run finds yesterday's import due and a restart does not. */
+const DUE_AFTER_MS = 20 * HOUR;
+
+/** Imports the catalogues that are due, daily and when a server starts. */
+export function createImportJob(
+  { api, db, now, log }: Platform,
+  sources: WebcamSources,
+  done: () => Promise<void>,
+): Jobs {
+  async function isDue({ slug, importedOnce }: OpenOperator) {
+    const last = await db
+      .selectFrom('webcam_imports')
+      .select('imported_at')
+      .where('operator', '=', slug)
+      .executeTakeFirst();
+    return !last || (!importedOnce && now() - last.imported_at.getTime() > DUE_AFTER_MS);
+  }
+
+  async function importDue(signal: AbortSignal) {
+    for (const operator of sources.operators) {
+      if (signal.aborted || !(await isDue(operator))) continue;
+      await importCatalogue(operator, { db, now: now(), sources, signal }).then(
+        (cameras) => log.info({ operator: operator.slug, cameras }, 'Webcams were imported'),
+        (err) => log.warn({ operator: operator.slug, err }, 'A webcam import failed, and the old rows stand'),
+      );
+    }
+    await done();
+  }
+
+  if (sources.operators.length > 0) {
+    api.server.addHook('onListen', async () => {
+      await sql`select graphile_worker.add_job(${TASK}, job_key => ${TASK})`.execute(db);
+    });
+  }
+
+  return {
+    tasks: { [TASK]: (_payload, { abortSignal }) => importDue(abortSignal) },
+    cron: [{ task: TASK, match: '17 3 * * *' }],
+  };
+}
