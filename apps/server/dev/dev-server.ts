@@ -6,6 +6,7 @@ import { createLog, type Log } from '../src/platform/log';
 import { createSmtpMailer } from '../src/platform/mail/smtp-mailer';
 import { serve } from '../src/serve';
 import { readSettings, type Settings } from '../src/settings';
+import { createPushesByMail } from './pushes-by-mail';
 import { createStandIns } from './stand-ins';
 
 /** The dev app is served by Metro, on a port of its own. */
@@ -34,8 +35,9 @@ export async function startDevServer(realParts?: (settings: Settings, log: Log) 
   const settings = readSettings({ ...process.env, SMTP_URL: `smtp://127.0.0.1:${INBOX_SMTP_PORT}` });
   const log = createLog(settings.LOG_LEVEL);
   const mailer = createSmtpMailer(settings, log);
+  const pushSender = createPushesByMail(mailer, settings.PUBLIC_URL);
   await serve(
-    { settings, log, ...createStandIns(Date.now), mailer, ...(await realParts?.(settings, log)) },
+    { settings, log, ...createStandIns(Date.now), mailer, pushSender, ...(await realParts?.(settings, log)) },
     buildForDevApp,
   );
 }

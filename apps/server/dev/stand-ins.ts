@@ -1,9 +1,11 @@
 import type { Adapters } from '../src/adapters';
 import type { Clock } from '../src/platform/clock';
 import { createFakeMailer } from './fake-mailer';
+import { createFakePushSender } from './fake-push-sender';
 import { sampleAirSource } from './weather/air-source';
 import { sampleForecastSource } from './weather/forecast-source';
 import { sampleNowcastSource } from './weather/nowcast-source';
+import { sampleWebcam } from './webcam/sample-webcam';
 
 /** Adapters that need no key and no internet, for the dev server and the tests. */
 export function createStandIns(now: Clock) {
@@ -12,6 +14,8 @@ export function createStandIns(now: Clock) {
     forecastSources: [sampleForecastSource(now)],
     airSource: sampleAirSource(now),
     nowcastSource: sampleNowcastSource(now),
+    webcams: sampleWebcam(now),
+    pushSender: createFakePushSender(),
     mailer: createFakeMailer(),
   } satisfies Adapters;
 }

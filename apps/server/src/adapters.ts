@@ -1,6 +1,8 @@
 import { type AirSource, realAirSource } from './features/air';
 import { type ForecastSource, realForecastSources } from './features/forecast';
 import { type NowcastSource, realNowcastSource } from './features/nowcast';
+import { createPushSender, type PushSender } from './features/push';
+import { realWebcamSources, type WebcamSources } from './features/webcams';
 import type { Clock } from './platform/clock';
 import type { Log } from './platform/log';
 import type { Mailer } from './platform/mail/mailer';
@@ -13,19 +15,23 @@ interface Sources {
   forecastSources: ForecastSource[];
   airSource: AirSource;
   nowcastSource: NowcastSource;
+  webcams: WebcamSources;
 }
 
 /** Everything that reaches outside the server and its database. An entry point hands these in. */
 export interface Adapters extends Sources {
   now: Clock;
   mailer: Mailer | undefined;
+  pushSender: PushSender;
 }
 
 export async function realSources(settings: Settings, log: Log): Promise<Sources> {
-  const get = createProviderFetch({ userAgent: userAgentOf(settings) });
+  const userAgent = userAgentOf(settings);
+  const get = createProviderFetch({ userAgent });
   return {
     forecastSources: realForecastSources(settings, get, log),
     airSource: realAirSource(settings, get),
+    webcams: realWebcamSources(settings, userAgent, log),
     nowcastSource: realNowcastSource(settings, get),
   };
 }
@@ -35,5 +41,6 @@ export async function realAdapters(settings: Settings, log: Log): Promise<Adapte
     ...(await realSources(settings, log)),
     now: Date.now,
     mailer: createSmtpMailer(settings, log),
+    pushSender: createPushSender(settings, log, { now: Date.now }),
   };
 }

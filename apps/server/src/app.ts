@@ -4,8 +4,10 @@ import { createAir } from './features/air';
 import { createForecast } from './features/forecast';
 import { createNowcast } from './features/nowcast';
 import { createPlaces } from './features/places';
+import { createPush } from './features/push';
 import { createService } from './features/service';
 import { createSync } from './features/sync';
+import { createWebcams } from './features/webcams';
 import type { Database } from './platform/database';
 import { createApi } from './platform/http/api';
 import { notFound, sendError } from './platform/http/errors';
@@ -45,21 +47,25 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
   const forecasts = createForecast(platform, { places, providers, sources: adapters.forecastSources });
   const air = createAir(platform, { places, providers, source: adapters.airSource });
   const nowcast = createNowcast(platform, { places, providers, source: adapters.nowcastSource });
-  const accounts = createAccounts(platform, { sessions, mailer: adapters.mailer, settings });
+  const webcams = createWebcams(platform, { places, sources: adapters.webcams });
+
+  const { mailer, pushSender } = adapters;
+  const accounts = createAccounts(platform, { sessions, mailer, settings });
   const sync = createSync(platform);
+  createPush(platform, { pushSender });
 
   createService(platform, {
-    email: adapters.mailer !== undefined,
+    email: mailer !== undefined,
     transcription: false,
-    webcams: false,
-    push: [],
-    webPushKey: null,
+    webcams: webcams.available,
+    push: pushSender.platforms,
+    webPushKey: pushSender.webPushKey,
   });
 
   if (webRoot) await server.register(serveWebApp, { root: webRoot, publicUrl });
   else server.setNotFoundHandler((_request, reply) => sendError(reply, notFound()));
 
-  const jobs: Jobs[] = [providers.jobs, accounts.jobs, sync.jobs];
+  const jobs: Jobs[] = [providers.jobs, accounts.jobs, sync.jobs, webcams.jobs];
   return { server, metrics, jobs, features: { places, providers, forecasts, air, nowcast } };
 }
 export type App = Awaited<ReturnType<typeof buildApp>>;

@@ -2,6 +2,9 @@ import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { accountSettings } from './features/accounts/settings';
 import { forecastSettings } from './features/forecast/settings';
+import { pushSettings } from './features/push/settings';
+import { summarySettings } from './features/summaries/settings';
+import { webcamSettings } from './features/webcams/settings';
 import { mailSettings } from './platform/mail/settings';
 import { providerSettings } from './platform/providers/settings';
 import { listSetting, originSetting, portSetting, urlSetting, wholeNumberSetting } from './platform/setting-types';
@@ -29,6 +32,9 @@ const SettingsSchema = v.pipe(
     ...forecastSettings,
     ...mailSettings,
     ...accountSettings,
+    ...webcamSettings,
+    ...pushSettings,
+    ...summarySettings,
   }),
   v.check(
     (settings) => settings.TRUST_PROXY !== undefined || !settings.PUBLIC_URL.startsWith('https:'),

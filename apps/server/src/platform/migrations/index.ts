@@ -2,12 +2,14 @@ import { type Migration, sql } from 'kysely';
 import { providerCache } from './001-provider-cache';
 import { accounts } from './002-accounts';
 import { summaries } from './003-summaries';
+import { webcams } from './004-webcams';
 
 /** Applied in the order of their names. A released migration never changes: add another. */
 const statements: Record<string, string> = {
   '001-provider-cache': providerCache,
   '002-accounts': accounts,
   '003-summaries': summaries,
+  '004-webcams': webcams,
 };
 
 export const migrations = Object.fromEntries(
