@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { AccountSchema, PasskeySchema } from '../schemas/account';
-import { timestamp } from '../schemas/fields';
 import { MAX_PLACE_RECORDS, PlaceRecordSchema, SyncedSettingsSchema } from '../schemas/synced';
 import { PasskeyAttestationSchema, PasskeyCreationOptionsSchema } from '../schemas/web-authn';
 import { defineRoutes } from './route';
@@ -64,8 +63,6 @@ export const accountRoutes = defineRoutes({
     response: v.object({
       settings: v.nullable(SyncedSettingsSchema),
       places: v.array(PlaceRecordSchema),
-      /** The server's clock, by which the device stamps its edits. */
-      now: timestamp,
     }),
   },
 });

@@ -9,11 +9,10 @@ export const MY_LOCATION = 'my-location';
 /** What an account holds at most, removals included. */
 export const MAX_PLACE_RECORDS = 500;
 
+/** A setting is `null` until the user chooses, and meanwhile follows each device. */
 export const SyncedSettingsSchema = v.object({
-  units: UnitsSchema,
-  /** `null` follows the units. */
+  units: v.nullable(UnitsSchema),
   windUnit: v.nullable(WindUnitSchema),
-  /** `null` follows the device, as does a `null` language. */
   clock: v.nullable(ClockStyleSchema),
   lang: v.nullable(langTag),
   activePlaceId: v.nullable(

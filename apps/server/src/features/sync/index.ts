@@ -19,7 +19,7 @@ export function createSync({ api, db, now }: Platform) {
       });
     }
     const [settings, places] = await Promise.all([readSettings(db, userId), readPlaces(db, userId)]);
-    return { settings, places, now: new Date(now()).toISOString() };
+    return { settings, places };
   });
 
   async function forgetRemovals() {

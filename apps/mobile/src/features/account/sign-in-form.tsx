@@ -1,0 +1,36 @@
+import { CODE_LIFE_MS, type SignIn } from '@weather/core';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { useCapabilities } from '../../state/capabilities';
+import { useNow } from '../../state/clock';
+import { useAppSelector } from '../../state/hooks';
+import { usePhrases } from '../../state/language';
+import { Banner } from '../../ui/banner';
+import { EmptyState } from '../../ui/empty-state';
+import { CodeStep } from './code-step';
+import { EmailForm } from './email-form';
+import { PasskeyButton } from './passkey-button';
+import { useCanUsePasskeys } from './use-can-use-passkeys';
+
+/** Signs a guest in. For someone who is signed in already, it confirms who they are. */
+export function SignInForm({ onSignedIn }: { onSignedIn(signIn: SignIn): void }) {
+  const phrases = usePhrases().account;
+  const { account, challenge } = useAppSelector((state) => state.session);
+  const canUsePasskeys = useCanUsePasskeys();
+  const canUseEmail = useCapabilities()?.email ?? true;
+  const now = useNow();
+  const [isEnteringCode, setIsEnteringCode] = useState(challenge !== null && now - challenge.sentAt < CODE_LIFE_MS);
+
+  if (challenge && isEnteringCode) {
+    const leave = () => setIsEnteringCode(false);
+    return <CodeStep key={challenge.id} challenge={challenge} onSignedIn={onSignedIn} onLeave={leave} />;
+  }
+  return (
+    <>
+      <EmptyState icon={UserRound} {...(account ? phrases.confirmIdentity : phrases.invitation)} />
+      {canUsePasskeys && <PasskeyButton onSignedIn={onSignedIn} />}
+      {canUseEmail && <EmailForm onSent={() => setIsEnteringCode(true)} />}
+      {!canUsePasskeys && !canUseEmail && <Banner message={phrases.unavailable} />}
+    </>
+  );
+}
