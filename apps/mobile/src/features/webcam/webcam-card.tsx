@@ -1,0 +1,52 @@
+import type { Place, Webcam } from '@weather/core';
+import { useState } from 'react';
+import { useCapabilities } from '../../state/capabilities';
+import { appOpened, reconnected, refreshRequested, useOnEvent } from '../../state/events';
+import { useAppDispatch } from '../../state/hooks';
+import { usePhrases } from '../../state/language';
+import { timelapseChosen } from '../../state/timelapse';
+import { Card } from '../../ui/card';
+import { TYPE_SIZES } from '../../ui/theme';
+import { PictureSkeleton } from './picture-skeleton';
+import { useNearestWebcam } from './use-nearest-webcam';
+import { WebcamNotice } from './webcam-notice';
+import { WebcamStill } from './webcam-still';
+
+interface Props {
+  place: Place;
+  /** Opens the timelapse screen. */
+  onPlay(): void;
+}
+
+function NearestWebcam({ place, onPlay }: Props) {
+  const { webcam: phrases } = usePhrases();
+  const dispatch = useAppDispatch();
+  const { webcam, hasFailed, refetch } = useNearestWebcam(place);
+  const [withoutPicture, setWithoutPicture] = useState<Webcam>();
+
+  function refresh() {
+    setWithoutPicture(undefined);
+    refetch();
+  }
+  useOnEvent([appOpened, reconnected, refreshRequested], refresh);
+
+  function play(shown: Webcam) {
+    dispatch(timelapseChosen(shown));
+    onPlay();
+  }
+
+  if (webcam === null) return <WebcamNotice message={phrases.noneNearby} />;
+  if (!webcam && !hasFailed) {
+    return (
+      <Card padded={false}>
+        <PictureSkeleton footHeight={TYPE_SIZES.body.lineHeight} />
+      </Card>
+    );
+  }
+  if (!webcam || webcam === withoutPicture) return <WebcamNotice message={phrases.unavailable} onRetry={refresh} />;
+  return <WebcamStill latest={webcam} onPlay={play} onFail={() => setWithoutPicture(webcam)} />;
+}
+
+export function WebcamCard(props: Props) {
+  return useCapabilities()?.webcams === false ? null : <NearestWebcam {...props} />;
+}
