@@ -13,7 +13,7 @@ export async function buildServer(folder: string): Promise<void> {
     Object.entries(server.dependencies).filter(([name]) => !name.startsWith('@weather/')),
   );
   await build({
-    entryPoints: [join(SERVER, 'src/main.ts')],
+    entryPoints: [join(SERVER, 'src/main.ts'), join(SERVER, 'src/import-webcams.ts')],
     outdir: join(folder, 'server'),
     bundle: true,
     platform: 'node',
@@ -24,7 +24,7 @@ export async function buildServer(folder: string): Promise<void> {
   await cp(join(SERVER, 'data'), join(folder, 'data'), { recursive: true });
 
   const { name, version, engines } = root;
-  const scripts = { start: 'node server/main.js' };
+  const scripts = { start: 'exec node server/main.js', 'import-webcams': 'node server/import-webcams.js' };
   const manifest = { name, version, private: true, type: 'module', engines, scripts, dependencies };
   await writeFile(join(folder, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }

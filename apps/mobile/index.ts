@@ -1,5 +1,9 @@
 import { runApp } from './src/app/run-app';
+import { createAuthClient } from './src/services/auth';
 import { createCommonServices } from './src/services/common-services';
 import { serverUrl } from './src/services/server-url';
 
-runApp({ ...createCommonServices(serverUrl) });
+runApp({
+  ...createCommonServices(serverUrl),
+  auth: createAuthClient(serverUrl, () => import('react-native-passkeys')),
+});

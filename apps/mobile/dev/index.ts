@@ -1,6 +1,14 @@
 import '@expo/metro-runtime';
+import { isRunningInExpoGo } from 'expo';
 import { runApp } from '../src/app/run-app';
+import { createAuthClient } from '../src/services/auth';
 import { createCommonServices } from '../src/services/common-services';
+import { noPasskeys } from './fake-passkeys';
 import { devServerUrl } from './server-url';
 
-runApp({ ...createCommonServices(devServerUrl) });
+runApp({
+  ...createCommonServices(devServerUrl),
+  auth: createAuthClient(devServerUrl, async () =>
+    isRunningInExpoGo() ? noPasskeys : import('react-native-passkeys'),
+  ),
+});

@@ -2,6 +2,7 @@ import { distanceKm, fold, routes } from '@weather/core';
 import { SAMPLE_CREDIT, sampleForecast } from '@weather/core/dev';
 import { HttpResponse, http } from 'msw';
 import { setupServer } from 'msw/node';
+import { FAKE_ACCOUNT } from '../dev/fake-auth';
 import { TOWNS } from './towns';
 
 export const SERVER_URL = 'https://weather.test';
@@ -38,7 +39,10 @@ export const server = setupServer(
   reply(routes.searchPlaces, ({ query }) => TOWNS.filter(({ name }) => fold(name).startsWith(fold(query.name)))),
   reply(routes.nearestPlace, ({ query }) => ({ ...townAt(query), source: 'gps' })),
   reply(routes.placeById, ({ params }) => TOWNS.find(({ id }) => id === params.id) ?? refusal(404, 'not_found')),
-  reply({ method: 'GET', path: '/webcams/nearest' }, null),
+  reply(routes.nearestWebcam, null),
+  reply(routes.account, FAKE_ACCOUNT),
+  reply(routes.sync, async ({ request }) => ({ settings: null, ...(await request.json()) })),
+  reply(routes.signOut, () => new Response(null, { status: 204 })),
 );
 
 /** Every request that the running test has made. */

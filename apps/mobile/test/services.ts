@@ -1,4 +1,6 @@
+import { createFakeAuth } from '../dev/fake-auth';
 import { createFakeLocator, createFakePresence, createFakeStorage } from './fake-device';
+import { createFakeSecrets } from './fake-secrets';
 import { SERVER_URL } from './server';
 
 export const createFakeServices = () => ({
@@ -7,5 +9,7 @@ export const createFakeServices = () => ({
   locator: createFakeLocator(),
   presence: createFakePresence(),
   readLocale: () => ({ languages: ['en-GB'], region: 'GB', temperatureUnit: null, uses24HourClock: true }),
+  secrets: createFakeSecrets(),
+  auth: createFakeAuth(),
   share: jest.fn(async () => 'offered'),
 });

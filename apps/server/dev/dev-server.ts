@@ -3,6 +3,7 @@ import { MailDev } from 'maildev';
 import type { Adapters } from '../src/adapters';
 import { buildApp, type Dependencies } from '../src/app';
 import { createLog, type Log } from '../src/platform/log';
+import type { Mailer } from '../src/platform/mail/mailer';
 import { createSmtpMailer } from '../src/platform/mail/smtp-mailer';
 import { serve } from '../src/serve';
 import { readSettings, type Settings } from '../src/settings';
@@ -34,7 +35,7 @@ export async function startDevServer(realParts?: (settings: Settings, log: Log) 
 
   const settings = readSettings({ ...process.env, SMTP_URL: `smtp://127.0.0.1:${INBOX_SMTP_PORT}` });
   const log = createLog(settings.LOG_LEVEL);
-  const mailer = createSmtpMailer(settings, log);
+  const mailer = createSmtpMailer(settings, log) as Mailer;
   const pushSender = createPushesByMail(mailer, settings.PUBLIC_URL);
   await serve(
     { settings, log, ...createStandIns(Date.now), mailer, pushSender, ...(await realParts?.(settings, log)) },

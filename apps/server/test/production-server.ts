@@ -14,6 +14,8 @@ const OUTSIDE_ADDRESSES = [
   'NWS_URL',
   'ENVIRONMENT_CANADA_URL',
   'METEOALARM_URL',
+  'METEOALARM_REGIONS_URL',
+  'METEOALARM_ALIASES_URL',
 ];
 
 /** Runs what `npm run build` made as a process of its own. `env` needs a `DATABASE_URL`. */

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useAccountUpkeep } from '../features/account/use-account-upkeep';
 import { usePlacesUpkeep } from '../features/places/use-places-upkeep';
 import { useCapabilitiesUpkeep } from '../state/capabilities';
 import { watchDevice } from '../state/device';
@@ -8,6 +9,7 @@ import { useAppDispatch } from '../state/hooks';
 export function Background() {
   useCapabilitiesUpkeep();
   usePlacesUpkeep();
+  useAccountUpkeep();
 
   // Last, so that the hooks above hear the first opening.
   const dispatch = useAppDispatch();

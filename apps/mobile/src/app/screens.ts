@@ -37,6 +37,26 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
     component: lazy(() => import('../screens/credits-screen')),
     title: ({ settings }) => settings.credits,
   },
+  SignIn: {
+    path: LINKS.signIn,
+    component: lazy(() => import('../screens/sign-in-screen')),
+    title: ({ account }) => account.signIn,
+  },
+  Passkeys: {
+    path: LINKS.passkeys,
+    component: lazy(() => import('../screens/passkeys-screen')),
+    title: ({ account }) => account.passkeys,
+  },
+  DeleteAccount: {
+    path: LINKS.deleteAccount,
+    component: lazy(() => import('../screens/delete-account-screen')),
+    title: ({ account }) => account.deleteAccount,
+  },
+  Privacy: {
+    path: '/privacy',
+    component: lazy(() => import('../screens/privacy-screen')),
+    title: ({ account }) => account.privacy,
+  },
   Warnings: {
     path: '/official-warnings',
     component: lazy(() => import('../screens/warnings-screen')),

@@ -4,6 +4,7 @@ import type { Services } from '../services/services';
 import { selectActivePlace } from '../state/active-place';
 import { loadPhrases } from '../state/phrase-books';
 import { selectLang } from '../state/preferences';
+import { keepSessionStored } from '../state/session-persistence';
 import { openStore } from '../state/store';
 import type { AppStore } from '../state/types';
 import { restoreWeather } from '../state/weather-cache';
@@ -22,6 +23,7 @@ export async function start(services: Services): Promise<Started> {
   const [phrases] = await Promise.all([
     loadPhrases(selectLang(store.getState())),
     place && store.dispatch(restoreWeather(place)),
+    keepSessionStored(store, services.secrets),
   ]);
   return { services, store, phrases };
 }

@@ -9,6 +9,10 @@ export type Routes = {
   Language: undefined;
   Credits: undefined;
   Warnings: undefined;
+  SignIn: undefined;
+  Passkeys: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,4 +1,5 @@
 import { deviceLocator } from './device-locator';
+import { deviceSecrets } from './device-secrets';
 import { shareOnDevice } from './device-share';
 import { readDeviceLocale } from './locale';
 import { devicePresence } from './presence';
@@ -13,5 +14,6 @@ export const createCommonServices = (serverUrl: string) =>
     locator: deviceLocator,
     presence: devicePresence,
     readLocale: readDeviceLocale,
+    secrets: deviceSecrets,
     share: shareOnDevice,
   }) satisfies Partial<Services>;

@@ -1,6 +1,8 @@
+import type { AuthClient } from './auth';
 import type { DeviceLocale } from './locale';
 import type { Locator } from './location';
 import type { Presence } from './presence';
+import type { SecretStore } from './secrets';
 import type { ShareLink } from './share';
 import type { Storage } from './storage';
 
@@ -12,4 +14,6 @@ export interface Services {
   presence: Presence;
   readLocale(): DeviceLocale;
   share: ShareLink;
+  secrets: SecretStore;
+  auth: AuthClient;
 }

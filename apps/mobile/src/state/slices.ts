@@ -7,6 +7,7 @@ import { placesSlice, storedPlaces } from './places';
 import { preferencesSlice, storedPreferences } from './preferences';
 import { savedPlacesSlice, storedSavedPlaces } from './saved-places';
 import { sessionSlice } from './session';
+import { storedSync, syncSlice } from './sync/progress';
 import { weatherSlice } from './weather-cache';
 
 /** Each key is its slice's name. */
@@ -20,7 +21,15 @@ export const reducers = {
   preferences: preferencesSlice.reducer,
   savedPlaces: savedPlacesSlice.reducer,
   session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
   weather: weatherSlice.reducer,
 };
 
-export const storedSlices = [storedCapabilities, storedClock, storedPlaces, storedPreferences, storedSavedPlaces];
+export const storedSlices = [
+  storedCapabilities,
+  storedClock,
+  storedPlaces,
+  storedPreferences,
+  storedSavedPlaces,
+  storedSync,
+];

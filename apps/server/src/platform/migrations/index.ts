@@ -3,6 +3,7 @@ import { providerCache } from './001-provider-cache';
 import { accounts } from './002-accounts';
 import { summaries } from './003-summaries';
 import { webcams } from './004-webcams';
+import { warnings } from './005-warnings';
 
 /** Applied in the order of their names. A released migration never changes: add another. */
 const statements: Record<string, string> = {
@@ -10,6 +11,7 @@ const statements: Record<string, string> = {
   '002-accounts': accounts,
   '003-summaries': summaries,
   '004-webcams': webcams,
+  '005-warnings': warnings,
 };
 
 export const migrations = Object.fromEntries(

@@ -1,5 +1,6 @@
 import { outlook } from '../outlook';
 import { terms } from '../terms';
+import { account } from './account';
 import { air } from './air';
 import { common } from './common';
 import { forecast } from './forecast';
@@ -18,5 +19,6 @@ export const phrases = {
   warnings,
   air,
   sun,
+  account,
 };
 export type InterfacePhrases = typeof phrases;

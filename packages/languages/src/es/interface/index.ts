@@ -1,6 +1,7 @@
 import type { InterfacePhrases } from '../../en/interface/index';
 import { outlook } from '../outlook';
 import { terms } from '../terms';
+import { account } from './account';
 import { air } from './air';
 import { common } from './common';
 import { forecast } from './forecast';
@@ -19,4 +20,5 @@ export const phrases: InterfacePhrases = {
   warnings,
   air,
   sun,
+  account,
 };
