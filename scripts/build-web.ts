@@ -2,15 +2,19 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { buildServiceWorker } from './build-service-worker';
 import { MOBILE, QUIET_EXPO, run } from './run';
 
 export const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
 
-export const exportWeb = (folder: string) =>
-  run('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+export async function exportWeb(folder: string): Promise<void> {
+  // The source maps tell the service worker's build which scripts belong to which language.
+  await run('expo', ['export', '--platform', 'web', '--source-maps', '--output-dir', folder], {
     cwd: MOBILE,
     env: { ...QUIET_EXPO, ...TREE_SHAKING },
   });
+  await buildServiceWorker(folder);
+}
 
 /** Compresses each text file once, so that the server never has to. */
 export async function precompress(folder: string): Promise<void> {

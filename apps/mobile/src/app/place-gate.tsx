@@ -1,6 +1,7 @@
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivePlaceContext, selectActivePlace } from '../state/active-place';
 import { useAppSelector } from '../state/hooks';
+import { lazy } from './lazy';
 
 const OnboardingScreen = lazy(() => import('../screens/onboarding-screen'));
 

@@ -1,27 +1,17 @@
-import { reloadAppAsync } from 'expo';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { usePhrases } from '../state/language';
 import { EmptyState } from '../ui/empty-state';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { Screen } from '../ui/screen';
 
-function ScreenFailed() {
+/** Keeps one screen's failure from the others. */
+export function ScreenBoundary({ children }: { children: ReactNode }) {
   const { common } = usePhrases();
-  // React remembers a screen whose code did not load, so only a restart tries it again.
-  const restart = { label: common.retry, onPress: () => void reloadAppAsync() };
-  return (
+  const failed = (retry: () => void) => (
     <Screen title={common.appName}>
-      <EmptyState icon={CloudAlert} title={common.cannotShow} action={restart} />
+      <EmptyState icon={CloudAlert} title={common.cannotShow} action={{ label: common.retry, onPress: retry }} />
     </Screen>
   );
-}
-
-/** Waits for a screen's code, and keeps its failure from the other screens. */
-export function ScreenBoundary({ children }: { children: ReactNode }) {
-  return (
-    <ErrorBoundary fallback={() => <ScreenFailed />}>
-      <Suspense>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary fallback={failed}>{children}</ErrorBoundary>;
 }
