@@ -26,16 +26,24 @@ export const WARNING_KINDS = [
 export type WarningKind = (typeof WARNING_KINDS)[number];
 
 /** Every text is the issuer's own, in the language `lang`, and is only ever shown as text. */
-export const WarningSchema = v.object({
-  id: v.string(),
-  kind: v.picklist(WARNING_KINDS),
-  severity: v.picklist(SEVERITIES),
+const WarningTextSchema = v.object({
+  lang: v.string(),
   event: v.string(),
   headline: orNull(v.string()),
   description: orNull(v.string()),
   instruction: orNull(v.string()),
+});
+export type WarningText = v.InferOutput<typeof WarningTextSchema>;
+
+export const WarningSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(WARNING_KINDS),
+  severity: v.picklist(SEVERITIES),
+  ...WarningTextSchema.entries,
+  /** The same warning in the issuer's other languages. */
+  translations: v.optional(v.array(WarningTextSchema)),
   area: orNull(v.string()),
-  lang: v.string(),
+  issuedAt: v.optional(timestamp),
   startsAt: timestamp,
   /** `null` when the issuer gives no end. */
   endsAt: orNull(timestamp),
@@ -44,11 +52,13 @@ export const WarningSchema = v.object({
   issuer: v.string(),
   url: orNull(webAddress),
   credit: CreditSchema,
+  /** A sentence that the feed's terms require beside the warning. */
+  notice: v.optional(v.string()),
 });
 export type Warning = v.InferOutput<typeof WarningSchema>;
 
 export const WarningReportSchema = v.object({
-  /** False where no feed covers the place: an empty list then says nothing about its safety. */
+  /** False where the list may be incomplete, as when no feed covers the place. What it lists holds either way. */
   covered: v.boolean(),
   warnings: v.array(WarningSchema),
   fetchedAt: timestamp,

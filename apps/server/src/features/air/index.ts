@@ -35,7 +35,7 @@ export function createAir(platform: Platform, { places, providers, source }: Nee
   return serveReports(platform, routes.air, {
     shelf: providers.openShelf<Omit<AirReport, 'fetchedAt'>>({ name: 'air', keepMs: DAY, most: 400 }),
     pointAt: places.pointAt,
-    fetch,
+    supplyFor: (point) => ({ fetch: (asker) => fetch(point, asker) }),
     present: ({ value, fetchedAt }) => ({ report: { fetchedAt: new Date(fetchedAt).toISOString(), ...value } }),
   });
 }

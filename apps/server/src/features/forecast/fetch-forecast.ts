@@ -3,7 +3,6 @@ import type { Clock } from '../../platform/clock';
 import type { Providers } from '../../platform/providers';
 import type { Asker } from '../../platform/providers/asker';
 import { ProviderError } from '../../platform/providers/errors';
-import type { Entry } from '../../platform/providers/shared-store';
 import type { Fetched } from '../../platform/providers/shelf';
 import { within } from '../../platform/within';
 import type { Point } from '../places';
@@ -41,10 +40,10 @@ export function createForecastFetch(sources: ForecastSource[], { gateOf }: Provi
     return { value: { ...forecast, rows, source: terms.name, credit }, freshForMs };
   }
 
-  return async (point: Point, asker: Asker, last?: Entry<SavedForecast>): Promise<Fetched<SavedForecast>> => {
+  return async (point: Point, asker: Asker, last?: SavedForecast): Promise<Fetched<SavedForecast>> => {
     const attempts: Promise<Fetched<SavedForecast>>[] = [];
     for (const source of sources) {
-      attempts.push(ask(source, point, asker, last?.value));
+      attempts.push(ask(source, point, asker, last));
       const patience = gateOf(source.terms).isHanging() ? PATIENCE_WITH_HANGING_MS : PATIENCE_MS;
       const fetched = await within(patience, Promise.any(attempts));
       if (fetched) return fetched;

@@ -5,6 +5,7 @@ import {
   type Current,
   CurrentSchema,
   dateOf,
+  daysBetween,
   FORECAST_DAYS,
   type ForecastSnapshot,
   HOUR,
@@ -35,8 +36,7 @@ const toHour = (point: Point, { start, ...figures }: SourceRow): Hour => ({
 /** The first date that is not shown: the eighth, or the one in which the rows run out. */
 function dateAfterLast(rows: SourceRow[], zone: string, today: LocalDate): LocalDate {
   const runsOutOn = dateOf(timeIn(zone, Math.max(0, ...rows.map(endOf)) + DAY_END_SLACK_MS));
-  const eighth = addDays(today, FORECAST_DAYS);
-  return runsOutOn < eighth ? runsOutOn : eighth;
+  return addDays(today, Math.min(FORECAST_DAYS, daysBetween(today, runsOutOn)));
 }
 
 function currentOf(point: Point, hourly: Hour[], reported: SourceForecast['current'], instant: number): Current {

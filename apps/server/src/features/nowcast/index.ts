@@ -36,8 +36,8 @@ export function createNowcast(platform: Platform, { places, providers, source }:
   return serveReports(platform, routes.nowcast, {
     shelf: providers.openShelf<Quarter[]>({ name: 'nowcast', keepMs: NOWCAST_MAX_AGE_MS, most: 2000 }),
     pointAt: places.pointAt,
-    uncovered: (point) => (source.covers(point) ? undefined : nowcastOf(platform.now())),
-    fetch,
+    supplyFor: (point) =>
+      source.covers(point) ? { fetch: (asker) => fetch(point, asker) } : { uncovered: nowcastOf(platform.now()) },
     present: ({ value, fetchedAt }) => ({ report: nowcastOf(fetchedAt, value) }),
   });
 }

@@ -1,4 +1,5 @@
 import { type OutputOf, type Position, positionKey, type weatherRoutes } from '@weather/core';
+import { LRUCache } from 'lru-cache';
 import { HttpError } from '../http/errors';
 import { type PreparedReply, prepareReply } from '../http/prepared-reply';
 import type { Platform } from '../platform';
@@ -18,12 +19,17 @@ export interface Edition<Report> {
   until?: number;
 }
 
+interface Supply<Value> {
+  /** For a value that many points share. Left out, the point has its own. */
+  key?: string;
+  fetch(asker: Asker, previous: Entry<Value> | undefined): Promise<Fetched<Value>>;
+}
+
 interface Definition<Point, Value, Report> {
   shelf: Shelf<Value>;
   pointAt(position: Position): Point;
-  /** The answer for a point that no provider covers, which is neither cached nor counted as a miss. */
-  uncovered?(point: Point): Report | undefined;
-  fetch(point: Point, asker: Asker, previous: Entry<Value> | undefined): Promise<Fetched<Value>>;
+  /** Where no provider covers the point, the answer itself: it is neither cached nor counted as a miss. */
+  supplyFor(point: Point): Supply<Value> | { uncovered: Report };
   /** `undefined` once the value has run out. */
   present(entry: Entry<Value>, point: Point, now: number): Edition<Report> | undefined;
 }
@@ -32,10 +38,10 @@ interface Definition<Point, Value, Report> {
 export function serveReports<Route extends WeatherRoute, Point extends Position, Value>(
   { api, now }: Platform,
   route: Route,
-  { shelf, pointAt, uncovered, fetch, present }: Definition<Point, Value, OutputOf<Route, 'response'>>,
+  { shelf, pointAt, supplyFor, present }: Definition<Point, Value, OutputOf<Route, 'response'>>,
 ): Reports<OutputOf<Route, 'response'>> {
-  type Served = Edition<OutputOf<Route, 'response'>> & { send?: PreparedReply };
-  const editions = new WeakMap<Entry<Value>, Served>();
+  type Served = Edition<OutputOf<Route, 'response'>> & { fetchedAt: number; send?: PreparedReply };
+  const editions = new LRUCache<string, Served>({ max: shelf.most });
   const unavailable = () =>
     new HttpError(
       503,
@@ -44,9 +50,9 @@ export function serveReports<Route extends WeatherRoute, Point extends Position,
       RETRY_AFTER_SECONDS,
     );
 
-  async function load(point: Point, asker: Asker) {
+  async function load(key: string, { fetch }: Supply<Value>, asker: Asker) {
     try {
-      return await shelf.get(positionKey(point), asker, (previous) => fetch(point, asker, previous));
+      return await shelf.get(key, asker, (previous) => fetch(asker, previous));
     } catch (error) {
       throw error instanceof ProviderError ? unavailable() : error;
     }
@@ -54,15 +60,19 @@ export function serveReports<Route extends WeatherRoute, Point extends Position,
 
   async function editionAt(position: Position, asker: Asker): Promise<Served> {
     const point = pointAt(position);
-    const report = uncovered?.(point);
-    if (report) return { report };
-    const entry = shelf.fresh(positionKey(point)) ?? (await load(point, asker));
-    const known = editions.get(entry);
-    if (known && (known.until === undefined || now() < known.until)) return known;
+    const supply = supplyFor(point);
+    if ('uncovered' in supply) return { report: supply.uncovered, fetchedAt: now() };
+    const pointKey = positionKey(point);
+    const key = supply.key ?? pointKey;
+    const entry = shelf.fresh(key) ?? (await load(key, supply, asker));
+
+    const known = editions.get(pointKey);
+    if (known?.fetchedAt === entry.fetchedAt && (known.until === undefined || now() < known.until)) return known;
     const edition = present(entry, point, now());
     if (!edition) throw unavailable();
-    editions.set(entry, edition);
-    return edition;
+    const served = { ...edition, fetchedAt: entry.fetchedAt };
+    editions.set(pointKey, served);
+    return served;
   }
 
   api.handle<WeatherRoute>(route, async ({ query, network, request, reply }) => {

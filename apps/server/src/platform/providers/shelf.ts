@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
+import { unlessLate } from '../within';
 import type { Asker } from './asker';
+import { ProviderTimeout } from './errors';
 import { type Entry, LEASE_MS, type SharedStore } from './shared-store';
 import { createSingleFlight } from './single-flight';
 
 const POLL_MS = 50;
+const PATIENCE_MS = 10_000;
 
 export interface ShelfOptions {
   /** Change it along with the values' shape, so that a new release does not read an old one's. */
@@ -14,6 +17,8 @@ export interface ShelfOptions {
   keepMs: number;
   /** Values held in this server's memory. */
   most: number;
+  /** How long a caller waits for a fetch, which goes on without them. */
+  patienceMs?: number;
 }
 
 export interface Fetched<Value> {
@@ -30,7 +35,8 @@ interface Needs {
 }
 
 /** One kind of value in the cache: from memory, else the database, else one fetch for all callers and servers. */
-export function createShelf<Value>({ name, keepMs, most }: ShelfOptions, { store, now, chargeMiss }: Needs) {
+export function createShelf<Value>(options: ShelfOptions, { store, now, chargeMiss }: Needs) {
+  const { name, keepMs, most, patienceMs = PATIENCE_MS } = options;
   const memory = new LRUCache<string, Entry<Value>>({ max: most });
   const reads = createSingleFlight<void>();
   const fetches = createSingleFlight<Entry<Value>>();
@@ -77,7 +83,10 @@ export function createShelf<Value>({ name, keepMs, most }: ShelfOptions, { store
   async function refresh(key: string, asker: Asker, fetch: Fetch<Value>) {
     try {
       if (!fetches.has(key)) chargeMiss(asker);
-      return await fetches.run(key, async () => (await fetchedByAnother(key)) ?? fetchHere(key, fetch));
+      const flight = fetches.run(key, async () => (await fetchedByAnother(key)) ?? fetchHere(key, fetch));
+      const entry = await unlessLate(patienceMs, flight);
+      if (!entry) throw new ProviderTimeout('The fetch is still under way');
+      return entry;
     } catch (error) {
       const entry = lastGood(key);
       if (entry) return entry;
@@ -86,8 +95,11 @@ export function createShelf<Value>({ name, keepMs, most }: ShelfOptions, { store
   }
 
   return {
+    most,
     /** From this server's memory alone. */
     fresh,
+    /** Fetches whether or not the value is still fresh, for a job that keeps it so. */
+    renew: (key: string, fetch: Fetch<Value>) => fetches.run(key, () => fetchHere(key, fetch)),
     async get(key: string, asker: Asker, fetch: Fetch<Value>): Promise<Entry<Value>> {
       if (!fresh(key) && !fetches.has(key)) await reads.run(key, () => readShared(key));
       return fresh(key) ?? refresh(key, asker, fetch);

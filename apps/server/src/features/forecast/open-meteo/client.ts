@@ -27,7 +27,7 @@ function planOf({ OPEN_METEO_KEY: key, OPEN_METEO_CALLS_PER_DAY: calls }: Foreca
 
 export interface OpenMeteoClient {
   terms: ProviderTerms;
-  ask(position: Position, query: Record<string, string | number>): Promise<OpenMeteoReply>;
+  ask(position: Position, query: Record<string, string | number | undefined>): Promise<OpenMeteoReply>;
 }
 
 export function openMeteoClient(
