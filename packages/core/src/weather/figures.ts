@@ -4,14 +4,22 @@ import { roundTo } from './units';
 
 type Read = (row: Hour) => number | null | undefined;
 
-/** Combines the known values. With none known the figure is `null`, never 0. */
+/** With less of a span known, its figure would mislead: the night's UV of 0 is not the day's highest. */
+const LEAST_KNOWN_SHARE = 2 / 3;
+
+/** Combines the known values. With too few known the figure is `null`, never 0. */
 const combining = (combine: (a: number, b: number) => number) => (rows: readonly Hour[], read: Read) => {
   let figure: number | null = null;
+  let knownHours = 0;
+  let allHours = 0;
   for (const row of rows) {
     const value = read(row);
-    if (typeof value === 'number') figure = figure === null ? value : combine(figure, value);
+    allHours += row.hours;
+    if (typeof value !== 'number') continue;
+    knownHours += row.hours;
+    figure = figure === null ? value : combine(figure, value);
   }
-  return figure;
+  return knownHours >= allHours * LEAST_KNOWN_SHARE ? figure : null;
 };
 
 export const highest = combining(Math.max);
@@ -26,9 +34,9 @@ export function total(rows: readonly Hour[], read: Read): number | null {
 }
 
 export function mean(rows: readonly Hour[], read: Read): number | null {
-  const known = rows.filter((row) => typeof read(row) === 'number');
-  const weighted = sum(known, (row) => (read(row) ?? 0) * row.hours);
-  return weighted === null ? null : roundTo(weighted / hoursIn(known));
+  const knownHours = sum(rows, (row) => (typeof read(row) === 'number' ? row.hours : null));
+  const weighted = sum(rows, (row) => (read(row) ?? 0) * row.hours);
+  return knownHours === null || weighted === null ? null : roundTo(weighted / knownHours);
 }
 
 /** The direction of the summed wind, so that 350° and 10° make north and a calm counts for little. */
