@@ -1,9 +1,11 @@
 import { runApp } from './src/app/run-app';
 import { createAuthClient } from './src/services/auth';
 import { createCommonServices } from './src/services/common-services';
+import { keepOfflineCopy } from './src/services/offline-copy';
 import { serverUrl } from './src/services/server-url';
 
 runApp({
   ...createCommonServices(serverUrl),
   auth: createAuthClient(serverUrl, () => import('react-native-passkeys')),
 });
+keepOfflineCopy();

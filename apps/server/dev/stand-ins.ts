@@ -5,6 +5,7 @@ import { createFakePushSender } from './fake-push-sender';
 import { sampleAirSource } from './weather/air-source';
 import { sampleForecastSource } from './weather/forecast-source';
 import { sampleNowcastSource } from './weather/nowcast-source';
+import { sampleWarningSource } from './weather/warning-source';
 import { sampleWebcam } from './webcam/sample-webcam';
 
 /** Adapters that need no key and no internet, for the dev server and the tests. */
@@ -14,6 +15,7 @@ export function createStandIns(now: Clock) {
     forecastSources: [sampleForecastSource(now)],
     airSource: sampleAirSource(now),
     nowcastSource: sampleNowcastSource(now),
+    warningSources: [sampleWarningSource(now)],
     webcams: sampleWebcam(now),
     pushSender: createFakePushSender(),
     mailer: createFakeMailer(),

@@ -2,6 +2,7 @@ import { type AirSource, realAirSource } from './features/air';
 import { type ForecastSource, realForecastSources } from './features/forecast';
 import { type NowcastSource, realNowcastSource } from './features/nowcast';
 import { createPushSender, type PushSender } from './features/push';
+import { realWarningSources, type WarningSource } from './features/warnings';
 import { realWebcamSources, type WebcamSources } from './features/webcams';
 import type { Clock } from './platform/clock';
 import type { Log } from './platform/log';
@@ -15,6 +16,7 @@ interface Sources {
   forecastSources: ForecastSource[];
   airSource: AirSource;
   nowcastSource: NowcastSource;
+  warningSources: WarningSource[];
   webcams: WebcamSources;
 }
 
@@ -31,6 +33,7 @@ export async function realSources(settings: Settings, log: Log): Promise<Sources
   return {
     forecastSources: realForecastSources(settings, get, log),
     airSource: realAirSource(settings, get),
+    warningSources: realWarningSources(settings, get, log),
     webcams: realWebcamSources(settings, userAgent, log),
     nowcastSource: realNowcastSource(settings, get),
   };

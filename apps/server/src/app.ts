@@ -7,6 +7,7 @@ import { createPlaces } from './features/places';
 import { createPush } from './features/push';
 import { createService } from './features/service';
 import { createSync } from './features/sync';
+import { createWarnings } from './features/warnings';
 import { createWebcams } from './features/webcams';
 import type { Database } from './platform/database';
 import { createApi } from './platform/http/api';
@@ -47,6 +48,7 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
   const forecasts = createForecast(platform, { places, providers, sources: adapters.forecastSources });
   const air = createAir(platform, { places, providers, source: adapters.airSource });
   const nowcast = createNowcast(platform, { places, providers, source: adapters.nowcastSource });
+  const warnings = createWarnings(platform, { places, providers, sources: adapters.warningSources });
   const webcams = createWebcams(platform, { places, sources: adapters.webcams });
 
   const { mailer, pushSender } = adapters;
@@ -65,7 +67,7 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
   if (webRoot) await server.register(serveWebApp, { root: webRoot, publicUrl });
   else server.setNotFoundHandler((_request, reply) => sendError(reply, notFound()));
 
-  const jobs: Jobs[] = [providers.jobs, accounts.jobs, sync.jobs, webcams.jobs];
-  return { server, metrics, jobs, features: { places, providers, forecasts, air, nowcast } };
+  const jobs: Jobs[] = [providers.jobs, warnings.jobs, accounts.jobs, sync.jobs, webcams.jobs];
+  return { server, metrics, jobs, features: { places, providers, forecasts, air, nowcast, warnings } };
 }
 export type App = Awaited<ReturnType<typeof buildApp>>;

@@ -4,6 +4,7 @@ import { accountSettings } from './features/accounts/settings';
 import { forecastSettings } from './features/forecast/settings';
 import { pushSettings } from './features/push/settings';
 import { summarySettings } from './features/summaries/settings';
+import { warningSettings } from './features/warnings/settings';
 import { webcamSettings } from './features/webcams/settings';
 import { mailSettings } from './platform/mail/settings';
 import { providerSettings } from './platform/providers/settings';
@@ -30,6 +31,7 @@ const SettingsSchema = v.pipe(
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'), 'info'),
     ...providerSettings,
     ...forecastSettings,
+    ...warningSettings,
     ...mailSettings,
     ...accountSettings,
     ...webcamSettings,

@@ -1,9 +1,10 @@
 import { LINKS } from '@weather/core';
 import type { InterfacePhrases } from '@weather/languages/en/interface/index';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
 import MainScreen from '../screens/main-screen';
 import PlaceLinkScreen from '../screens/place-link-screen';
 import type { Routes, ScreenProps } from '../screens/routes';
+import { lazy } from './lazy';
 
 interface ScreenEntry<Name extends keyof Routes> {
   path: string;
@@ -56,6 +57,11 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
     path: '/privacy',
     component: lazy(() => import('../screens/privacy-screen')),
     title: ({ account }) => account.privacy,
+  },
+  Timelapse: {
+    path: '/timelapse',
+    component: lazy(() => import('../screens/timelapse-screen')),
+    title: ({ webcam }) => webcam.timelapse,
   },
   Warnings: {
     path: '/official-warnings',

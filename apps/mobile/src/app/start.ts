@@ -2,7 +2,7 @@ import type { InterfacePhrases } from '@weather/languages/en/interface/index';
 import { preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
 import type { Services } from '../services/services';
 import { selectActivePlace } from '../state/active-place';
-import { loadPhrases } from '../state/phrase-books';
+import { loadFirstPhrases } from '../state/phrase-books';
 import { selectLang } from '../state/preferences';
 import { keepSessionStored } from '../state/session-persistence';
 import { openStore } from '../state/store';
@@ -21,7 +21,7 @@ export async function start(services: Services): Promise<Started> {
   const store = await openStore(services);
   const place = selectActivePlace(store.getState());
   const [phrases] = await Promise.all([
-    loadPhrases(selectLang(store.getState())),
+    loadFirstPhrases(selectLang(store.getState())),
     place && store.dispatch(restoreWeather(place)),
     keepSessionStored(store, services.secrets),
   ]);

@@ -9,6 +9,7 @@ export type Routes = {
   Language: undefined;
   Credits: undefined;
   Warnings: undefined;
+  Timelapse: undefined;
   SignIn: undefined;
   Passkeys: undefined;
   DeleteAccount: undefined;

@@ -1,4 +1,4 @@
-import type { Lang } from '@weather/core';
+import { LANGS, type Lang } from '@weather/core';
 import type { InterfacePhrases } from '@weather/languages/en/interface/index';
 
 /** Each is a file of its own on the web, so that only the language in use is fetched. */
@@ -10,3 +10,6 @@ const PHRASE_BOOKS: Record<Lang, () => Promise<{ phrases: InterfacePhrases }>> =
 };
 
 export const loadPhrases = async (lang: Lang) => (await PHRASE_BOOKS[lang]()).phrases;
+
+/** A browser that is offline may hold only the language that it last showed. */
+export const loadFirstPhrases = (lang: Lang) => loadPhrases(lang).catch(() => Promise.any(LANGS.map(loadPhrases)));

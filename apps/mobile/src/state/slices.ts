@@ -8,6 +8,7 @@ import { preferencesSlice, storedPreferences } from './preferences';
 import { savedPlacesSlice, storedSavedPlaces } from './saved-places';
 import { sessionSlice } from './session';
 import { storedSync, syncSlice } from './sync/progress';
+import { timelapseSlice } from './timelapse';
 import { weatherSlice } from './weather-cache';
 
 /** Each key is its slice's name. */
@@ -22,6 +23,7 @@ export const reducers = {
   savedPlaces: savedPlacesSlice.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
+  timelapse: timelapseSlice.reducer,
   weather: weatherSlice.reducer,
 };
 

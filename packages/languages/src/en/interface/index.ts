@@ -8,6 +8,7 @@ import { places } from './places';
 import { settings } from './settings';
 import { sun } from './sun';
 import { warnings } from './warnings';
+import { webcam } from './webcam';
 
 export const phrases = {
   terms,
@@ -20,5 +21,6 @@ export const phrases = {
   air,
   sun,
   account,
+  webcam,
 };
 export type InterfacePhrases = typeof phrases;

@@ -9,6 +9,7 @@ import { places } from './places';
 import { settings } from './settings';
 import { sun } from './sun';
 import { warnings } from './warnings';
+import { webcam } from './webcam';
 
 export const phrases: InterfacePhrases = {
   terms,
@@ -21,4 +22,5 @@ export const phrases: InterfacePhrases = {
   air,
   sun,
   account,
+  webcam,
 };
