@@ -53,7 +53,6 @@ export const summaryRoutes = defineRoutes({
     access: 'device',
     body: PushTargetSchema,
   },
-  deletePushToken: { method: 'DELETE', path: '/push-token', summary: 'Stops pushes to this device', access: 'device' },
   resumeEmail: { method: 'DELETE', path: '/account/bounce', summary: 'Turns email on again after a bounce' },
   unsubscribePage: { ...unsubscribeLink, method: 'GET', summary: 'A page that asks whether to stop the emails' },
   unsubscribe: { ...unsubscribeLink, method: 'POST', summary: 'Stops the emails in one click (RFC 8058)' },

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { PushPlatformSchema } from '../api/service';
+import type { Lang } from '../lang';
 import { localDate, shortText } from './fields';
 import { PlaceIdSchema } from './place';
 import { ScheduleKindSchema } from './schedule';
@@ -23,7 +24,7 @@ export type PushData = v.InferOutput<typeof PushDataSchema>;
 export interface PushMessage {
   notification: { title: string; body: string };
   data: PushData;
-  lang: string;
+  lang: Lang;
   /** A push replaces an earlier one with the same id. */
   collapseId: string;
 }

@@ -2,7 +2,7 @@ import { routes } from '@weather/core';
 import { HttpError, invalidRequest } from '../../platform/http/errors';
 import type { Platform } from '../../platform/platform';
 import type { PushSender } from './push-sender';
-import { deleteToken, saveToken } from './tokens';
+import { saveToken } from './tokens';
 
 export type { PushOutcome, PushSender } from './push-sender';
 export { createPushSender } from './real-sender';
@@ -16,5 +16,4 @@ export function createPush({ api, db, now }: Platform, { pushSender }: { pushSen
     if (!pushSender.accepts(target)) throw invalidRequest(`token is not one that ${target.platform} push gives out.`);
     return saveToken(db, caller.deviceId, target, now());
   });
-  api.handle(routes.deletePushToken, ({ caller }) => deleteToken(db, caller.deviceId));
 }

@@ -13,7 +13,7 @@ export const saveToken = (db: Database, deviceId: string, target: PushTarget, no
       .forUpdate()
       .executeTakeFirst();
     if (!device) return;
-    await deleteToken(trx, deviceId);
+    await trx.deleteFrom('push_tokens').where('device_id', '=', deviceId).execute();
     await trx
       .insertInto('push_tokens')
       .values(row)
@@ -21,11 +21,7 @@ export const saveToken = (db: Database, deviceId: string, target: PushTarget, no
       .execute();
   });
 
-export async function deleteToken(db: Database, deviceId: string): Promise<void> {
-  await db.deleteFrom('push_tokens').where('device_id', '=', deviceId).execute();
-}
-
-export interface DeadToken {
+interface DeadToken {
   token: string;
   since: number;
 }

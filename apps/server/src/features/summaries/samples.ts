@@ -1,14 +1,15 @@
-import { type Channel, completeMeasures, HOUR, routes } from '@weather/core';
+import { type Channel, completeMeasures, dateOf, HOUR, routes } from '@weather/core';
 import type { Database } from '../../platform/database';
 import type { Caller } from '../../platform/http/api';
 import { HttpError, notFound, rateLimited } from '../../platform/http/errors';
 import { createLimiter } from '../../platform/limits';
 import type { Platform } from '../../platform/platform';
+import { timeIn } from '../../platform/zones';
 import type { Courier, Recipient } from './courier';
 import type { SummaryNeeds } from './needs';
 import { requirePlace } from './schedules/routes';
 import { schedulesOf } from './schedules/store';
-import { dateAt, describedDate, timeAt, turnAfter } from './schedules/turns';
+import { describedDate, turnAfter } from './schedules/turns';
 import { subjectOf, type Writer } from './writer';
 
 const SENDS_AN_HOUR = 5;
@@ -47,7 +48,7 @@ export function handleSamples({ api, db, now }: Platform, { places }: SummaryNee
       measures: completeMeasures(draft),
     });
     return {
-      nextAt: timeAt(turn.at, timezone),
+      nextAt: timeIn(timezone, turn.at),
       notification: summary ? { title: summary.title, body: summary.body } : null,
     };
   });
@@ -61,7 +62,7 @@ export function handleSamples({ api, db, now }: Platform, { places }: SummaryNee
     const wait = sends.spend(caller.userId ?? caller.deviceId);
     if (wait) throw rateLimited(wait);
 
-    const date = describedDate(kind, dateAt(now(), schedule.timezone));
+    const date = describedDate(kind, dateOf(timeIn(schedule.timezone, now())));
     const summary = await writer.writeFor(network, subjectOf(schedule, date));
     if (!summary) throw new HttpError(503, 'unavailable', 'There is no forecast for that day just now.');
     const results = await Promise.all(

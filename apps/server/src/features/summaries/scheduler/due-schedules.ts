@@ -1,10 +1,7 @@
-import { HOUR } from '@weather/core';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
-import { type Timing, type Turn, turnAfter } from '../schedules/turns';
+import { type Timing, takeTurn } from '../schedules/turns';
 
-/** After an outage, a summary up to this late still goes out. */
-export const CATCH_UP_MS = 2 * HOUR;
 const BATCH_SIZE = 3000;
 const MAILBOX = '00000000-0000-0000-0000-000000000000';
 
@@ -25,15 +22,9 @@ async function lockDue(trx: Database, now: number): Promise<Group[]> {
   return rows;
 }
 
-/** The turn to deliver now, unless the ones missed are all too late, and the turn to come. */
-function turnsOf(group: Group, now: number): { due?: Turn; next: Turn } {
-  const first = turnAfter(Math.max(group.nextAt.getTime(), now - CATCH_UP_MS) - 1, group);
-  return first.at <= now ? { due: first, next: turnAfter(now, group) } : { next: first };
-}
-
 function moveOn(trx: Database, groups: Group[], now: number) {
   const moves = groups.map((group) => {
-    const { due, next } = turnsOf(group, now);
+    const { due, next } = takeTurn(group, group.nextAt.getTime(), now);
     return { ids: group.ids, next_at: new Date(next.at), due_at: due && new Date(due.at), local_date: due?.date };
   });
   return sql`

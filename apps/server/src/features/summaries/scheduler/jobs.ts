@@ -31,7 +31,7 @@ export function createSchedulerJobs(platform: Platform, needs: SummaryNeeds, wri
 
   const tasks: Jobs['tasks'] = {
     async [TICK](_payload, helpers) {
-      await enterDueSchedules(db, now(), () => helpers.addJob(TICK));
+      await enterDueSchedules(db, now(), () => helpers.addJob(TICK, {}));
       for (const carrier of await carriersWithWork(db, now())) await queueSend(helpers, carrier);
     },
     [FETCH_AHEAD]: (_payload, { abortSignal }) => fetchAhead(platform, needs, abortSignal),

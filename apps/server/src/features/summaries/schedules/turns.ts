@@ -1,5 +1,6 @@
-import { addDays, type LocalDate, type LocalTime, type ScheduleKind, type Weekday, weekdayOf } from '@weather/core';
+import { addDays, dateOf, HOUR, type LocalDate, type ScheduleKind, type Weekday, weekdayOf } from '@weather/core';
 import { Temporal } from 'temporal-polyfill';
+import { timeIn } from '../../../platform/zones';
 
 export interface Timing {
   localTime: string;
@@ -13,14 +14,8 @@ export interface Turn {
   date: LocalDate;
 }
 
-const inZone = (instant: number, timezone: string) =>
-  Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timezone);
-
-export const dateAt = (instant: number, timezone: string): LocalDate =>
-  inZone(instant, timezone).toPlainDate().toString();
-
-export const timeAt = (instant: number, timezone: string): LocalTime =>
-  inZone(instant, timezone).toString({ timeZoneName: 'never', smallestUnit: 'second' });
+/** After an outage, a summary up to this late still goes out. */
+export const CATCH_UP_MS = 2 * HOUR;
 
 export const describedDate = (kind: ScheduleKind, deliveredOn: LocalDate) =>
   kind === 'today' ? deliveredOn : addDays(deliveredOn, 1);
@@ -36,9 +31,15 @@ function instantOn(date: LocalDate, { localTime, timezone }: Timing): number {
 
 /** The first turn after an instant, on a date that has not had one. */
 export function turnAfter(instant: number, timing: Timing, datesDone: readonly LocalDate[] = []): Turn {
-  for (let date = dateAt(instant, timing.timezone); ; date = addDays(date, 1)) {
+  for (let date = dateOf(timeIn(timing.timezone, instant)); ; date = addDays(date, 1)) {
     if (!timing.weekdays.includes(weekdayOf(date)) || datesDone.includes(date)) continue;
     const at = instantOn(date, timing);
     if (at > instant) return { at, date };
   }
+}
+
+/** For a schedule whose time has come: the turn to deliver, unless all that it missed are too late, and the next. */
+export function takeTurn(timing: Timing, dueAt: number, now: number): { due?: Turn; next: Turn } {
+  const first = turnAfter(Math.max(dueAt, now - CATCH_UP_MS) - 1, timing);
+  return first.at <= now ? { due: first, next: turnAfter(now, timing) } : { next: first };
 }
