@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import { createFakePush } from './fake-push';
 import '@expo/metro-runtime';
 import { isRunningInExpoGo } from 'expo';
 import { runApp } from '../src/app/run-app';
@@ -8,6 +10,7 @@ import { devServerUrl } from './server-url';
 
 runApp({
   ...createCommonServices(devServerUrl),
+  push: createFakePush(Platform.select({ ios: 'ios', android: 'android', default: 'web' })),
   auth: createAuthClient(devServerUrl, async () =>
     isRunningInExpoGo() ? noPasskeys : import('react-native-passkeys'),
   ),

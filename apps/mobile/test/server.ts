@@ -40,6 +40,7 @@ export const server = setupServer(
   reply(routes.nearestPlace, ({ query }) => ({ ...townAt(query), source: 'gps' })),
   reply(routes.placeById, ({ params }) => TOWNS.find(({ id }) => id === params.id) ?? refusal(404, 'not_found')),
   reply(routes.nearestWebcam, null),
+  reply(routes.schedules, []),
   reply(routes.account, FAKE_ACCOUNT),
   reply(routes.sync, async ({ request }) => ({ settings: null, ...(await request.json()) })),
   reply(routes.signOut, () => new Response(null, { status: 204 })),

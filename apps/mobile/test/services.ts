@@ -1,4 +1,5 @@
 import { createFakeAuth } from '../dev/fake-auth';
+import { createFakePush } from '../dev/fake-push';
 import { createFakeLocator, createFakePresence, createFakeStorage } from './fake-device';
 import { createFakeSecrets } from './fake-secrets';
 import { SERVER_URL } from './server';
@@ -10,6 +11,7 @@ export const createFakeServices = () => ({
   presence: createFakePresence(),
   readLocale: () => ({ languages: ['en-GB'], region: 'GB', temperatureUnit: null, uses24HourClock: true }),
   secrets: createFakeSecrets(),
+  push: createFakePush('ios', 'unasked'),
   auth: createFakeAuth(),
   share: jest.fn(async () => 'offered'),
 });

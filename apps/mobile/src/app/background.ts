@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useAccountUpkeep } from '../features/account/use-account-upkeep';
 import { usePlacesUpkeep } from '../features/places/use-places-upkeep';
+import { useSummariesUpkeep } from '../features/summaries/use-summaries-upkeep';
 import { useCapabilitiesUpkeep } from '../state/capabilities';
 import { watchDevice } from '../state/device';
 import { useAppDispatch } from '../state/hooks';
@@ -10,6 +11,7 @@ export function Background() {
   useCapabilitiesUpkeep();
   usePlacesUpkeep();
   useAccountUpkeep();
+  useSummariesUpkeep();
 
   // Last, so that the hooks above hear the first opening.
   const dispatch = useAppDispatch();

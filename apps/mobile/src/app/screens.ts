@@ -28,6 +28,12 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
     component: lazy(() => import('../screens/settings-screen')),
     title: ({ settings }) => settings.title,
   },
+  Notifications: {
+    path: LINKS.notifications,
+    component: lazy(() => import('../screens/notifications-screen')),
+    title: ({ summaries }) => summaries.title,
+    needsPlace: true,
+  },
   Language: {
     path: '/language',
     component: lazy(() => import('../screens/language-screen')),

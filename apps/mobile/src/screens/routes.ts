@@ -6,6 +6,7 @@ export type Routes = {
   PlaceLink: { id: string; date?: string };
   Places: undefined;
   Settings: undefined;
+  Notifications: undefined;
   Language: undefined;
   Credits: undefined;
   Warnings: undefined;

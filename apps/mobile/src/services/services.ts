@@ -2,6 +2,7 @@ import type { AuthClient } from './auth';
 import type { DeviceLocale } from './locale';
 import type { Locator } from './location';
 import type { Presence } from './presence';
+import type { Push } from './push';
 import type { SecretStore } from './secrets';
 import type { ShareLink } from './share';
 import type { Storage } from './storage';
@@ -16,4 +17,5 @@ export interface Services {
   share: ShareLink;
   secrets: SecretStore;
   auth: AuthClient;
+  push: Push;
 }

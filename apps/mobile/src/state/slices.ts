@@ -7,6 +7,9 @@ import { placesSlice, storedPlaces } from './places';
 import { preferencesSlice, storedPreferences } from './preferences';
 import { savedPlacesSlice, storedSavedPlaces } from './saved-places';
 import { sessionSlice } from './session';
+import { storedSummaryNotes, summaryNotesSlice } from './summaries/notes';
+import { pushSlice } from './summaries/push';
+import { schedulesSlice, storedSchedules } from './summaries/schedules';
 import { storedSync, syncSlice } from './sync/progress';
 import { timelapseSlice } from './timelapse';
 import { weatherSlice } from './weather-cache';
@@ -20,8 +23,11 @@ export const reducers = {
   locationStatus: locationStatusSlice.reducer,
   places: placesSlice.reducer,
   preferences: preferencesSlice.reducer,
+  push: pushSlice.reducer,
   savedPlaces: savedPlacesSlice.reducer,
+  schedules: schedulesSlice.reducer,
   session: sessionSlice.reducer,
+  summaryNotes: summaryNotesSlice.reducer,
   sync: syncSlice.reducer,
   timelapse: timelapseSlice.reducer,
   weather: weatherSlice.reducer,
@@ -33,5 +39,7 @@ export const storedSlices = [
   storedPlaces,
   storedPreferences,
   storedSavedPlaces,
+  storedSchedules,
+  storedSummaryNotes,
   storedSync,
 ];

@@ -6,6 +6,7 @@ import { common } from './common';
 import { forecast } from './forecast';
 import { places } from './places';
 import { settings } from './settings';
+import { summaries } from './summaries';
 import { sun } from './sun';
 import { warnings } from './warnings';
 import { webcam } from './webcam';
@@ -21,6 +22,7 @@ export const phrases = {
   air,
   sun,
   account,
+  summaries,
   webcam,
 };
 export type InterfacePhrases = typeof phrases;

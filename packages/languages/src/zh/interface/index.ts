@@ -7,6 +7,7 @@ import { common } from './common';
 import { forecast } from './forecast';
 import { places } from './places';
 import { settings } from './settings';
+import { summaries } from './summaries';
 import { sun } from './sun';
 import { warnings } from './warnings';
 import { webcam } from './webcam';
@@ -22,5 +23,6 @@ export const phrases: InterfacePhrases = {
   air,
   sun,
   account,
+  summaries,
   webcam,
 };
