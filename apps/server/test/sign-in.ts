@@ -33,3 +33,13 @@ export async function signInByCode(url, smtp, email) {
   const { token } = await post('/auth/email/verify', { challengeId, code: codeIn(smtp.mailsTo(email).at(-1)) });
   return token;
 }
+
+/** The error's code, or `ok`. */
+export const outcomeOf = (response) => (response.statusCode < 300 ? 'ok' : response.json().error.code);
+
+/** How many of the responses had each outcome. */
+export async function tally(responses) {
+  const counts = {};
+  for (const outcome of (await Promise.all(responses)).map(outcomeOf)) counts[outcome] = (counts[outcome] ?? 0) + 1;
+  return counts;
+}

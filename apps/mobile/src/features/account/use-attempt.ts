@@ -16,7 +16,6 @@ const PROBLEMS: Record<string, keyof AccountPhrases['problems']> = {
   no_passkey: 'noPasskey',
   unknown_passkey: 'noPasskey',
   other_account: 'otherAccount',
-  passkey_failed: 'passkeyFailed',
   passkey_refused: 'passkeyFailed',
   passkey_exists: 'passkeyExists',
   too_many_passkeys: 'tooManyPasskeys',
@@ -41,7 +40,9 @@ export function useAttempt(whenUnreachable?: string) {
       return account.tryAgainAt(format.time(deviceTime(Math.ceil(freeAt / MINUTE) * MINUTE)));
     }
     const known = PROBLEMS[code];
-    return known ? account.problems[known] : (whenUnreachable ?? common.failures[failure.kind]);
+    if (known) return account.problems[known];
+    if (failure.kind === 'prompt') return account.problems.passkeyFailed;
+    return whenUnreachable ?? common.failures[failure.kind];
   }
 
   async function run<Data>(action: AuthThunk<Data>) {

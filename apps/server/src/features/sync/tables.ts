@@ -4,7 +4,7 @@ declare module '../../platform/tables' {
   interface Tables {
     synced_settings: {
       user_id: string;
-      units: Units;
+      units: Units | null;
       wind_unit: WindUnit | null;
       clock: ClockStyle | null;
       lang: Lang | null;

@@ -51,7 +51,7 @@ create table sign_in_limits (
 
 create table synced_settings (
   user_id uuid primary key references accounts on delete cascade,
-  units text not null,
+  units text,
   wind_unit text,
   clock text,
   lang text,
