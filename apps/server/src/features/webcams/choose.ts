@@ -1,6 +1,6 @@
 import { within } from '../../platform/within';
 import type { Camera } from './camera';
-import { PICTURE_DEADLINE_MS } from './pictures/fetch-picture';
+import { PICTURE_DEADLINE_MS } from './pictures/picture-fetcher';
 import type { Health, Still } from './pictures/sighting';
 import type { Watch } from './pictures/watch';
 
@@ -10,7 +10,7 @@ export const MOST_CANDIDATES = WAVE_SIZES.reduce((sum, size) => sum + size);
 
 /** A slower camera gives way for now. Its probe goes on, and serves the next caller. */
 const WAVE_PATIENCE_MS = 2000;
-const COMPARISON_PATIENCE_MS = 300;
+const COMPARISON_PATIENCE_MS = 1000;
 
 export interface Chosen {
   camera: Camera;

@@ -6,7 +6,7 @@ import type { OpenOperator } from '../camera';
 import type { WebcamSources } from '../sources';
 import { importCatalogue } from './import-catalogue';
 
-const TASK = 'import-webcams';
+const TASK = 'import_webcams';
 /** Under a day, so that the daily run finds yesterday's import due and a restart does not. */
 const DUE_AFTER_MS = 20 * HOUR;
 
