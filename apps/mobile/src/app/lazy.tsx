@@ -19,7 +19,7 @@ export function lazy<Props extends object>(load: () => Promise<{ default: Compon
         },
         (error) => settle({ error }),
       );
-    }, [load]);
+    }, []);
 
     if (error) throw error;
     return Loaded ? <Loaded {...props} /> : null;

@@ -1,7 +1,9 @@
 import { LANGUAGE_NAMES } from '@weather/languages/names';
 import Database from 'lucide-react-native/icons/database';
 import Languages from 'lucide-react-native/icons/languages';
+import { AccountRows } from '../features/account/account-rows';
 import { MeasureSettings } from '../features/settings/measure-settings';
+import { NotificationsRow } from '../features/summaries/notifications-row';
 import { usePhrases } from '../state/language';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
@@ -13,6 +15,7 @@ export default function SettingsScreen({ navigation: { navigate } }: ScreenProps
   return (
     <Screen title={settings.title}>
       <Section>
+        <NotificationsRow onPress={() => navigate('Notifications')} />
         <Row
           title={settings.language}
           value={LANGUAGE_NAMES[terms.lang]}
@@ -21,6 +24,7 @@ export default function SettingsScreen({ navigation: { navigate } }: ScreenProps
         />
       </Section>
       <MeasureSettings />
+      <AccountRows onOpen={(screen) => navigate(screen)} />
       <Section>
         <Row title={settings.credits} icon={Database} onPress={() => navigate('Credits')} />
       </Section>

@@ -10,12 +10,17 @@ export const refreshRequested = createAction('app/refreshRequested');
 /** The server answered 401 to this token. */
 export const tokenRefused = createAction<string>('app/tokenRefused');
 
-export function useOnEvent(events: readonly { type: string }[], callback: () => unknown): void {
+type ActionCreator = { type: string } & ((...args: never[]) => UnknownAction);
+
+export function useOnEvent<Event extends ActionCreator>(
+  events: readonly Event[],
+  callback: (action: ReturnType<Event>) => unknown,
+): void {
   const dispatch = useAppDispatch();
   const isWanted = useEffectEvent((action: UnknownAction) => events.some(({ type }) => type === action.type));
-  const onEvent = useEffectEvent(() => void callback());
+  const onEvent = useEffectEvent((action: UnknownAction) => void callback(action as ReturnType<Event>));
   useEffect(() => {
-    const listening = addListener({ predicate: (action) => isWanted(action), effect: () => onEvent() });
+    const listening = addListener({ predicate: (action) => isWanted(action), effect: (action) => onEvent(action) });
     return dispatch(listening) as unknown as UnsubscribeListener;
   }, [dispatch]);
 }

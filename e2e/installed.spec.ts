@@ -1,0 +1,60 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildServiceWorker } from '../scripts/build-service-worker';
+import { openApp } from './support/app';
+import { test as base, expect, WEB_ROOT } from './support/fixtures';
+
+/** Serves a copy of the build, so that a flow can release over it. */
+const test = base.extend({
+  serviceWorkers: 'allow',
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  siteOptions: async ({}, use) => {
+    const webRoot = await mkdtemp(join(tmpdir(), 'weather-release-'));
+    await cp(WEB_ROOT, webRoot, { recursive: true, filter: (path) => !/\.(gz|br)$/.test(path) });
+    await use({ webRoot });
+    await rm(webRoot, { recursive: true });
+  },
+});
+
+async function install(page, options?) {
+  await openApp(page, options);
+  await expect(page.getByTestId('week')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+}
+
+async function release(webRoot) {
+  const index = join(webRoot, 'index.html');
+  await writeFile(index, (await readFile(index, 'utf8')).replace('<body>', '<body id="new-release">'));
+  await buildServiceWorker(webRoot);
+}
+
+test('the installed app opens offline on the saved forecast, and on any other screen', async ({ page, context }) => {
+  await install(page, { lang: 'es' });
+  const devTools = await context.newCDPSession(page);
+  const { errors, manifest } = await devTools.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  expect(manifest.icons).toHaveLength(2);
+
+  await devTools.send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByTestId('week')).toBeVisible();
+  await page.goto('/settings');
+  await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+});
+
+test('a new release waits while the user types, and takes over at the next opening', async ({ page, siteOptions }) => {
+  await install(page);
+  await page.getByRole('button', { name: /Change place/ }).click();
+  await page.getByRole('textbox').fill('osl');
+
+  await release(siteOptions.webRoot);
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  const isWaiting = async () => (await navigator.serviceWorker.ready).waiting !== null;
+  await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
+  await expect(page.getByRole('textbox')).toHaveValue('osl');
+
+  await page.goto('/');
+  await expect(page.locator('#new-release').getByTestId('week')).toBeVisible();
+});
