@@ -1,7 +1,5 @@
-import type { Place } from '@weather/core';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { AirCard } from '../features/air/air-card';
 import { Forecast } from '../features/forecast/forecast';
@@ -11,27 +9,19 @@ import { PlaceHeader } from '../features/forecast/place-header';
 import { RainSoonCard } from '../features/forecast/rain-soon-card';
 import { useSky } from '../features/forecast/sky';
 import { LocationBanner } from '../features/places/location-banner';
+import { SummaryPrompt } from '../features/summaries/summary-prompt';
 import { SunCards } from '../features/sun/sun-cards';
 import { WarningBanner } from '../features/warnings/warning-banner';
 import { WarningCoverage } from '../features/warnings/warning-coverage';
+import { WebcamCard } from '../features/webcam/webcam-card';
 import { useActivePlace } from '../state/active-place';
 import { usePhrases } from '../state/language';
 import { useRefresh } from '../state/weather';
-import { CardBoundary } from '../ui/card-boundary';
+import { CardBoundaries } from '../ui/card-boundary';
 import { Columns } from '../ui/columns';
 import { IconButton } from '../ui/icon-button';
 import { SkyScreen } from '../ui/sky-screen';
 import type { ScreenProps } from './routes';
-
-/** What follows the forecast on a phone, and stands beside it on a tablet. */
-const FURTHER_CARDS: Record<string, ComponentType<{ place: Place }>> = {
-  RainSoonCard,
-  HazardsCard,
-  SunCards,
-  AirCard,
-  WarningCoverage,
-  ForecastCredit,
-};
 
 /** Browsers have no pull to refresh. */
 const HAS_REFRESH_BUTTON = Platform.OS === 'web';
@@ -63,10 +53,23 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
   );
 
   const urgent = (
-    <CardBoundary>
+    <CardBoundaries>
       <WarningBanner place={place} onOpen={() => navigation.navigate('Warnings')} />
       <LocationBanner />
-    </CardBoundary>
+      <SummaryPrompt />
+    </CardBoundaries>
+  );
+
+  const furtherCards = (
+    <CardBoundaries>
+      <RainSoonCard place={place} />
+      <WebcamCard place={place} onPlay={() => navigation.navigate('Timelapse')} />
+      <HazardsCard place={place} />
+      <SunCards place={place} />
+      <AirCard place={place} />
+      <WarningCoverage place={place} />
+      <ForecastCredit place={place} />
+    </CardBoundaries>
   );
 
   return (
@@ -74,11 +77,7 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
       <Columns
         key={place.id}
         first={<Forecast place={place} date={route.params?.date} urgent={urgent} />}
-        second={Object.entries(FURTHER_CARDS).map(([name, FurtherCard]) => (
-          <CardBoundary key={name}>
-            <FurtherCard place={place} />
-          </CardBoundary>
-        ))}
+        second={furtherCards}
       />
     </SkyScreen>
   );

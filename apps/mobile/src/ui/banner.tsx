@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingStart: space.lg,
     paddingEnd: space.xs,
-    borderRadius: radius.control,
+    borderRadius: radius.card,
   },
   body: {
     flex: 1,

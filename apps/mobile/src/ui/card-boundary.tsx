@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren } from 'react';
 import { Banner } from './banner';
 import { ErrorBoundary } from './error-boundary';
 import { useUiLabels } from './ui-context';
@@ -11,3 +11,7 @@ export function CardBoundary({ children }: PropsWithChildren) {
   );
   return <ErrorBoundary fallback={notice}>{children}</ErrorBoundary>;
 }
+
+/** Gives each child a boundary of its own. */
+export const CardBoundaries = ({ children }: PropsWithChildren) =>
+  Children.map(children, (card) => <CardBoundary>{card}</CardBoundary>);

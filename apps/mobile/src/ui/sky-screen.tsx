@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLLER_TAB_INDEX } from './scroller-tab-index';
 import { SkyTexture } from './sky-texture';
 import { type Sky, useTheme } from './theme';
 import { GUTTER, PAGE_MAX_WIDTH, useHasLargeText } from './use-layout';
@@ -17,22 +18,32 @@ interface Props {
   onRefresh(): void;
 }
 
+/** A dark sky fades early, so that dark cards stand out from it. */
+const DARK_SKY_DEPTH = 0.4;
+
 /** A page of cards on the sky. The header stays in view, unless large text needs the room. */
 export function SkyScreen({ sky, header, floating, isRefreshing, onRefresh, children }: PropsWithChildren<Props>) {
-  const { colors, skies } = useTheme();
+  const { dark, colors, skies } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isHeaderPinned = !useHasLargeText();
   const isFocused = useIsFocused();
   const [floatingHeight, setFloatingHeight] = useState(0);
   const foot = Math.max(bottom, GUTTER);
   return (
-    <LinearGradient role="main" testID={`sky-${sky}`} colors={skies[sky]} style={styles.fill}>
+    <LinearGradient
+      role="main"
+      testID={`sky-${sky}`}
+      colors={skies[sky]}
+      locations={[0, dark ? DARK_SKY_DEPTH : 1]}
+      style={styles.fill}
+    >
       {isFocused && <StatusBar style="light" />}
       <SkyTexture sky={sky} />
       <View style={[styles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>
         {isHeaderPinned && <View style={styles.page}>{header}</View>}
         <ScrollView
           testID="sky-scroll"
+          tabIndex={SCROLLER_TAB_INDEX}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.page, { paddingBottom: GUTTER + floatingHeight + foot }]}
           refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.onSky} />}

@@ -25,7 +25,8 @@ const LIGHT_COLORS = {
   scrim: 'rgba(9, 15, 28, 0.78)',
   onScrim: '#FFFFFF',
   onSky: '#FFFFFF',
-  skyPanel: 'rgba(6, 22, 56, 0.24)',
+  skyPanel: 'rgba(6, 22, 56, 0.2)',
+  skyLine: 'rgba(255, 255, 255, 0.16)',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -54,7 +55,8 @@ const DARK_COLORS: Record<ColorName, string> = {
   scrim: 'rgba(9, 15, 28, 0.78)',
   onScrim: '#FFFFFF',
   onSky: '#FFFFFF',
-  skyPanel: 'rgba(255, 255, 255, 0.09)',
+  skyPanel: 'rgba(255, 255, 255, 0.06)',
+  skyLine: 'rgba(255, 255, 255, 0.12)',
 };
 
 export type Sky = 'clear' | 'cloudy' | 'rain' | 'snow' | 'storm' | 'night' | 'cloudyNight';
@@ -72,7 +74,7 @@ const LIGHT_SKIES: Record<Sky, Gradient> = {
 };
 
 const DARK_SKIES: Record<Sky, Gradient> = {
-  clear: ['#0E3470', '#08122B'],
+  clear: ['#10397A', '#08122B'],
   cloudy: ['#25354F', '#0A1122'],
   rain: ['#172C47', '#080F20'],
   snow: ['#283B5E', '#0A1226'],
@@ -121,8 +123,8 @@ export const FLOATING_SHADOW = '0 4px 20px rgba(4, 14, 38, 0.28)';
 export const TYPE_SIZES = {
   caption: { fontSize: 13, lineHeight: 18, maxScale: 3 },
   body: { fontSize: 16, lineHeight: 22, maxScale: 3 },
-  heading: { fontSize: 19, lineHeight: 26, maxScale: 2.5 },
-  title: { fontSize: 23, lineHeight: 30, maxScale: 2 },
+  heading: { fontSize: 19, lineHeight: 26, maxScale: 2 },
+  title: { fontSize: 23, lineHeight: 30, maxScale: 1.7 },
   display: { fontSize: 88, lineHeight: 92, maxScale: 1.1 },
 } as const;
 export const WEIGHTS = { light: '200', regular: '400', medium: '600', bold: '700' } as const;

@@ -48,7 +48,7 @@ function Scene({ condition, night, colors }: { condition: Condition; night: bool
   return (
     <>
       <G transform={fall ? 'translate(0 -7)' : 'translate(0 5)'}>
-        {behind === 'sunOrMoon' && <SunOrMoon colors={colors} transform="translate(3 11) scale(0.62)" />}
+        {behind === 'sunOrMoon' && <SunOrMoon colors={colors} transform="translate(2 14) scale(0.62)" />}
         {behind === 'cloud' && <BackCloud colors={colors} />}
         <Cloud colors={colors} transform={behind === 'sunOrMoon' ? 'translate(15 11) scale(0.88)' : undefined} />
       </G>

@@ -15,10 +15,12 @@ import { useAir } from '../../state/weather';
 import { Card } from '../../ui/card';
 import { CreditLine } from '../../ui/credit-line';
 import { Gauge } from '../../ui/gauge';
-import { Missing } from '../../ui/missing';
+import { Loading, Skeleton } from '../../ui/skeleton';
+import { StatusCard } from '../../ui/status-card';
+import { Text } from '../../ui/text';
 import { PollenList } from './pollen-list';
 
-const READING_HEIGHT = 100;
+const READING_HEIGHT = 84;
 
 /** Each band takes the same length of the gauge, however many points of the index it holds. */
 function shareOfScale(scale: AirScale, index: number): number {
@@ -36,19 +38,22 @@ export function AirCard({ place }: { place: Place }) {
   const now = useNow();
   const hour = report && airAt(report, now);
 
-  if (!report || !hour) {
+  if (!hour && !failure && (!report || isRefreshing)) {
     return (
-      <Card testID="air" title={phrases.title} icon={Leaf}>
-        <Missing message={phrases.missing} isLoading={!failure && (!report || isRefreshing)} height={READING_HEIGHT} />
+      <Card title={phrases.title} icon={Leaf}>
+        <Loading>
+          <Skeleton height={READING_HEIGHT} />
+        </Loading>
       </Card>
     );
   }
+  if (!report || !hour) return <StatusCard testID="air" icon={Leaf} message={phrases.missing} />;
 
   const { scale, credit } = report;
   return (
     <Card testID="air" title={phrases.title} icon={Leaf} detail={phrases.scales[scale]}>
       {hour.index === null ? (
-        <Missing message={phrases.missing} isLoading={false} />
+        <Text>{phrases.missing}</Text>
       ) : (
         <Gauge
           value={format.number(Math.round(hour.index))}

@@ -1,5 +1,4 @@
 import type { Place } from '@weather/core';
-import { StyleSheet } from 'react-native';
 import { usePhrases } from '../../state/language';
 import { useForecast } from '../../state/weather';
 import { Card } from '../../ui/card';
@@ -12,7 +11,7 @@ export function ForecastCredit({ place }: { place: Place }) {
   const credit = useForecast(place).data?.credit;
   if (!credit) return null;
   return (
-    <Card testID="forecast-credit" style={styles.card}>
+    <Card testID="forecast-credit">
       <CreditLine label={phrases.source} credit={credit} />
       <Text size="caption" color="muted">
         {phrases.derived}
@@ -20,5 +19,3 @@ export function ForecastCredit({ place }: { place: Place }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: 0 } });

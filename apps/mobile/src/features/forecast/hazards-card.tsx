@@ -8,6 +8,7 @@ import {
   type LocalDate,
   type Place,
   rowsAhead,
+  spellsOf,
   todayAt,
 } from '@weather/core';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
@@ -30,10 +31,13 @@ const SIGNS: Record<Hazard, { icon: IconType; color: ColorName }> = {
   frost: { icon: Snowflake, color: 'low' },
 };
 
-/** One day with its hours, or else the list of days. */
-function whenOf(rows: readonly Hour[], today: LocalDate, { dayName, listed, span }: Wording): string {
-  const days = [...new Set(rows.map(dateOfRow))].map((date) => dayName({ date }, today));
-  return days.length === 1 ? `${days[0]} ${span(rows)}` : listed(...days);
+/** One day with its hours, or else the days, an unbroken run of them by its first and last. */
+function whenOf(rows: readonly Hour[], week: readonly LocalDate[], { dayName, listed, span }: Wording): string {
+  const nameOf = (date: LocalDate) => dayName({ date }, week[0] ?? date);
+  const dates = [...new Set(rows.map(dateOfRow))];
+  const runs = spellsOf(week, (date) => dates.includes(date)).map((run) => run.map(nameOf));
+  const days = listed(...runs.flatMap((names) => (names.length > 2 ? `${names[0]} – ${names.at(-1)}` : names)));
+  return dates.length === 1 ? `${days} ${span(rows)}` : days;
 }
 
 /** Gales, thunder, heat and frost in the week ahead, as our own forecast shows them. */
@@ -42,8 +46,8 @@ export function HazardsCard({ place }: { place: Place }) {
   const hourly = useForecast(place).data?.hourly ?? [];
   const now = useNow();
   const today = todayAt(hourly, now);
-  const afterWeek = addDays(today, FORECAST_DAYS);
-  const hazards = hazardsIn(rowsAhead(hourly, now).filter((row) => dateOfRow(row) < afterWeek));
+  const week = Array.from({ length: FORECAST_DAYS }, (_, index) => addDays(today, index));
+  const hazards = hazardsIn(rowsAhead(hourly, now).filter((row) => week.includes(dateOfRow(row))));
   if (hazards.length === 0) return null;
 
   return (
@@ -53,8 +57,8 @@ export function HazardsCard({ place }: { place: Place }) {
           <Icon size={24} {...SIGNS[hazard]} />
           <View style={styles.texts}>
             <Text>{wording.format.terms.hazards[hazard]}</Text>
-            <Text size="caption" weight="medium" color="muted">
-              {whenOf(rows, today, wording)}
+            <Text size="caption" color="muted">
+              {whenOf(rows, week, wording)}
             </Text>
           </View>
         </View>

@@ -40,8 +40,8 @@ export function PlaceHeader({ place, onChangePlace, children }: PropsWithChildre
   const provenance = useProvenance(place);
   const isStacked = useHasLargeText();
   return (
-    <View style={[styles.header, !isStacked && styles.inLine]}>
-      <View style={[styles.titles, !isStacked && styles.fill]}>
+    <View style={styles.header}>
+      <View style={isStacked ? styles.stacked : styles.inLine}>
         <View role="heading" aria-level={1} style={styles.heading}>
           <Touchable aria-label={listed(name, phrases.changePlace)} onPress={onChangePlace} style={styles.place}>
             {place.source === 'gps' && <Icon icon={Navigation} size={15} color="onSky" filled />}
@@ -51,23 +51,30 @@ export function PlaceHeader({ place, onChangePlace, children }: PropsWithChildre
             <Icon icon={ChevronDown} color="onSky" />
           </Touchable>
         </View>
-        <Text size="caption" color="onSky" style={styles.provenance}>
-          {provenance}
-        </Text>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
+      <Text size="caption" color="onSky" style={styles.provenance}>
+        {provenance}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
-  inLine: { flexDirection: 'row', alignItems: 'center' },
-  titles: { paddingStart: space.sm },
-  fill: { flex: 1 },
-  heading: { flexDirection: 'row' },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm, flexShrink: 1, borderRadius: radius.control },
+  header: { paddingTop: space.xs, paddingBottom: space.sm },
+  inLine: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  stacked: { flexDirection: 'column-reverse' },
+  heading: { flexDirection: 'row', flexShrink: 1 },
+  place: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
   name: { flexShrink: 1 },
-  provenance: { marginTop: -space.sm, pointerEvents: 'none' },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
+  provenance: { marginTop: -space.xs, paddingHorizontal: space.sm, pointerEvents: 'none' },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

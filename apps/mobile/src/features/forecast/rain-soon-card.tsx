@@ -1,10 +1,11 @@
 import { isWetQuarter, type Place, type Quarter, type RainSoon, rainSoon } from '@weather/core';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import { useNow } from '../../state/clock';
+import { usePhrases } from '../../state/language';
 import { useNowcast } from '../../state/weather';
 import { type Bar, BarChart } from '../../ui/bar-chart';
 import { Card } from '../../ui/card';
-import { Missing } from '../../ui/missing';
+import { StatusCard } from '../../ui/status-card';
 import { Text } from '../../ui/text';
 import { rainSoonSentence } from './rain-soon-sentence';
 import { useWording } from './wording';
@@ -31,20 +32,22 @@ function QuarterChart({ quarters }: Pick<RainSoon, 'quarters'>) {
 /** Left out where the provider has no quarter-hour data. */
 export function RainSoonCard({ place }: { place: Place }) {
   const { format, phrases } = useWording();
+  const { common } = usePhrases();
   const { data: nowcast, failure, isRefreshing } = useNowcast(place);
   const now = useNow();
   const mayBeCovered = nowcast ? nowcast.covered : failure !== undefined;
   if (!mayBeCovered) return null;
 
   const soon = nowcast && rainSoon(nowcast, now);
-  return (
-    <Card testID="rain-soon" title={phrases.nextTwoHours} icon={Umbrella}>
-      {soon ? (
+  if (soon && soon.change !== 'dry') {
+    return (
+      <Card testID="rain-soon" title={phrases.nextTwoHours} icon={Umbrella}>
         <Text>{rainSoonSentence(soon, format, phrases)}</Text>
-      ) : (
-        <Missing message={phrases.rainSoonMissing} isLoading={isRefreshing && !failure} />
-      )}
-      {soon && soon.change !== 'dry' && <QuarterChart quarters={soon.quarters} />}
-    </Card>
-  );
+        <QuarterChart quarters={soon.quarters} />
+      </Card>
+    );
+  }
+
+  const whyNot = isRefreshing && !failure ? common.loading : phrases.rainSoonMissing;
+  return <StatusCard testID="rain-soon" icon={Umbrella} message={soon ? phrases.staysDry : whyNot} />;
 }

@@ -76,9 +76,6 @@ function createWording(format: Formatter, phrases: ForecastPhrases) {
     span,
     rainIn,
     temperature: (celsius: Figure) => known(celsius, format.temperature) ?? GAP,
-    /** The chance, or the amount where the source gives no chance. */
-    rainFigure: ({ precipProbMax, precipMm }: Rain) =>
-      known(precipProbMax, format.percent) ?? known(precipMm, format.rain) ?? GAP,
     describe: (weather: Weather) =>
       listed(
         format.condition(weather.weatherCode, weather.isDay),

@@ -1,5 +1,6 @@
-import { canGiveAllClear, type Place, type WarningReport, warningsBetween } from '@weather/core';
+import { canGiveAllClear, type Place, type WarningReport, warningIn, warningsBetween } from '@weather/core';
 import { useNow } from '../../state/clock';
+import { useLang } from '../../state/language';
 import { type Saved, useWarnings } from '../../state/weather';
 
 /** How far the list of warnings can be trusted to be complete. */
@@ -16,8 +17,9 @@ function coverageOf({ data, failure, isOutdated }: Saved<WarningReport>, now: nu
 export function useOfficialWarnings(place: Place) {
   const saved = useWarnings(place);
   const now = useNow();
+  const lang = useLang();
   return {
-    warnings: warningsBetween(saved.data?.warnings ?? [], now),
+    warnings: warningsBetween(saved.data?.warnings ?? [], now).map((warning) => warningIn(lang, warning)),
     coverage: coverageOf(saved, now),
     refresh: saved.refresh,
   };

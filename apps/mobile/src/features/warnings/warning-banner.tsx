@@ -7,13 +7,13 @@ import { Icon } from '../../ui/icon';
 import { radius } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOfficialWarnings } from './use-official-warnings';
-import { usePeriod } from './use-period';
+import { useWarningTimes } from './use-warning-times';
 import { WarningSummary } from './warning-summary';
 
 /** The gravest warning, under the issuer's own name for it if the reader shares its language. */
 export function WarningBanner({ place, onOpen }: { place: Place; onOpen(): void }) {
   const { terms, warnings: phrases } = usePhrases();
-  const periodOf = usePeriod(place);
+  const { periodOf } = useWarningTimes(place);
   const [gravest, ...others] = useOfficialWarnings(place).warnings;
   if (!gravest) return null;
 

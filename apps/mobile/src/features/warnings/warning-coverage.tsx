@@ -1,10 +1,10 @@
 import type { Place } from '@weather/core';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import { usePhrases } from '../../state/language';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Text } from '../../ui/text';
+import { IconButton } from '../../ui/icon-button';
+import { StatusCard } from '../../ui/status-card';
 import { useOfficialWarnings } from './use-official-warnings';
 
 /** Says what the absence of a warning means here, and when those shown may be out of date. */
@@ -15,9 +15,11 @@ export function WarningCoverage({ place }: { place: Place }) {
 
   const isAllClear = coverage === 'complete';
   return (
-    <Card testID="warning-coverage" title={phrases.title} icon={isAllClear ? ShieldCheck : ShieldQuestionMark}>
-      <Text color={isAllClear ? 'text' : 'muted'}>{isAllClear ? phrases.none : phrases[coverage]}</Text>
-      {coverage === 'missing' && <Button variant="secondary" label={phrases.checkAgain} onPress={refresh} />}
-    </Card>
+    <StatusCard
+      testID="warning-coverage"
+      icon={isAllClear ? ShieldCheck : ShieldQuestionMark}
+      message={isAllClear ? phrases.none : phrases[coverage]}
+      action={coverage === 'missing' && <IconButton icon={RefreshCw} label={phrases.checkAgain} onPress={refresh} />}
+    />
   );
 }

@@ -8,17 +8,18 @@ import { ExternalLink } from '../../ui/external-link';
 import { Text, type TextProps } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useOfficialWarnings } from './use-official-warnings';
-import { usePeriod } from './use-period';
+import { useWarningTimes } from './use-warning-times';
 import { WarningSummary } from './warning-summary';
 
 /** The issuer's words, unchanged and only ever as text. */
 const IssuerText = (props: TextProps) =>
   props.children ? <Text selectable accessibilityLanguage={props.lang} {...props} /> : null;
 
-function WarningCard({ warning, period }: { warning: Warning; period: string }) {
+function WarningCard({ warning, place }: { warning: Warning; place: Place }) {
+  const { periodOf, issueTimeOf } = useWarningTimes(place);
   const { warnings: phrases } = usePhrases();
   const { lang, severity } = warning;
-  const detail = dotted(severity !== 'unknown' && phrases.severities[severity], period);
+  const detail = dotted(severity !== 'unknown' && phrases.severities[severity], periodOf(warning));
   return (
     <Card testID="warning" padded={false}>
       <WarningSummary title={warning.event} detail={detail} heading={2} lang={lang} />
@@ -38,22 +39,23 @@ function WarningCard({ warning, period }: { warning: Warning; period: string }) 
             <IssuerText lang={lang}>{warning.instruction}</IssuerText>
           </View>
         ) : null}
-        <View>
-          <Text size="caption" color="muted">
-            {phrases.issuedBy(warning.issuer)}
-          </Text>
-          <CreditLine credit={warning.credit} />
-          {warning.url ? <ExternalLink url={warning.url} label={phrases.original} /> : null}
-        </View>
+        <Text size="caption" color="muted">
+          {dotted(phrases.issuedBy(warning.issuer), issueTimeOf(warning))}
+        </Text>
+        <IssuerText size="caption" color="muted">
+          {warning.notice}
+        </IssuerText>
+        <CreditLine credit={warning.credit}>
+          {warning.url ? <ExternalLink size="caption" url={warning.url} label={phrases.original} /> : null}
+        </CreditLine>
       </View>
     </Card>
   );
 }
 
 export function WarningList({ place }: { place: Place }) {
-  const periodOf = usePeriod(place);
   const { warnings } = useOfficialWarnings(place);
-  return warnings.map((warning) => <WarningCard key={warning.id} warning={warning} period={periodOf(warning)} />);
+  return warnings.map((warning) => <WarningCard key={warning.id} warning={warning} place={place} />);
 }
 
 const styles = StyleSheet.create({ body: { gap: space.md, padding: space.lg } });

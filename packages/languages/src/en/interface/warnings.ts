@@ -1,6 +1,6 @@
 export const warnings = {
   title: 'Official warnings',
-  /** Each takes a day and a time, such as "Tue 14:00". */
+  /** Each takes "14:00" or "11 May 14:00". */
   until: (end: string) => `Until ${end}`,
   from: (start: string) => `From ${start}`,
   untilFurtherNotice: 'Until further notice',
@@ -11,7 +11,7 @@ export const warnings = {
   issuedBy: (issuer: string) => `Issued by ${issuer}`,
   original: 'Open the original warning',
   none: 'No official warnings are in force.',
-  notCovered: 'This app does not receive official warnings for this place. Check its weather service.',
+  notCovered: 'Official warnings are not available here. Check the local weather service.',
   missing: 'Official warnings could not be checked.',
   checking: 'Checking for official warnings…',
   checkAgain: 'Check again',

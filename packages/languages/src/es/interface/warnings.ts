@@ -11,7 +11,7 @@ export const warnings: WarningPhrases = {
   issuedBy: (issuer) => `Emitido por ${issuer}`,
   original: 'Abrir el aviso original',
   none: 'No hay avisos oficiales en vigor.',
-  notCovered: 'Esta app no recibe los avisos oficiales de este lugar. Consulta su servicio meteorológico.',
+  notCovered: 'Los avisos oficiales no están disponibles aquí. Consulta el servicio meteorológico local.',
   missing: 'No se pudieron consultar los avisos oficiales.',
   checking: 'Consultando los avisos oficiales…',
   checkAgain: 'Volver a consultar',

@@ -11,7 +11,7 @@ export const warnings: WarningPhrases = {
   issuedBy: (issuer) => `发布机构：${issuer}`,
   original: '查看预警原文',
   none: '目前没有生效的官方预警。',
-  notCovered: '本应用未接入此地的官方预警，请查询当地气象部门。',
+  notCovered: '无法提供此地的官方预警，请查询当地气象部门。',
   missing: '暂时无法查询官方预警。',
   checking: '正在查询官方预警…',
   checkAgain: '重新查询',

@@ -1,4 +1,4 @@
-import { dateOfRow, type Hour, type LocalDate, speedIn } from '@weather/core';
+import { dateOfRow, type LocalDate, speedIn } from '@weather/core';
 import { View } from 'react-native';
 import { Described } from '../../../ui/described';
 import { Text } from '../../../ui/text';
@@ -8,14 +8,7 @@ import { PointLabel } from '../point-label';
 import { RainFigure } from '../rain-figure';
 import { WindForce } from '../wind-force';
 import { GAP, known, useWording } from '../wording';
-import { type Bands, HOUR_SYMBOL_SIZE, type HourColumnLayout, isDry, isSpan, RAIN_BAR_HEIGHT } from './hours-layout';
-
-const FULL_BAR_MM_AN_HOUR = 2.5;
-
-function rainShare({ precipProb, precipMm, hours }: Hour): number {
-  if (precipProb !== null) return precipProb / 100;
-  return Math.min(1, Math.sqrt((precipMm ?? 0) / hours / FULL_BAR_MM_AN_HOUR));
-}
+import { type Bands, HOUR_SYMBOL_SIZE, type HourColumnLayout, isSpan, rainBarOf } from './hours-layout';
 
 interface Props extends HourColumnLayout {
   bands: Bands;
@@ -26,7 +19,7 @@ interface Props extends HourColumnLayout {
 
 export function HourColumn({ row, figures, width, y, bands, date, opensNextDay }: Props) {
   const styles = useStyles();
-  const { format, phrases, listed, named, describe, span, endTime, temperature, rainFigure } = useWording();
+  const { format, phrases, listed, named, describe, span, endTime, temperature } = useWording();
   const ownDate = dateOfRow(row);
   const label = listed(
     ownDate === date ? undefined : format.weekday(ownDate),
@@ -58,12 +51,8 @@ export function HourColumn({ row, figures, width, y, bands, date, opensNextDay }
         )}
       </View>
       <View style={[styles.rain, { height: bands.rain }]}>
-        {!isDry(row) && (
-          <>
-            <View style={[styles.bar, { height: rainShare(row) * RAIN_BAR_HEIGHT }]} />
-            <RainFigure text={rainFigure(figures)} />
-          </>
-        )}
+        <View style={[styles.bar, { height: rainBarOf(row) }]} />
+        <RainFigure rain={figures} />
       </View>
       <View style={[styles.centred, { height: bands.wind }]}>
         <WindForce force={figures.beaufort} fromDeg={row.windDirDeg} />

@@ -20,7 +20,7 @@ export function HoursMargin({ bands }: { bands: Bands }) {
   const styles = useStyles();
   return (
     <View style={[styles.margin, { paddingTop: bands.time + bands.symbol + bands.temperature }]}>
-      {BANDS.filter((band) => bands[band] > 0).map((band) => (
+      {BANDS.map((band) => (
         <View key={band} style={[styles.mark, { height: bands[band] }, band === 'rain' && styles.atFoot]}>
           <Icon icon={ICONS[band]} size={ICON_SIZE} />
         </View>

@@ -4,9 +4,10 @@ import { temperatureScale } from '../plot';
 import { labelRoomAt } from '../point-label';
 
 export const HOUR_SYMBOL_SIZE = 32;
-export const RAIN_BAR_HEIGHT = 24;
+const RAIN_BAR_HEIGHT = 28;
+const FULL_BAR_MM_AN_HOUR = 2.5;
 const LINE_HEIGHT = 32;
-const HOUR_WIDTHS = { '24h': 50, '12h': 58 };
+const LEAST_HOUR_WIDTHS = { '24h': 44, '12h': 54 };
 const SPAN_WIDTH = 66;
 
 export interface HourColumnLayout {
@@ -19,6 +20,14 @@ export interface HourColumnLayout {
   y: number | null;
 }
 
+export const isSpan = (row: Hour) => row.hours > 1;
+
+/** A bar's height shows the chance, or the amount where the source gives no chance. */
+export function rainBarOf({ precipProb, precipMm, hours }: Hour): number {
+  const share = precipProb === null ? Math.sqrt((precipMm ?? 0) / hours / FULL_BAR_MM_AN_HOUR) : precipProb / 100;
+  return Math.round(Math.min(share, 1) * RAIN_BAR_HEIGHT);
+}
+
 /** The heights of the bands that all columns share, from the top. */
 function bandsFor(rows: readonly Hour[], textScale: number) {
   const line = TYPE_SIZES.caption.lineHeight * textScale;
@@ -28,7 +37,7 @@ function bandsFor(rows: readonly Hour[], textScale: number) {
     time: hasSpans ? 2 * line : line,
     symbol: HOUR_SYMBOL_SIZE + space.sm,
     temperature: labelRoom + LINE_HEIGHT + (hasSpans ? labelRoom : space.sm),
-    rain: rows.every(isDry) ? 0 : RAIN_BAR_HEIGHT + line + space.xs,
+    rain: Math.max(...rows.map(rainBarOf)) + line + space.xs,
     wind: line + space.md,
     gusts: line + space.sm,
     humidity: line + space.sm,
@@ -36,13 +45,11 @@ function bandsFor(rows: readonly Hour[], textScale: number) {
 }
 export type Bands = ReturnType<typeof bandsFor>;
 
-export const isSpan = (row: Hour) => row.hours > 1;
-
-const LEAST_SHOWN_PERCENT = 10;
-
-/** Known to bring nothing worth a figure. An unknown hour is not dry. */
-export const isDry = ({ precipProb, precipMm }: Hour) =>
-  precipProb === null ? precipMm === 0 : precipProb < LEAST_SHOWN_PERCENT && !precipMm;
+/** Leaves half a column at the edge of the view, which shows that there is more to scroll to. */
+function hourWidthIn({ viewWidth, textScale, measures }: Room): number {
+  const wholeColumns = Math.floor(viewWidth / (LEAST_HOUR_WIDTHS[measures.clock] * textScale) - 0.5);
+  return viewWidth / (Math.max(wholeColumns, 1) + 0.5);
+}
 
 interface Room {
   /** Columns grow to fill this width when they are few. */
@@ -51,11 +58,12 @@ interface Room {
   measures: Measures;
 }
 
-export function layOutHours(rows: readonly Hour[], { viewWidth, textScale, measures }: Room) {
+export function layOutHours(rows: readonly Hour[], room: Room) {
+  const { viewWidth, textScale, measures } = room;
   const items = rows.map((row) => ({
     row,
     figures: summarise([row]),
-    width: (isSpan(row) ? SPAN_WIDTH : HOUR_WIDTHS[measures.clock]) * textScale,
+    width: isSpan(row) ? SPAN_WIDTH * textScale : hourWidthIn(room),
   }));
   const stretch = Math.max(1, viewWidth / items.reduce((sum, { width }) => sum + width, 0));
   const highs = items.map(({ figures }) => figures.maxC);

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useLayoutEffect, useRef } from 'react';
 import { Platform, ScrollView } from 'react-native';
+import { SCROLLER_TAB_INDEX } from '../../../ui/scroller-tab-index';
 import { useDirection } from '../../../ui/ui-context';
 
 interface Props {
@@ -29,7 +30,7 @@ export function HoursScroller({ label, subject, openAt, furthest, children }: Pr
       horizontal
       role="group"
       aria-label={label}
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      tabIndex={SCROLLER_TAB_INDEX}
       // A phone cannot scroll to where its content has not yet been laid out.
       onContentSizeChange={Platform.OS === 'web' ? undefined : open}
     >

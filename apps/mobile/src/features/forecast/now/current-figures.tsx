@@ -74,9 +74,16 @@ export function CurrentFigures({ current }: { current: Current }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  panel: { gap: space.xs, padding: space.sm + 1, borderRadius: radius.card, backgroundColor: colors.skyPanel },
+  panel: {
+    gap: space.xs,
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.skyLine,
+    borderRadius: radius.card,
+    backgroundColor: colors.skyPanel,
+  },
   inLine: { flexDirection: 'row' },
-  divider: { minWidth: 1, minHeight: 1, margin: 2, backgroundColor: colors.onSky, opacity: 0.2 },
+  divider: { minWidth: 1, minHeight: 1, margin: 2, backgroundColor: colors.skyLine },
   figure: { flexGrow: 1 },
   shrinking: { flexShrink: 1 },
   value: {

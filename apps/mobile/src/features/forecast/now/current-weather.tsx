@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Described } from '../../../ui/described';
 import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
 import { space, TYPE_SIZES } from '../../../ui/theme';
 import { GUTTER, useCardWidth } from '../../../ui/use-layout';
 import { WeatherSymbol } from '../../../ui/weather-symbol';
@@ -10,11 +11,13 @@ import { known, useWording } from '../wording';
 import { CurrentFigures } from './current-figures';
 
 const SYMBOL_MAX_SIZE = 124;
-const SYMBOL_SHARE_OF_WIDTH = 1 / 3;
+/** What "-20°" and the margins leave is the symbol's. */
+const TEMPERATURE_WIDTH = 195;
 
 export function CurrentWeather({ current, outlook }: { current: Current; outlook: ReactNode }) {
   const { format, phrases, listed, temperature } = useWording();
-  const symbolSize = Math.min(SYMBOL_MAX_SIZE, useCardWidth() * SYMBOL_SHARE_OF_WIDTH);
+  const spareWidth = Math.max(0, useCardWidth() - TEMPERATURE_WIDTH * useTextScale('display'));
+  const symbolSize = Math.min(SYMBOL_MAX_SIZE, spareWidth);
   const condition = format.condition(current.weatherCode, current.isDay);
   return (
     <View testID="current-weather" style={styles.card}>

@@ -24,7 +24,7 @@ interface Props extends DayProps {
 
 export const DayColumn = memo(function DayColumn({ plotHeight, highY, lowY, ...button }: Props) {
   const { day, today, isChosen } = button;
-  const { format, phrases, temperature, rainFigure } = useWording();
+  const { format, phrases, temperature } = useWording();
   const headHeight = columnHeadAt(useTextScale());
   return (
     <DayButton {...button} style={styles.column}>
@@ -47,7 +47,7 @@ export const DayColumn = memo(function DayColumn({ plotHeight, highY, lowY, ...b
         <PointLabel side="above" y={highY ?? plotHeight / 2} text={temperature(day.maxC)} />
         {lowY !== null && <PointLabel side="below" y={lowY} text={temperature(day.minC)} />}
       </View>
-      <View style={styles.rain}>{!isDry(day) && <RainFigure text={rainFigure(day)} />}</View>
+      <View style={styles.rain}>{!isDry(day) && <RainFigure rain={day} />}</View>
       <WindForce force={day.beaufort} fromDeg={day.windDirDeg} />
     </DayButton>
   );

@@ -11,7 +11,7 @@ import { DayButton, type DayProps, isDry } from './day-button';
 /** A day at a text size too large for seven columns. */
 export const DayRow = memo(function DayRow(props: DayProps) {
   const { day, today, isChosen } = props;
-  const { dayName, temperature, rainFigure } = useWording();
+  const { dayName, temperature } = useWording();
   return (
     <DayButton {...props} style={styles.day}>
       <View style={styles.line}>
@@ -26,7 +26,7 @@ export const DayRow = memo(function DayRow(props: DayProps) {
           {temperature(day.minC)}
         </Text>
         <View style={styles.line}>
-          {!isDry(day) && <RainFigure text={rainFigure(day)} />}
+          {!isDry(day) && <RainFigure rain={day} />}
           <WindForce force={day.beaufort} fromDeg={day.windDirDeg} />
         </View>
       </View>

@@ -8,8 +8,8 @@ import { useTheme } from '../../../ui/theme';
 import { useDirection } from '../../../ui/ui-context';
 import { curveThrough, LINE_WIDTH } from '../plot';
 
-/** gifted-charts leaves this much room above its highest value. */
-const CHART_HEADROOM = 9;
+/** gifted-charts draws this much above where its box begins. */
+const CHART_OVERHANG = 1;
 const BAND_OPACITY = 0.16;
 
 interface Column {
@@ -90,5 +90,5 @@ export const WeekLines = memo(function WeekLines({ columns, top, width, height }
 
 const styles = StyleSheet.create({
   lines: { position: 'absolute', width: '100%', overflow: 'hidden', pointerEvents: 'none' },
-  chart: { position: 'absolute', width: '100%', top: -CHART_HEADROOM },
+  chart: { position: 'absolute', width: '100%', top: CHART_OVERHANG },
 });
