@@ -10,6 +10,7 @@ import { Preview } from './preview';
 import { SendNowRow } from './send-now-row';
 import { TimeRow } from './time-row';
 import type { SummaryForm } from './use-summary-form';
+import { WeekdayPicker } from './weekday-picker';
 
 const ICONS = { today: Sunrise, tomorrow: Moon };
 

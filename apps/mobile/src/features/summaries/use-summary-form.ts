@@ -48,6 +48,7 @@ export function useSummaryForm() {
       }),
     );
     setProgress(outcome);
+    if (outcome === 'refused') setEdits(draft);
     if (outcome === 'saved' || outcome === 'savedHere') toast.success(phrases[outcome]);
   }
 
