@@ -13,7 +13,7 @@ export { realAirSource } from './open-meteo';
 export type { AirSource } from './source';
 
 /** The models behind it run once or twice a day. */
-const FRESH_MS = 3 * HOUR;
+const FRESH_MS = 2 * HOUR;
 
 interface Needs {
   places: PlaceDirectory;

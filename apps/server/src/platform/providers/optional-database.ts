@@ -4,6 +4,8 @@ import type { Platform } from '../platform';
 import { within } from '../within';
 
 const QUERY_DEADLINE_MS = 1000;
+/** Nobody waits for a probe, and each one that is given up keeps a connection. */
+const PROBE_DEADLINE_MS = 15_000;
 
 /** What the query gives, or `undefined` while the database is away. It never rejects. */
 export type TryQuery = <Result extends object>(query: (db: Database) => Promise<Result>) => Promise<Result | undefined>;
@@ -14,7 +16,11 @@ export function createTryQuery({ db, log }: Pick<Platform, 'db' | 'log'>): TryQu
 
   async function probe() {
     state = 'probing';
-    state = (await within(QUERY_DEADLINE_MS, sql`select 1`.execute(db))) ? 'present' : 'away';
+    const answer = await within(
+      PROBE_DEADLINE_MS,
+      sql`select from provider_cache, provider_quotas limit 0`.execute(db),
+    );
+    state = answer ? 'present' : 'away';
   }
 
   return async (query) => {
