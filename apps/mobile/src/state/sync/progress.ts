@@ -4,6 +4,7 @@ import { preferencesEdited, preferencesReplaced } from '../preferences';
 import { savedPlaceEdited } from '../saved-places';
 import { signedIn, signedOut } from '../session';
 import { stored } from '../stored';
+import type { RootState } from '../types';
 
 const ProgressSchema = v.object({
   /** Each is false from signing in until the guest's copy has met the account's. */
@@ -54,3 +55,6 @@ export const syncSlice = createSlice({
 });
 export const { settingsSynced, schedulesJoined, roundEnded } = syncSlice.actions;
 export const storedSync = stored(syncSlice, ProgressSchema);
+
+export const selectIsJoiningSchedules = ({ session, sync }: RootState) =>
+  session.account !== null && !sync.hasJoinedSchedules;

@@ -1,8 +1,9 @@
 import { routes } from '@weather/core';
 import { send } from '../send';
 import { accountRefreshed, selectAccount } from '../session';
+import { syncSchedules } from '../summaries/sync';
 import type { AppThunk } from '../types';
-import { roundEnded } from './progress';
+import { roundEnded, selectIsJoiningSchedules } from './progress';
 import { syncSettingsAndPlaces } from './settings-and-places';
 import { endGivenUpTokens, renewTokenDaily } from './tokens';
 
@@ -12,11 +13,22 @@ const refreshAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
   dispatch(accountRefreshed(data));
 };
 
+/** Runs steps side by side, each to its end, and says whether none failed. */
+const together =
+  (...steps: AppThunk<Promise<void>>[]): AppThunk<Promise<boolean>> =>
+  async (dispatch) => {
+    const outcomes = await Promise.allSettled(steps.map((step) => dispatch(step)));
+    return outcomes.every(({ status }) => status === 'fulfilled');
+  };
+
 const runRound = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
-  const steps = [endGivenUpTokens()];
-  if (selectAccount(getState())) steps.push(syncSettingsAndPlaces(), refreshAccount(), renewTokenDaily());
-  const outcomes = await Promise.allSettled(steps.map((step) => dispatch(step)));
-  const succeeded = outcomes.every(({ status }) => status === 'fulfilled');
+  const forAccount = selectAccount(getState()) ? [syncSettingsAndPlaces(), refreshAccount()] : [];
+  // Schedules take their units from the settings, and a step drops its reply if the token changes under it.
+  const succeeded = [
+    await dispatch(together(endGivenUpTokens(), ...forAccount)),
+    await dispatch(together(syncSchedules({ isFirst: selectIsJoiningSchedules(getState()) }))),
+    await dispatch(together(renewTokenDaily())),
+  ].every(Boolean);
   dispatch(roundEnded({ succeeded }));
   return succeeded;
 };
