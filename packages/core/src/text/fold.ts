@@ -1,4 +1,5 @@
 import { toAsciiDigits } from './digits';
+import { toSimplified } from './simplified';
 
 /** Letters that people type in a plainer form, and that no Unicode decomposition reaches. */
 const PLAINER: Record<string, string> = {
@@ -34,7 +35,7 @@ export function foldCharacter(character: string): string {
   let plain = folded.get(character);
   if (plain === undefined) {
     const bare = character.replace(IGNORED, '').normalize('NFKD').toLowerCase().replace(IGNORED, '');
-    plain = Array.from(toAsciiDigits(bare), (letter) => PLAINER[letter] ?? letter)
+    plain = Array.from(toAsciiDigits(bare), (letter) => PLAINER[letter] ?? toSimplified(letter))
       .join('')
       .replace(SEPARATOR, ' ')
       .normalize('NFC');
