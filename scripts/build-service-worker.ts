@@ -4,7 +4,7 @@ import { join, relative } from 'node:path';
 import { build } from 'esbuild';
 import { MOBILE } from './run';
 
-const NOT_FOR_THE_PAGE = /\.map$|^metadata\.json$/;
+const NOT_FOR_THE_PAGE = /\.map$|^(metadata\.json|service-worker\.js)$/;
 const HASH_IN_NAME = /[0-9a-f]{32}/;
 const LANGUAGE_FOLDER = /packages\/languages\/src\/([^/]+)\//;
 

@@ -67,10 +67,13 @@ const config: ExpoConfig = {
         data: [{ scheme: 'https', host: site.hostname }],
       },
     ],
+    // The template and the libraries ask for these, for abilities that we do not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.RECEIVE_BOOT_COMPLETED,
     ],
   },
   web: { favicon: './assets/favicon.png' },

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { DATA_SOURCES } from '../features/settings/data-sources';
 import { usePhrases } from '../state/language';
-import { Card } from '../ui/card';
 import { ExternalLink } from '../ui/external-link';
 import { Screen } from '../ui/screen';
+import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { space } from '../ui/theme';
 
@@ -11,14 +11,15 @@ export default function CreditsScreen() {
   const { settings } = usePhrases();
   return (
     <Screen title={settings.credits}>
-      {DATA_SOURCES.map(({ topic, links }) => (
-        <Card key={topic} title={settings.creditTopics[topic]} style={styles.card}>
-          <View style={styles.links}>
-            {links.map(({ name, url }) => (
-              <ExternalLink key={name} label={name} url={url} />
-            ))}
-          </View>
-        </Card>
+      {DATA_SOURCES.map(({ topic, sources }) => (
+        <Section key={topic} title={settings.creditTopics[topic]}>
+          {sources.map(({ label, url, licence }) => (
+            <View key={label} style={styles.source}>
+              <ExternalLink label={label} url={url} />
+              <ExternalLink {...licence} size="caption" color="muted" />
+            </View>
+          ))}
+        </Section>
       ))}
       <Text size="caption" color="muted" style={styles.note}>
         {settings.creditsNote}
@@ -28,7 +29,13 @@ export default function CreditsScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: space.xs },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  source: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
   note: { paddingHorizontal: space.lg },
 });

@@ -1,4 +1,6 @@
 import type { Place } from '@weather/core';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { MyLocationRow } from '../features/places/my-location-row';
 import { PlaceSearch } from '../features/places/place-search';
@@ -8,7 +10,7 @@ import { TownLists } from '../features/places/town-lists';
 import { chooseTown } from '../features/places/towns';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { usePhrases } from '../state/language';
-import { Button } from '../ui/button';
+import { IconButton } from '../ui/icon-button';
 import { Screen } from '../ui/screen';
 import type { ScreenProps } from './routes';
 
@@ -31,7 +33,12 @@ export default function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
   }
 
   const editButton = (
-    <Button variant="plain" label={isEditing ? places.done : places.edit} onPress={() => setEditing(!isEditing)} />
+    <IconButton
+      variant={isEditing ? 'primary' : 'secondary'}
+      icon={isEditing ? Check : Pencil}
+      label={isEditing ? places.done : places.edit}
+      onPress={() => setEditing(!isEditing)}
+    />
   );
   return (
     <Screen title={places.title} action={hasSaved && editButton}>

@@ -5,6 +5,7 @@ import { useNow } from '../../state/clock';
 import { useFormatter } from '../../state/language';
 import { useForecast } from '../../state/weather';
 import { Icon, type IconType } from '../../ui/icon';
+import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -24,7 +25,7 @@ interface Props {
 export function PlaceRow({ place, title, subtitle, icon, isActive, onPress, trailing }: Props) {
   const format = useFormatter();
   const { colors } = useTheme();
-  const { data } = useForecast(place);
+  const { data, failure } = useForecast(place);
   const now = useNow();
   const current = data && currentAt(data, now);
   const temperature = current?.tempC == null ? undefined : format.temperature(current.tempC);
@@ -49,6 +50,7 @@ export function PlaceRow({ place, title, subtitle, icon, isActive, onPress, trai
             {subtitle}
           </Text>
         </View>
+        {!data && !failure && <Skeleton width={88} height={30} />}
         {current && (
           <View style={styles.line}>
             <WeatherSymbol code={current.weatherCode} night={!current.isDay} size={36} />

@@ -6,6 +6,7 @@ import { editPreferences, selectLang } from '../../state/preferences';
 import { selectSavedPlaces } from '../../state/saved-places';
 import { send } from '../../state/send';
 import type { AppThunk, RootState } from '../../state/types';
+import { ensureReport } from '../../state/weather-cache';
 
 const RECENT_TOWNS = 4;
 
@@ -57,7 +58,10 @@ export const completeTowns = (): AppThunk<Promise<unknown>> => (dispatch, getSta
   return Promise.all(
     lacking.map(async (id) => {
       const { data: place } = await dispatch(fetchTown(id, lang));
-      if (place && lang === selectLang(getState())) dispatch(remember({ place, lang }));
+      if (!place || lang !== selectLang(getState())) return;
+      // So that it opens offline, like a town that was saved here.
+      if (!selectTown(getState(), id)) void dispatch(ensureReport('forecast', place));
+      dispatch(remember({ place, lang }));
     }),
   );
 };

@@ -1,29 +1,13 @@
-const CC_BY = { name: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' };
+const CC_BY = { label: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' };
+const MIT = { label: 'MIT', url: 'https://opensource.org/license/mit' };
+
+const source = (label: string, url: string, licence = CC_BY) => ({ label, url, licence });
+const OPEN_METEO = source('Open-Meteo.com', 'https://open-meteo.com/');
 
 /** Warnings and webcams come from many hands, so each is credited where it is shown. */
 export const DATA_SOURCES = [
-  {
-    topic: 'forecasts',
-    links: [
-      { name: 'Open-Meteo.com', url: 'https://open-meteo.com/' },
-      { name: 'MET Norway', url: 'https://www.met.no/en' },
-      CC_BY,
-    ],
-  },
-  {
-    topic: 'air',
-    links: [
-      { name: 'Copernicus Atmosphere Monitoring Service', url: 'https://atmosphere.copernicus.eu/' },
-      { name: 'Open-Meteo.com', url: 'https://open-meteo.com/' },
-      CC_BY,
-    ],
-  },
-  { topic: 'places', links: [{ name: 'GeoNames', url: 'https://www.geonames.org/' }, CC_BY] },
-  {
-    topic: 'symbols',
-    links: [
-      { name: 'Meteocons, Bas Milius', url: 'https://github.com/basmilius/meteocons' },
-      { name: 'MIT', url: 'https://opensource.org/license/mit' },
-    ],
-  },
+  { topic: 'forecasts', sources: [OPEN_METEO, source('MET Norway', 'https://www.met.no/en')] },
+  { topic: 'air', sources: [source('Copernicus (CAMS)', 'https://atmosphere.copernicus.eu/'), OPEN_METEO] },
+  { topic: 'places', sources: [source('GeoNames', 'https://www.geonames.org/')] },
+  { topic: 'symbols', sources: [source('Meteocons, Bas Milius', 'https://github.com/basmilius/meteocons', MIT)] },
 ] as const;
