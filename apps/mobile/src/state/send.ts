@@ -1,6 +1,7 @@
 import type { Route } from '@weather/core';
 import { type Input, type Reply, type RequestOptions, type Result, request } from '../services/http';
 import { clockCompared } from './clock';
+import { deviceChanged } from './device';
 import { tokenRefused } from './events';
 import type { AppThunk, RootState } from './types';
 
@@ -16,8 +17,11 @@ export const send =
   <R extends Route>(route: R, input: Input<R>, options?: SendOptions): AppThunk<Promise<Result<Reply<R>>>> =>
   async (dispatch, getState, { serverUrl }) => {
     const token = tokenFor(route, getState());
+    const { isOnline } = getState().device;
     const onServerTime = (time: number) => dispatch(clockCompared(time - Date.now()));
     const result = await request(serverUrl, route, input, { ...options, token, onServerTime });
+    // A system calls itself offline on a kind of network that it does not know.
+    if (!isOnline && !result.error) dispatch(deviceChanged({ isOnline: true }));
     if (token && result.error?.kind === 'refused' && result.error.status === 401) dispatch(tokenRefused(token));
     return result;
   };
