@@ -31,7 +31,7 @@ const ARABIC_ARTICLE = /^ال(?=...)/;
 
 const spellOutUmlauts = (name: string) => name.replace(/[äöü]/gi, '$&e');
 
-function useOf({ tag, informal }: TaggedName, homeLanguages: string[]): number {
+function taggedUse({ tag, informal }: TaggedName, homeLanguages: string[]): number {
   if (tag === 'abbr') return Use.code;
   const language = tag.replace(/-.*/, '');
   const isSpoken = [...PLACE_LANGS, ...homeLanguages].includes(language);
@@ -61,7 +61,7 @@ export function searchedNames(place: Named & { codes?: string[] }, label: string
   if (homeLanguages.includes('de')) add(spellOutUmlauts(readLabel(label, 'de')), Use.everyLanguage);
   for (const tagged of place.tagged) {
     const isCode = place.codes && INITIALS.test(fold(tagged.name));
-    add(withoutDisambiguation(tagged.name), isCode ? Use.code : useOf(tagged, homeLanguages));
+    add(withoutDisambiguation(tagged.name), isCode ? Use.code : taggedUse(tagged, homeLanguages));
   }
   for (const name of place.untagged) if (!NOISE.test(name)) add(name, Use.alias);
   for (const name of EVERYDAY_NAMES[place.id] ?? []) add(name, Use.everyLanguage);

@@ -27,6 +27,17 @@ interface Branch {
 const NO_LETTER = -1;
 const ALPHABET_SIZE = 128;
 
+function firstRowWhere(first: number, end: number, holds: (row: number) => boolean): number {
+  let low = first;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (holds(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** Sorted names, walked as a trie by binary search. */
 export class NameIndex {
   private readonly starts: Uint32Array;
@@ -49,19 +60,16 @@ export class NameIndex {
   oneTypoFrom(text: string, visit: Visit): void {
     let typed = this.root;
     for (let at = 0; at < text.length && typed.first < typed.end; at++) {
-      const letter = text.charCodeAt(at);
-      const isLast = at === text.length - 1;
-      this.visitAll(this.follow(typed, text, at + 1), visit);
-      if (!isLast) {
-        const swapped = this.step(this.step(typed, text.charCodeAt(at + 1)), letter);
-        this.visitAll(this.follow(swapped, text, at + 2), visit);
+      const [letter, rest, after] = [text.charAt(at), text.slice(at), text.slice(at + 1)];
+      const code = letter.charCodeAt(0);
+      this.visitAll(this.follow(typed, after), visit);
+      if (after) this.visitAll(this.follow(typed, after.charAt(0) + letter + after.slice(1)), visit);
+      for (const other of this.branchesOf(at === 0 ? this.alphabetOf(code) : typed)) {
+        if (this.letterAt(other.first, at) === code) continue;
+        this.visitAll(this.follow(other, rest), visit);
+        this.visitAll(this.follow(other, after), visit);
       }
-      for (const other of this.branchesOf(at === 0 ? this.alphabetOf(letter) : typed)) {
-        if (this.letterAt(other.first, at) === letter) continue;
-        this.visitAll(this.follow(other, text, at), visit);
-        this.visitAll(this.follow(other, text, at + 1), visit);
-      }
-      typed = this.step(typed, letter);
+      typed = this.follow(typed, letter);
     }
     for (const longer of this.branchesOf(typed)) this.visitAll(this.wholeNames(longer), visit);
   }
@@ -78,27 +86,24 @@ export class NameIndex {
 
   /** The first of the rows whose letter at this depth is the given one or a later one. */
   private seek(first: number, end: number, depth: number, letter: number): number {
-    let low = first;
-    let high = end;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.letterAt(middle, depth) < letter) low = middle + 1;
-      else high = middle;
+    return firstRowWhere(first, end, (row) => this.letterAt(row, depth) >= letter);
+  }
+
+  /** Below zero if the row sorts before the text, and zero if it goes on with it from this depth. */
+  private compare(row: number, depth: number, text: string): number {
+    for (let at = 0; at < text.length; at++) {
+      const difference = this.letterAt(row, depth + at) - text.charCodeAt(at);
+      if (difference !== 0) return difference;
     }
-    return low;
+    return 0;
   }
 
-  private step({ first, end, depth }: Branch, letter: number): Branch {
-    const start = this.seek(first, end, depth, letter);
-    const found = start < end && this.letterAt(start, depth) === letter;
-    return { first: start, end: found ? this.seek(start + 1, end, depth, letter + 1) : start, depth: depth + 1 };
-  }
-
-  private follow(from: Branch, text: string, start = 0): Branch {
-    let branch = from;
-    for (let at = start; at < text.length && branch.first < branch.end; at++)
-      branch = this.step(branch, text.charCodeAt(at));
-    return branch;
+  /** The rows of a branch that go on with the text. */
+  private follow({ first, end, depth }: Branch, text: string): Branch {
+    const start = firstRowWhere(first, end, (row) => this.compare(row, depth, text) >= 0);
+    const isPast = (row: number) => this.compare(row, depth, text) > 0;
+    const none = start === end || isPast(start);
+    return { first: start, end: none ? start : firstRowWhere(start, end, isPast), depth: depth + text.length };
   }
 
   private wholeNames({ first, end, depth }: Branch): Branch {
