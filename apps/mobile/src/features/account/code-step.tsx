@@ -1,11 +1,10 @@
 import { CODE_LENGTH, type SignIn } from '@weather/core';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { usePhrases } from '../../state/language';
 import type { Challenge } from '../../state/session';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { Text } from '../../ui/text';
 import { sendCode, signInWithCode } from './actions';
 import { CodeBoxes } from './code-boxes';
 import { ResendButton } from './resend-button';
@@ -43,7 +42,12 @@ export function CodeStep({ challenge, onSignedIn, onLeave }: Props) {
 
   return (
     <>
-      <EmptyState icon={MailCheck} title={phrases.checkMail} message={phrases.codeSentTo(challenge.email)} />
+      <Text size="heading" align="center" heading={2}>
+        {phrases.checkMail}
+      </Text>
+      <Text color="muted" align="center">
+        {phrases.codeSentTo(challenge.email)}
+      </Text>
       {!needsNewCode && (
         <CodeBoxes label={phrases.code} value={code} isInvalid={Boolean(checking.problem) && !code} onChange={enter} />
       )}

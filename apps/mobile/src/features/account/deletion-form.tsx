@@ -1,4 +1,4 @@
-import { type Account, fold } from '@weather/core';
+import type { Account } from '@weather/core';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { usePhrases } from '../../state/language';
@@ -39,7 +39,7 @@ export function DeletionForm({ account, onDeleted }: { account: Account; onDelet
       <Button
         label={phrases.deleteAccount}
         variant="danger"
-        disabled={fold(typed) !== fold(CONFIRMATION)}
+        disabled={typed.normalize('NFKC').trim().toUpperCase() !== CONFIRMATION}
         busy={isBusy}
         onPress={() => run(deleteAccount(), deleted)}
       />
