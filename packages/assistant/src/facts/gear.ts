@@ -1,0 +1,95 @@
+import { highest, hourOf, isWet, lowest, STRONG_WIND_FORCE } from '@weather/core';
+import type { Gear } from '@weather/languages/assistant/concepts';
+import type { Calendar } from '../spans/calendar';
+import type { Span } from '../spans/span';
+import { cloudCoverOf, skyFact, uvFact, windFact } from './atmosphere';
+import { chartOf } from './charts';
+import { type Answer, type Fact, factsOr, present } from './fact';
+import { fallChart, fallFact, howMuchFalls, tellsOfFall, wetnessOf } from './rain';
+import { extremeFact, feelOf, temperatureFact } from './temperature';
+
+type Need = 'yes' | 'maybe' | 'no';
+
+const UP_HOUR = 7;
+const BED_HOUR = 22;
+
+/** Nobody dresses for four in the morning unless they asked about it. */
+function feltRange(span: Span) {
+  const waking = span.rows.filter(({ time }) => hourOf(time) >= UP_HOUR && hourOf(time) < BED_HOUR);
+  const rows = waking.length > 0 && span.rows.length - waking.length !== 1 ? waking : span.rows;
+  return {
+    coldest: lowest(rows, (row) => row.feelsLikeC ?? row.tempC) ?? span.figures.minC,
+    warmest: highest(rows, (row) => row.feelsLikeC ?? row.tempC) ?? span.figures.maxC,
+  };
+}
+
+/** Grades a figure against the values from which it is a yes and a maybe. They may run upwards or downwards. */
+function graded(value: number | null, yes: number, maybe: number): Need | undefined {
+  if (value === null) return undefined;
+  const reaches = (limit: number) => (yes > maybe ? value >= limit : value <= limit);
+  if (reaches(yes)) return 'yes';
+  return reaches(maybe) ? 'maybe' : 'no';
+}
+
+const BY_LIKELIHOOD = { likely: 'yes', possible: 'maybe', unlikely: 'no', unknown: undefined } as const;
+const againstRain = (span: Span) => BY_LIKELIHOOD[wetnessOf('rain', span).likelihood];
+
+const NEEDS: Record<Gear, (span: Span) => Need | undefined> = {
+  umbrella: againstRain,
+  raincoat: againstRain,
+  coat: (span) => graded(feltRange(span).coldest, 10, 17),
+  gloves: (span) => graded(feltRange(span).coldest, 2, 6),
+  shorts: (span) => graded(feltRange(span).warmest, 22, 18),
+  sunscreen: ({ figures: { uvMax } }) => graded(uvMax && Math.round(uvMax), 5, 3),
+  sunglasses: (span) => (span.figures.isDay ? graded(cloudCoverOf(span), 40, 75) : 'no'),
+  watering: ({ figures }) => graded(figures.precipMm, 1, 5),
+  windscreen: ({ figures }) => graded(figures.minC, 0, 3),
+};
+
+export const needFor = (what: Gear, span: Span) => NEEDS[what](span);
+
+function reasonFor(what: Gear, span: Span, calendar: Calendar): Answer {
+  switch (what) {
+    case 'umbrella':
+    case 'raincoat': {
+      const isWindy = (span.figures.beaufort ?? 0) >= STRONG_WIND_FORCE;
+      return {
+        facts: [fallFact('rain', span, calendar)],
+        extras: present(isWindy && windFact(span)),
+        chart: fallChart('rain', span, calendar),
+      };
+    }
+    case 'sunscreen':
+      return { facts: present(uvFact(span)), chart: chartOf('uvIndex', span, calendar) };
+    case 'sunglasses':
+      return { facts: factsOr(skyFact(span, calendar), span.name) };
+    case 'watering':
+      return { facts: howMuchFalls('rain', span, calendar).facts };
+    case 'windscreen':
+      return { facts: present(extremeFact('low', span)) };
+    default:
+      return {
+        facts: factsOr(temperatureFact(span), span.name),
+        extras: [fallFact('rain', span, calendar)].filter(tellsOfFall),
+      };
+  }
+}
+
+/** Whether to take or do something, and the figure that says so. */
+export function answerGear(what: Gear, span: Span, calendar: Calendar): Answer {
+  const need = needFor(what, span);
+  if (!need) return { facts: factsOr(undefined, span.name) };
+  const reason = reasonFor(what, span, calendar);
+  return { ...reason, facts: [{ say: 'gear', what, need }, ...reason.facts] };
+}
+
+export function answerClothes(span: Span): Answer {
+  const { coldest, warmest } = feltRange(span);
+  if (coldest === null || warmest === null) return { facts: factsOr(undefined, span.name) };
+  const { likelihood } = wetnessOf('rain', span);
+  const umbrella: Fact = { say: 'gear', what: 'umbrella', need: likelihood === 'likely' ? 'yes' : 'maybe' };
+  return {
+    facts: [{ say: 'clothes', feel: feelOf((coldest + warmest) / 2) }, ...factsOr(temperatureFact(span), span.name)],
+    extras: present(isWet(likelihood) && umbrella),
+  };
+}

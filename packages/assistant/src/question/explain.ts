@@ -1,0 +1,66 @@
+import type { PlaceFinder } from '../look-ups';
+import type { Tokenised } from '../text/detect';
+import { typedBetween } from '../text/normalise';
+import { isUnexplained, plainSense, type Senses, type Token } from '../text/token';
+import { type Found, findListed } from './places/listed';
+import { findUnlisted } from './places/unlisted';
+import { type Word, wordsOf } from './places/words';
+import type { Mention } from './question';
+
+const PLACE: Senses = { place: plainSense() };
+const MOST_PLACES = 3;
+const LONGEST_QUOTED_NAME = 60;
+
+/** A guess is weak evidence that the question is about the weather. */
+const doubted = (senses: Senses): Senses =>
+  senses.subject ? { ...senses, subject: { ...senses.subject, weak: true } } : senses;
+
+/** Gives each unexplained word that is one slip from a listed one that word's senses. */
+export function mendTypos({ text, tokens, vocabulary }: Tokenised): Token[] {
+  return tokens.map((token) => {
+    const guess = isUnexplained(token) && vocabulary.typos.guess(text.plain.slice(token.start, token.end));
+    return guess ? { start: token.start, end: token.end, senses: doubted(guess) } : token;
+  });
+}
+
+const overlaps = (a: { start: number; end: number }, b: Found) => a.start < b.end && a.end > b.start;
+
+function mentionOf({ start, end, matches }: Found, { text }: Tokenised): Mention {
+  if (matches.length > 0) return { kind: 'listed', matches };
+  const typed = typedBetween(text, start, end).slice(0, LONGEST_QUOTED_NAME);
+  return { kind: 'unknown', name: typed.replace(/[^\p{L}\p{M}\p{N}]+$/u, '') };
+}
+
+/** An unknown name takes in the area beside it, so that the area's main city is not answered for. */
+function inOrder(listed: Found[], unlisted: Found[]): Found[] {
+  const found: Found[] = [];
+  for (const place of [...listed, ...unlisted].sort((a, b) => a.start - b.start)) {
+    const previous = found.at(-1);
+    const isOne =
+      previous && place.start - previous.end <= 1 && unlisted.includes(previous) !== unlisted.includes(place);
+    if (isOne) found.splice(-1, 1, { start: previous.start, end: place.end, matches: [] });
+    else found.push(place);
+  }
+  return found;
+}
+
+/** Finds the places in a question, and leaves one token for each. An exact name beats a guessed word. */
+export function explainPlaces(tokenised: Tokenised, mended: Token[], finder: PlaceFinder) {
+  const words = wordsOf(tokenised);
+  const listed = findListed(words, tokenised, finder);
+  const unexplained = new Set(mended.filter(isUnexplained).map(({ start }) => start));
+  const isLeft = (word: Word) => unexplained.has(word.start) && !listed.some((place) => overlaps(word, place));
+  const found = inOrder(listed, unexplained.size > 0 ? findUnlisted(words, isLeft, listed, tokenised, finder) : []);
+
+  const tokens: Token[] = [];
+  const places: Mention[] = [];
+  for (const token of mended) {
+    const place = found.find((candidate) => overlaps(token, candidate));
+    if (!place) tokens.push(token);
+    else if (tokens.at(-1)?.end !== place.end) {
+      tokens.push({ start: place.start, end: place.end, senses: PLACE });
+      places.push(mentionOf(place, tokenised));
+    }
+  }
+  return { tokens, places: places.slice(0, MOST_PLACES) };
+}

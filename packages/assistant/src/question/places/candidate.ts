@@ -1,0 +1,63 @@
+import type { PlaceMatch } from '../../look-ups';
+import type { Tokenised } from '../../text/detect';
+import { isStrong } from '../../text/token';
+import type { Word } from './words';
+
+/** Words that might be a place's name. */
+export interface Candidate {
+  words: Word[];
+  start: number;
+  end: number;
+  name: string;
+  cue: 'strong' | 'weak' | undefined;
+}
+
+const CITY = 100_000;
+const LARGE_CITY = 500_000;
+const TOWN = 30_000;
+const SHORTEST_UNCUED_NAME = 4;
+
+export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Candidate {
+  const { start, cueBefore } = words[0] as Word;
+  const { end, cueAfter } = words.at(-1) as Word;
+  const name = text.plain.slice(start, end);
+  const cues = [cueBefore, cueAfter, vocabulary.placeSpelling.cueIn(name)];
+  const weakCue = cues.some(Boolean) ? 'weak' : undefined;
+  return { words, start, end, name, cue: cues.some(isStrong) ? 'strong' : weakCue };
+}
+
+export const isOpen = ({ standing }: Word) => standing === 'unexplained' || standing === 'pieced';
+
+/** Everyday words are a place only with more to show for it: "in Nice", "Buenos Aires", "in Sun City", 成都. */
+function leastPopulationAmongKnownWords({ words, cue }: Candidate): number | undefined {
+  const isLong = words.length > 1;
+  if (words.every(({ standing }) => standing === 'time')) return undefined;
+  if (words.every(({ isCapitalised }) => isCapitalised) && (cue || isLong)) return 0;
+  if (words[0]?.isUnspaced) return words.every(({ standing }) => standing === 'minor') ? LARGE_CITY : undefined;
+  return cue === 'strong' || (cue && isLong) ? CITY : undefined;
+}
+
+/** How large a place must be for these words to be taken as its name. `undefined` if none is large enough. */
+export function leastPopulation(candidate: Candidate): number | undefined {
+  const { words, name, cue } = candidate;
+  if (name.length < 2) return undefined;
+  if (!words.some(isOpen)) return leastPopulationAmongKnownWords(candidate);
+  if (cue || words[0]?.isCapitalised) return 0;
+  if (!/^[a-z]/.test(name)) return name.length >= SHORTEST_UNCUED_NAME ? TOWN : CITY;
+  if (words.length > 1) return 0;
+  return name.length >= SHORTEST_UNCUED_NAME ? CITY : LARGE_CITY;
+}
+
+/** Rare spellings are noisy, so they need an unknown word and either a strong cue or a city. */
+export function isCredible({ words, cue, name }: Candidate, least: number, { population, alias }: PlaceMatch): boolean {
+  if (population < least) return false;
+  if (!alias) return true;
+  const isUnknown = words.some(({ standing }) => standing === 'unexplained');
+  return (
+    isUnknown &&
+    (population >= LARGE_CITY ||
+      (cue !== undefined && (population >= CITY || (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME))))
+  );
+}
+
+export const isWellKnown = ({ population }: PlaceMatch) => population >= CITY;

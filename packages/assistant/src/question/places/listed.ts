@@ -1,0 +1,101 @@
+import type { PlaceFinder, PlaceMatch } from '../../look-ups';
+import type { Tokenised } from '../../text/detect';
+import { typedBetween } from '../../text/normalise';
+import { type Candidate, candidateOf, isCredible, isOpen, leastPopulation } from './candidate';
+import type { Word } from './words';
+
+const MOST_WORDS = 5;
+const MOST_CHARACTERS = 10;
+const MOST_AREA_WORDS = 3;
+
+/** A stretch of the text that names a place. With no matches, the place is not where the text says it is. */
+export interface Found {
+  start: number;
+  end: number;
+  matches: PlaceMatch[];
+}
+
+interface Name extends Found {
+  spelling: string;
+  length: number;
+}
+
+export const isArea = ({ matches }: Found) => matches.some(({ kind }) => kind !== 'town');
+
+/** A name can start only where some word near it is unknown, or something points to it. */
+const mayStartName = (ahead: Word[]) =>
+  ahead[0]?.cueBefore ||
+  ahead[0]?.isCapitalised ||
+  ahead[0]?.isUnspaced ||
+  ahead.some((word) => isOpen(word) || word.cueAfter);
+
+/** Finds every listed place in a question, the longest names first. */
+export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFinder): Found[] {
+  const { text, vocabulary } = tokenised;
+  const { spellingsOf } = vocabulary.placeSpelling;
+
+  function lookUp(candidate: Candidate): Name | undefined {
+    const least = leastPopulation(candidate);
+    if (least === undefined) return undefined;
+    const { start, end } = candidate;
+    let rare: Name | undefined;
+    for (const spelling of spellingsOf(candidate.name)) {
+      const matches = finder.named(spelling).filter((match) => isCredible(candidate, least, match));
+      if (matches.length === 0) continue;
+      const name = { start, end, matches, spelling, length: candidate.words.length };
+      if (matches.some(({ alias }) => !alias)) return name;
+      rare ??= name;
+    }
+    return rare;
+  }
+
+  function nameAt(index: number): Name | undefined {
+    const ahead = words.slice(index, index + (words[index]?.isUnspaced ? MOST_CHARACTERS : MOST_WORDS));
+    if (!mayStartName(ahead)) return undefined;
+    for (let length = ahead.length; length > 0; length--) {
+      const name = lookUp(candidateOf(ahead.slice(0, length), tokenised));
+      if (name) return name;
+    }
+    return undefined;
+  }
+
+  /** "Portland, Maine". A small word ("or", "in", "me") is a state only in capitals or at the very end. */
+  function narrowedByArea(name: Name, index: number): Name | undefined {
+    for (let length = Math.min(MOST_AREA_WORDS, words.length - index); length > 0; length--) {
+      const area = candidateOf(words.slice(index, index + length), tokenised);
+      const isTelling =
+        area.words.some(isOpen) ||
+        index + length === words.length ||
+        /^\p{Lu}/u.test(typedBetween(text, area.start, area.end));
+      const matches = isTelling ? finder.named(name.spelling, area.name.replace(/^(.) (.)$/, '$1$2')) : [];
+      if (matches.length > 0) return { ...name, end: area.end, matches, length: name.length + length };
+    }
+    return undefined;
+  }
+
+  /** Two names with at most a cue between are one place if either is an area: 浙江杭州, "Paris in Texas". */
+  function joined(first: Name, second: Name): Name | undefined {
+    const between = tokenised.tokens.filter(({ start, end }) => start >= first.end && end <= second.start);
+    if (between.length > 1 || between.some(({ senses }) => !senses.placeCue || senses.and || senses.than))
+      return undefined;
+    if (!isArea(first) && !isArea(second)) return undefined;
+    const inSecond = finder.named(first.spelling, second.spelling);
+    const [town, matches] =
+      inSecond.length > 0 ? [first, inSecond] : [second, finder.named(second.spelling, first.spelling)];
+    const areTowns = [first, second].every((name) => name.matches[0]?.kind === 'town');
+    return matches.length === 0 && areTowns ? undefined : { ...town, start: first.start, end: second.end, matches };
+  }
+
+  const found: Name[] = [];
+  for (let index = 0; index < words.length;) {
+    const bare = nameAt(index);
+    const name = bare && (narrowedByArea(bare, index + bare.length) ?? bare);
+    index += name?.length ?? 1;
+    if (!name) continue;
+    const previous = found.at(-1);
+    const whole = previous && joined(previous, name);
+    if (whole) found.pop();
+    found.push(whole ?? name);
+  }
+  return found;
+}

@@ -1,0 +1,42 @@
+import { spellsOf } from '@weather/core';
+import type { PlaceFinder } from '../../look-ups';
+import type { Tokenised } from '../../text/detect';
+import { type Candidate, candidateOf, isWellKnown } from './candidate';
+import { type Found, isArea } from './listed';
+import type { Word } from './words';
+
+const SHORTEST_MISSPELT_NAME = 5;
+const LONGEST_NAME = 40;
+
+const touches = (a: { start: number; end: number }, b: { start: number; end: number }) =>
+  Math.abs(a.end - b.start) <= 1 || Math.abs(b.end - a.start) <= 1;
+
+function looksLikeName(run: Candidate, isOnlyRun: boolean, listed: Found[]): boolean {
+  const [first] = run.words;
+  if (run.name.length < (first?.isUnspaced ? 2 : 3)) return false;
+  const neighbour = listed.find((place) => touches(place, run));
+  // "Kenwood, California" is not Los Angeles, but "downtown Chicago" is Chicago.
+  if (neighbour)
+    return (
+      isArea(neighbour) && neighbour.matches[0]?.kind !== 'town' && (run.cue !== undefined || !!first?.isCapitalised)
+    );
+  if (first?.isCapitalised) return listed.length === 0 || run.cue !== undefined;
+  return listed.length === 0 && (run.cue === 'strong' || (run.cue === 'weak' && isOnlyRun));
+}
+
+/** Among the words that nothing explains, finds misspelt cities, and names that we do not have. */
+export function findUnlisted(
+  words: Word[],
+  isLeft: (word: Word) => boolean,
+  listed: Found[],
+  tokenised: Tokenised,
+  finder: PlaceFinder,
+): Found[] {
+  const runs = spellsOf(words, isLeft).map((run) => candidateOf(run, tokenised));
+  return runs
+    .filter((run) => looksLikeName(run, runs.length === 1, listed))
+    .map(({ start, end, name }) => {
+      const mayBeMisspelt = name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
+      return { start, end, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
+    });
+}

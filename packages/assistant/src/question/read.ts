@@ -1,0 +1,64 @@
+import type { Courtesy } from '@weather/languages/assistant/concepts';
+import type { AssistantLanguage } from '@weather/languages/assistant/language';
+import type { PlaceFinder } from '../look-ups';
+import type { Tokenised } from '../text/detect';
+import { isUnexplained, plainSense, type Token } from '../text/token';
+import { decide, isVetoed, type Standing } from './decide';
+import { explainPlaces, mendTypos } from './explain';
+import { forceTokenIn, holds, matterOf, measuresOf } from './matter';
+import type { Mention, Question } from './question';
+import { Cursor } from './time/cursor';
+import { joinNumbers } from './time/numbers';
+import { readTimes } from './time/read-times';
+
+/** One message, read without its conversation. */
+export type Reading = { language: AssistantLanguage } & (
+  | { standing: Extract<Standing, 'weather' | 'fragment'>; question: Question; isFollowUp: boolean; isWhole: boolean }
+  | { standing: 'courtesy'; courtesy: Courtesy }
+  | { standing: 'other' }
+);
+
+/** Of several, the one that most needs an answer. */
+const COURTESIES: Courtesy[] = ['help', 'farewell', 'thanks', 'greeting', 'agreement'];
+/** With no subject, more than this cannot be just a place's name. */
+const MOST_TOKENS_IN_A_NAME = 8;
+
+/** Most texts that are not ours are told so before any place is looked up. */
+function isPlainlyOther(tokens: readonly Token[]): boolean {
+  if (holds(tokens, 'subject')) return isVetoed(tokens) && !holds(tokens, 'placeCue');
+  return holds(tokens, 'offTopic') || tokens.filter(isUnexplained).length > MOST_TOKENS_IN_A_NAME;
+}
+
+/** "Here" beside a town ("here in Leeds") is that town, unless the two are compared. */
+function withHere(places: Mention[], tokens: readonly Token[]): Mention[] {
+  const isOwnPlace = holds(tokens, 'here') && (places.length === 0 || holds(tokens, 'than') || holds(tokens, 'more'));
+  return isOwnPlace ? [...places, { kind: 'here' }] : places;
+}
+
+export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
+  const { language } = tokenised.vocabulary;
+  const { plain } = tokenised.text;
+  const mended = mendTypos(tokenised);
+  if (isPlainlyOther(mended)) return { language, standing: 'other' };
+
+  const explained = explainPlaces(tokenised, mended, finder);
+  const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));
+  const force = forceTokenIn(tokens);
+  const timeTokens = tokens.map((token) => (token === force ? { ...token, senses: { filler: plainSense() } } : token));
+  const question: Question = {
+    ...matterOf(tokens),
+    whens: readTimes(timeTokens, plain, language.lexicon),
+    places: withHere(explained.places, tokens),
+    measures: measuresOf(tokens),
+    wantsReason: holds(tokens, 'why'),
+  };
+
+  const standing = decide(tokens, plain, question);
+  if (standing === 'other') return { language, standing };
+  if (standing === 'courtesy') {
+    const courtesy = COURTESIES.find((name) => tokens.some(({ senses }) => senses.courtesy?.name === name));
+    return { language, standing, courtesy: courtesy ?? 'help' };
+  }
+  const isFollowUp = holds(tokens, 'followUp') || tokens[0]?.senses.and !== undefined;
+  return { language, standing, question, isFollowUp, isWhole: !tokens.some(isUnexplained) };
+}

@@ -1,0 +1,50 @@
+import { type Cursor, leads, trails } from './cursor';
+import { dayAhead, OUT_OF_RANGE, type When } from './when';
+
+const MODIFIERS = ['next', 'last', 'this'] as const;
+type Modifier = (typeof MODIFIERS)[number];
+
+const takeModifier = (cursor: Cursor, side: typeof leads | typeof trails) =>
+  MODIFIERS.find((modifier) => cursor.take(modifier, side));
+
+function whichOne(cursor: Cursor, modifier: Modifier | undefined) {
+  if (modifier === 'last') return { week: -1 };
+  if (modifier !== 'next') return {};
+  return cursor.lexicon.nextMeansNextWeek ? { week: 1 } : { notToday: true };
+}
+
+/** "Friday", "next Friday", "el fin de semana que viene". */
+export function readWeekdays(cursor: Cursor): When | undefined {
+  const before = takeModifier(cursor, leads);
+  const weekday = cursor.take('weekday', ({ weak }) => !weak || before !== undefined);
+  const kind = weekday ? undefined : cursor.take('period')?.name;
+  const which = whichOne(cursor, takeModifier(cursor, trails) ?? before);
+  if (weekday) return { days: { kind: 'weekday', weekday: weekday.number - 1, ...which } };
+  return kind === 'weekend' || kind === 'workweek' ? { days: { kind, ...which } } : undefined;
+}
+
+/** "this morning", "tonight", and the second word of "heute Morgen". */
+export function readPart(cursor: Cursor): When | undefined {
+  const { day: dayBefore, weekday: weekdayBefore } = cursor.peek(-1);
+  const before = takeModifier(cursor, leads);
+  const { day } = cursor.peek();
+  const part = cursor.take('part');
+  if (!part || (part.weak && !before && !dayBefore && !weekdayBefore)) return undefined;
+  const modifier = takeModifier(cursor, trails) ?? before;
+  if (modifier === 'last') return OUT_OF_RANGE;
+  if (day && !part.weak) return { days: dayAhead(day.number), part: part.name };
+  return modifier === 'this' ? { days: dayAhead(0), part: part.name } : { part: part.name };
+}
+
+/** "tomorrow", "now", "yesterday". */
+export function readNamedTime(cursor: Cursor): When | undefined {
+  const { day, period } = cursor.peek();
+  cursor.position++;
+  const isPast = period?.name === 'past' && (!period.weak || cursor.tokens.some(({ senses }) => senses.pastTense));
+  if (isPast) return OUT_OF_RANGE;
+  if (day) return { days: dayAhead(day.number) };
+  if (!period || period.weak) return undefined;
+  const { name } = period;
+  if (name === 'dayAfter') return { daysLater: 1 };
+  return name === 'now' || name === 'soon' || name === 'later' ? { moment: name } : OUT_OF_RANGE;
+}

@@ -1,0 +1,91 @@
+import type { Lexicon } from '@weather/languages/assistant/lexicon';
+import type { Token } from '../../text/token';
+import { Cursor } from './cursor';
+import { type LinkedPiece, linkedPieces } from './pieces';
+import { type Days, OUT_OF_RANGE, type When } from './when';
+
+const MOST_TIMES = 4;
+
+/** Keeps a bare number where a neighbour makes it an hour ("7 tonight", "after 5") or a date ("3 to 5 March"). */
+function settle(piece: LinkedPiece, index: number, pieces: LinkedPiece[]): LinkedPiece[] {
+  if (!piece.isBare) return [piece];
+  const previous = pieces[index - 1];
+  const next = pieces[index + 1];
+  const partner = next && (next.role === 'until' || next.isAnother) && next.start - piece.end <= 1 ? next : undefined;
+  if (partner?.when.days?.kind === 'date') {
+    const day = (piece.when.clock?.minutes ?? 0) / 60;
+    return [{ ...piece, when: { days: { ...partner.when.days, day } } }];
+  }
+  const besidePart =
+    (previous?.when.part && previous.end === piece.start) || (next?.when.part && next.start - piece.end <= 2);
+  const besideClock =
+    (partner?.when.clock && (partner.role || !partner.isBare)) ||
+    (piece.isAnother && previous?.when.clock && !previous.isBare);
+  return piece.role || besidePart || besideClock ? [piece] : [];
+}
+
+/** Two ways of naming days that together name one: "Tuesday next week", "Monday the 5th", "the 5th of next month". */
+function narrow(a: Days, b: Days): Days | undefined {
+  if (b.kind === 'week' && (a.kind === 'weekday' || a.kind === 'weekend' || a.kind === 'workweek'))
+    return b.week === 0 ? a : { ...a, week: b.week };
+  if (a.kind === 'date' && b.kind === 'month') return { ...a, monthsAhead: b.monthsAhead };
+  if (b.kind === 'week' && b.week === 0 && a.kind === 'ahead' && a.count > 1) return a;
+  return (a.kind === 'date' || a.kind === 'outOfRange') && b.kind === 'weekday' ? a : undefined;
+}
+
+/** `undefined` if both fill the same field, and so are two times. */
+function combine(a: When, b: When): When | undefined {
+  if ((a.part && b.part && a.part !== b.part) || (a.clock && b.clock) || (a.ahead && b.ahead)) return undefined;
+  if (!a.days || !b.days) return { ...a, ...b };
+  const isRepeat = JSON.stringify(a.days) === JSON.stringify(b.days);
+  const days = isRepeat ? a.days : (narrow(a.days, b.days) ?? narrow(b.days, a.days));
+  return days && { ...a, ...b, days };
+}
+
+function extend(current: When, { when, role, isAnother }: LinkedPiece): When | undefined {
+  if (isAnother) return undefined;
+  if (current.until || role === 'until') {
+    const until = combine(current.until ?? {}, when);
+    return until && { ...current, until };
+  }
+  const combined = combine(current, role === 'from' ? { ...when, onwards: true } : when);
+  return combined ?? (current.onwards ? { ...current, until: when } : undefined);
+}
+
+function group(pieces: LinkedPiece[]): When[] {
+  const whens: When[] = [];
+  for (const piece of pieces) {
+    const current = whens.at(-1);
+    const extended = current && extend(current, piece);
+    if (extended) whens[whens.length - 1] = extended;
+    else whens.push(extend({}, { ...piece, isAnother: false }) as When);
+  }
+  return whens;
+}
+
+/** In "at 7:30 and 17:30 tomorrow", both are tomorrow and both are on the 24-hour clock. */
+function share(when: When, index: number, whens: When[]): When {
+  if (!when.part && !when.clock) return when;
+  const neighbours = [...whens.slice(0, index).reverse(), ...whens.slice(index + 1)];
+  const days = when.days ?? (when.until?.days ? undefined : neighbours.find((other) => other.days)?.days);
+  const isWholeDay =
+    when.clock && !when.clock.half && !when.part && neighbours.some((other) => other.clock?.half === 'day');
+  return { ...when, days, clock: isWholeDay && when.clock ? { ...when.clock, half: 'day' } : when.clock };
+}
+
+/** With a past tense, no time or a bare weekday lies behind us. "Today" and "tomorrow" stay what they are. */
+function inTense(whens: When[], tokens: readonly Token[]): When[] {
+  if (tokens.some(({ senses }) => senses.pastTense)) {
+    const looksBack = ({ days }: When) =>
+      (days?.kind === 'weekday' || days?.kind === 'weekend') && !days.notToday && !days.week;
+    return whens.length === 0 ? [OUT_OF_RANGE] : whens.map((when) => (looksBack(when) ? OUT_OF_RANGE : when));
+  }
+  const isPresent = whens.length === 0 && tokens.some(({ senses }) => senses.period?.name === 'now');
+  return isPresent ? [{ moment: 'now' }] : whens;
+}
+
+/** The times that a question names. Its numbers must be joined already. */
+export function readTimes(tokens: readonly Token[], plain: string, lexicon: Lexicon): When[] {
+  const pieces = linkedPieces(new Cursor(tokens, plain, lexicon)).flatMap(settle);
+  return inTense(group(pieces).slice(0, MOST_TIMES).map(share), tokens);
+}

@@ -1,0 +1,47 @@
+import type { DayPart } from '@weather/languages/assistant/concepts';
+
+/** `week` counts calendar weeks from this one. Without it, the coming weekday or weekend is meant. */
+export type Days =
+  | { kind: 'ahead'; first: number; count: number }
+  | { kind: 'weekday'; weekday: number; week?: number; notToday?: boolean }
+  | { kind: 'weekend' | 'workweek'; week?: number; notToday?: boolean }
+  | { kind: 'week'; week: number }
+  | { kind: 'month'; month?: number; monthsAhead?: number }
+  | CalendarDate
+  | { kind: 'outOfRange' };
+
+export interface CalendarDate {
+  kind: 'date';
+  day: number;
+  month?: number;
+  monthsAhead?: number;
+  year?: number;
+  /** Written in figures alone, so the day may be the month. */
+  maySwap?: boolean;
+}
+
+export interface Clock {
+  /** From midnight, as said: "quarter to one" is 45. */
+  minutes: number;
+  /** `day` is a time on the 24-hour clock. Left out, either half of the day may be meant. */
+  half?: 'am' | 'pm' | 'day';
+}
+
+/** A time as it was said. It is placed on the calendar only once the place is known. */
+export interface When {
+  days?: Days;
+  /** "the day after" */
+  daysLater?: number;
+  part?: DayPart;
+  clock?: Clock;
+  moment?: 'now' | 'soon' | 'later';
+  /** Minutes from now: a point if both are the same. */
+  ahead?: { from: number; to: number };
+  /** It only says where a span starts. */
+  onwards?: boolean;
+  until?: When;
+}
+
+export const dayAhead = (first: number): Days => ({ kind: 'ahead', first, count: 1 });
+export const OUT_OF_RANGE: When = { days: { kind: 'outOfRange' } };
+export const THIS_WEEK: When = { days: { kind: 'week', week: 0 } };

@@ -1,0 +1,60 @@
+import { hourOf } from '@weather/core';
+import type { Subject } from '@weather/languages/assistant/concepts';
+import { isActivity } from '../question/matter';
+import type { Matter } from '../question/question';
+import { dayAhead, THIS_WEEK, type When } from '../question/time/when';
+import { type Calendar, localTimeAt } from './calendar';
+
+const TODAY: When = { days: dayAhead(0) };
+const TOMORROW: When = { days: dayAhead(1) };
+const TONIGHT: When = { ...TODAY, part: 'night' };
+const NOW: When = { moment: 'now' };
+
+/** From this hour, what is left of today is not what anyone plans for. */
+const LATE_HOUR = 21;
+
+const USUAL_TIMES: Partial<Record<Subject, When>> = {
+  weather: NOW,
+  temperature: NOW,
+  hot: NOW,
+  cold: NOW,
+  feelsLike: NOW,
+  wind: NOW,
+  calm: NOW,
+  gusts: NOW,
+  humidity: NOW,
+  air: NOW,
+  frost: TONIGHT,
+  windscreen: TONIGHT,
+  stargazing: TONIGHT,
+  watering: { days: { kind: 'ahead', first: 0, count: 2 } },
+  warnings: THIS_WEEK,
+  high: TODAY,
+  low: TODAY,
+  sunset: TODAY,
+  daylight: TODAY,
+};
+
+/** The time that a question means when it names none. */
+export function usualTime({ subjects: [subject = 'weather'], ask, byDay }: Matter, calendar: Calendar): When {
+  if (subject === 'sunrise') return Date.parse(calendar.days[0]?.sunrise ?? '') < calendar.now ? TOMORROW : TODAY;
+  const usual = USUAL_TIMES[subject];
+  const searches = ask === 'when' || ask === 'stops' || ask === 'best' || ask === 'most';
+  if (byDay || (searches && usual !== TODAY)) return THIS_WEEK;
+  if (usual) return usual;
+  if (hourOf(localTimeAt(calendar, calendar.now)) < LATE_HOUR) return TODAY;
+  return isActivity(subject) || ['sun', 'uv', 'sunscreen', 'sunglasses', 'pollen'].includes(subject)
+    ? TOMORROW
+    : TONIGHT;
+}
+
+/** "Warmer tomorrow?" means warmer than today, and "is it getting warmer?" sets today against tomorrow. */
+export function timesToCompare(whens: When[]): When[] {
+  const [when = TOMORROW] = whens;
+  if (whens.length > 1) return whens;
+  const isToday = when.days
+    ? when.days.kind === 'ahead' && when.days.first === 0 && when.days.count === 1
+    : !when.daysLater;
+  if (!isToday) return [when, when.part === 'night' ? TONIGHT : TODAY];
+  return when.part || when.clock || when.ahead || (when.moment && when.moment !== 'now') ? [when, NOW] : [when];
+}

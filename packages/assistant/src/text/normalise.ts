@@ -1,0 +1,79 @@
+import { foldCharacter } from '@weather/core';
+
+/** A question in the form in which it is matched, with the way back to what was typed. */
+export interface PlainText {
+  typed: string;
+  /** Folded words parted by single spaces. Numbers keep their inner punctuation: 7:30, 12/3. */
+  plain: string;
+  /** For each character of `plain`, and for its end, the index in `typed`. */
+  origins: number[];
+  /** For each position in `plain`, whether a word may start or end there. */
+  edges: boolean[];
+}
+
+const SPACE = 32;
+const NUMBER_JOINERS: Record<string, string> = {
+  ':': ':',
+  '：': ':',
+  '.': '.',
+  '．': '.',
+  '/': '/',
+  '／': '/',
+  '-': '-',
+  '–': '-',
+  '~': '-',
+  '～': '-',
+};
+const SIGNS: Record<string, string> = { '°': ' ° ', '℃': ' ° c ', '℉': ' ° f ', '%': ' % ', '％': ' % ', '٪': ' % ' };
+
+export const isDigit = (code: number) => code >= 48 && code <= 57;
+const isNumeric = (code: number) => code >= 45 && code <= 58;
+
+/** Kana and Han characters, which are written without spaces. */
+export const isUnspaced = (code: number) => code >= 0x3005 && code <= 0x9fff;
+const isHangul = (code: number) => code >= 0xac00 && code <= 0xd7af;
+
+/** How much a character says, counted in letters of an alphabet. */
+export const weightOf = (code: number) => (isUnspaced(code) || isHangul(code) ? 2.5 : 1);
+
+const plainOf = (character: string) => SIGNS[character] ?? foldCharacter(character);
+const PLAIN_ASCII = Array.from({ length: 128 }, (_, code) => plainOf(String.fromCharCode(code)));
+
+function isEdge(before: number, after: number): boolean {
+  if (before === SPACE || after === SPACE || isUnspaced(before) || isUnspaced(after)) return true;
+  return isNumeric(before) !== isNumeric(after);
+}
+
+export function normalise(text: string): PlainText {
+  const typed = text.normalize('NFC');
+  const codes: number[] = [];
+  const origins: number[] = [];
+  let index = 0;
+  let last = SPACE;
+  for (const character of typed) {
+    const joiner = isDigit(last) && NUMBER_JOINERS[character];
+    const joinsNumber = joiner && isDigit(foldCharacter(typed.charAt(index + 1)).charCodeAt(0));
+    const letters = joinsNumber ? joiner : (PLAIN_ASCII[character.charCodeAt(0)] ?? plainOf(character));
+    for (let at = 0; at < letters.length; at++) {
+      const code = letters.charCodeAt(at);
+      if (code === SPACE && last === SPACE) continue;
+      codes.push(code);
+      origins.push(index);
+      last = code;
+    }
+    index += character.length;
+  }
+  if (last === SPACE) codes.pop();
+  else origins.push(index);
+
+  const edges = codes.map((code, at) => at === 0 || isEdge(codes[at - 1] as number, code));
+  edges.push(true);
+  return { typed, plain: String.fromCharCode(...codes), origins, edges };
+}
+
+/** Where the word that holds this position ends. */
+export const wordEnd = ({ edges }: PlainText, position: number) => edges.indexOf(true, position + 1);
+
+/** What was typed for a stretch of the plain text. */
+export const typedBetween = ({ typed, origins }: PlainText, start: number, end: number) =>
+  typed.slice(origins[start], origins[end]);

@@ -1,0 +1,67 @@
+import { fold } from '@weather/core';
+import type { Lexicon } from '@weather/languages/assistant/lexicon';
+import { alternativesOf, type Entry, entriesOf, itemsOf } from './notation';
+
+/** Longer names are looked up only as typed, since each word multiplies the spellings. */
+const MOST_INFLECTED_WORDS = 3;
+const MOST_SPELLINGS = 40;
+const SHORTEST_STEM = 2;
+
+interface Rewrite {
+  atEnd: boolean;
+  from: string;
+  to: string;
+}
+
+/** How a language inflects the names of places. */
+export interface PlaceSpelling {
+  /** What a typed name may be listed as, itself first. */
+  spellingsOf(name: string): string[];
+  /** The cue that is written as part of the name, as in "İzmir'de". */
+  cueIn(name: string): Entry | undefined;
+}
+
+const pairsOf = (words: string) =>
+  itemsOf(words)
+    .flatMap(alternativesOf)
+    .map((item) => item.split('>'));
+
+function fits(word: string, { atEnd, from }: Omit<Rewrite, 'to'>): boolean {
+  return word.length - from.length >= SHORTEST_STEM && (atEnd ? word.endsWith(from) : word.startsWith(from));
+}
+
+const rewritten = (word: string, { atEnd, from, to }: Rewrite) =>
+  atEnd ? word.slice(0, word.length - from.length) + to : to + word.slice(from.length);
+
+export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexicon): PlaceSpelling {
+  const nicknames = new Map(pairsOf(placeNicknames).map(([from = '', to = '']) => [fold(from), fold(to)]));
+  const affixes = entriesOf(placeCues)
+    .filter(({ form }) => form === 'prefix' || form === 'suffix')
+    .map((cue) => ({ cue, atEnd: cue.form === 'suffix', from: cue.plain, to: '' }));
+  const rewrites: Rewrite[] = [
+    ...affixes,
+    ...pairsOf(placeForms).map(([from = '', to = '']) => ({
+      atEnd: from.startsWith('-'),
+      from: fold(from),
+      to: fold(to),
+    })),
+  ];
+  const formsOf = (word: string) => [
+    word,
+    ...rewrites.filter((rule) => fits(word, rule)).map((rule) => rewritten(word, rule)),
+  ];
+
+  return {
+    cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
+    spellingsOf(name) {
+      const [first = '', ...rest] = name.split(' ');
+      // Dictation spells initials out: "n y c".
+      const joinedInitials = rest.length > 0 ? name.replace(/\b([a-z]) (?=[a-z]\b)/g, '$1') : name;
+      let spellings = rest.length < MOST_INFLECTED_WORDS ? formsOf(first) : [];
+      for (const word of rest)
+        spellings = spellings.flatMap((start) => formsOf(word).map((form) => `${start} ${form}`));
+      const all = new Set([name, joinedInitials, ...spellings.slice(0, MOST_SPELLINGS)]);
+      return Array.from(all, (spelling) => nicknames.get(spelling) ?? spelling);
+    },
+  };
+}

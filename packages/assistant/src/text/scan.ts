@@ -1,0 +1,96 @@
+import { isDigit, type PlainText, wordEnd } from './normalise';
+import { plainSense, type Senses, type Token, UNEXPLAINED } from './token';
+import type { Forms, Vocabulary } from './vocabulary';
+
+/** Makes one long phrase beat two short ones. */
+const TOKEN_COST = 0.4;
+/** Makes a listed word beat the same letters read as a stem and an affix. */
+const JOINT_COST = 0.5;
+/** Shorter words would turn up inside any long one. */
+const LEAST_COMPOUND_WEIGHT = 3;
+
+/** What the last token leaves room for: a new word, or within one, what may follow each kind of part. */
+const STATES = { newWord: 0, afterPrefix: 1, afterStem: 2, afterShortStem: 3 };
+const STATE_COUNT = 4;
+
+interface Step extends Token {
+  score: number;
+  previous: Step | undefined;
+}
+
+export interface Scan {
+  tokens: Token[];
+  /** About how many letters the tokens explain. */
+  score: number;
+}
+
+const isNumeral = (senses: Senses) => senses.number ?? senses.multiplier ?? senses.timeUnit ?? senses.clock;
+
+function digitSenses(digits: string): Senses {
+  const sense = plainSense(Number(digits));
+  return /^\d+$/.test(digits) ? { digits: sense, number: sense } : { digits: sense };
+}
+
+function tokensUpTo(last: Step | undefined): Token[] {
+  const tokens: Token[] = [];
+  for (let step = last; step?.previous; step = step.previous) tokens.push(step);
+  return tokens.reverse();
+}
+
+/** Cuts the text into the tokens that explain the most of it, by keeping the best way to reach each position. */
+export function scan(text: PlainText, { phrases, hasTails, language }: Vocabulary): Scan {
+  const { plain, edges } = text;
+  const best = new Array<Step | undefined>((plain.length + 1) * STATE_COUNT);
+  let previous: Step = { start: 0, end: 0, senses: UNEXPLAINED, score: 0, previous: undefined };
+  let start = 0;
+  let state = STATES.newWord;
+  best[0] = previous;
+
+  function reach(end: number, stateInWord: number, senses: Senses, gain: number) {
+    const next = plain[end] === ' ' ? end + 1 : end;
+    const slot = next * STATE_COUNT + (edges[end] ? STATES.newWord : stateInWord);
+    const score = previous.score + gain - (edges[end] ? 0 : JOINT_COST);
+    const rival = best[slot];
+    if (!rival || score > rival.score) best[slot] = { start, end, senses, score, previous };
+  }
+
+  function takePhrase({ stem, prefix, suffix }: Forms, end: number, weight: number) {
+    const gain = weight - TOKEN_COST;
+    const opensWord = state <= STATES.afterPrefix;
+    if (stem) {
+      const compounds = language.lexicon.compounds && (weight >= LEAST_COMPOUND_WEIGHT || isNumeral(stem));
+      if (opensWord || (compounds && state === STATES.afterStem))
+        reach(end, compounds ? STATES.afterStem : STATES.afterShortStem, stem, gain);
+    }
+    if (prefix && opensWord) reach(end, STATES.afterPrefix, prefix, gain);
+    if (suffix && (!opensWord || (state === STATES.newWord && edges[end]))) reach(end, state, suffix, gain);
+  }
+
+  function takeTail({ tail }: Forms, end: number, weight: number) {
+    if (tail) reach(end, STATES.afterShortStem, tail, weight - TOKEN_COST - JOINT_COST);
+  }
+
+  function takeUnlistedWord() {
+    const end = wordEnd(text, start);
+    if (isDigit(plain.charCodeAt(start))) return reach(end, state, digitSenses(plain.slice(start, end)), 0);
+    reach(end, state, UNEXPLAINED, 0);
+    if (!hasTails) return;
+    const head = { start, senses: UNEXPLAINED, score: previous.score, previous };
+    for (start += LEAST_COMPOUND_WEIGHT; start < end; start++) {
+      previous = { ...head, end: start };
+      phrases.match(text, start, takeTail);
+    }
+  }
+
+  for (let slot = 0; slot < plain.length * STATE_COUNT; slot++) {
+    const step = best[slot];
+    if (!step) continue;
+    previous = step;
+    start = Math.floor(slot / STATE_COUNT);
+    state = slot % STATE_COUNT;
+    phrases.match(text, start, takePhrase);
+    if (state === STATES.newWord) takeUnlistedWord();
+  }
+  const last = best[plain.length * STATE_COUNT];
+  return { tokens: tokensUpTo(last), score: last?.score ?? 0 };
+}

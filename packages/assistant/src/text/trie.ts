@@ -1,0 +1,57 @@
+import { type PlainText, weightOf, wordEnd } from './normalise';
+import { ANY_ENDING } from './notation';
+
+const CODES = 0x10000;
+const ROOT = 0;
+/** An ending that is merely allowed explains less than one that is listed. */
+const OPEN_ENDING_WEIGHT = 0.5;
+
+type Visit<Value> = (value: Value, end: number, weight: number) => void;
+
+/** Phrases by their characters. Nodes are numbers and all branches share one map, which keeps it small. */
+export class Trie<Value> {
+  private readonly branches = new Map<number, number>();
+  private readonly values: (Value | undefined)[] = [undefined];
+  private readonly openEndings: number[] = [ROOT];
+
+  /** The phrase's value, which `create` makes if it has none yet. */
+  ensure(phrase: string, create: () => Value): Value {
+    let node = ROOT;
+    for (let index = 0; index < phrase.length; index++) {
+      const key = node * CODES + phrase.charCodeAt(index);
+      const child = this.branches.get(key) ?? this.addNode(key);
+      if (phrase[index] === ANY_ENDING) this.openEndings[node] = child;
+      node = child;
+    }
+    const value = this.values[node] ?? create();
+    this.values[node] = value;
+    return value;
+  }
+
+  /** Visits every phrase that the text holds from `start`, with how much of the text it explains. */
+  match(text: PlainText, start: number, visit: Visit<Value>, from = ROOT, weightSoFar = 0) {
+    let node: number | undefined = from;
+    let weight = weightSoFar;
+    for (let position = start; node !== undefined; position++) {
+      const value = this.values[node];
+      if (value) visit(value, position, weight);
+      const open = this.openEndings[node];
+      if (open) {
+        const end = text.edges[position] ? position : wordEnd(text, position);
+        this.match(text, end, visit, open, weight + (end - position) * OPEN_ENDING_WEIGHT);
+      }
+      if (position === text.plain.length) return;
+      const code = text.plain.charCodeAt(position);
+      node = this.branches.get(node * CODES + code);
+      if (text.plain[position] !== ' ') weight += weightOf(code);
+    }
+  }
+
+  private addNode(key: number): number {
+    const node = this.values.length;
+    this.values.push(undefined);
+    this.openEndings.push(ROOT);
+    this.branches.set(key, node);
+    return node;
+  }
+}

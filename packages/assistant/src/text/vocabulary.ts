@@ -1,0 +1,99 @@
+import { commonWords } from '@weather/languages/assistant/common-words';
+import type { AssistantLanguage } from '@weather/languages/assistant/language';
+import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
+import { ANY_ENDING, type Entry, entriesOf, type Form } from './notation';
+import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
+import { isStrong, type Kind, namesTime, type Sense, type Senses } from './token';
+import { Trie } from './trie';
+import { Typos } from './typos';
+
+export type Forms = Record<Form, Senses | undefined>;
+
+/** A lexicon made ready for matching. */
+export interface Vocabulary {
+  language: AssistantLanguage;
+  phrases: Trie<Forms>;
+  hasTails: boolean;
+  typos: Typos;
+  placeSpelling: PlaceSpelling;
+}
+
+type List = [kind: Kind, words: Words, name?: string];
+
+const named = (kind: Kind, lists: Record<string, Words>) =>
+  Object.entries(lists).map(([name, words]): List => [kind, words, name]);
+
+function listsOf(lexicon: Lexicon): List[] {
+  return [
+    ...[lexicon, commonWords].flatMap((words): List[] => [
+      ...named('subject', words.topics),
+      ...named('unit', words.units),
+      ...named('courtesy', words.courtesies),
+      ['offTopic', words.offTopic],
+      ['filler', words.filler],
+    ]),
+    ...named('subject', { ...lexicon.gear, ...lexicon.activities }),
+    ...named('part', lexicon.parts),
+    ...named('timeUnit', lexicon.timeUnits),
+    ...named('period', lexicon.periods),
+    ...(Object.entries({ ...lexicon.asks, ...lexicon.links }) as List[]),
+    ['number', lexicon.numbers],
+    ['multiplier', lexicon.multipliers],
+    ['ordinal', lexicon.ordinals],
+    ['day', lexicon.days],
+    ['weekday', lexicon.weekdays],
+    ['month', lexicon.months],
+    ['holiday', lexicon.holidays],
+    ['namedHour', lexicon.namedHours],
+    ['clockShift', lexicon.clockShifts],
+    ['placeCue', lexicon.placeCues],
+    ['here', lexicon.here],
+  ];
+}
+
+/** An open-ended stem is also a plain one, which listed suffixes can follow, and a tail is also a word. */
+function variantsOf(entry: Entry): Entry[] {
+  const closed = entry.plain.endsWith(ANY_ENDING) ? [entry, { ...entry, plain: entry.plain.slice(0, -1) }] : [entry];
+  return entry.form === 'tail' ? closed.flatMap((tail) => [tail, { ...tail, form: 'stem' as const }]) : closed;
+}
+
+/** The first list of a kind to hold a phrase gives its meaning. A later one can only add a side. */
+function addSense(senses: Partial<Record<Kind, Sense>>, [kind, , name]: List, { number = 0, weak, trails }: Entry) {
+  const sense = senses[kind] ?? ({ name, number, weak, leads: false, trails: false } as Sense);
+  sense[trails ? 'trails' : 'leads'] = true;
+  senses[kind] = sense;
+}
+
+const isWorthGuessing = (senses: Senses) => !isStrong(senses.offTopic) && (senses.subject || namesTime(senses));
+
+function compile(language: AssistantLanguage): Vocabulary {
+  const phrases = new Trie<Forms>();
+  const words = new Map<string, Senses>();
+  let hasTails = false;
+  for (const list of listsOf(language.lexicon)) {
+    for (const entry of entriesOf(list[1]).flatMap(variantsOf)) {
+      const forms = phrases.ensure(entry.plain, () => ({
+        stem: undefined,
+        prefix: undefined,
+        suffix: undefined,
+        tail: undefined,
+      }));
+      const senses = forms[entry.form] ?? {};
+      forms[entry.form] = senses;
+      addSense(senses, list, entry);
+      hasTails ||= entry.form === 'tail';
+      if (entry.form === 'stem' && !/[ *]/.test(entry.plain)) words.set(entry.plain, senses);
+    }
+  }
+  const typos = new Typos();
+  for (const [word, senses] of words) if (isWorthGuessing(senses)) typos.add(word, senses);
+  return { language, phrases, hasTails, typos, placeSpelling: placeSpellingOf(language.lexicon) };
+}
+
+const compiled = new WeakMap<AssistantLanguage, Vocabulary>();
+
+export function vocabularyOf(language: AssistantLanguage): Vocabulary {
+  const vocabulary = compiled.get(language) ?? compile(language);
+  compiled.set(language, vocabulary);
+  return vocabulary;
+}

@@ -1,0 +1,36 @@
+import { type ChatReply, type ChatRequest, completeMeasures } from '@weather/core';
+import type { Understanding } from '../question/understand';
+import type { Plan } from '../reply/plan';
+import { FRESH_STARTS, followUps } from '../reply/suggestions';
+import { compose } from './compose';
+
+export function wordReply(
+  understood: Understanding,
+  { kind, passages, sides = [], chart }: Plan,
+  request: ChatRequest,
+): ChatReply {
+  const { language } = understood;
+  const asked = understood.kind === 'weather' ? understood : undefined;
+  const wanted = asked?.question.measures ?? {};
+  const scene = passages.find((passage) => passage.scene)?.scene;
+  const audience = {
+    language,
+    measures: { ...completeMeasures(request), ...wanted },
+    today: scene?.calendar.today,
+    namesScale: wanted.units !== undefined,
+  };
+  const namesPlaces = !!asked && (asked.question.places.length > 0 || !asked.isWhole);
+  const setting = { active: request.place, namesPlaces };
+  const suggestions = asked && sides[0] ? followUps(asked.question, sides[0]) : FRESH_STARTS;
+  return {
+    ...compose(passages, { ...audience, medium: 'written' }, setting),
+    speech: compose(passages, { ...audience, medium: 'spoken' }, setting).text,
+    lang: language.terms.lang,
+    kind,
+    topics: asked?.question.subjects ?? [],
+    dates: [...new Set(sides.flatMap(({ span }) => span.dates))].sort(),
+    place: scene?.place ?? null,
+    suggestions: suggestions.map((suggestion) => language.replies.suggestions[suggestion]),
+    chart,
+  };
+}

@@ -1,0 +1,42 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith } from '../../assistant/wording';
+import { counted, terms } from '../terms';
+
+const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
+  earlyHours: ['فجر اليوم', 'فجرًا'],
+  morning: ['صباح اليوم', 'صباحًا'],
+  midday: ['ظهر اليوم', 'ظهرًا'],
+  afternoon: ['بعد ظهر اليوم', 'بعد الظهر'],
+  evening: ['مساء اليوم', 'مساءً'],
+  night: ['الليلة', 'ليلًا'],
+  daytime: ['نهار اليوم', 'نهارًا'],
+};
+
+export const time: TimePhrases = {
+  now: 'الآن',
+  today: 'اليوم',
+  restOfToday: 'بقية اليوم',
+  tomorrow: 'غدًا',
+  weekdays: ['يوم الاثنين', 'يوم الثلاثاء', 'يوم الأربعاء', 'يوم الخميس', 'يوم الجمعة', 'يوم السبت', 'يوم الأحد'],
+  weekend: 'في عطلة نهاية الأسبوع',
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
+  at: (clock) => `عند الساعة ${clock}`,
+  between: (from, to) => `من ${from} إلى ${to}`,
+  dayAndHours: (day, hours) => `${day} ${hours}`,
+  dayRange: (first, last) => `من ${terms.weekdays[first]} إلى ${terms.weekdays[last]}`,
+  inMinutes: { few: 'بعد نحو # دقائق', other: 'بعد نحو # دقيقة' },
+  nextHours: { one: 'خلال الساعة القادمة', two: 'خلال الساعتين القادمتين', other: 'خلال الساعات الـ# القادمة' },
+  nextDays: { two: 'خلال اليومين القادمين', other: 'خلال الأيام الـ# القادمة' },
+  hours: counted('ساعة', 'ساعتين', 'ساعات'),
+  minutes: counted('دقيقة', 'دقيقتين', 'دقائق'),
+};
+
+export const join: Joiners = {
+  space: ' ',
+  list: listWith(' و', ' و'),
+  range: (from, to) => `بين ${from} و${to}`,
+  aside: (text, remark) => `${text} (${remark})`,
+  label: (name, text) => `${name}: ${text}`,
+  place: (town, area) => `${town}، ${area}`,
+};

@@ -1,0 +1,96 @@
+/** What a question can be about, in any language. */
+export type Subject = Topic | Gear | 'clothes' | Activity;
+
+export type Topic =
+  | 'weather'
+  | 'temperature'
+  | 'high'
+  | 'low'
+  | 'feelsLike'
+  | 'hot'
+  | 'cold'
+  | 'rain'
+  | 'dry'
+  | 'snow'
+  | 'thunder'
+  | 'fog'
+  | 'frost'
+  | 'ice'
+  | 'sun'
+  | 'cloud'
+  | 'wind'
+  | 'gusts'
+  | 'calm'
+  | 'humidity'
+  | 'uv'
+  | 'sunrise'
+  | 'sunset'
+  | 'daylight'
+  | 'air'
+  | 'pollen'
+  // Thunder or a gale.
+  | 'storm'
+  // Also what only a warning would tell of: hurricanes, tornadoes, floods.
+  | 'warnings'
+  // The scale itself: "what is force 5?"
+  | 'beaufort'
+  // Weather that we do not have: tides, waves, radar, pressure, the moon's phase, snow depth.
+  | 'lacking';
+
+export const GEAR = [
+  'umbrella',
+  'raincoat',
+  'coat',
+  'gloves',
+  'shorts',
+  'sunscreen',
+  'sunglasses',
+  'watering',
+  'windscreen',
+] as const;
+/** Things to take or do. `gloves` stands for all winter wear, and `shorts` for all summer wear. */
+export type Gear = (typeof GEAR)[number];
+
+export const ACTIVITIES = [
+  'outdoors',
+  'walking',
+  'running',
+  'cycling',
+  'hiking',
+  'sport',
+  'picnic',
+  'barbecue',
+  'camping',
+  'beach',
+  'swimming',
+  'sailing',
+  'watersports',
+  'surfing',
+  'fishing',
+  'skiing',
+  'kite',
+  'stargazing',
+  'driving',
+  'gardening',
+  'laundry',
+  'carWash',
+  'airing',
+] as const;
+/** `watersports` wants still air (kayak, paddleboard, boat), and `surfing` wind. `gardening` is any work outside. */
+export type Activity = (typeof ACTIVITIES)[number];
+
+/** 0–6, 6–12, 11–14, 12–18, 18–23, 18 until 6 the next morning, and 6–18. */
+export type DayPart = 'earlyHours' | 'morning' | 'midday' | 'afternoon' | 'evening' | 'night' | 'daytime';
+
+export type Courtesy = 'greeting' | 'thanks' | 'farewell' | 'agreement' | 'help';
+
+export type Fall = 'rain' | 'snow';
+export type WeatherEvent = 'thunder' | 'gale' | 'fog' | 'frost' | 'ice';
+export type Feel = 'freezing' | 'cold' | 'cool' | 'mild' | 'warm' | 'hot';
+
+/** What days and places are compared by. `fine` is better weather all round. */
+export type Quality = 'warm' | 'cold' | 'wet' | 'dry' | 'windy' | 'calm' | 'sunny' | 'cloudy' | 'fine';
+
+/** What stands in an activity's way. `warning` is an official one; `calm` is too little wind. */
+export type Obstacle =
+  'warning' | 'thunder' | 'ice' | 'wind' | 'wet' | 'fog' | 'heat' | 'cold' | 'calm' | 'cloud' | 'dark' | 'light';

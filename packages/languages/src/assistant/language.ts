@@ -1,0 +1,19 @@
+import type { Terms } from '@weather/core';
+import type { Lexicon } from './lexicon';
+import type { Replies } from './replies';
+
+/** All that the assistant knows of one language. */
+export interface AssistantLanguage {
+  terms: Terms;
+  lexicon: Lexicon;
+  replies: Replies;
+}
+
+/**
+ * Questions and how each must be read, asked in Amsterdam on Monday 10 May 2027 at 09:20. They run as tests,
+ * and the reply must be in the language too. ` > ` parts the turns of a conversation.
+ *
+ * A reading is `subjects[:ask] times [@places]`, as in `rain+wind Tue 12:00-18:00 @Madrid`, or the kind of a
+ * reply that is no answer. `npm run eval -- --ask "…"` prints the reading of any question.
+ */
+export type Examples = Record<string, string>;

@@ -1,0 +1,169 @@
+import type { Units, WindUnit } from '@weather/core';
+import type { Activity, Courtesy, DayPart, Gear, Topic } from './concepts';
+
+/**
+ * Words and phrases, parted by commas. Case, accents and apostrophes do not matter.
+ *
+ * | Notation              | Meaning                                                                              |
+ * | --------------------- | ------------------------------------------------------------------------------------ |
+ * | `rain(|s|ing)`        | Each alternative. Brackets may nest.                                                 |
+ * | `дожд*`, `*wetter`    | With any ending; at the end of any word. Keep such stems long.                       |
+ * | `-de`, `l-`           | A suffix or prefix of any known word. It may also stand detached.                    |
+ * | `hot?`                | Weak: it has other uses, so it counts only where its neighbours bear it out.         |
+ * | `<まで`               | It follows what it governs. Suffixes always do. List a word twice if it does both.   |
+ * | `2 day after tomorrow`| In the lists marked "numbered", the value comes first.                               |
+ *
+ * A phrase has the sense of every list that holds it: "tonight" is under `days` and `parts`, "warmer" under
+ * `topics.hot` and `asks.more`. The longest phrase wins and hides the words in it, so "sunny side up" under
+ * `offTopic` beats "sunny".
+ */
+export type Words = string;
+
+export interface WeatherWords {
+  /** A strong word makes a question ours. A weak one does when nearly all the rest is explained too. */
+  topics: Record<Topic, Words>;
+  gear: Record<Gear | 'clothes', Words>;
+  /** Always weak: they also need a time, `asks.suitable`, `asks.best` or a topic. */
+  activities: Record<Activity, Words>;
+  asks: Record<Ask, Words>;
+  /** "in Fahrenheit", "in knots". `degrees` marks a number as neither a time nor a date. */
+  units: Record<Units | WindUnit | 'degrees', Words>;
+}
+
+export type Ask =
+  // "when", "what time"
+  | 'when'
+  | 'whichDay'
+  | 'starts'
+  | 'stops'
+  | 'howMuch'
+  // "best", "nicest"
+  | 'best'
+  // Superlatives: "most", "warmest"; "least".
+  | 'most'
+  | 'least'
+  // Comparatives: "more", "warmer", "better"; "less". Where a word is both ("más"), list it here alone.
+  | 'more'
+  | 'less'
+  // "than", "compared with"
+  | 'than'
+  // "can I", "good for", "safe to"
+  | 'suitable'
+  // "outside": it bears out a weak word.
+  | 'outside'
+  | 'why'
+  // "what about": a time or place beside it is a question by itself.
+  | 'followUp';
+
+export interface TimeWords {
+  /** Numbered. They add up as spoken: 20 + 3, 60 + 10. A weak one ("a") needs a unit or a clock word. */
+  numbers: Words;
+  /** Numbered: what multiplies the number before it, as 十 and "hundred" do. */
+  multipliers: Words;
+  /** Numbered, as far as they cannot be added up from `numbers` and smaller ordinals. */
+  ordinals: Words;
+  /** Units may come before tens: "einundzwanzig". */
+  unitsFirst?: boolean;
+
+  /** Numbered from today, which is 0. */
+  days: Words;
+  /** Numbered from Monday, which is 1. */
+  weekdays: Words;
+  /** "next Tuesday" is that of the next calendar week, as 下周二 is, and not simply the coming one. */
+  nextMeansNextWeek?: boolean;
+  /** Numbered. A weak one ("may") needs a day beside it. */
+  months: Words;
+  /** Numbered by month and day: `1225 christmas`. Those that move go under `periods.beyond`. */
+  holidays: Words;
+  /** How 3/4 is read, where only the forecast's days do not settle it. */
+  dateOrder: 'dayFirst' | 'monthFirst';
+  /** A weak one counts straight after a day or `this`, so "mañana" and "Morgen" go under `days` and here. */
+  parts: Record<DayPart, Words>;
+  /** Numbered: `24 midnight`. A weak one needs a part of the day beside it. */
+  namedHours: Words;
+  /** Numbered by minutes from the hour that they name: `30 half past`, `-30 halb`, `30 <y media`. */
+  clockShifts: Words;
+  /** May be numbered with a count of their own: `2 ساعتين`. Weak, it needs a link: `3 days?` for "the coming days". */
+  timeUnits: Record<TimeUnit, Words>;
+  periods: Record<Period, Words>;
+  links: Record<TimeLink, Words>;
+}
+
+export type TimeUnit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
+
+export type Period =
+  // Weak, it counts where no other time is given: "raining?".
+  | 'now'
+  | 'soon'
+  | 'later'
+  | 'weekend'
+  | 'workweek'
+  // "the day after": the one after the day last spoken of.
+  | 'dayAfter'
+  // "yesterday". Weak, it needs `links.pastTense`: Hindi कल is under `days` and here.
+  | 'past'
+  // Seasons, Easter, "next year".
+  | 'beyond';
+
+export type TimeLink =
+  | 'this'
+  | 'next'
+  | 'last'
+  // "in" three hours, three hours "<from now".
+  | 'hence'
+  | 'ago'
+  // Also "after".
+  | 'from'
+  // Also "before". Weak, it counts only between two times: "to?".
+  | 'until'
+  | 'between'
+  // Also "or".
+  | 'and'
+  // Makes a number an hour: "at", "<o'clock".
+  | 'clock'
+  | 'am'
+  | 'pm'
+  // Ten "past" seven; siete "<y" diez.
+  | 'minutesPast'
+  // Ten "to" seven, "без" десяти семь; siete "<menos" diez.
+  | 'minutesTo'
+  // Makes a number a day of the month: "el", "<th".
+  | 'date'
+  // "was", "did".
+  | 'pastTense';
+
+/** `traditional` is a Han character that Simplified Chinese writes differently. */
+export type Script = 'latin' | 'cyrillic' | 'arabic' | 'devanagari' | 'hangul' | 'kana' | 'han' | 'traditional';
+
+export interface OtherWords {
+  scripts: Script[];
+  /** In lower case, the letters and signs that set it apart from others in its script: `ñ¿áéíóú`. */
+  letters: string;
+  /** Known words may be written together: "Regenschirm", "morgenochtend". */
+  compounds?: boolean;
+  /** A capital in mid-sentence is no sign of a name. */
+  capitalisesNouns?: boolean;
+
+  /**
+   * What marks a place: "in", `<的`, `-de`. An unlisted word beside one is reported as an unknown place; beside
+   * a weak one, only if nothing else is unexplained.
+   */
+  placeCues: Words;
+  /** How to undo a name's inflection, at its end (`-е>а`, `-owie>ów`, `-ya>`) or its start (`d->`, `لل->ال`). */
+  placeForms: Words;
+  /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. */
+  placeNicknames: Words;
+  /** "here", "home", "my area": back to the active place. */
+  here: Words;
+
+  courtesies: Record<Courtesy, Words>;
+  /** Other domains' words. A strong one ("play") always declines; a weak one ("meeting?") unless a topic is strong. */
+  offTopic: Words;
+  /**
+   * All else that a weather question holds: its frame, politeness, articles, affixes, everyday verbs, nouns and
+   * adjectives. Be generous: it decides the language, lets weak words count, and keeps words from passing for towns.
+   */
+  filler: Words;
+}
+
+export type Lexicon = WeatherWords & TimeWords & OtherWords;

@@ -1,0 +1,196 @@
+import type { Phrases, Plural, Weekday } from '@weather/core';
+import type { Activity, Courtesy, DayPart, Fall, Feel, Gear, Obstacle, Quality, WeatherEvent } from './concepts';
+
+/**
+ * One whole sentence. Its strings come formatted, for the eye or for the ear, and its first letter is capitalised
+ * afterwards. `when` is always an adverbial made by `TimePhrases`: "now", "on Friday morning". `hours` is one too:
+ * "from 13:00 to 17:00". Words from `Terms` (`sky`, `name`, `band`, `kind`) come cased as labels. A verdict never
+ * says yes or no, since the question may have been "can I leave my coat?".
+ */
+type Sentence<Values> = (values: Values) => string;
+
+export interface TimePhrases {
+  now: string;
+  today: string;
+  restOfToday: string;
+  tomorrow: string;
+  /** "on Monday", from Monday. */
+  weekdays: Phrases<7>;
+  weekend: string;
+  /** `day` is one of the phrases above, and `daysAhead` is 0 for today: "this evening", "on Friday night". */
+  part(values: { part: DayPart; day: string; daysAhead: number }): string;
+  at(time: string): string;
+  between(from: string, to: string): string;
+  /** Puts days before or after `at` or `between`: "tomorrow at 7:30". */
+  dayAndHours(day: string, hours: string): string;
+  dayRange(first: Weekday, last: Weekday): string;
+  inMinutes: Plural;
+  nextHours: Plural;
+  nextDays: Plural;
+  /** Plain lengths of time: "# hours". */
+  hours: Plural;
+  minutes: Plural;
+}
+
+export interface Joiners {
+  /** What stands between sentences, and between hours and minutes: a space or nothing. */
+  space: string;
+  /** Two or more: "a, b and c". */
+  list(items: string[]): string;
+  /** "10° to 15°". It stands wherever one temperature can. */
+  range(from: string, to: string): string;
+  /** "grass (high)" */
+  aside(text: string, remark: string): string;
+  /** Leads a reply with a place, so that its name is never inflected: "Madrid: …". */
+  label(name: string, text: string): string;
+  /** A town with its region or country: "Valencia, Spain". */
+  place(town: string, area: string): string;
+}
+
+/** `isNow` asks for the present tense. `isPeak` says that the figure is the highest of several hours. */
+export interface ForecastSentences {
+  now: Sentence<{ sky: string; temperature: string; feelsLike?: string }>;
+  /** `sky` may be an adjective ("Cloudy") or a noun ("Showers"). */
+  overview: Sentence<{ when: string; sky: string; temperature: string }>;
+  /** Several days: the range of their highs, and the lowest low. */
+  days: Sentence<{ when: string; highs: string; low: string }>;
+  temperature: Sentence<{ when: string; isNow: boolean; feel: Feel; temperature: string; feelsLike?: string }>;
+  high: Sentence<{ when: string; temperature: string }>;
+  low: Sentence<{ when: string; temperature: string }>;
+  feelsLike: Sentence<{ when: string; isNow: boolean; feelsLike: string; temperature: string }>;
+  /** Likely, or else possible. */
+  fall: Sentence<{ what: Fall; isLikely: boolean; when: string; chance?: string; hours?: string; amount?: string }>;
+  /** Unlikely; with no `chance`, not expected at all. */
+  noFall: Sentence<{ what: Fall; when: string; chance?: string }>;
+  /** `likely` and `possible` list days, as adverbials. At least one is given. */
+  fallDays: Sentence<{ what: Fall; when: string; likely?: string; possible?: string }>;
+  fallNow: Sentence<{ what: Fall; isFalling: boolean }>;
+  amount: Sentence<{ what: Fall; when: string; amount: string }>;
+  starts: Sentence<{ what: Fall; isLikely: boolean; when: string }>;
+  stops: Sentence<{ what: Fall; when: string }>;
+  continues: Sentence<{ what: Fall; when: string }>;
+  /** `mainly` is the hours, or the days, that it is expected in. */
+  event: Sentence<{ what: WeatherEvent; when: string; mainly?: string }>;
+  noEvent: Sentence<{ what: WeatherEvent; when: string }>;
+  /** `cover` is the share of cloud, and `hours` the clearest spell. */
+  sky: Sentence<{ when: string; sky: string; cover?: string; hours?: string }>;
+  /** `name` is the Beaufort name, and `direction` one of `Terms.windFrom`. */
+  wind: Sentence<{
+    when: string;
+    isPeak: boolean;
+    name: string;
+    force: string;
+    speed: string;
+    direction?: string;
+    gusts?: string;
+  }>;
+  gusts: Sentence<{ when: string; speed: string }>;
+  humidity: Sentence<{ when: string; isNow: boolean; percent: string; level: 'low' | 'moderate' | 'high' }>;
+  uv: Sentence<{ when: string; isPeak: boolean; index: string; band: string }>;
+  /** Worded so that it holds before and after the event. */
+  sun: Sentence<{ what: 'sunrise' | 'sunset'; when: string; at: string }>;
+  daylight: Sentence<{ when: string; length: string }>;
+  /** The sun does not set, or does not rise. */
+  polar: Sentence<{ when: string; isDay: boolean }>;
+  air: Sentence<{ when: string; band: string; index: string }>;
+  /** `levels` lists plants with their level. Without it there is no pollen to speak of. */
+  pollen: Sentence<{ when: string; levels?: string }>;
+  /** Force 12 has no `to`. */
+  beaufort: Sentence<{ force: string; name: string; from: string; to?: string }>;
+  /** `kind` is "Heat warning"; `starts` and `ends` are adverbials. Without `starts` it is in force. */
+  warning: Sentence<{ kind: string; issuer: string; starts?: string; ends?: string }>;
+  noWarnings: Sentence<{ when: string }>;
+  /** From our own forecast, and plainly not an official warning. */
+  hazard: Sentence<{ when: string; hazards: string }>;
+}
+
+export interface AdviceSentences {
+  /** `need` is whether to take or do it; for `windscreen`, whether it will ice over. */
+  gear: Sentence<{ what: Gear; need: 'yes' | 'maybe' | 'no' }>;
+  clothes: Sentence<{ feel: Feel }>;
+  /** All but `good` come with an obstacle. */
+  activity: Sentence<{ activity: Activity; when: string; rating: 'good' | 'fair' | 'poor'; obstacle?: Obstacle }>;
+  /** `best` is the adverbial for the time chosen within `when`. */
+  bestTime: Sentence<{ activity: Activity; when: string; best: string }>;
+  /** "This weekend it will be warmest on Sunday." */
+  extreme: Sentence<{ quality: Quality; when: string; best: string }>;
+  /** The winner of a comparison: "It will be 5° warmer tomorrow." Each side's figures follow. */
+  moreThen: Sentence<{ quality: Quality; when: string; gap?: string }>;
+  moreThere: Sentence<{ quality: Quality; place: string; gap?: string }>;
+}
+
+export type Note =
+  | Courtesy
+  | 'declined'
+  // Weather that we do not have, such as tides.
+  | 'lacking'
+  // Leads the answer to "why?".
+  | 'because'
+  // The sides of a comparison hardly differ.
+  | 'same'
+  // We know the wind over land, and no waves.
+  | 'overLand'
+  | 'noSnowDepth'
+  // No feed covers the place. It must not sound like "there are none".
+  | 'warningsNotCovered'
+  | 'pollenNotCovered'
+  // These cannot be had just now.
+  | 'warningsUnavailable'
+  | 'airUnavailable'
+  | 'forecastUnavailable'
+  // With no connection, only saved places can be answered for.
+  | 'placeOffline'
+  // For a summary, in a word or two: no rain or snow.
+  | 'dry';
+
+export interface ConversationSentences {
+  note: Sentence<{ note: Note }>;
+  /** The forecast covers only 7 days, from now to the date `last`. Also the reply about the past. */
+  outOfRange: Sentence<{ last: string }>;
+  /** Follows an answer for the part of a span that the forecast covers. */
+  partly: Sentence<{ last: string }>;
+  /** The forecast lacks the figure that was asked for. */
+  missing: Sentence<{ when: string }>;
+  unknownPlace: Sentence<{ name: string }>;
+  /** Not understood: we answer weather questions, in these languages. */
+  otherLanguage: Sentence<{ languages: string }>;
+  /** With no connection, this comes from the forecast saved at that time. */
+  offline: Sentence<{ when: string }>;
+  /** A summary must fit a lock screen, so these are as short as can be. `weekday` is a label. */
+  summaryTitle: Sentence<{ weekday: string; place: string }>;
+  summaryWarning: Sentence<{ kinds: string }>;
+  summarySky: Sentence<{ sky: string; temperature: string }>;
+  summaryFall: Sentence<{ what: Fall; isLikely: boolean; hours?: string; chance?: string }>;
+  summaryWind: Sentence<{ force: string; speed: string }>;
+}
+
+export type Sentences = ForecastSentences & AdviceSentences & ConversationSentences;
+
+/** Questions offered for a tap, which the language's own lexicon must understand. */
+export interface Suggestions {
+  andTomorrow: string;
+  andWeekend: string;
+  andWind: string;
+  /** These four name no time, so that they keep the conversation's. */
+  rain: string;
+  temperature: string;
+  clothes: string;
+  sunscreen: string;
+  rainStops: string;
+  umbrellaToday: string;
+  weatherTomorrow: string;
+  weatherWeekend: string;
+  frostTonight: string;
+  windToday: string;
+  bestDayOut: string;
+  warnings: string;
+}
+
+export interface Replies {
+  time: TimePhrases;
+  join: Joiners;
+  sentences: Sentences;
+  suggestions: Suggestions;
+  /** Headings in the email's table of the day. */
+  partLabels: Record<'morning' | 'afternoon' | 'evening', string>;
+}

@@ -1,0 +1,60 @@
+import type { WeatherEvent } from '../../assistant/concepts';
+import type { ForecastSentences } from '../../assistant/replies';
+import { lower, maybe } from '../../assistant/wording';
+
+const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
+  thunder: ['Thunderstorms are forecast', 'No thunderstorms are forecast'],
+  gale: ['Gales are forecast', 'No gales are forecast'],
+  fog: ['Fog is forecast', 'No fog is forecast'],
+  frost: ['Expect frost', 'No frost is expected'],
+  ice: ['It could be icy', 'No ice is expected'],
+};
+
+const itIs = (isNow: boolean) => (isNow ? 'It’s' : 'It will be');
+
+export const forecastSentences: ForecastSentences = {
+  now: ({ sky, temperature, feelsLike }) => `${sky} and ${temperature} right now${maybe`, feeling like ${feelsLike}`}.`,
+  overview: ({ when, sky, temperature }) => `${sky} ${when}, ${temperature}.`,
+  days: ({ when, highs, low }) => `Expect highs of ${highs} ${when}, and lows down to ${low}.`,
+  temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
+    `${itIs(isNow)} ${feel} ${when}, ${temperature}${maybe`, feeling like ${feelsLike}`}.`,
+  high: ({ when, temperature }) => `The high ${when} is ${temperature}.`,
+  low: ({ when, temperature }) => `The low ${when} is ${temperature}.`,
+  feelsLike: ({ when, isNow, feelsLike, temperature }) =>
+    `It ${isNow ? 'feels' : 'will feel'} like ${feelsLike} ${when}, with the air at ${temperature}.`,
+  fall: ({ what, isLikely, when, chance, hours, amount }) =>
+    `${what} is ${isLikely ? 'likely' : 'possible'} ${when}${maybe` (${chance})`}${maybe`, mainly ${hours}`}${maybe`, about ${amount}`}.`,
+  noFall: ({ what, when, chance }) =>
+    chance ? `${what} is unlikely ${when} (${chance}).` : `No ${what} is expected ${when}.`,
+  fallDays: ({ what, when, likely, possible }) =>
+    `${when}, ${what} is ${[maybe`likely ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', and ')}.`,
+  fallNow: ({ what, isFalling }) => `It’s ${isFalling ? '' : 'not '}${what}ing right now.`,
+  amount: ({ what, when, amount }) => `Expect about ${amount} of ${what} ${when}.`,
+  starts: ({ what, isLikely, when }) => `${what} ${isLikely ? 'should' : 'could'} start ${when}.`,
+  stops: ({ what, when }) => `The ${what} should stop ${when}.`,
+  continues: ({ what, when }) => `The ${what} is not expected to stop ${when}.`,
+  event: ({ what, when, mainly }) => `${EVENTS[what][0]} ${when}${maybe`, mainly ${mainly}`}.`,
+  noEvent: ({ what, when }) => `${EVENTS[what][1]} ${when}.`,
+  sky: ({ when, sky, cover, hours }) =>
+    `${sky} ${when}${maybe`, with ${cover} cloud cover`}${maybe`, clearest ${hours}`}.`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,
+  gusts: ({ when, speed }) => `Gusts reach ${speed} ${when}.`,
+  humidity: ({ when, isNow, percent, level }) =>
+    isNow ? `Humidity is ${level} ${when}, at ${percent}.` : `Humidity will be ${level} ${when}, around ${percent}.`,
+  uv: ({ when, isPeak, index, band }) =>
+    `The UV index ${when} ${isPeak ? 'peaks at' : 'is'} ${index}, which is ${lower(band)}.`,
+  sun: ({ what, when, at }) => `${what} ${when} is ${at}.`,
+  daylight: ({ when, length }) => `Daylight lasts ${length} ${when}.`,
+  polar: ({ when, isDay }) =>
+    isDay ? `The sun doesn’t set ${when}: it’s polar day.` : `The sun doesn’t rise ${when}: it’s polar night.`,
+  air: ({ when, band, index }) => `Air quality ${when} is ${lower(band)}, with an index of ${index}.`,
+  pollen: ({ when, levels }) =>
+    levels ? `Pollen ${when}: ${lower(levels)}.` : `There is hardly any pollen in the air ${when}.`,
+  beaufort: ({ force, name, from, to }) =>
+    `Force ${force} on the Beaufort scale is “${lower(name)}”: wind of ${from} ${to ? `to ${to}` : 'or more'}.`,
+  warning: ({ kind, issuer, starts, ends }) =>
+    `${kind} from ${issuer}, ${starts ? `starting ${starts}` : 'in force now'}${maybe` and ending ${ends}`}.`,
+  noWarnings: ({ when }) => `No official warnings apply ${when}, as things stand.`,
+  hazard: ({ when, hazards }) => `The forecast shows ${lower(hazards)} ${when} (not an official warning).`,
+};

@@ -1,0 +1,21 @@
+import type { AssistantLanguage } from '../../assistant/language';
+import { terms } from '../terms';
+import { adviceSentences } from './advice-sentences';
+import { conversationSentences, suggestions } from './conversation';
+import { forecastSentences } from './forecast-sentences';
+import { otherWords } from './other-words';
+import { join, time } from './time-phrases';
+import { timeWords } from './time-words';
+import { weatherWords } from './weather-words';
+
+export const language: AssistantLanguage = {
+  terms,
+  lexicon: { ...weatherWords, ...timeWords, ...otherWords },
+  replies: {
+    time,
+    join,
+    sentences: { ...forecastSentences, ...adviceSentences, ...conversationSentences },
+    suggestions,
+    partLabels: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+  },
+};

@@ -1,0 +1,42 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith } from '../../assistant/wording';
+import { terms } from '../terms';
+
+const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
+  earlyHours: ['in the early hours today', 'in the early hours'],
+  morning: ['this morning', 'morning'],
+  midday: ['around midday today', 'around midday'],
+  afternoon: ['this afternoon', 'afternoon'],
+  evening: ['this evening', 'evening'],
+  night: ['tonight', 'night'],
+  daytime: ['during the day today', 'during the day'],
+};
+
+export const time: TimePhrases = {
+  now: 'right now',
+  today: 'today',
+  restOfToday: 'for the rest of today',
+  tomorrow: 'tomorrow',
+  weekdays: ['on Monday', 'on Tuesday', 'on Wednesday', 'on Thursday', 'on Friday', 'on Saturday', 'on Sunday'],
+  weekend: 'this weekend',
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
+  at: (clock) => `at ${clock}`,
+  between: (from, to) => `from ${from} to ${to}`,
+  dayAndHours: (day, hours) => `${day} ${hours}`,
+  dayRange: (first, last) => `from ${terms.weekdays[first]} to ${terms.weekdays[last]}`,
+  inMinutes: { other: 'in about # minutes' },
+  nextHours: { one: 'over the next hour', other: 'over the next # hours' },
+  nextDays: { other: 'over the next # days' },
+  hours: { one: '# hour', other: '# hours' },
+  minutes: { one: '# minute', other: '# minutes' },
+};
+
+export const join: Joiners = {
+  space: ' ',
+  list: listWith(', ', ' and '),
+  range: (from, to) => `${from} to ${to}`,
+  aside: (text, remark) => `${text} (${remark})`,
+  label: (name, text) => `${name}: ${text}`,
+  place: (town, area) => `${town}, ${area}`,
+};

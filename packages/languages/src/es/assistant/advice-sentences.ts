@@ -1,0 +1,118 @@
+import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
+import type { AdviceSentences } from '../../assistant/replies';
+import { maybe } from '../../assistant/wording';
+
+const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
+  umbrella: { yes: 'Lleva paraguas.', maybe: 'Lleva paraguas, por si acaso.', no: 'No te hará falta paraguas.' },
+  raincoat: {
+    yes: 'Ponte algo impermeable.',
+    maybe: 'Lleva algo impermeable, por si acaso.',
+    no: 'No te hará falta ropa de lluvia.',
+  },
+  coat: { yes: 'Ponte un buen abrigo.', maybe: 'Basta con una chaqueta ligera.', no: 'No te hará falta abrigo.' },
+  gloves: {
+    yes: 'Abrígate bien, con gorro y guantes.',
+    maybe: 'Un gorro y unos guantes no sobran.',
+    no: 'No hace falta ropa de invierno.',
+  },
+  shorts: {
+    yes: 'Puedes ir con ropa de verano.',
+    maybe: 'Puedes ir de verano, con algo de manga larga a mano.',
+    no: 'Hace demasiado fresco para ir de verano.',
+  },
+  sunscreen: {
+    yes: 'Ponte protector solar.',
+    maybe: 'Ponte protector si vas a estar mucho rato fuera.',
+    no: 'No te hará falta protector solar.',
+  },
+  sunglasses: {
+    yes: 'Lleva gafas de sol.',
+    maybe: 'Las gafas de sol pueden venirte bien.',
+    no: 'No te harán falta gafas de sol.',
+  },
+  watering: {
+    yes: 'Riega si la tierra está seca.',
+    maybe: 'Bastará con regar un poco.',
+    no: 'Deja que riegue la lluvia.',
+  },
+  windscreen: {
+    yes: 'Tocará rascar el parabrisas.',
+    maybe: 'El parabrisas podría helarse.',
+    no: 'El parabrisas no debería helarse.',
+  },
+};
+
+const CLOTHES: Record<Feel, string> = {
+  freezing: 'Ponte abrigo de invierno, gorro y guantes.',
+  cold: 'Ponte un suéter y un buen abrigo.',
+  cool: 'Ponte una chaqueta o un suéter.',
+  mild: 'Basta con algo ligero de manga larga.',
+  warm: 'Puedes ir en manga corta.',
+  hot: 'Ponte ropa ligera y holgada, y lleva agua.',
+};
+
+const ACTIVITIES: Record<Activity, string> = {
+  outdoors: 'estar al aire libre',
+  walking: 'pasear',
+  running: 'correr',
+  cycling: 'ir sobre dos ruedas',
+  hiking: 'hacer senderismo',
+  sport: 'hacer deporte fuera',
+  picnic: 'ir de pícnic',
+  barbecue: 'hacer una barbacoa',
+  camping: 'acampar',
+  beach: 'ir a la playa',
+  swimming: 'bañarse',
+  sailing: 'navegar a vela',
+  watersports: 'salir al agua',
+  surfing: 'los deportes de viento',
+  fishing: 'pescar',
+  skiing: 'esquiar',
+  kite: 'volar una cometa',
+  stargazing: 'ver las estrellas',
+  driving: 'conducir',
+  gardening: 'trabajar fuera',
+  laundry: 'tender la ropa',
+  carWash: 'lavar el coche',
+  airing: 'tener las ventanas abiertas',
+};
+
+const OBSTACLES: Record<Obstacle, string> = {
+  warning: 'el aviso oficial',
+  thunder: 'las tormentas',
+  ice: 'el riesgo de hielo',
+  wind: 'el viento',
+  wet: 'el riesgo de precipitaciones',
+  fog: 'la niebla',
+  heat: 'el calor',
+  cold: 'el frío',
+  calm: 'la falta de viento',
+  cloud: 'las nubes',
+  dark: 'la falta de luz',
+  light: 'la luz del día',
+};
+
+const QUALITIES: Record<Quality, string> = {
+  warm: 'hace más calor',
+  cold: 'hace más frío',
+  wet: 'llueve más',
+  dry: 'llueve menos',
+  windy: 'hace más viento',
+  calm: 'hace menos viento',
+  sunny: 'hace más sol',
+  cloudy: 'hay más nubes',
+  fine: 'hace mejor tiempo',
+};
+
+const RATINGS = { good: 'es bueno', fair: 'no es el ideal', poor: 'es malo' };
+
+export const adviceSentences: AdviceSentences = {
+  gear: ({ what, need }) => GEAR[what][need],
+  clothes: ({ feel }) => CLOTHES[feel],
+  activity: ({ activity, when, rating, obstacle }) =>
+    `${when} el tiempo ${RATINGS[rating]} para ${ACTIVITIES[activity]}${maybe`, por ${obstacle && OBSTACLES[obstacle]}`}.`,
+  bestTime: ({ activity, when, best }) => `${when}, el mejor momento para ${ACTIVITIES[activity]} es ${best}.`,
+  extreme: ({ quality, when, best }) => `${when}, cuando ${QUALITIES[quality]} es ${best}.`,
+  moreThen: ({ quality, when, gap }) => `${when} ${QUALITIES[quality]}${maybe`, con ${gap} de diferencia`}.`,
+  moreThere: ({ quality, place, gap }) => `En ${place} ${QUALITIES[quality]}${maybe`, con ${gap} de diferencia`}.`,
+};

@@ -1,0 +1,71 @@
+import type { Feel, WeatherEvent } from '../../assistant/concepts';
+import type { ForecastSentences } from '../../assistant/replies';
+import { lower, maybe } from '../../assistant/wording';
+
+export const FALLS = { rain: 'lluvia', snow: 'nieve' };
+const TO_FALL = { rain: 'llover', snow: 'nevar' };
+const FALLING = { rain: 'lloviendo', snow: 'nevando' };
+const LEVELS = { low: 'baja', moderate: 'moderada', high: 'alta' };
+const FEELS: Record<Feel, string> = {
+  freezing: 'mucho frío',
+  cold: 'frío',
+  cool: 'fresco',
+  mild: 'una temperatura suave',
+  warm: 'algo de calor',
+  hot: 'calor',
+};
+const EVENTS: Record<WeatherEvent, string> = {
+  thunder: 'se esperan tormentas',
+  gale: 'se espera temporal de viento',
+  fog: 'se espera niebla',
+  frost: 'se esperan heladas',
+  ice: 'hay riesgo de hielo',
+};
+
+export const forecastSentences: ForecastSentences = {
+  now: ({ sky, temperature, feelsLike }) =>
+    `Ahora mismo, ${lower(sky)} y ${temperature}${maybe`, con sensación de ${feelsLike}`}.`,
+  overview: ({ when, sky, temperature }) => `${when}, ${lower(sky)} y ${temperature}.`,
+  days: ({ when, highs, low }) => `${when} habrá máximas de ${highs}, y mínimas de hasta ${low}.`,
+  temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
+    `${when} ${isNow ? 'hace' : 'hará'} ${FEELS[feel]}: ${temperature}${maybe`, con sensación de ${feelsLike}`}.`,
+  high: ({ when, temperature }) => `${when}, la máxima es de ${temperature}.`,
+  low: ({ when, temperature }) => `${when}, la mínima es de ${temperature}.`,
+  feelsLike: ({ when, isNow, feelsLike, temperature }) =>
+    `${when} la sensación térmica ${isNow ? 'es' : 'será'} de ${feelsLike}, con una temperatura real de ${temperature}.`,
+  fall: ({ what, isLikely, when, chance, hours, amount }) =>
+    `${FALLS[what]} ${isLikely ? 'probable' : 'posible'} ${when}${maybe` (${chance})`}${maybe`, sobre todo ${hours}`}${maybe`, con cerca de ${amount}`}.`,
+  noFall: ({ what, when, chance }) =>
+    `${when} no se espera ${FALLS[what]}${maybe` (solo un ${chance} de probabilidad)`}.`,
+  fallDays: ({ what, when, likely, possible }) =>
+    `${when}, la ${FALLS[what]} es ${[maybe`probable ${likely}`, maybe`posible ${possible}`].filter(Boolean).join(', y ')}.`,
+  fallNow: ({ what, isFalling }) => `Ahora mismo ${isFalling ? '' : 'no '}está ${FALLING[what]}.`,
+  amount: ({ what, when, amount }) => `${when} se esperan cerca de ${amount} de ${FALLS[what]}.`,
+  starts: ({ what, isLikely, when }) => `${isLikely ? 'Debería' : 'Podría'} empezar a ${TO_FALL[what]} ${when}.`,
+  stops: ({ what, when }) => `Debería dejar de ${TO_FALL[what]} ${when}.`,
+  continues: ({ what, when }) => `No parece que vaya a dejar de ${TO_FALL[what]} ${when}.`,
+  event: ({ what, when, mainly }) => `${when} ${EVENTS[what]}${maybe`, sobre todo ${mainly}`}.`,
+  noEvent: ({ what, when }) => `${when} no ${EVENTS[what]}.`,
+  sky: ({ when, sky, cover, hours }) =>
+    `${when}, ${lower(sky)}${maybe`, con un ${cover} de nubosidad`}${maybe` y más claros ${hours}`}.`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
+  gusts: ({ when, speed }) => `${when} las rachas llegan a ${speed}.`,
+  humidity: ({ when, isNow, percent, level }) =>
+    `${when} la humedad ${isNow ? 'es' : 'será'} ${LEVELS[level]}, en torno al ${percent}.`,
+  uv: ({ when, isPeak, index, band }) =>
+    `${when} el índice UV ${isPeak ? 'llega a' : 'es de'} ${index} (${lower(band)}).`,
+  sun: ({ what, when, at }) => `${when} el sol ${what === 'sunrise' ? 'sale' : 'se pone'} ${at}.`,
+  daylight: ({ when, length }) => `${when} hay ${length} de luz.`,
+  polar: ({ when, isDay }) =>
+    isDay ? `${when} el sol no se pone: es día polar.` : `${when} el sol no sale: es noche polar.`,
+  air: ({ when, band, index }) => `${when} la calidad del aire es ${lower(band)}, con un índice de ${index}.`,
+  pollen: ({ when, levels }) =>
+    levels ? `Niveles de polen ${when}: ${lower(levels)}.` : `${when} apenas hay polen en el aire.`,
+  beaufort: ({ force, name, from, to }) =>
+    `La fuerza ${force} de la escala Beaufort es «${lower(name)}»: viento de ${from} ${to ? `a ${to}` : 'o más'}.`,
+  warning: ({ kind, issuer, starts, ends }) =>
+    `${kind} de ${issuer}: ${starts ? `empieza ${starts}` : 'está en vigor'}${maybe` y termina ${ends}`}.`,
+  noWarnings: ({ when }) => `De momento no hay avisos oficiales ${when}.`,
+  hazard: ({ when, hazards }) => `El pronóstico indica ${lower(hazards)} ${when} (no es un aviso oficial).`,
+};

@@ -1,0 +1,43 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith, lower } from '../../assistant/wording';
+import { theHour } from '../outlook';
+import { terms } from '../terms';
+
+const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
+  earlyHours: ['esta madrugada', 'de madrugada'],
+  morning: ['esta mañana', 'por la mañana'],
+  midday: ['hoy a mediodía', 'a mediodía'],
+  afternoon: ['esta tarde', 'por la tarde'],
+  evening: ['hoy al final del día', 'al final del día'],
+  night: ['esta noche', 'por la noche'],
+  daytime: ['hoy durante el día', 'durante el día'],
+};
+
+export const time: TimePhrases = {
+  now: 'ahora mismo',
+  today: 'hoy',
+  restOfToday: 'en lo que queda de hoy',
+  tomorrow: 'mañana',
+  weekdays: ['el lunes', 'el martes', 'el miércoles', 'el jueves', 'el viernes', 'el sábado', 'el domingo'],
+  weekend: 'este fin de semana',
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
+  at: (clock) => `a ${theHour(clock)}`,
+  between: (from, to) => `entre ${theHour(from)} y ${theHour(to)}`,
+  dayAndHours: (day, hours) => `${day} ${hours}`,
+  dayRange: (first, last) => lower(`del ${terms.weekdays[first]} al ${terms.weekdays[last]}`),
+  inMinutes: { other: 'en unos # minutos' },
+  nextHours: { one: 'en la próxima hora', other: 'en las próximas # horas' },
+  nextDays: { other: 'en los próximos # días' },
+  hours: { one: '# hora', other: '# horas' },
+  minutes: { one: '# minuto', other: '# minutos' },
+};
+
+export const join: Joiners = {
+  space: ' ',
+  list: listWith(', ', ' y '),
+  range: (from, to) => `entre ${from} y ${to}`,
+  aside: (text, remark) => `${text} (${remark})`,
+  label: (name, text) => `${name}: ${text}`,
+  place: (town, area) => `${town}, ${area}`,
+};

@@ -1,0 +1,60 @@
+import type { Feel, WeatherEvent } from '../../assistant/concepts';
+import type { ForecastSentences } from '../../assistant/replies';
+import { maybe } from '../../assistant/wording';
+
+export const FALLS = { rain: '雨', snow: '雪' };
+const LEVELS = { low: '比较干燥', moderate: '湿度适中', high: '比较潮湿' };
+const FEELS: Record<Feel, string> = {
+  freezing: '非常冷',
+  cold: '比较冷',
+  cool: '偏凉',
+  mild: '不冷不热',
+  warm: '比较暖和',
+  hot: '很热',
+};
+const EVENTS: Record<WeatherEvent, string> = {
+  thunder: '雷雨',
+  gale: '大风',
+  fog: '雾',
+  frost: '霜冻',
+  ice: '结冰风险',
+};
+
+export const forecastSentences: ForecastSentences = {
+  now: ({ sky, temperature, feelsLike }) => `现在${sky}，气温${temperature}${maybe`，体感${feelsLike}`}。`,
+  overview: ({ when, sky, temperature }) => `${when}${sky}，气温${temperature}。`,
+  days: ({ when, highs, low }) => `${when}最高气温${highs}，最低降到${low}。`,
+  temperature: ({ when, feel, temperature, feelsLike }) =>
+    `${when}${FEELS[feel]}，气温${temperature}${maybe`，体感${feelsLike}`}。`,
+  high: ({ when, temperature }) => `${when}最高气温${temperature}。`,
+  low: ({ when, temperature }) => `${when}最低气温${temperature}。`,
+  feelsLike: ({ when, feelsLike, temperature }) => `${when}体感温度${feelsLike}，实际气温${temperature}。`,
+  fall: ({ what, isLikely, when, chance, hours, amount }) =>
+    `${when}${isLikely ? '很可能' : '可能会'}下${FALLS[what]}${maybe`（概率${chance}）`}${maybe`，主要在${hours}`}${maybe`，${FALLS[what]}量约${amount}`}。`,
+  noFall: ({ what, when, chance }) => `${when}应该不会下${FALLS[what]}${maybe`（概率${chance}）`}。`,
+  fallDays: ({ what, when, likely, possible }) =>
+    `${when}${maybe`，${likely}很可能下${FALLS[what]}`}${maybe`，${possible}可能有${FALLS[what]}`}。`,
+  fallNow: ({ what, isFalling }) => `现在${isFalling ? '正在' : '没有'}下${FALLS[what]}。`,
+  amount: ({ what, when, amount }) => `预计${when}降${FALLS[what]}量约${amount}。`,
+  starts: ({ what, isLikely, when }) => `${isLikely ? '预计' : '可能在'}${when}开始下${FALLS[what]}。`,
+  stops: ({ what, when }) => `预计${when}${FALLS[what]}停。`,
+  continues: ({ what, when }) => `预计${when}${FALLS[what]}不会停。`,
+  event: ({ what, when, mainly }) => `预计${when}有${EVENTS[what]}${maybe`，主要在${mainly}`}。`,
+  noEvent: ({ what, when }) => `预计${when}没有${EVENTS[what]}。`,
+  sky: ({ when, sky, cover, hours }) => `${when}${sky}${maybe`，云量${cover}`}${maybe`，${hours}最晴朗`}。`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${when}${maybe`吹${direction}，`}风力${isPeak ? '最大' : ''}${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
+  gusts: ({ when, speed }) => `${when}阵风可达${speed}。`,
+  humidity: ({ when, isNow, percent, level }) => `${when}${LEVELS[level]}，相对湿度${isNow ? '' : '约'}${percent}。`,
+  uv: ({ when, isPeak, index, band }) => `${when}紫外线${band}，指数${isPeak ? '最高' : ''}为${index}。`,
+  sun: ({ what, when, at }) => `${when}的${what === 'sunrise' ? '日出' : '日落'}时间是${at}。`,
+  daylight: ({ when, length }) => `${when}白昼长${length}。`,
+  polar: ({ when, isDay }) => (isDay ? `${when}是极昼，太阳不会落下。` : `${when}是极夜，太阳不会升起。`),
+  air: ({ when, band, index }) => `${when}空气质量${band}，指数为${index}。`,
+  pollen: ({ when, levels }) => (levels ? `${when}的花粉浓度：${levels}。` : `${when}空气中几乎没有花粉。`),
+  beaufort: ({ force, name, from, to }) => `蒲福风级${force}级叫“${name}”，风速为${from}${to ? `至${to}` : '以上'}。`,
+  warning: ({ kind, issuer, starts, ends }) =>
+    `${issuer}发布了${kind}，${starts ? `${starts}生效` : '正在生效'}${maybe`，${ends}结束`}。`,
+  noWarnings: ({ when }) => `${when}暂无官方预警。`,
+  hazard: ({ when, hazards }) => `预报显示${when}有${hazards}（非官方预警）。`,
+};

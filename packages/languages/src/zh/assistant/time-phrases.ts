@@ -1,0 +1,42 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith } from '../../assistant/wording';
+import { terms } from '../terms';
+
+const PARTS: Record<DayPart, string> = {
+  earlyHours: '凌晨',
+  morning: '上午',
+  midday: '中午',
+  afternoon: '下午',
+  evening: '傍晚以后',
+  night: '晚上',
+  daytime: '白天',
+};
+
+export const time: TimePhrases = {
+  now: '现在',
+  today: '今天',
+  restOfToday: '今天接下来',
+  tomorrow: '明天',
+  weekdays: terms.shortWeekdays,
+  weekend: '这个周末',
+  part: ({ part, day }) => `${day}${PARTS[part]}`,
+  at: (clock) => clock,
+  between: (from, to) => `${from}至${to}`,
+  dayAndHours: (day, hours) => `${day}${hours}`,
+  dayRange: (first, last) => `${terms.shortWeekdays[first]}到${terms.shortWeekdays[last]}`,
+  inMinutes: { other: '约#分钟后' },
+  nextHours: { other: '未来#小时' },
+  nextDays: { other: '未来#天' },
+  hours: { other: '#小时' },
+  minutes: { other: '#分钟' },
+};
+
+export const join: Joiners = {
+  space: '',
+  list: listWith('、', '和'),
+  range: (from, to) => `${from}到${to}`,
+  aside: (text, remark) => `${text}（${remark}）`,
+  label: (name, text) => `${name}：${text}`,
+  place: (town, area) => `${town}（${area}）`,
+};
