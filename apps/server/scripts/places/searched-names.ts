@@ -1,4 +1,4 @@
-import { fold } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import { readLabel } from '../../src/features/places/labels';
 import { stemOf } from '../../src/features/places/spelling';
 import { PLACE_LANGS } from '../../src/features/places/types';

@@ -1,4 +1,4 @@
-import { fold } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import { withoutRank } from '../../src/features/places/spelling';
 import type { PlaceLang } from '../../src/features/places/types';
 import type { Chinese } from './chinese';

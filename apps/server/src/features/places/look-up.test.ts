@@ -1,4 +1,4 @@
-import { fold } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import { expect, test } from 'vitest';
 import { loadDirectory } from './directory';
 

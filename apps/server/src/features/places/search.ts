@@ -1,4 +1,5 @@
-import { fold, MAX_PLACE_QUERY } from '@weather/core';
+import { MAX_PLACE_QUERY } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import type { Areas, TownFilter } from './areas';
 import type { Match, NameIndex } from './name-index';
 import { meritOf, Shortlist } from './ranking';
