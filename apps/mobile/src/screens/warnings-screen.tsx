@@ -9,7 +9,7 @@ export default function WarningsScreen() {
   const place = useActivePlace();
   const nameOf = usePlaceName();
   return (
-    <Screen title={phrases.title} subtitle={nameOf(place)}>
+    <Screen title={phrases.title} subtitle={nameOf(place)} textOnly>
       <WarningCoverage place={place} />
       <WarningList place={place} />
     </Screen>

@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { radius, space, TOUCH_SIZE, useTheme } from './theme';
 import { type Action, Touchable } from './touchable';
+import { useVoicedError } from './use-voiced-error';
 
 const TONES = {
   info: { fill: 'selected', accent: 'link', icon: Info, role: 'status' },
@@ -24,10 +25,11 @@ interface Props {
 }
 
 export function Banner({ message, title, tone = 'info', icon, action, dismiss }: Props) {
+  useVoicedError(tone === 'danger' ? message : undefined);
   const look = TONES[tone];
   const backgroundColor = useTheme().colors[look.fill];
   return (
-    <View role={look.role} aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <View role={look.role} style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon ?? look.icon} color={look.accent} />
       <View style={styles.body}>
         <View style={styles.texts}>

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from './keyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { SCROLLER_TAB_INDEX } from './scroller-tab-index';
 import { makeStyles, space } from './theme';
 
 interface Props extends ScreenHeaderProps {
@@ -11,11 +12,13 @@ interface Props extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False for a screen that brings its own list. */
   scroll?: boolean;
+  /** True where the content holds no control, so that a keyboard can still scroll it. */
+  textOnly?: boolean;
 }
 
 const COLUMN_WIDTH = 640;
 
-export function Screen({ footer, scroll = true, children, ...header }: PropsWithChildren<Props>) {
+export function Screen({ footer, scroll = true, textOnly, children, ...header }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const scrollsUnderHomeBar = scroll && !footer;
@@ -30,6 +33,7 @@ export function Screen({ footer, scroll = true, children, ...header }: PropsWith
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={textOnly ? SCROLLER_TAB_INDEX : undefined}
             contentContainerStyle={{ paddingBottom: bottom - paddingBottom }}
           >
             <View style={[styles.column, styles.content]}>{children}</View>

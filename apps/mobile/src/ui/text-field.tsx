@@ -5,6 +5,7 @@ import { Text } from './text';
 import { useFont } from './text-scale';
 import { makeStyles, radius, space, TYPE_SIZES, useTheme } from './theme';
 import { useDirection } from './ui-context';
+import { useVoicedError } from './use-voiced-error';
 
 interface Props extends TextInputProps {
   label: string;
@@ -25,6 +26,7 @@ export function TextField({ label, labelHidden, hint, error, icon, trailing, sty
   const [isFocused, setIsFocused] = useState(false);
   const noteId = useId();
   const note = error || hint;
+  useVoicedError(error);
   return (
     <View style={styles.field}>
       {!labelHidden && (

@@ -18,7 +18,7 @@ function NoForecast({ place }: { place: Place }) {
   const { data, failure, isOutdated, isRefreshing, refresh } = useForecast(place);
   if (!failure && !isOutdated) return <ForecastSkeleton />;
   return (
-    <Card>
+    <Card testID="no-forecast">
       <EmptyState
         icon={CloudOff}
         title={data ? phrases.expired : phrases.failed}

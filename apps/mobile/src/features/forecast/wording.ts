@@ -7,7 +7,6 @@ import {
   type LocalDate,
   mainWetSpell,
   placeTime,
-  rainLikelihood,
   summarise,
   wetSpells,
 } from '@weather/core';
@@ -55,10 +54,10 @@ function createWording(format: Formatter, phrases: ForecastPhrases) {
 
   /** "Rain 13:00–17:00 · 6 mm" */
   function rainIn(rows: readonly Hour[]): string | undefined {
-    const { precipProbMax, precipMm, snowCm } = summarise(rows);
     const spell = mainWetSpell(rows);
-    if (!spell) return rainLikelihood(precipProbMax, precipMm) === 'unlikely' ? phrases.dry : undefined;
+    if (!spell) return undefined;
 
+    const { precipMm, snowCm } = summarise(rows);
     const isSnow = familyOf(summarise(spell).weatherCode) === 'snow';
     const { name } = isSnow ? phrases.snow : phrases.rain;
     const when = wetSpells(rows).length > 1 ? phrases.mainly(name, span(spell)) : `${name} ${span(spell)}`;

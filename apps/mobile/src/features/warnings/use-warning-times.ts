@@ -23,7 +23,9 @@ export function useWarningTimes(place: Place) {
 
   /** The date is left out where it is the one that the reader has in mind. */
   const written = (time: LocalTime, impliedDate?: LocalDate) =>
-    dateOf(time) === impliedDate ? format.time(time) : `${format.date(dateOf(time))} ${format.time(time)}`;
+    dateOf(time) === impliedDate
+      ? format.time(time)
+      : phrases.dateAndTime(format.date(dateOf(time)), format.time(time));
 
   function periodOf({ startsAt, endsAt }: Warning): string {
     const start = onPlaceClock(startsAt);

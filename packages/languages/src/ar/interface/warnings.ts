@@ -2,6 +2,7 @@ import type { WarningPhrases } from '../../en/interface/warnings';
 
 export const warnings: WarningPhrases = {
   title: 'التحذيرات الرسمية',
+  dateAndTime: (date, time) => `${date}، ${time}`,
   until: (end) => `حتى ${end}`,
   from: (start) => `ابتداءً من ${start}`,
   untilFurtherNotice: 'حتى إشعار آخر',

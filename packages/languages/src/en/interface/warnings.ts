@@ -1,6 +1,7 @@
 export const warnings = {
   title: 'Official warnings',
-  /** Each takes "14:00" or "11 May 14:00". */
+  dateAndTime: (date: string, time: string) => `${date}, ${time}`,
+  /** Each takes "14:00" or "11 May, 14:00". */
   until: (end: string) => `Until ${end}`,
   from: (start: string) => `From ${start}`,
   untilFurtherNotice: 'Until further notice',

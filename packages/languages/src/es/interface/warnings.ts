@@ -2,6 +2,7 @@ import type { WarningPhrases } from '../../en/interface/warnings';
 
 export const warnings: WarningPhrases = {
   title: 'Avisos oficiales',
+  dateAndTime: (date, time) => `${date}, ${time}`,
   until: (end) => `Hasta: ${end}`,
   from: (start) => `Desde: ${start}`,
   untilFurtherNotice: 'Hasta nuevo aviso',

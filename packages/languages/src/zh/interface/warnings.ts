@@ -2,6 +2,7 @@ import type { WarningPhrases } from '../../en/interface/warnings';
 
 export const warnings: WarningPhrases = {
   title: '官方预警',
+  dateAndTime: (date, time) => `${date} ${time}`,
   until: (end) => `持续至${end}`,
   from: (start) => `${start}起生效`,
   untilFurtherNotice: '解除时间另行通知',

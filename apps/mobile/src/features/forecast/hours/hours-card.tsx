@@ -1,8 +1,19 @@
-import { type Day, HOUR, type Hour, hourOf, type LocalDate, rowsAhead, rowsOn, startOf } from '@weather/core';
+import {
+  type Day,
+  HOUR,
+  type Hour,
+  hourOf,
+  type LocalDate,
+  rowsAhead,
+  rowsOn,
+  startOf,
+  summarise,
+} from '@weather/core';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
+import { isDry } from '../is-dry';
 import { useWording } from '../wording';
 import { HourColumn } from './hour-column';
 import { HoursKey, HoursMargin, MARGIN_WIDTH } from './hours-key';
@@ -41,11 +52,13 @@ export function HoursCard({ day, hourly, today, now, width }: Props) {
 
   const isToday = day.date === today;
   const nightRows = isToday ? ahead.slice(ownRows.length).filter((row) => startOf(row) < now + LEAST_AHEAD_MS) : [];
+  const rows = [...ownRows, ...nightRows];
+  const rain = isDry(summarise(rows)) ? phrases.dry : rainIn(ownRows);
   const viewWidth = width - MARGIN_WIDTH;
-  const layout = layOutHours([...ownRows, ...nightRows], { viewWidth, textScale, measures: format.measures });
+  const layout = layOutHours(rows, { viewWidth, textScale, measures: format.measures });
   const opening = isToday ? undefined : layout.columns.find(({ row }) => reachesMorning(row));
   return (
-    <Card testID="hours" title={title} detail={rainIn(ownRows)} padded={false}>
+    <Card testID="hours" title={title} detail={rain} padded={false}>
       <View style={styles.table}>
         <HoursMargin bands={layout.bands} />
         <HoursScroller

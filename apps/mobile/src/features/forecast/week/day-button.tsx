@@ -1,4 +1,4 @@
-import { type Day, type LocalDate, rainLikelihood } from '@weather/core';
+import type { Day, LocalDate } from '@weather/core';
 import type { PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles, radius } from '../../../ui/theme';
@@ -14,9 +14,6 @@ export interface DayProps {
   isChosen: boolean;
   onChoose(date: LocalDate): void;
 }
-
-/** A dry day shows no rain figure, so that the wet ones stand out. */
-export const isDry = (day: Day) => rainLikelihood(day.precipProbMax, day.precipMm) === 'unlikely';
 
 type Props = PropsWithChildren<DayProps & { style: StyleProp<ViewStyle> }>;
 

@@ -4,11 +4,12 @@ import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { space, TYPE_SIZES } from '../../../ui/theme';
 import { WeatherSymbol } from '../../../ui/weather-symbol';
+import { isDry } from '../is-dry';
 import { PointLabel } from '../point-label';
 import { RainFigure } from '../rain-figure';
 import { WindForce } from '../wind-force';
 import { useWording } from '../wording';
-import { DayButton, type DayProps, isDry } from './day-button';
+import { DayButton, type DayProps } from './day-button';
 
 const SYMBOL_SIZE = 38;
 

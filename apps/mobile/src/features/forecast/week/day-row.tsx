@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { WeatherSymbol } from '../../../ui/weather-symbol';
+import { isDry } from '../is-dry';
 import { RainFigure } from '../rain-figure';
 import { WindForce } from '../wind-force';
 import { useWording } from '../wording';
-import { DayButton, type DayProps, isDry } from './day-button';
+import { DayButton, type DayProps } from './day-button';
 
 /** A day at a text size too large for seven columns. */
 export const DayRow = memo(function DayRow(props: DayProps) {
