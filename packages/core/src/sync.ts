@@ -22,7 +22,7 @@ export function winningEdit<Edit extends Stamped>(
   edit: Edit,
   serverNow: number,
 ): Edit | undefined {
-  const time = timeOf(edit);
+  const time = Math.max(timeOf(edit), Date.parse(OLDEST_STAMP));
   if (time > serverNow) return { ...edit, updatedAt: stampAfter(standing, serverNow) };
   if (standing && time <= timeOf(standing)) return undefined;
   return { ...edit, updatedAt: new Date(time).toISOString() };

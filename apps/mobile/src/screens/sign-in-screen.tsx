@@ -6,7 +6,7 @@ import type { ScreenProps } from './routes';
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <Screen title={usePhrases().account.signIn}>
-      <SignInFlow onDone={navigation.goBack} />
+      <SignInFlow onDone={() => navigation.isFocused() && navigation.goBack()} />
     </Screen>
   );
 }

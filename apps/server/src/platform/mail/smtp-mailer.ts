@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import type { Log } from '../log';
-import type { Mail, Mailer } from './mailer';
+import type { Mail, Mailer, MailOutcome } from './mailer';
 import { isBadAddress, isFinal, type SmtpFailure } from './refusals';
 
 interface MailSettings {
@@ -15,6 +15,8 @@ const RETRY_AFTER_MS = 500;
 const CONNECT_DEADLINE_MS = 7000;
 const REPLY_DEADLINE_MS = 20_000;
 const MOST_CONNECTIONS = { urgent: 4, ordinary: 12 };
+/** The pools' own queues have no bound, and would grow for as long as the relay hangs. */
+const MOST_WAITING = 1000;
 
 const openPool = (url: string, maxConnections: number) =>
   createTransport({
@@ -53,18 +55,24 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: MailSettin
     }
   }
 
+  async function attemptTwice(mail: Mail): Promise<MailOutcome> {
+    let failure = await attempt(mail);
+    if (failure && !isFinal(failure)) {
+      await pause(RETRY_AFTER_MS);
+      failure = await attempt(mail);
+    }
+    if (!failure) return 'sent';
+    if (!failure.responseCode) return 'unreachable';
+    return isBadAddress(failure) ? 'bad_address' : 'failed';
+  }
+
+  let waiting = 0;
   return {
     senderAddress: /<(.+)>/.exec(from)?.[1] ?? from,
-    async send({ messageId = `<${randomUUID()}@${hostname}>`, ...rest }) {
-      const mail = { ...rest, messageId };
-      let failure = await attempt(mail);
-      if (failure && !isFinal(failure)) {
-        await pause(RETRY_AFTER_MS);
-        failure = await attempt(mail);
-      }
-      if (!failure) return 'sent';
-      if (!failure.responseCode) return 'unreachable';
-      return isBadAddress(failure) ? 'bad_address' : 'failed';
+    async send({ messageId = `<${randomUUID()}@${hostname}>`, ...mail }) {
+      if (waiting >= MOST_WAITING) return 'unreachable';
+      waiting++;
+      return attemptTwice({ ...mail, messageId }).finally(() => waiting--);
     },
     close() {
       urgentPool.close();

@@ -83,7 +83,7 @@ export function createRelyingParty(platform: Platform, settings: AccountSettings
           supportedAlgorithmIDs: ALGORITHMS,
         }),
       );
-      if (!verified) throw passkeyRefused();
+      if (!verified || registrationInfo.credential.id !== attestation.id) throw passkeyRefused();
       const { credential, aaguid } = registrationInfo;
       const { id, publicKey, counter } = credential;
       return { credential_id: id, public_key: Buffer.from(publicKey), counter, aaguid };
