@@ -33,7 +33,7 @@ export function createAir(platform: Platform, { places, providers, source }: Nee
   }
 
   return serveReports(platform, routes.air, {
-    shelf: providers.openShelf<Omit<AirReport, 'fetchedAt'>>({ name: 'air', keepMs: DAY, most: 400 }),
+    shelf: providers.openShelf<Omit<AirReport, 'fetchedAt'>>({ name: 'air', keepMs: DAY, most: 2000 }),
     pointAt: places.pointAt,
     supplyFor: (point) => ({ fetch: (asker) => fetch(point, asker) }),
     present: ({ value, fetchedAt }) => ({ report: { fetchedAt: new Date(fetchedAt).toISOString(), ...value } }),

@@ -25,7 +25,7 @@ interface Needs {
 export function createForecast(platform: Platform, { places, providers, sources }: Needs): Reports<ForecastSnapshot> {
   const fetchForecast = createForecastFetch(sources, providers, platform.now);
   return serveReports(platform, routes.forecast, {
-    shelf: providers.openShelf<SavedForecast>({ name: 'forecast', keepMs: FORECAST_DAYS * DAY, most: 400 }),
+    shelf: providers.openShelf<SavedForecast>({ name: 'forecast', keepMs: FORECAST_DAYS * DAY, most: 2000 }),
     pointAt: places.pointAt,
     supplyFor: (point) => ({ fetch: (asker, last) => fetchForecast(point, asker, last?.value) }),
     present: snapshotOf,

@@ -14,8 +14,8 @@ import {
   rowAt,
 } from '@weather/core';
 import * as v from 'valibot';
+import type { Entry } from '../../platform/providers/entry';
 import type { Edition } from '../../platform/providers/reports';
-import type { Entry } from '../../platform/providers/shared-store';
 import { startOfDayIn, timeIn } from '../../platform/zones';
 import type { Point } from '../places';
 import type { SavedForecast } from './fetch-forecast';
@@ -48,7 +48,7 @@ function currentOf(point: Point, hourly: Hour[], reported: SourceForecast['curre
 
 /** A saved forecast from the place's today on. `undefined` once it no longer covers today. */
 export function snapshotOf(
-  { value, fetchedAt }: Pick<Entry<SavedForecast>, 'value' | 'fetchedAt'>,
+  { value, fetchedAt }: Entry<SavedForecast>,
   point: Point,
   now: number,
 ): Edition<ForecastSnapshot> | undefined {

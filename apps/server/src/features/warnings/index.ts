@@ -25,10 +25,10 @@ export function createWarnings(
   { places, providers, sources }: Needs,
 ): Reports<WarningReport> & { jobs: Jobs } {
   const shelf = providers.openShelf<Bulletin>({ name: 'warnings', keepMs: 3 * HOUR, most: 2000, patienceMs: 5000 });
-  const references = providers.openShelf<unknown>({ name: 'warning-reference', keepMs: 365 * DAY, most: 1 });
+  const references = providers.openShelf<object>({ name: 'warning-reference', keepMs: 365 * DAY, most: 1 });
   const shelfKey = (source: WarningSource, feed: string) => `${source.terms.name}:${feed}`;
 
-  async function remember<Value>(name: string, load: () => Promise<Value>) {
+  async function remember<Value extends object>(name: string, load: () => Promise<Value>) {
     const entry = await references.get(name, SUMMARIES, async () => ({
       value: await load(),
       freshForMs: REFERENCE_FRESH_MS,

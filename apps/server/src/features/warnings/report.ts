@@ -1,6 +1,7 @@
-import { fold, type Warning, type WarningReport, warningEnd, warningsBetween } from '@weather/core';
+import { type Warning, type WarningReport, warningEnd, warningsBetween } from '@weather/core';
+import { fold } from '@weather/core/fold';
+import type { Entry } from '../../platform/providers/entry';
 import type { Edition } from '../../platform/providers/reports';
-import type { Entry } from '../../platform/providers/shared-store';
 import { timeIn } from '../../platform/zones';
 import type { PlaceDirectory, Point } from '../places';
 import { reaches } from './outlines';

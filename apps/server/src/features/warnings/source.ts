@@ -25,7 +25,7 @@ export interface Bulletin {
 export interface FetchContext {
   now: number;
   /** Loads reference data once a month for all servers. */
-  remember<Value>(name: string, load: () => Promise<Value>): Promise<Value>;
+  remember<Value extends object>(name: string, load: () => Promise<Value>): Promise<Value>;
 }
 
 export interface WarningSource {

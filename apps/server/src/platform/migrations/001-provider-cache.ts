@@ -1,7 +1,7 @@
 export const providerCache = `
   create table provider_cache (
     key text primary key,
-    value json,
+    value bytea,
     fetched_at timestamptz not null default 'epoch',
     fresh_until timestamptz not null default 'epoch',
     kept_until timestamptz not null,

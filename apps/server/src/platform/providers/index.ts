@@ -37,7 +37,7 @@ export function createProviders(platform: Platform, missesPerHour: number) {
     jobs,
     gateOf: (terms: ProviderTerms) => gates.get(terms.name) ?? openGate(terms),
     /** Each shelf has a miss budget of its own, so that looking up warnings never costs anyone a forecast. */
-    openShelf: <Value>(options: ShelfOptions) =>
+    openShelf: <Value extends object>(options: ShelfOptions) =>
       createShelf<Value>(options, { store, now, chargeMiss: createMissBudget(missesPerHour, now) }),
   };
 }

@@ -1,16 +1,17 @@
-import { type OutputOf, type Position, positionKey, type weatherRoutes } from '@weather/core';
+import { MINUTE, type OutputOf, type Position, positionKey, type weatherRoutes } from '@weather/core';
 import { LRUCache } from 'lru-cache';
 import { HttpError } from '../http/errors';
-import { type PreparedReply, prepareReply } from '../http/prepared-reply';
+import { PreparedReply } from '../http/prepared-reply';
 import type { Platform } from '../platform';
 import type { Asker, Reports } from './asker';
+import type { Entry } from './entry';
 import { ProviderError } from './errors';
-import type { Entry } from './shared-store';
 import type { Fetched, Shelf } from './shelf';
 
 const RETRY_AFTER_SECONDS = 30;
 
 type WeatherRoute = (typeof weatherRoutes)[keyof typeof weatherRoutes];
+type ReportOf<Route extends WeatherRoute> = OutputOf<Route, 'response'> & object;
 
 /** A saved value as callers get it. */
 export interface Edition<Report> {
@@ -19,66 +20,64 @@ export interface Edition<Report> {
   until?: number;
 }
 
-interface Supply<Value> {
+interface Supply<Value extends object> {
   /** For a value that many points share. Left out, the point has its own. */
   key?: string;
   fetch(asker: Asker, previous: Entry<Value> | undefined): Promise<Fetched<Value>>;
 }
 
-interface Definition<Point, Value, Report> {
+interface Definition<Point, Value extends object, Report> {
   shelf: Shelf<Value>;
   pointAt(position: Position): Point;
-  /** Where no provider covers the point, the answer itself: it is neither cached nor counted as a miss. */
+  /** Where no provider covers the point, the answer that all such points get. It costs no miss. */
   supplyFor(point: Point): Supply<Value> | { uncovered: Report };
   /** `undefined` once the value has run out. */
   present(entry: Entry<Value>, point: Point, now: number): Edition<Report> | undefined;
 }
 
+const unavailable = ({ summary }: WeatherRoute) =>
+  new HttpError(503, 'unavailable', `${summary} cannot be had just now. Try again shortly.`, RETRY_AFTER_SECONDS);
+
 /** Serves a route from a shelf, and gives other features the same reports. */
-export function serveReports<Route extends WeatherRoute, Point extends Position, Value>(
+export function serveReports<Route extends WeatherRoute, Point extends Position, Value extends object>(
   { api, now }: Platform,
   route: Route,
-  { shelf, pointAt, supplyFor, present }: Definition<Point, Value, OutputOf<Route, 'response'>>,
-): Reports<OutputOf<Route, 'response'>> {
-  type Served = Edition<OutputOf<Route, 'response'>> & { fetchedAt: number; send?: PreparedReply };
-  const editions = new LRUCache<string, Served>({ max: shelf.most });
-  const unavailable = () =>
-    new HttpError(
-      503,
-      'unavailable',
-      `${route.summary} cannot be had just now. Try again shortly.`,
-      RETRY_AFTER_SECONDS,
-    );
+  { shelf, pointAt, supplyFor, present }: Definition<Point, Value, ReportOf<Route>>,
+): Reports<ReportOf<Route>> {
+  type Reply = PreparedReply<ReportOf<Route>>;
+  const editions = new LRUCache<string, { reply: Reply; version: number; until: number }>({ max: shelf.most });
 
   async function load(key: string, { fetch }: Supply<Value>, asker: Asker) {
     try {
       return await shelf.get(key, asker, (previous) => fetch(asker, previous));
     } catch (error) {
-      throw error instanceof ProviderError ? unavailable() : error;
+      throw error instanceof ProviderError ? unavailable(route) : error;
     }
   }
 
-  async function editionAt(position: Position, asker: Asker): Promise<Served> {
+  function prepared(key: string, version: number, edit: () => Edition<ReportOf<Route>> | undefined): Reply {
+    const known = editions.get(key);
+    if (known?.version === version && now() < known.until) return known.reply;
+    const edition = edit();
+    if (!edition) throw unavailable(route);
+    const reply = new PreparedReply(edition.report);
+    editions.set(key, { reply, version, until: edition.until ?? Number.POSITIVE_INFINITY });
+    return reply;
+  }
+
+  async function replyAt(position: Position, asker: Asker): Promise<Reply> {
     const point = pointAt(position);
     const supply = supplyFor(point);
-    if ('uncovered' in supply) return { report: supply.uncovered, fetchedAt: now() };
+    if ('uncovered' in supply)
+      return prepared('uncovered', Math.floor(now() / MINUTE), () => ({ report: supply.uncovered }));
     const pointKey = positionKey(point);
     const key = supply.key ?? pointKey;
     const entry = shelf.fresh(key) ?? (await load(key, supply, asker));
-
-    const known = editions.get(pointKey);
-    if (known?.fetchedAt === entry.fetchedAt && (known.until === undefined || now() < known.until)) return known;
-    const edition = present(entry, point, now());
-    if (!edition) throw unavailable();
-    const served = { ...edition, fetchedAt: entry.fetchedAt };
-    editions.set(pointKey, served);
-    return served;
+    return prepared(pointKey, entry.fetchedAt, () => present(entry, point, now()));
   }
 
-  api.handle<WeatherRoute>(route, async ({ query, network, request, reply }) => {
-    const edition = await editionAt(query, network);
-    edition.send ??= prepareReply(edition.report);
-    return edition.send(request, reply);
-  });
-  return { at: async (position, asker) => (await editionAt(position, asker)).report };
+  api.handle<WeatherRoute>(route, async ({ query, network, request, reply }) =>
+    (await replyAt(query, network)).send(request, reply),
+  );
+  return { at: async (position, asker) => (await replyAt(position, asker)).body.value() };
 }

@@ -1,5 +1,7 @@
 import type { Clock } from '../clock';
 import type { Database } from '../database';
+import { Packed } from '../packed';
+import { Entry } from './entry';
 import type { TryQuery } from './optional-database';
 
 /** Long enough to wait out one source and ask the next. A killed server holds a place up no longer. */
@@ -7,22 +9,13 @@ export const LEASE_MS = 6000;
 const MOST_ROWS = 300_000;
 const NO_LEASE = new Date(0);
 
-export interface Entry<Value> {
-  value: Value;
-  fetchedAt: number;
-  freshUntil: number;
-}
-
 /** The cache's rows in PostgreSQL. While that is away, nothing is found and every claim succeeds. */
 export const createSharedStore = (tryQuery: TryQuery, now: Clock) => ({
-  async read<Value>(key: string): Promise<Entry<Value> | undefined> {
-    const rows = await tryQuery((db) =>
-      db.selectFrom('provider_cache').selectAll().where('key', '=', key).where('value', 'is not', null).execute(),
-    );
+  async read<Value extends object>(key: string): Promise<Entry<Value> | undefined> {
+    const rows = await tryQuery((db) => db.selectFrom('provider_cache').selectAll().where('key', '=', key).execute());
     const row = rows?.[0];
-    return (
-      row && { value: row.value as Value, fetchedAt: row.fetched_at.getTime(), freshUntil: row.fresh_until.getTime() }
-    );
+    if (!row?.value) return undefined;
+    return new Entry(new Packed<Value>(row.value), row.fetched_at.getTime(), row.fresh_until.getTime());
   },
 
   /** Whether this server is the one to fetch. Not if another is at it, or has just done so. */
@@ -49,9 +42,9 @@ export const createSharedStore = (tryQuery: TryQuery, now: Clock) => ({
   release: (key: string) =>
     tryQuery((db) => db.updateTable('provider_cache').set({ leased_until: NO_LEASE }).where('key', '=', key).execute()),
 
-  write(key: string, { value, fetchedAt, freshUntil }: Entry<unknown>, keepMs: number) {
+  write(key: string, { packed, fetchedAt, freshUntil }: Entry<object>, keepMs: number) {
     const row = {
-      value: JSON.stringify(value),
+      value: packed.gzipped,
       fetched_at: new Date(fetchedAt),
       fresh_until: new Date(freshUntil),
       kept_until: new Date(fetchedAt + keepMs),

@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { constants } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
+import { Packed } from '../packed';
 import { unlessLate } from '../within';
 import type { Asker } from './asker';
+import { Entry } from './entry';
 import { ProviderTimeout } from './errors';
-import { type Entry, LEASE_MS, type SharedStore } from './shared-store';
+import { LEASE_MS, type SharedStore } from './shared-store';
 import { createSingleFlight } from './single-flight';
 
 const POLL_MS = 50;
@@ -26,7 +29,7 @@ export interface Fetched<Value> {
   value: Value;
   freshForMs: number;
 }
-type Fetch<Value> = (previous: Entry<Value> | undefined) => Promise<Fetched<Value>>;
+type Fetch<Value extends object> = (previous: Entry<Value> | undefined) => Promise<Fetched<Value>>;
 
 interface Needs {
   store: SharedStore;
@@ -35,7 +38,7 @@ interface Needs {
 }
 
 /** One kind of value in the cache: from memory, else the database, else one fetch for all callers and servers. */
-export function createShelf<Value>(options: ShelfOptions, { store, now, chargeMiss }: Needs) {
+export function createShelf<Value extends object>(options: ShelfOptions, { store, now, chargeMiss }: Needs) {
   const { name, keepMs, most, patienceMs = PATIENCE_MS } = options;
   const memory = new LRUCache<string, Entry<Value>>({ max: most });
   const reads = createSingleFlight<void>();
@@ -70,7 +73,7 @@ export function createShelf<Value>(options: ShelfOptions, { store, now, chargeMi
   async function fetchHere(key: string, fetch: Fetch<Value>) {
     try {
       const { value, freshForMs } = await fetch(lastGood(key));
-      const entry = { value, fetchedAt: now(), freshUntil: now() + freshForMs };
+      const entry = new Entry(Packed.of(value, constants.Z_BEST_SPEED), now(), now() + freshForMs);
       memory.set(key, entry);
       await store.write(rowKey(key), entry, keepMs);
       return entry;
@@ -106,4 +109,4 @@ export function createShelf<Value>(options: ShelfOptions, { store, now, chargeMi
     },
   };
 }
-export type Shelf<Value> = ReturnType<typeof createShelf<Value>>;
+export type Shelf<Value extends object> = ReturnType<typeof createShelf<Value>>;

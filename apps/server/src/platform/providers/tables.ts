@@ -1,11 +1,11 @@
-import type { ColumnType, Generated } from 'kysely';
+import type { Generated } from 'kysely';
 
 declare module '../tables' {
   interface Tables {
     provider_cache: {
       key: string;
-      /** `null` while the first fetch is under way. */
-      value: ColumnType<unknown, string | undefined, string>;
+      /** Gzipped JSON, or `null` while the first fetch is under way. */
+      value: Buffer | null;
       fetched_at: Generated<Date>;
       fresh_until: Generated<Date>;
       kept_until: Date;
