@@ -1,4 +1,4 @@
-import { fold } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import { loadDirectory } from '../apps/server/src/features/places';
 import { sampleChat } from '../apps/server/test/sample-chat';
 
@@ -87,7 +87,7 @@ export async function askDialogues({ rows }) {
   const chat = sampleChat({ now: DIALOGUE_DAY });
   const results = [];
   for (const { turns } of rows) {
-    let city;
+    let city = '';
     for (const [index, { slots, acts }] of turns.entries()) {
       city = slots.find(({ type }) => type === 'city')?.text ?? city;
       if (!city || !acts.some((act) => /^(INFORM|REQUEST):/.test(act))) continue;

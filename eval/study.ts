@@ -31,7 +31,7 @@ const MISSES = {
   'Place not noticed': (row) => row.isAnswered && row.hasPlace && !row.noticedPlace,
   'Place said to be unknown': (row) => row.weather && row.reply.kind === 'unknown_place',
   'Place found where none is labelled': (row) =>
-    row.weather && !row.hasPlace && row.reply.place && row.reply.place.name !== 'Amsterdam',
+    row.slots.length > 0 && !row.hasPlace && row.reply.place && row.reply.place.name !== 'Amsterdam',
   'Other days than in English': (row, english) =>
     row.weather &&
     row.reply.place &&

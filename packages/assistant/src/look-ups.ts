@@ -1,12 +1,5 @@
-import {
-  type AirReport,
-  type ForecastSnapshot,
-  fold,
-  type Lang,
-  type Nowcast,
-  type Place,
-  type WarningReport,
-} from '@weather/core';
+import type { AirReport, ForecastSnapshot, Lang, Nowcast, Place, WarningReport } from '@weather/core';
+import { fold } from '@weather/core/fold';
 
 /** One thing that a name can mean. A region or a country has the id of its main city. */
 export interface PlaceMatch {

@@ -23,6 +23,10 @@ type Teller = (span: Span, scene: Scene) => Fact | undefined;
 
 const NOWCAST_MS = 2 * HOUR;
 
+const figuresOf = (fact: Fact | undefined) =>
+  JSON.stringify(Object.values({ ...fact, when: undefined }).filter((value) => typeof value === 'object'));
+const isNews = (fact: Fact, said: Fact | undefined) => figuresOf(fact) !== figuresOf(said);
+
 /** One sentence for the span, or for each of its few days. About now, the rest of the day is added. */
 const telling =
   (tell: Teller, measure?: Parameters<typeof chartOf>[0]): Answerer =>
@@ -30,10 +34,9 @@ const telling =
     facts: (span.days && span.days.length <= FEW_DAYS ? span.days : [span]).flatMap((part) =>
       factsOr(tell(part, scene), part.name),
     ),
-    extras:
-      span.shape === 'now'
-        ? present(tell(widened(span, scene.calendar), scene)).filter(({ say }) => say !== 'note')
-        : [],
+    extras: present(measure && span.shape === 'now' && tell(widened(span, scene.calendar), scene)).filter((later) =>
+      isNews(later, tell(span, scene)),
+    ),
     chart: measure && chartOf(measure, span, scene.calendar),
   });
 

@@ -7,54 +7,79 @@ import type { Question } from './question';
 export type Standing = 'weather' | 'fragment' | 'courtesy' | 'other';
 
 /** More unexplained words than this around a word such as "snow" make it a story about something else. */
-const MOST_UNEXPLAINED = 3;
+const MOST_UNEXPLAINED = 2;
+const OTHER_DOMAIN_DOUBT = 2;
+const SHORT_REMARK_TOKENS = 3;
 
-/** Two characters without spaces make about one word. */
-function unexplainedWords(tokens: readonly Token[], plain: string): number {
-  const sizes = tokens
-    .filter(isUnexplained)
-    .map(({ start }): number => (isUnspaced(plain.charCodeAt(start)) ? 0.5 : 1));
-  return sizes.reduce((sum, size) => sum + size, 0);
+/** Two characters without spaces make about one word. A doubtful name explains nothing. */
+function doubtOf(token: Token, plain: string): number {
+  if (token.senses.place?.weak) return 1;
+  if (!isUnexplained(token)) return 0;
+  return isUnspaced(plain.charCodeAt(token.start)) ? 0.5 : 1;
 }
 
-const isFrame = (senses: Senses) =>
-  senses.filler && !(senses.followUp ?? senses.and ?? senses.placeCue ?? senses.date ?? senses.this ?? senses.clock);
+/** What "and tomorrow at 7 in Rome?" is made of. */
+const isTimeOrPlace = (senses: Senses) =>
+  senses.place ??
+  senses.day ??
+  senses.weekday ??
+  senses.part ??
+  senses.period ??
+  senses.timeUnit ??
+  senses.digits ??
+  senses.month ??
+  senses.followUp ??
+  senses.and ??
+  senses.placeCue ??
+  senses.date ??
+  senses.this ??
+  senses.next ??
+  senses.clock ??
+  senses.am ??
+  senses.pm;
 
 export const isVetoed = (tokens: readonly Token[]) => tokens.some(({ senses }) => isStrong(senses.offTopic));
+
+function evidenceIn(tokens: readonly Token[], plain: string, question: Question) {
+  const subjects = tokens.flatMap(({ senses }) => senses.subject ?? []);
+  const hasTime = question.whens.length > 0;
+  const hasPlace = question.places.length > 0 && !tokens.some(({ senses }) => senses.place?.weak);
+  const hasSeveral = subjects.some(({ name }) => name !== subjects[0]?.name);
+  return {
+    subjects,
+    topics: subjects.filter(({ name }) => !isActivity(name)),
+    hasTime,
+    hasPlace,
+    support: [hasTime, hasPlace, hasSeveral, holds(tokens, 'outside')].filter(Boolean).length,
+    doubt: tokens.reduce((sum, token) => sum + doubtOf(token, plain), 0),
+  };
+}
 
 /** Whether a question is ours to answer. The first rule that applies decides. */
 export function decide(tokens: readonly Token[], plain: string, question: Question): Standing {
   if (isVetoed(tokens)) return 'other';
-  const unexplained = unexplainedWords(tokens, plain);
-  const unknownPlaces = question.places.filter(({ kind }) => kind === 'unknown').length;
-  const subjects = tokens.flatMap(({ senses }) => senses.subject ?? []);
-  const topics = subjects.filter(({ name }) => !isActivity(name));
-  const hasTime = question.whens.length > 0;
-  const hasPlace = question.places.length > unknownPlaces;
+  const { subjects, topics, hasTime, hasPlace, support, doubt } = evidenceIn(tokens, plain, question);
   const isElsewhere = holds(tokens, 'offTopic');
-  const support = [hasTime, hasPlace, holds(tokens, 'outside'), subjects.length > 1].filter(Boolean).length;
+  const strong = topics.filter(isStrong);
 
-  if (topics.some(isStrong)) {
-    const doubt = unexplained + (isElsewhere ? 2 : 0);
-    return doubt <= MOST_UNEXPLAINED * (1 + support) || topics.some(({ name, weak }) => name === 'weather' && !weak)
-      ? 'weather'
-      : 'other';
-  }
+  if (strong.some(({ name }) => name === 'weather')) return 'weather';
+  if (strong.length > 0)
+    return doubt + (isElsewhere ? OTHER_DOMAIN_DOUBT : 0) <= MOST_UNEXPLAINED * (1 + 2 * support) ? 'weather' : 'other';
   if (isElsewhere) return 'other';
-  if (topics.length > 0 && unexplained <= Math.min(support, 2) + 0.5) return 'weather';
-  if (unexplained >= 1)
-    return holds(tokens, 'courtesy') && subjects.length === 0 && unexplained <= 1 && tokens.length <= 3
-      ? 'courtesy'
-      : 'other';
+  if (topics.length > 0 && doubt <= support) return 'weather';
 
-  const isJudged = holds(tokens, 'suitable') || question.ask === 'best';
-  if (subjects.length > 0)
-    return isJudged || (hasTime && !tokens.some(({ senses }) => isFrame(senses))) ? 'weather' : 'fragment';
-  if (hasTime || question.places.length > 0) {
-    const isBare = !tokens.some(({ senses }) => isFrame(senses) || senses.courtesy);
-    return (isBare && unknownPlaces === 0) || (hasTime && holds(tokens, 'outside')) ? 'weather' : 'fragment';
-  }
-  const refines = question.wantsReason || question.ask !== 'whether' || Object.keys(question.measures).length > 0;
-  if (refines) return 'fragment';
-  return holds(tokens, 'courtesy') ? 'courtesy' : 'other';
+  const isBare = tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses));
+  const isJudged = subjects.length > 0 && (holds(tokens, 'suitable') || question.ask === 'best');
+  const looksOutside = tokens.some(({ senses }) => isStrong(senses.outside));
+  if (isJudged && doubt <= Number(hasTime)) return 'weather';
+  if (doubt === 0 && (looksOutside || (isBare && (hasTime || question.places[0]?.kind === 'listed')))) return 'weather';
+
+  const refines =
+    subjects.length > 0 ||
+    question.wantsReason ||
+    question.ask !== 'whether' ||
+    Object.keys(question.measures).length > 0;
+  const allowed = hasPlace || (isBare && question.places.length > 0) ? 1 : 0;
+  if ((hasTime || question.places.length > 0 || refines) && doubt <= allowed) return 'fragment';
+  return holds(tokens, 'courtesy') && doubt <= Number(tokens.length <= SHORT_REMARK_TOKENS) ? 'courtesy' : 'other';
 }

@@ -1,13 +1,12 @@
 import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
 import { typedBetween } from '../text/normalise';
-import { isUnexplained, plainSense, type Senses, type Token } from '../text/token';
+import { BARE_AFFIX, isUnexplained, plainSense, type Senses, type Token } from '../text/token';
 import { type Found, findListed } from './places/listed';
 import { findUnlisted } from './places/unlisted';
 import { type Word, wordsOf } from './places/words';
 import type { Mention } from './question';
 
-const PLACE: Senses = { place: plainSense() };
 const MOST_PLACES = 3;
 const LONGEST_QUOTED_NAME = 60;
 
@@ -31,14 +30,13 @@ function mentionOf({ start, end, matches }: Found, { text }: Tokenised): Mention
   return { kind: 'unknown', name: typed.replace(/[^\p{L}\p{M}\p{N}]+$/u, '') };
 }
 
-/** An unknown name takes in the area beside it, so that the area's main city is not answered for. */
+/** An unknown name takes in a listed one beside it, which is then not answered for. */
 function inOrder(listed: Found[], unlisted: Found[]): Found[] {
   const found: Found[] = [];
   for (const place of [...listed, ...unlisted].sort((a, b) => a.start - b.start)) {
     const previous = found.at(-1);
-    const isOne =
-      previous && place.start - previous.end <= 1 && unlisted.includes(previous) !== unlisted.includes(place);
-    if (isOne) found.splice(-1, 1, { start: previous.start, end: place.end, matches: [] });
+    const isOne = previous && place.start - previous.end <= 1 && !(listed.includes(previous) && listed.includes(place));
+    if (isOne) found.splice(-1, 1, { ...previous, end: place.end, matches: [] });
     else found.push(place);
   }
   return found;
@@ -49,16 +47,20 @@ export function explainPlaces(tokenised: Tokenised, mended: Token[], finder: Pla
   const words = wordsOf(tokenised);
   const listed = findListed(words, tokenised, finder);
   const unexplained = new Set(mended.filter(isUnexplained).map(({ start }) => start));
-  const isLeft = (word: Word) => unexplained.has(word.start) && !listed.some((place) => overlaps(word, place));
+  const isLeft = (word: Word) =>
+    (unexplained.has(word.start) ||
+      (word.isCapitalised && word.standing !== 'time' && word.standing !== 'unexplained')) &&
+    !listed.some((place) => overlaps(word, place));
   const found = inOrder(listed, unexplained.size > 0 ? findUnlisted(words, isLeft, listed, tokenised, finder) : []);
 
   const tokens: Token[] = [];
   const places: Mention[] = [];
   for (const token of mended) {
     const place = found.find((candidate) => overlaps(token, candidate));
-    if (!place) tokens.push(token);
-    else if (tokens.at(-1)?.end !== place.end) {
-      tokens.push({ start: place.start, end: place.end, senses: PLACE });
+    if (!place && token.senses !== BARE_AFFIX) tokens.push(token);
+    if (place && tokens.at(-1)?.end !== place.end) {
+      const weak = place.matches.length === 0 && place.cue !== 'strong';
+      tokens.push({ start: place.start, end: place.end, senses: { place: { ...plainSense(), weak } } });
       places.push(mentionOf(place, tokenised));
     }
   }

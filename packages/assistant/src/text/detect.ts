@@ -83,7 +83,7 @@ export function seemsForeign({ text, tokens }: Tokenised, languages: readonly As
   const telltales = text.typed.toLowerCase().match(TELLTALE_LETTERS) ?? [];
   if (telltales.some((letter) => !languages.some(({ lexicon }) => lexicon.letters.includes(letter)))) return true;
 
-  const familiar = tokens.filter((token) => !isUnexplained(token) && token.end - token.start > 2);
+  const familiar = tokens.filter((token) => !isUnexplained(token) && token.end - token.start > 1);
   const isLatin = scripts.size === 1 && scripts.has('latin');
   return (
     isLatin &&

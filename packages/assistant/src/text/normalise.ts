@@ -1,4 +1,4 @@
-import { foldCharacter } from '@weather/core';
+import { foldCharacter } from '@weather/core/fold';
 
 /** A question in the form in which it is matched, with the way back to what was typed. */
 export interface PlainText {

@@ -1,4 +1,4 @@
-import { fold } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import type { Lexicon } from '@weather/languages/assistant/lexicon';
 import { alternativesOf, type Entry, entriesOf, itemsOf } from './notation';
 

@@ -14,7 +14,7 @@ interface Names {
 type Numbered =
   'number' | 'multiplier' | 'ordinal' | 'day' | 'weekday' | 'month' | 'holiday' | 'namedHour' | 'clockShift';
 
-/** `digits` is a number as typed, perhaps with punctuation. `place` stands where a place's name was found. */
+/** `digits` is a number as typed, perhaps with punctuation. `place` stands for a name, weakly if little showed it to be one. */
 export type Kind =
   keyof Names | Numbered | Ask | TimeLink | 'placeCue' | 'here' | 'offTopic' | 'filler' | 'digits' | 'place';
 
@@ -42,6 +42,9 @@ export const UNEXPLAINED: Senses = {};
 export const isUnexplained = (token: Token) => token.senses === UNEXPLAINED;
 
 export const plainSense = (number = 0) => ({ name: undefined, number, weak: false, leads: true, trails: false });
+
+/** The senses of an affix that means nothing to us. */
+export const BARE_AFFIX: Senses = { filler: plainSense() };
 
 export const isStrong = (sense: { weak: boolean } | undefined) => sense !== undefined && !sense.weak;
 

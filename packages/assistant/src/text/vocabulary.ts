@@ -3,7 +3,7 @@ import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
 import { ANY_ENDING, type Entry, entriesOf, type Form } from './notation';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
-import { isStrong, type Kind, namesTime, type Sense, type Senses } from './token';
+import { BARE_AFFIX, isStrong, type Kind, namesTime, type Senses } from './token';
 import { Trie } from './trie';
 import { Typos } from './typos';
 
@@ -58,13 +58,17 @@ function variantsOf(entry: Entry): Entry[] {
 }
 
 /** The first list of a kind to hold a phrase gives its meaning. A later one can only add a side. */
-function addSense(senses: Partial<Record<Kind, Sense>>, [kind, , name]: List, { number = 0, weak, trails }: Entry) {
-  const sense = senses[kind] ?? ({ name, number, weak, leads: false, trails: false } as Sense);
-  sense[trails ? 'trails' : 'leads'] = true;
-  senses[kind] = sense;
+function withSense(known: Senses | undefined, [kind, , name]: List, { form, number = 0, weak, trails }: Entry): Senses {
+  if (kind === 'filler' && (!known || known === BARE_AFFIX) && (form === 'prefix' || form === 'suffix'))
+    return BARE_AFFIX;
+  const sense = known?.[kind] ?? { name, number, weak, leads: false, trails: false };
+  return { ...known, [kind]: { ...sense, [trails ? 'trails' : 'leads']: true } };
 }
 
-const isWorthGuessing = (senses: Senses) => !isStrong(senses.offTopic) && (senses.subject || namesTime(senses));
+/** A short word with other uses is one slip away from too many words that are no slips. */
+const SHORTEST_WEAK_GUESS = 7;
+const isWorthGuessing = (word: string, senses: Senses) =>
+  namesTime(senses) || (senses.subject && (!senses.subject.weak || word.length >= SHORTEST_WEAK_GUESS));
 
 function compile(language: AssistantLanguage): Vocabulary {
   const phrases = new Trie<Forms>();
@@ -78,22 +82,21 @@ function compile(language: AssistantLanguage): Vocabulary {
         suffix: undefined,
         tail: undefined,
       }));
-      const senses = forms[entry.form] ?? {};
+      const senses = withSense(forms[entry.form], list, entry);
       forms[entry.form] = senses;
-      addSense(senses, list, entry);
       hasTails ||= entry.form === 'tail';
       if (entry.form === 'stem' && !/[ *]/.test(entry.plain)) words.set(entry.plain, senses);
     }
   }
   const typos = new Typos();
-  for (const [word, senses] of words) if (isWorthGuessing(senses)) typos.add(word, senses);
+  for (const [word, senses] of words) if (isWorthGuessing(word, senses)) typos.add(word, senses);
   return { language, phrases, hasTails, typos, placeSpelling: placeSpellingOf(language.lexicon) };
 }
 
-const compiled = new WeakMap<AssistantLanguage, Vocabulary>();
+const compiled = new WeakMap<Lexicon, Vocabulary>();
 
 export function vocabularyOf(language: AssistantLanguage): Vocabulary {
-  const vocabulary = compiled.get(language) ?? compile(language);
-  compiled.set(language, vocabulary);
+  const vocabulary = compiled.get(language.lexicon) ?? compile(language);
+  compiled.set(language.lexicon, vocabulary);
   return vocabulary;
 }

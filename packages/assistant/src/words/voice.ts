@@ -58,7 +58,7 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
       case 'days':
         return list(figure.dates.map(day));
       case 'dayRange':
-        return time.dayRange(weekdayOf(figure.first), weekdayOf(figure.last));
+        return time.dayRange(weekdayOf(figure.first), weekdayOf(figure.last), terms.weekdays);
       case 'part':
         return time.part({ part: figure.part, day: day(figure.date), daysAhead: daysAhead(figure.date) });
       case 'at':

@@ -1,9 +1,14 @@
-import type { Lang } from '@weather/core';
-import { language as ar } from '../ar/assistant';
-import { language as en } from '../en/assistant';
-import { language as es } from '../es/assistant';
-import { language as zh } from '../zh/assistant';
-import type { AssistantLanguage } from './language';
+import { LANGS, type Lang } from '@weather/core';
+import { allTerms } from '../all-terms';
+import { words as ar } from '../ar/assistant';
+import { words as en } from '../en/assistant';
+import { words as es } from '../es/assistant';
+import { words as zh } from '../zh/assistant';
+import type { AssistantLanguage, AssistantWords } from './language';
 
-/** For the server. Where two read a question equally well, the earlier wins. */
-export const assistantLanguages: Record<Lang, AssistantLanguage> = { en, zh, es, ar };
+const allWords: Record<Lang, AssistantWords> = { en, zh, es, ar };
+
+/** For the server. */
+export const assistantLanguages = Object.fromEntries(
+  LANGS.map((lang) => [lang, { ...allWords[lang], terms: allTerms[lang] }]),
+) as Record<Lang, AssistantLanguage>;

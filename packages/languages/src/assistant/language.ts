@@ -2,12 +2,14 @@ import type { Terms } from '@weather/core';
 import type { Lexicon } from './lexicon';
 import type { Replies } from './replies';
 
-/** All that the assistant knows of one language. */
-export interface AssistantLanguage {
-  terms: Terms;
+/** What `<lang>/assistant` exports. It must not import the terms, or the app would load them with its first screen. */
+export interface AssistantWords {
   lexicon: Lexicon;
   replies: Replies;
 }
+
+/** All that the assistant knows of one language. */
+export type AssistantLanguage = AssistantWords & { terms: Terms };
 
 /**
  * Questions and how each must be read, asked in Amsterdam on Monday 10 May 2027 at 09:20. They run as tests,

@@ -89,7 +89,7 @@ export interface TimeWords {
   links: Record<TimeLink, Words>;
 }
 
-export type TimeUnit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
+export type TimeUnit = 'second' | 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
 
 export type Period =
   // Weak, it counts where no other time is given: "raining?".

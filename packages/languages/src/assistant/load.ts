@@ -1,12 +1,15 @@
-import type { Lang } from '@weather/core';
-import type { AssistantLanguage } from './language';
+import type { Lang, Terms } from '@weather/core';
+import type { AssistantLanguage, AssistantWords } from './language';
 
-const LOADERS: Record<Lang, () => Promise<{ language: AssistantLanguage }>> = {
+const LOADERS: Record<Lang, () => Promise<{ words: AssistantWords }>> = {
   en: () => import('../en/assistant'),
   zh: () => import('../zh/assistant'),
   es: () => import('../es/assistant'),
   ar: () => import('../ar/assistant'),
 };
 
-/** For the app, which loads only the languages in use. */
-export const loadAssistantLanguage = async (lang: Lang) => (await LOADERS[lang]()).language;
+/** For the app, which loads only the languages in use. Their terms come with the interface. */
+export const loadAssistantLanguage = async (terms: Terms): Promise<AssistantLanguage> => ({
+  ...(await LOADERS[terms.lang]()).words,
+  terms,
+});

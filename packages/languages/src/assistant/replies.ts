@@ -23,7 +23,8 @@ export interface TimePhrases {
   between(from: string, to: string): string;
   /** Puts days before or after `at` or `between`: "tomorrow at 7:30". */
   dayAndHours(day: string, hours: string): string;
-  dayRange(first: Weekday, last: Weekday): string;
+  /** "from Monday to Friday". `labels` are the weekdays as `Terms` has them. */
+  dayRange(first: Weekday, last: Weekday, labels: Phrases<7>): string;
   inMinutes: Plural;
   nextHours: Plural;
   nextDays: Plural;

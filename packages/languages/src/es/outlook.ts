@@ -1,10 +1,8 @@
 import type { OutlookPhrases, Wetness } from '../en/outlook';
+import { theHour } from './grammar';
 
 const NAMES = { rain: 'Lluvia', snow: 'Nieve', thunder: 'Tormentas' };
 const name = ({ what, isLikely }: Wetness) => (isLikely ? NAMES[what] : `Posibilidad de ${NAMES[what].toLowerCase()}`);
-
-/** "la 1:30", "la una", but "las 13:00". */
-export const theHour = (time: string) => `${/^(0?1\b|una)/.test(time) ? 'la' : 'las'} ${time}`;
 
 export const outlook: OutlookPhrases = {
   dry: { day: 'Sin lluvia el resto del día.', night: 'Noche sin lluvia.' },

@@ -26,6 +26,7 @@ export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Can
   return { words, start, end, name, cue: cues.some(isStrong) ? 'strong' : weakCue };
 }
 
+export const isUnknown = ({ standing }: Word) => standing === 'unexplained';
 export const isOpen = ({ standing }: Word) => standing === 'unexplained' || standing === 'pieced';
 
 /** Everyday words are a place only with more to show for it: "in Nice", "Buenos Aires", "in Sun City", 成都. */
@@ -33,6 +34,7 @@ function leastPopulationAmongKnownWords({ words, cue }: Candidate): number | und
   const isLong = words.length > 1;
   if (words.every(({ standing }) => standing === 'time')) return undefined;
   if (words.every(({ isCapitalised }) => isCapitalised) && (cue || isLong)) return 0;
+  if (words.some(({ standing }) => standing === 'time')) return undefined;
   if (words[0]?.isUnspaced) return words.every(({ standing }) => standing === 'minor') ? LARGE_CITY : undefined;
   return cue === 'strong' || (cue && isLong) ? CITY : undefined;
 }
@@ -42,7 +44,9 @@ export function leastPopulation(candidate: Candidate): number | undefined {
   const { words, name, cue } = candidate;
   if (name.length < 2) return undefined;
   if (!words.some(isOpen)) return leastPopulationAmongKnownWords(candidate);
-  if (cue || words[0]?.isCapitalised) return 0;
+  if (cue === 'strong' || words[0]?.isCapitalised) return 0;
+  if (!words.some(isUnknown)) return cue ? CITY : LARGE_CITY;
+  if (cue) return name.length >= SHORTEST_UNCUED_NAME || words[0]?.isUnspaced ? 0 : TOWN;
   if (!/^[a-z]/.test(name)) return name.length >= SHORTEST_UNCUED_NAME ? TOWN : CITY;
   if (words.length > 1) return 0;
   return name.length >= SHORTEST_UNCUED_NAME ? CITY : LARGE_CITY;
@@ -52,12 +56,12 @@ export function leastPopulation(candidate: Candidate): number | undefined {
 export function isCredible({ words, cue, name }: Candidate, least: number, { population, alias }: PlaceMatch): boolean {
   if (population < least) return false;
   if (!alias) return true;
-  const isUnknown = words.some(({ standing }) => standing === 'unexplained');
   return (
-    isUnknown &&
+    words.some(isUnknown) &&
     (population >= LARGE_CITY ||
       (cue !== undefined && (population >= CITY || (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME))))
   );
 }
 
 export const isWellKnown = ({ population }: PlaceMatch) => population >= CITY;
+export const isCity = (match: PlaceMatch) => match.kind === 'town' && isWellKnown(match);

@@ -9,9 +9,7 @@ const MOST_CHARACTERS = 10;
 const MOST_AREA_WORDS = 3;
 
 /** A stretch of the text that names a place. With no matches, the place is not where the text says it is. */
-export interface Found {
-  start: number;
-  end: number;
+export interface Found extends Pick<Candidate, 'start' | 'end' | 'cue'> {
   matches: PlaceMatch[];
 }
 
@@ -20,7 +18,7 @@ interface Name extends Found {
   length: number;
 }
 
-export const isArea = ({ matches }: Found) => matches.some(({ kind }) => kind !== 'town');
+const isArea = ({ matches }: Found) => matches.some(({ kind }) => kind !== 'town');
 
 /** A name can start only where some word near it is unknown, or something points to it. */
 const mayStartName = (ahead: Word[]) =>
@@ -37,12 +35,12 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
   function lookUp(candidate: Candidate): Name | undefined {
     const least = leastPopulation(candidate);
     if (least === undefined) return undefined;
-    const { start, end } = candidate;
+    const { start, end, cue } = candidate;
     let rare: Name | undefined;
     for (const spelling of spellingsOf(candidate.name)) {
       const matches = finder.named(spelling).filter((match) => isCredible(candidate, least, match));
       if (matches.length === 0) continue;
-      const name = { start, end, matches, spelling, length: candidate.words.length };
+      const name = { start, end, cue, matches, spelling, length: candidate.words.length };
       if (matches.some(({ alias }) => !alias)) return name;
       rare ??= name;
     }
@@ -83,7 +81,9 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
     const [town, matches] =
       inSecond.length > 0 ? [first, inSecond] : [second, finder.named(second.spelling, first.spelling)];
     const areTowns = [first, second].every((name) => name.matches[0]?.kind === 'town');
-    return matches.length === 0 && areTowns ? undefined : { ...town, start: first.start, end: second.end, matches };
+    return matches.length === 0 && areTowns
+      ? undefined
+      : { ...town, start: first.start, end: second.end, cue: first.cue ?? second.cue, matches };
   }
 
   const found: Name[] = [];
@@ -97,5 +97,10 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
     if (whole) found.pop();
     found.push(whole ?? name);
   }
-  return found;
+  const isLinked = ({ start, end }: Found) =>
+    tokenised.tokens.some(
+      (token) => (token.senses.and ?? token.senses.than) && token.end >= start - 1 && token.start <= end + 1,
+    );
+  // Beside a place with a cue, one without is a stray word, unless "and" or "than" brings it in.
+  return found.some(({ cue }) => cue === 'strong') ? found.filter((name) => name.cue || isLinked(name)) : found;
 }

@@ -1,8 +1,8 @@
 import { spellsOf } from '@weather/core';
 import type { PlaceFinder } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
-import { type Candidate, candidateOf, isWellKnown } from './candidate';
-import { type Found, isArea } from './listed';
+import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown } from './candidate';
+import type { Found } from './listed';
 import type { Word } from './words';
 
 const SHORTEST_MISSPELT_NAME = 5;
@@ -13,13 +13,11 @@ const touches = (a: { start: number; end: number }, b: { start: number; end: num
 
 function looksLikeName(run: Candidate, isOnlyRun: boolean, listed: Found[]): boolean {
   const [first] = run.words;
-  if (run.name.length < (first?.isUnspaced ? 2 : 3)) return false;
+  if (run.name.length < (first?.isUnspaced || (first?.isCapitalised && run.cue) ? 2 : 3)) return false;
   const neighbour = listed.find((place) => touches(place, run));
   // "Kenwood, California" is not Los Angeles, but "downtown Chicago" is Chicago.
   if (neighbour)
-    return (
-      isArea(neighbour) && neighbour.matches[0]?.kind !== 'town' && (run.cue !== undefined || !!first?.isCapitalised)
-    );
+    return !neighbour.matches.some(isCity) && !first?.isUnspaced && (run.cue !== undefined || !!first?.isCapitalised);
   if (first?.isCapitalised) return listed.length === 0 || run.cue !== undefined;
   return listed.length === 0 && (run.cue === 'strong' || (run.cue === 'weak' && isOnlyRun));
 }
@@ -32,11 +30,13 @@ export function findUnlisted(
   tokenised: Tokenised,
   finder: PlaceFinder,
 ): Found[] {
-  const runs = spellsOf(words, isLeft).map((run) => candidateOf(run, tokenised));
+  const runs = spellsOf(words, isLeft)
+    .filter((run) => run.some(isUnknown))
+    .map((run) => candidateOf(run, tokenised));
   return runs
     .filter((run) => looksLikeName(run, runs.length === 1, listed))
-    .map(({ start, end, name }) => {
+    .map(({ start, end, name, cue }) => {
       const mayBeMisspelt = name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
-      return { start, end, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
+      return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
     });
 }

@@ -1,9 +1,9 @@
 import type { TimeUnit } from '@weather/languages/assistant/lexicon';
-import { isStrong } from '../../text/token';
 import { type Cursor, leads, trails } from './cursor';
 import { dayAhead, OUT_OF_RANGE, THIS_WEEK, type When } from './when';
 
 const MINUTES_IN: Record<TimeUnit, number> = {
+  second: 1 / 60,
   minute: 1,
   hour: 60,
   day: 1440,

@@ -1,7 +1,7 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
 import { listWith } from '../../assistant/wording';
-import { counted, terms } from '../terms';
+import { counted } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['فجر اليوم', 'فجرًا'],
@@ -24,7 +24,7 @@ export const time: TimePhrases = {
   at: (clock) => `عند الساعة ${clock}`,
   between: (from, to) => `من ${from} إلى ${to}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
-  dayRange: (first, last) => `من ${terms.weekdays[first]} إلى ${terms.weekdays[last]}`,
+  dayRange: (first, last, labels) => `من ${labels[first]} إلى ${labels[last]}`,
   inMinutes: { few: 'بعد نحو # دقائق', other: 'بعد نحو # دقيقة' },
   nextHours: { one: 'خلال الساعة القادمة', two: 'خلال الساعتين القادمتين', other: 'خلال الساعات الـ# القادمة' },
   nextDays: { two: 'خلال اليومين القادمين', other: 'خلال الأيام الـ# القادمة' },

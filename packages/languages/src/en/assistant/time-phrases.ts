@@ -1,7 +1,6 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
 import { listWith } from '../../assistant/wording';
-import { terms } from '../terms';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['in the early hours today', 'in the early hours'],
@@ -24,7 +23,7 @@ export const time: TimePhrases = {
   at: (clock) => `at ${clock}`,
   between: (from, to) => `from ${from} to ${to}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
-  dayRange: (first, last) => `from ${terms.weekdays[first]} to ${terms.weekdays[last]}`,
+  dayRange: (first, last, labels) => `from ${labels[first]} to ${labels[last]}`,
   inMinutes: { other: 'in about # minutes' },
   nextHours: { one: 'over the next hour', other: 'over the next # hours' },
   nextDays: { other: 'over the next # days' },

@@ -1,5 +1,4 @@
-import type { AssistantLanguage } from '../../assistant/language';
-import { terms } from '../terms';
+import type { AssistantWords } from '../../assistant/language';
 import { adviceSentences } from './advice-sentences';
 import { conversationSentences, suggestions } from './conversation';
 import { forecastSentences } from './forecast-sentences';
@@ -8,8 +7,7 @@ import { join, time } from './time-phrases';
 import { timeWords } from './time-words';
 import { weatherWords } from './weather-words';
 
-export const language: AssistantLanguage = {
-  terms,
+export const words: AssistantWords = {
   lexicon: { ...weatherWords, ...timeWords, ...otherWords },
   replies: {
     time,

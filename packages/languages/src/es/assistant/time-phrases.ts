@@ -1,8 +1,7 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
 import { listWith, lower } from '../../assistant/wording';
-import { theHour } from '../outlook';
-import { terms } from '../terms';
+import { theHour } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['esta madrugada', 'de madrugada'],
@@ -25,7 +24,7 @@ export const time: TimePhrases = {
   at: (clock) => `a ${theHour(clock)}`,
   between: (from, to) => `entre ${theHour(from)} y ${theHour(to)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
-  dayRange: (first, last) => lower(`del ${terms.weekdays[first]} al ${terms.weekdays[last]}`),
+  dayRange: (first, last, labels) => lower(`del ${labels[first]} al ${labels[last]}`),
   inMinutes: { other: 'en unos # minutos' },
   nextHours: { one: 'en la próxima hora', other: 'en las próximas # horas' },
   nextDays: { other: 'en los próximos # días' },

@@ -25,6 +25,7 @@ export const timeWords: TimeWords = {
   namedHours: '24 media(| )noche, 1 la una',
   clockShifts: '30 <y media, 15 <y cuarto, -15 <menos cuarto, -15 cuarto para (la|las)',
   timeUnits: {
+    second: 'segundo',
     minute: 'minuto, min, 30 media hora, 90 hora y media',
     hour: 'hora, 6 horas?',
     day: 'día, 3 días?, 7 (semanal|extendido), 15 quincena',

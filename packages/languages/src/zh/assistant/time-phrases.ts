@@ -1,8 +1,8 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
 import { listWith } from '../../assistant/wording';
-import { terms } from '../terms';
 
+const WEEKDAYS = ['周一', '周二', '周三', '周四', '周五', '周六', '周日'] as const;
 const PARTS: Record<DayPart, string> = {
   earlyHours: '凌晨',
   morning: '上午',
@@ -18,13 +18,13 @@ export const time: TimePhrases = {
   today: '今天',
   restOfToday: '今天接下来',
   tomorrow: '明天',
-  weekdays: terms.shortWeekdays,
+  weekdays: WEEKDAYS,
   weekend: '这个周末',
   part: ({ part, day }) => `${day}${PARTS[part]}`,
   at: (clock) => clock,
   between: (from, to) => `${from}至${to}`,
   dayAndHours: (day, hours) => `${day}${hours}`,
-  dayRange: (first, last) => `${terms.shortWeekdays[first]}到${terms.shortWeekdays[last]}`,
+  dayRange: (first, last) => `${WEEKDAYS[first]}到${WEEKDAYS[last]}`,
   inMinutes: { other: '约#分钟后' },
   nextHours: { other: '未来#小时' },
   nextDays: { other: '未来#天' },

@@ -25,6 +25,7 @@ export const timeWords: TimeWords = {
   namedHours: '24 午夜, 1 一点?, 11 十一点, 21 二十一点',
   clockShifts: '30 <半, 15 <一刻, 45 <三刻',
   timeUnits: {
+    second: '秒(|钟)',
     minute: '分钟, 分, 30 半(|个)(小时|钟头), 90 一个半小时',
     hour: '(|个)(小时|钟头)',
     day: '天, 日, 2 今明两天, 7 (未来|接下来|今后)(|的)(这周|一周)',
