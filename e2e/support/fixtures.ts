@@ -5,13 +5,13 @@ import { startTestApp } from '../../apps/server/test/test-app';
 
 export { expect } from '@playwright/test';
 
-const webRoot = resolve(process.env.BUILD_FOLDER ?? resolve(import.meta.dirname, '../../dist'), 'web');
+export const WEB_ROOT = resolve(process.env.BUILD_FOLDER ?? resolve(import.meta.dirname, '../../dist'), 'web');
 
 /** The production web build, served by the whole server with its stand-ins. Takes `startTestApp`'s options. */
 export async function startSite({ env, ...options } = {}) {
   const port = await freePort();
   const url = `http://localhost:${port}`;
-  const app = await startTestApp({ ...options, webRoot, env: { PUBLIC_URL: url, ...env } });
+  const app = await startTestApp({ webRoot: WEB_ROOT, ...options, env: { PUBLIC_URL: url, ...env } });
   await app.server.listen({ host: 'localhost', port });
   function close() {
     app.server.server.closeAllConnections();

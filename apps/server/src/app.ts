@@ -1,11 +1,13 @@
 import type { Adapters } from './adapters';
 import { createAccounts, createSessions } from './features/accounts';
 import { createAir } from './features/air';
+import { createChat } from './features/chat';
 import { createForecast } from './features/forecast';
 import { createNowcast } from './features/nowcast';
 import { createPlaces } from './features/places';
 import { createPush } from './features/push';
 import { createService } from './features/service';
+import { createSummaries } from './features/summaries';
 import { createSync } from './features/sync';
 import { createWarnings } from './features/warnings';
 import { createWebcams } from './features/webcams';
@@ -49,12 +51,23 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
   const air = createAir(platform, { places, providers, source: adapters.airSource });
   const nowcast = createNowcast(platform, { places, providers, source: adapters.nowcastSource });
   const warnings = createWarnings(platform, { places, providers, sources: adapters.warningSources });
+  const { assistant } = createChat(platform, { places, forecasts, warnings, air, nowcast });
   const webcams = createWebcams(platform, { places, sources: adapters.webcams });
 
   const { mailer, pushSender } = adapters;
   const accounts = createAccounts(platform, { sessions, mailer, settings });
   const sync = createSync(platform);
   createPush(platform, { pushSender });
+  const summaries = createSummaries(platform, {
+    settings,
+    places,
+    forecasts,
+    warnings,
+    air,
+    assistant,
+    pushSender,
+    mailer,
+  });
 
   createService(platform, {
     email: mailer !== undefined,
@@ -67,7 +80,7 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
   if (webRoot) await server.register(serveWebApp, { root: webRoot, publicUrl });
   else server.setNotFoundHandler((_request, reply) => sendError(reply, notFound()));
 
-  const jobs: Jobs[] = [providers.jobs, warnings.jobs, accounts.jobs, sync.jobs, webcams.jobs];
+  const jobs: Jobs[] = [providers.jobs, warnings.jobs, accounts.jobs, sync.jobs, webcams.jobs, summaries.jobs];
   return { server, metrics, jobs, features: { places, providers, forecasts, air, nowcast, warnings } };
 }
 export type App = Awaited<ReturnType<typeof buildApp>>;

@@ -15,6 +15,9 @@ interface ScreenEntry<Name extends keyof Routes> {
   needsPlace?: boolean;
 }
 
+const accountScreen = <Name extends 'SignIn' | 'Passkeys' | 'DeleteAccount'>(name: Name) =>
+  lazy(async () => ({ default: (await import('../screens/account-screens'))[name] }));
+
 export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
   Main: { path: '', component: MainScreen, needsPlace: true },
   PlaceLink: { path: LINKS.place, component: PlaceLinkScreen },
@@ -46,17 +49,17 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
   },
   SignIn: {
     path: LINKS.signIn,
-    component: lazy(() => import('../screens/sign-in-screen')),
+    component: accountScreen('SignIn'),
     title: ({ account }) => account.signIn,
   },
   Passkeys: {
     path: LINKS.passkeys,
-    component: lazy(() => import('../screens/passkeys-screen')),
+    component: accountScreen('Passkeys'),
     title: ({ account }) => account.passkeys,
   },
   DeleteAccount: {
     path: LINKS.deleteAccount,
-    component: lazy(() => import('../screens/delete-account-screen')),
+    component: accountScreen('DeleteAccount'),
     title: ({ account }) => account.deleteAccount,
   },
   Privacy: {
