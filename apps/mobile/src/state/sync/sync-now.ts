@@ -3,7 +3,7 @@ import { send } from '../send';
 import { accountRefreshed, selectAccount } from '../session';
 import { syncSchedules } from '../summaries/sync';
 import type { AppThunk } from '../types';
-import { roundEnded, selectIsJoiningSchedules } from './progress';
+import { roundEnded } from './progress';
 import { syncSettingsAndPlaces } from './settings-and-places';
 import { endGivenUpTokens, renewTokenDaily } from './tokens';
 
@@ -26,7 +26,7 @@ const runRound = (): AppThunk<Promise<boolean>> => async (dispatch, getState) =>
   // Schedules take their units from the settings, and a step drops its reply if the token changes under it.
   const succeeded = [
     await dispatch(together(endGivenUpTokens(), ...forAccount)),
-    await dispatch(together(syncSchedules({ isFirst: selectIsJoiningSchedules(getState()) }))),
+    await dispatch(together(syncSchedules())),
     await dispatch(together(renewTokenDaily())),
   ].every(Boolean);
   dispatch(roundEnded({ succeeded }));
