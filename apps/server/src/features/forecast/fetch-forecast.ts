@@ -22,9 +22,9 @@ export interface SavedForecast extends SourceForecast {
 }
 
 /** A source that starts at the present hour keeps the day's earlier hours from its last fetch. */
-function withEarlierRows(rows: SourceRow[], before: SourceRow[] = []): SourceRow[] {
+function withEarlierRows(rows: SourceRow[], before: SourceRow[], now: number): SourceRow[] {
   const first = rows[0]?.start ?? 0;
-  const earlier = before.filter(({ start, hours }) => hours === 1 && start < first && start >= first - DAY);
+  const earlier = before.filter(({ start, hours }) => hours === 1 && start < first && start + HOUR > now - DAY);
   return earlier.at(-1)?.start === first - HOUR ? [...earlier, ...rows] : rows;
 }
 
@@ -34,8 +34,7 @@ export function createForecastFetch(sources: ForecastSource[], { gateOf }: Provi
     const { terms, cost, credit } = source;
     const previous = last?.source === terms.name ? last : undefined;
     const forecast = vet(await gateOf(terms).call(asker, () => source.fetch(point, previous), cost), now());
-    const startsLate = (forecast.rows[0]?.start ?? 0) > now() - DAY;
-    const rows = startsLate ? withEarlierRows(forecast.rows, previous?.rows) : forecast.rows;
+    const rows = withEarlierRows(forecast.rows, previous?.rows ?? [], now());
     const freshForMs = Math.min(Math.max(FRESH_MS, (forecast.expiresAt ?? 0) - now()), LONGEST_FRESH_MS);
     return { value: { ...forecast, rows, source: terms.name, credit }, freshForMs };
   }

@@ -30,6 +30,14 @@ interface Needs extends Pick<Platform, 'now' | 'log'> {
 export function createGate(terms: ProviderTerms, { now, log, quota, count }: Needs) {
   const queue = new PQueue({ concurrency: terms.concurrency });
   const health = createHealth(now, terms.longestRestMs);
+  const openCalls = new Map<Asker, number>();
+
+  function countOpenCalls(asker: Asker, change: number): number {
+    const open = (openCalls.get(asker) ?? 0) + change;
+    if (open > 0) openCalls.set(asker, open);
+    else openCalls.delete(asker);
+    return open;
+  }
 
   function holdBack(outcome: CallOutcome): never {
     count(outcome);
@@ -66,7 +74,10 @@ export function createGate(terms: ProviderTerms, { now, log, quota, count }: Nee
       if (health.isResting()) holdBack('resting');
       if (queue.size >= MOST_WAITING) holdBack('busy');
       const latest = performance.now() + LONGEST_WAIT_MS;
-      return queue.add(() => admit(cost, asker, latest).then(() => watch(work)));
+      // Whoever asks for least goes first, so that nobody queues behind a sweep.
+      const priority = -countOpenCalls(asker, 1);
+      const turn = () => admit(cost, asker, latest).then(() => watch(work));
+      return queue.add(turn, { priority }).finally(() => countOpenCalls(asker, -1));
     },
   };
 }

@@ -34,7 +34,9 @@ export function meteoAlarmSource(settings: WarningSettings, get: ProviderFetch, 
         context.now,
       );
       const bulletin = placeWarnings(warnings, warnings.every(drawsItsAreas) ? NO_REGIONS : await loadRegions(context));
-      return { ...bulletin, complete: complete && bulletin.complete };
+      if (complete && bulletin.complete) return bulletin;
+      log.warn({ feed }, 'A MeteoAlarm feed is incomplete: some of it cannot be read or placed');
+      return { ...bulletin, complete: false };
     },
   };
 }
