@@ -1,4 +1,4 @@
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildServiceWorker } from '../scripts/build-service-worker';
@@ -23,14 +23,23 @@ async function install(page, options?) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
+/** As in a real release, a script changes its name. */
 async function release(webRoot) {
-  const index = join(webRoot, 'index.html');
-  await writeFile(index, (await readFile(index, 'utf8')).replace('<body>', '<body id="new-release">'));
+  const html = await readFile(join(webRoot, 'index.html'), 'utf8');
+  const [, script] = html.match(/<script src="([^"]+)"/);
+  const renamed = script.replace('.js', '-next.js');
+  for (const ending of ['', '.map']) await rename(join(webRoot, script + ending), join(webRoot, renamed + ending));
+  await writeFile(
+    join(webRoot, 'index.html'),
+    html.replace(script, renamed).replace('<body>', '<body id="new-release">'),
+  );
   await buildServiceWorker(webRoot);
 }
 
 test('the installed app opens offline on the saved forecast, and on any other screen', async ({ page, context }) => {
   await install(page, { lang: 'es' });
+  await page.reload();
+  await expect(page.getByTestId('week')).toBeVisible();
   const devTools = await context.newCDPSession(page);
   const { errors, manifest } = await devTools.send('Page.getAppManifest');
   expect(errors).toEqual([]);
@@ -42,6 +51,7 @@ test('the installed app opens offline on the saved forecast, and on any other sc
   await expect(page.getByTestId('week')).toBeVisible();
   await page.goto('/settings');
   await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+  expect(context.serviceWorkers().map((worker) => new URL(worker.url()).search)).toEqual(['?lang=es']);
 });
 
 test('a new release waits while the user types, and takes over at the next opening', async ({ page, siteOptions }) => {

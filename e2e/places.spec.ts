@@ -67,3 +67,16 @@ test('a shared link opens the place for someone new', async ({ page, context, br
   await expect(friend).toHaveTitle('Madrid · Weather');
   await friend.close();
 });
+
+test('two tabs keep the places that each other saves', async ({ page, context }) => {
+  await openApp(page, { path: '/search' });
+  const otherTab = await context.newPage();
+  await otherTab.goto('/search');
+  await otherTab.getByRole('textbox').fill('oslo');
+  await button(page, 'Save Amsterdam').click();
+  await button(otherTab, /^Save Oslo$/)
+    .first()
+    .click();
+  await expect(button(page, 'Share Oslo')).toBeVisible();
+  await expect(button(page, 'Share Amsterdam')).toBeVisible();
+});

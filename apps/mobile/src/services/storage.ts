@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 /** Text that outlives a restart. A write fails when the device is full. */
 export interface Storage {
@@ -6,6 +7,10 @@ export interface Storage {
   setItem(key: string, text: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
   multiRemove(keys: readonly string[]): Promise<void>;
+  /** Reports each key that another browser tab writes. */
+  watch?(listener: (key: string | null) => void): void;
 }
 
-export const deviceStorage: Storage = AsyncStorage;
+const watchOtherTabs: Storage['watch'] = (listener) => addEventListener('storage', ({ key }) => listener(key));
+
+export const deviceStorage: Storage = { ...AsyncStorage, watch: Platform.select({ web: watchOtherTabs }) };

@@ -1,33 +1,45 @@
+import { createAction } from '@reduxjs/toolkit';
 import type { Storage } from '../services/storage';
 import { storedSlices } from './slices';
-import { readStored, storageKey, writeStored } from './stored';
+import { readStored, type StoredSlice, storageKey, writeStored } from './stored';
 import type { AppStore, RootState } from './types';
 import { removeReports } from './weather-reports';
 
-export async function loadState(storage: Storage): Promise<Partial<RootState>> {
+type SliceName = keyof RootState;
+
+export const changedInOtherTab = createAction<Partial<RootState>>('storage/changedInOtherTab');
+
+export async function loadState(storage: Storage, slices: StoredSlice[] = storedSlices): Promise<Partial<RootState>> {
   const entries = await Promise.all(
-    storedSlices.map(async ({ name, schema }) => [name, await readStored(storage, storageKey(name), schema)]),
+    slices.map(async ({ name, schema }) => [name, await readStored(storage, storageKey(name), schema)]),
   );
   return Object.fromEntries(entries);
 }
 
-/** Writes each stored slice as soon as it changes. */
+async function save(store: AppStore, storage: Storage, name: SliceName): Promise<void> {
+  const write = () => writeStored(storage, storageKey(name), store.getState()[name]);
+  if (await write()) return;
+  // The device is full. Weather can be fetched again, and the user's own choices cannot.
+  await removeReports(storage, () => true);
+  await write();
+}
+
+/** Writes each stored slice as soon as it changes. Tabs take up each other's changes, so that none undoes another's. */
 export function keepStored(store: AppStore, storage: Storage): void {
-  const names = storedSlices.map(({ name }) => name as keyof RootState);
-  const write = (name: keyof RootState) => writeStored(storage, storageKey(name), store.getState()[name]);
+  const names = storedSlices.map(({ name }) => name as SliceName);
+  let inStorage = store.getState();
 
-  async function save(name: keyof RootState) {
-    if (await write(name)) return;
-    // The device is full. Weather can be fetched again, and the user's own choices cannot.
-    await removeReports(storage, () => true);
-    await write(name);
-  }
-
-  let previous = store.getState();
   store.subscribe(() => {
-    const state = store.getState();
-    const changed = names.filter((name) => state[name] !== previous[name]);
-    previous = state;
-    for (const name of changed) void save(name);
+    const changed = names.filter((name) => store.getState()[name] !== inStorage[name]);
+    inStorage = store.getState();
+    for (const name of changed) void save(store, storage, name);
+  });
+
+  storage.watch?.(async (key) => {
+    const slice = storedSlices.find(({ name }) => storageKey(name) === key);
+    if (!slice) return;
+    const change = await loadState(storage, [slice]);
+    inStorage = { ...inStorage, ...change };
+    store.dispatch(changedInOtherTab(change));
   });
 }

@@ -2,16 +2,20 @@ import { combineReducers, configureStore, createListenerMiddleware } from '@redu
 import type { Services } from '../services/services';
 import { api } from './api';
 import { defaultsOf, deviceChanged } from './device';
-import { keepStored, loadState } from './persistence';
+import { changedInOtherTab, keepStored, loadState } from './persistence';
 import { reducers } from './slices';
 import type { AppStore } from './types';
+
+const combined = combineReducers(reducers);
+const reducer: typeof combined = (state, action) =>
+  combined(changedInOtherTab.match(action) ? { ...state, ...action.payload } : state, action);
 
 /** A store that holds what was stored, and stores what changes. */
 export async function openStore(services: Services): Promise<AppStore> {
   // The development checks would walk every hour of every forecast at each action.
   const skipWeather = { ignoredPaths: ['weather', 'api'], ignoreActions: true };
   const store = configureStore({
-    reducer: combineReducers(reducers),
+    reducer,
     preloadedState: await loadState(services.storage),
     // A browser extension could read the tokens.
     devTools: false,
