@@ -9,8 +9,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
 import type { Caller } from '../../../platform/http/api';
 import { unauthorised } from '../../../platform/http/errors';
+import { timeIn } from '../../../platform/zones';
 import type { ScheduleRow } from '../tables';
-import { timeAt, turnAfter } from './turns';
+import { turnAfter } from './turns';
 
 type ZonedEdit = ScheduleEdit & { kind: ScheduleKind; timezone: string };
 type StoredSchedule = ScheduleRow & { last_sent_at: Date | null; dates_done: LocalDate[] };
@@ -43,7 +44,7 @@ export const toSchedule = (row: StoredSchedule): NotificationSchedule => ({
   clock: row.clock ?? undefined,
   updatedAt: row.updated_at.toISOString(),
   lastSentAt: row.last_sent_at?.toISOString() ?? null,
-  nextAt: row.next_at && timeAt(row.next_at.getTime(), row.timezone),
+  nextAt: row.next_at && timeIn(row.timezone, row.next_at.getTime()),
 });
 
 /** A turn that is due but not yet taken survives an edit. A date that has had its turn gets no second. */
