@@ -150,6 +150,7 @@ describe('a guest', () => {
   test('saves offline, and the server hears of it after a restart', async () => {
     server.use(unreachable());
     const app = await turnOnToday();
+    server.resetHandlers();
     const held = serve();
     await app.restart();
     await settle();

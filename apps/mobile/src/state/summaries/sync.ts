@@ -1,8 +1,9 @@
-import { routes } from '@weather/core';
+import { type NotificationSchedule, routes } from '@weather/core';
 import { shallowEqual } from 'react-redux';
 import { selectLang, selectMeasures } from '../preferences';
 import { send } from '../send';
 import { selectHeldToken } from '../session';
+import { schedulesJoined, selectIsJoiningSchedules } from '../sync/progress';
 import { ensureDeviceToken } from '../sync/tokens';
 import type { AppThunk, RootState } from '../types';
 import { noted } from './notes';
@@ -22,17 +23,15 @@ import {
 type Step = AppThunk<Promise<void>>;
 
 /** At first sign-in the account's schedules win, and only an account with none takes the guest's. */
-const fetchSchedules =
-  (isFirst: boolean): Step =>
-  async (dispatch, getState) => {
-    const holder = selectHeldToken(getState());
-    const { data: standing, error } = await dispatch(send(routes.schedules, {}));
-    if (error) throw error;
-    if (holder !== selectHeldToken(getState())) return;
+const takeSchedules =
+  (standing: NotificationSchedule[]): AppThunk =>
+  (dispatch, getState) => {
     const { schedules } = getState();
+    const isJoining = selectIsJoiningSchedules(getState());
     const broughtAlong = standing.length === 0 ? schedules.map(asUnsent) : [];
-    const unsent = isFirst ? broughtAlong : schedules.filter(({ isUnsent }) => isUnsent);
+    const unsent = isJoining ? broughtAlong : schedules.filter(({ isUnsent }) => isUnsent);
     dispatch(schedulesReplaced([...unsent, ...standing.filter(({ kind }) => !scheduleOf(unsent, kind)).map(asHeard)]));
+    if (isJoining) dispatch(schedulesJoined());
   };
 
 /** The server merges. An edit that it refuses is dropped, and the next round brings back what stands. */
@@ -76,16 +75,21 @@ const fetchTown = (): Step => async (dispatch, getState) => {
 };
 
 /** One round's work for the summaries. Throws a `Failure`. */
-export const syncSchedules =
-  ({ isFirst }: { isFirst: boolean }): Step =>
-  async (dispatch, getState) => {
-    if (getState().schedules.some(({ enabled }) => enabled)) await dispatch(ensureDeviceToken());
-    if (!selectHeldToken(getState())) return;
-    await dispatch(fetchSchedules(isFirst));
-    await dispatch(sendEdits());
-    // Only on what now stands, or new units would bring back a schedule that was stopped elsewhere.
-    dispatch(followMeasures());
-    await dispatch(sendEdits());
-    await dispatch(fetchTown());
-    if (selectWantsPush(getState())) await dispatch(registerPush());
-  };
+export const syncSchedules = (): Step => async (dispatch, getState) => {
+  if (getState().schedules.some(({ enabled }) => enabled)) await dispatch(ensureDeviceToken());
+  const holder = selectHeldToken(getState());
+  if (!holder) return;
+  const { data: standing, error } = await dispatch(send(routes.schedules, {}));
+  if (error) throw error;
+  if (holder !== selectHeldToken(getState())) return;
+
+  dispatch(takeSchedules(standing));
+  await dispatch(sendEdits());
+  // Only on what now stands, or new units would bring back a schedule that was stopped elsewhere.
+  dispatch(followMeasures());
+  await Promise.all([
+    dispatch(sendEdits()),
+    dispatch(fetchTown()),
+    selectWantsPush(getState()) && dispatch(registerPush()),
+  ]);
+};
