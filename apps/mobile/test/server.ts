@@ -1,5 +1,6 @@
-import { distanceKm, fold, routes } from '@weather/core';
+import { distanceKm, routes } from '@weather/core';
 import { SAMPLE_CREDIT, sampleForecast } from '@weather/core/dev';
+import { fold } from '@weather/core/fold';
 import { HttpResponse, http } from 'msw';
 import { setupServer } from 'msw/node';
 import { FAKE_ACCOUNT } from '../dev/fake-auth';

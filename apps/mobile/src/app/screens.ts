@@ -15,8 +15,7 @@ interface ScreenEntry<Name extends keyof Routes> {
   needsPlace?: boolean;
 }
 
-const accountScreen = <Name extends 'SignIn' | 'Passkeys' | 'DeleteAccount'>(name: Name) =>
-  lazy(async () => ({ default: (await import('../screens/account-screens'))[name] }));
+const accountScreens = () => import('../screens/account-screens');
 
 export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
   Main: { path: '', component: MainScreen, needsPlace: true },
@@ -49,17 +48,17 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
   },
   SignIn: {
     path: LINKS.signIn,
-    component: accountScreen('SignIn'),
+    component: lazy(async () => ({ default: (await accountScreens()).SignIn })),
     title: ({ account }) => account.signIn,
   },
   Passkeys: {
     path: LINKS.passkeys,
-    component: accountScreen('Passkeys'),
+    component: lazy(async () => ({ default: (await accountScreens()).Passkeys })),
     title: ({ account }) => account.passkeys,
   },
   DeleteAccount: {
     path: LINKS.deleteAccount,
-    component: accountScreen('DeleteAccount'),
+    component: lazy(async () => ({ default: (await accountScreens()).DeleteAccount })),
     title: ({ account }) => account.deleteAccount,
   },
   Privacy: {
