@@ -23,12 +23,12 @@ export const readAccount = (db: Database, userId: string) =>
 export const lockAccount = (transaction: Database, userId: string) =>
   selectAccount(transaction, userId).forNoKeyUpdate().executeTakeFirstOrThrow(unauthorised);
 
-/** The account of an address that has just shown that it gets our mail. It is created if there is none. */
+/** Created if there is none. A bounce stays flagged, so that the owner sees why their summaries stopped. */
 export const accountOfVerifiedAddress = (db: Database, email: string, time: number) =>
   db
     .insertInto('accounts')
     .values({ email, created_at: new Date(time) })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email_bounced: false }))
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returningAll()
     .executeTakeFirstOrThrow();
 

@@ -118,15 +118,16 @@ describe('a mailed code', () => {
     expect(outcomeOf(await verify(resent))).toBe('ok');
   });
 
-  test('that our relay fails to send can be asked for again at once, unlike one to no mailbox', async () => {
-    const email = newAddress();
+  test('that our relay fails to send can be asked for again at once, while one to no mailbox is a bounce', async () => {
+    const { email, token } = await signIn(app);
+    const hasBounced = async () => (await app.request('GET', '/account', { token })).json().emailBounced;
     const refusals = [
       { code: 554, message: '5.7.1 Relay access denied' },
       { code: 550, message: '5.1.1 No such user' },
     ];
     smtp.refuse(() => refusals.shift());
-    expect(outcomeOf(await start(email))).toBe('unavailable');
-    expect(outcomeOf(await start(email))).toBe('address_refused');
+    expect([outcomeOf(await start(email)), await hasBounced()]).toEqual(['unavailable', false]);
+    expect([outcomeOf(await start(email)), await hasBounced()]).toEqual(['address_refused', true]);
     expect(outcomeOf(await start(email))).toBe('rate_limited');
   });
 

@@ -3,6 +3,7 @@ import { HttpError } from '../../../platform/http/errors';
 import type { Mailer } from '../../../platform/mail/mailer';
 import type { Platform } from '../../../platform/platform';
 import { accountOfVerifiedAddress } from '../account-rows';
+import { flagBouncedAddress } from '../bounces';
 import { completeSignIn, type SignInNeeds } from '../sign-in';
 import { createEmailChallenges } from './challenges';
 import { codeMail } from './code-mail';
@@ -35,7 +36,10 @@ export function serveEmailSignIn(platform: Platform, needs: SignInNeeds, mailer:
       return { challengeId: id };
     }
     await challenges.end(db, id);
-    if (outcome === 'bad_address') throw addressRefused();
+    if (outcome === 'bad_address') {
+      await flagBouncedAddress(db, email);
+      throw addressRefused();
+    }
     await db.transaction().execute((transaction) => limits.refundSend(transaction, asker));
     throw mailFailed();
   });
