@@ -1,0 +1,79 @@
+import { type ChatReply, directionOf } from '@weather/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Exchange } from '../../state/chat';
+import { useAppDispatch } from '../../state/hooks';
+import { usePhrases } from '../../state/language';
+import { Button } from '../../ui/button';
+import { Spinner } from '../../ui/spinner';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { Bubble } from './bubble';
+import { ask } from './conversation';
+import { problemText } from './problem-text';
+import { ReplyChart } from './reply-chart';
+import { SpeakerButton } from './voice/speaker-button';
+
+/** Digits, signs and emoji aside, the text begins in Hebrew or Arabic script. */
+const BEGINS_RIGHT_TO_LEFT = /^[^a-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7af]*[\u0590-\u08ff]/i;
+
+function ReplyText({ text, lead = '', lang }: ChatReply) {
+  return (
+    <Text selectable lang={lang} accessibilityLanguage={lang} direction={directionOf(lang)}>
+      <Text weight="bold">{text.slice(0, lead.length)}</Text>
+      {text.slice(lead.length)}
+    </Text>
+  );
+}
+
+function Outcome({ id, question, inputMode, reply, failure }: Exchange) {
+  const dispatch = useAppDispatch();
+  const phrases = usePhrases();
+  if (reply) {
+    return (
+      <>
+        <Bubble kind="reply" style={reply.chart && styles.wide}>
+          <ReplyText {...reply} />
+          {reply.chart && <ReplyChart {...reply.chart} />}
+        </Bubble>
+        <SpeakerButton id={id} speech={reply.speech} lang={reply.lang} />
+      </>
+    );
+  }
+  if (failure) {
+    return (
+      <Bubble kind="error">
+        <Text>{problemText(failure, phrases)}</Text>
+        <Button label={phrases.common.retry} onPress={() => dispatch(ask(question, inputMode, id))} />
+      </Bubble>
+    );
+  }
+  return (
+    <Bubble kind="reply" testID="answering" accessible role="progressbar" aria-label={phrases.chat.answering}>
+      <Spinner />
+    </Bubble>
+  );
+}
+
+export const ExchangeBubbles = memo(function ExchangeBubbles({ exchange }: { exchange: Exchange }) {
+  const { question, reply } = exchange;
+  const direction = BEGINS_RIGHT_TO_LEFT.test(question) ? 'rtl' : 'ltr';
+  return (
+    <View style={styles.exchange}>
+      <Bubble kind="question">
+        <Text selectable color="onAccent" lang={reply?.lang} accessibilityLanguage={reply?.lang} direction={direction}>
+          {question}
+        </Text>
+      </Bubble>
+      <View style={styles.outcome}>
+        <Outcome {...exchange} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  exchange: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  outcome: { flexDirection: 'row', alignItems: 'flex-end' },
+  wide: { flexGrow: 1 },
+});

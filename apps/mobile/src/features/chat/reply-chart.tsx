@@ -1,0 +1,58 @@
+import { type ChatChart, dateOf, type Formatter, type LocalTime } from '@weather/core';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter, usePhrases } from '../../state/language';
+import { BarChart } from '../../ui/bar-chart';
+import { dotted } from '../../ui/dotted';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+
+interface Scale {
+  /** The values of an empty and a full bar. They are far enough apart that a trifle never fills the chart. */
+  range(least: number, most: number): [number, number];
+  write(format: Formatter, value: number): string;
+}
+
+const SCALES: Record<ChatChart['measure'], Scale> = {
+  precipProb: { range: () => [0, 100], write: (format, chance) => format.percent(chance) },
+  precipMm: { range: (_, most) => [0, Math.max(most, 1.5)], write: (format, mm) => format.rain(mm) },
+  tempC: { range: (least, most) => [least - 3, most], write: (format, celsius) => format.temperature(celsius) },
+  windKmh: { range: (_, most) => [0, Math.max(most, 40)], write: (format, kmh) => format.speed(kmh) },
+  uvIndex: { range: (_, most) => [0, Math.max(most, 8)], write: (format, index) => format.number(Math.round(index)) },
+};
+
+/** Its labels are in the interface's language and direction, like the charts on Main. */
+export function ReplyChart({ measure, step, points }: ChatChart) {
+  const format = useFormatter();
+  const { chat } = usePhrases();
+  const { range, write } = SCALES[measure];
+  const nameOf = (time: LocalTime) => (step === 'day' ? format.shortWeekday(dateOf(time)) : format.time(time));
+
+  const values = points.flatMap(({ value }) => value ?? []);
+  const most = Math.max(...values);
+  const [empty, full] = range(Math.min(...values), most);
+  const bars = points.map(({ time, value, highlight }) => ({
+    key: time,
+    share: value === null ? null : (value - empty) / (full - empty),
+    strong: highlight,
+  }));
+  const figures = points.flatMap(({ time, value }) =>
+    value === null ? [] : `${nameOf(time)} ${write(format, value)}`,
+  );
+  // With an even count no bar stands in the middle.
+  const ticked = [points[0], points[(points.length - 1) / 2], points.at(-1)];
+
+  return (
+    <View style={styles.chart}>
+      <Text size="caption" color="muted">
+        {dotted(chat.measures[measure], chat.upTo(write(format, most)))}
+      </Text>
+      <BarChart
+        label={figures.join(', ')}
+        bars={bars}
+        ticks={ticked.flatMap((point) => (point ? nameOf(point.time) : []))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: space.xs } });

@@ -1,0 +1,2 @@
+/** Browsers route sound themselves. */
+export async function enterPlaybackMode(): Promise<void> {}

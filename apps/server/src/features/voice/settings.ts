@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+import { originSetting, wholeNumberSetting } from '../../platform/setting-types';
+
+export const voiceSettings = {
+  TRANSCRIBER_URL: v.optional(originSetting),
+  TRANSCRIBER_MODEL: v.optional(v.string(), 'whisper-1'),
+  TRANSCRIBER_CONCURRENCY: v.optional(wholeNumberSetting(1), '2'),
+  ADDRESS_CLIPS_PER_MINUTE: v.optional(wholeNumberSetting(1), '20'),
+};
+export type VoiceSettings = v.InferOutput<v.ObjectSchema<typeof voiceSettings, undefined>>;
