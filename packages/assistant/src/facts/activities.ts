@@ -81,11 +81,7 @@ function withReasons(verdict: Fact[], activity: Activity, span: Span, scene: Sce
     ? present(windFact(span), rain, overviewFact(span))
     : present(rain, overviewFact(span), windFact(span));
   return {
-    facts: present(
-      ...verdict,
-      verdict.length + Number(!!caveat) < 3 || mindsWind ? reason : undefined,
-      caveat && note(caveat),
-    ),
+    facts: present(...verdict, reason, caveat && note(caveat)),
     extras,
   };
 }
@@ -107,7 +103,7 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
   if (!hindrance || isMinor)
     return withReasons([{ say: 'activity', activity, when, rating: 'good' }], activity, span, scene);
 
-  const window = span.days || hindrance === UNDER_WARNING ? undefined : bestWindow(hours);
+  const window = span.days || hindrance === UNDER_WARNING || LIMITS[activity].caveat ? undefined : bestWindow(hours);
   const verdict: Fact = {
     say: 'activity',
     activity,
@@ -115,7 +111,7 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
     rating: window || !hindrance.isGrave ? 'fair' : 'poor',
     obstacle: hindrance.obstacle,
   };
-  const best = window && !LIMITS[activity].caveat && hoursOf(window, scene.calendar);
+  const best = window && hoursOf(window, scene.calendar);
   return withReasons(
     present<Fact>(verdict, best && { say: 'bestTime', activity, when, best }),
     activity,

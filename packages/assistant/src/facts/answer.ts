@@ -5,7 +5,7 @@ import type { Matter } from '../question/question';
 import type { Span } from '../spans/span';
 import { answerActivity, answerBestTime } from './activities';
 import { airFact, pollenFact } from './air';
-import { eventFact, gustsFact, humidityFact, skyFact, uvFact, windFact } from './atmosphere';
+import { eventFact, gustsFact, humidityFact, skyFact, uvFact, windDropsFact, windFact } from './atmosphere';
 import { chartOf } from './charts';
 import { answerExtreme, isComparable } from './choosing';
 import { type Answer, type Fact, factsOr, note, present } from './fact';
@@ -81,7 +81,11 @@ const sunTimes =
   };
 
 const temperature = telling(temperatureFact, 'tempC');
-const wind = telling(windFact, 'windKmh');
+const wind: Answerer = (span, scene, matter) => {
+  const answer = telling(windFact, 'windKmh')(span, scene, matter);
+  const drop = matter.ask === 'stops' && windDropsFact(span);
+  return drop ? { ...answer, facts: [drop], extras: answer.facts } : answer;
+};
 const lowOf: Teller = (span) => (span.rows.length === 1 ? temperatureFact(span) : extremeFact('low', span));
 const anyFall: Teller = (span, { calendar }) => [fallFact('rain', span, calendar)].find(tellsOfFall);
 
@@ -138,7 +142,9 @@ function picksOne(subject: Subject, span: Span, { ask, byDay }: Matter): boolean
   if (!isComparable(subject) || (span.rows.length <= 1 && !span.days)) return false;
   if (ask === 'most') return subject !== 'high' || byDay || !!span.days;
   if (subject === 'rain' || subject === 'weather') return false;
-  return (ask === 'when' && (subject !== 'dry' || byDay)) || (ask === 'stops' && subject !== 'dry');
+  return (
+    (ask === 'when' && (subject !== 'dry' || byDay)) || (ask === 'stops' && ['hot', 'cold', 'cloud'].includes(subject))
+  );
 }
 
 /** The facts that answer a question about one subject, for one span at one place. */

@@ -1,9 +1,10 @@
-import { familyOf, type Hour, hazardsIn, hoursIn, mean, spellsOf } from '@weather/core';
+import { beaufortOf, familyOf, type Hour, hazardsIn, hoursIn, mean, STRONG_WIND_FORCE, spellsOf } from '@weather/core';
 import type { WeatherEvent } from '@weather/languages/assistant/concepts';
 import type { Calendar } from '../spans/calendar';
 import { hoursOf, type Span } from '../spans/span';
-import { type Fact, type Figure, figure, onDays } from './fact';
+import { atMoment, type Fact, type Figure, figure, onDays } from './fact';
 
+const EASING_FORCES = 2;
 const DRY_AIR_PERCENT = 35;
 const HUMID_AIR_PERCENT = 70;
 /** The codes for a clear and a mainly clear sky. */
@@ -24,6 +25,18 @@ export function windFact({ name: when, rows, figures }: Span): Fact | undefined 
     direction: beaufort > 0 ? figure('windFrom', windDirDeg) : undefined,
     gusts: (gustMaxKmh ?? 0) > windMaxKmh ? figure('speed', gustMaxKmh) : undefined,
   };
+}
+
+/** When the wind first falls well below its strength so far. */
+export function windDropsFact({ rows }: Span): Fact | undefined {
+  let strongest = 0;
+  for (const { time, windKmh } of rows) {
+    const force = beaufortOf(windKmh) ?? strongest;
+    if (force <= strongest - EASING_FORCES && force < STRONG_WIND_FORCE)
+      return { say: 'windDrops', when: atMoment(time), force: figure('whole', force) };
+    strongest = Math.max(strongest, force);
+  }
+  return undefined;
 }
 
 export function gustsFact({ name: when, figures }: Span): Fact | undefined {

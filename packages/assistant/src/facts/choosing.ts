@@ -123,7 +123,7 @@ export function answerExtreme(subject: Subject, isReversed: boolean, { span, sce
   const best = name.as === 'dayAndHours' && span.shape === 'day' ? name.hours : name;
   return {
     facts: [
-      { say: 'extreme', quality, when: span.name, best },
+      { say: 'extreme', quality, when: span.days && span.name.as === 'dayAndHours' ? span.name.day : span.name, best },
       ...factsOr(scale.factOf({ span: { ...winner.span, name: best }, scene }), best),
     ],
     chart: scale.measure && chartOf(scale.measure, span, calendar, winner.span.rows),
@@ -144,9 +144,13 @@ export function compare(subject: Subject, isReversed: boolean, sides: Side[], un
   if (isTie) return { verdict: [note('same')], factOf };
   const gap =
     isWarmth && sides.length === 2 ? ({ as: 'gap', from: winner.value, to: second.value } as const) : undefined;
+  // "Warmer tomorrow?" is answered about tomorrow, whichever way it goes.
+  const turnsRound = sides.length === 2 && winner.span !== sides[0]?.span && scale !== SCALES.fineness;
+  const { span, scene } = turnsRound ? second : winner;
+  const told = turnsRound ? (scale.ends.find((end) => end !== quality) as Quality) : quality;
   const verdict: Fact =
     winner.scene === second.scene
-      ? { say: 'moreThen', quality, when: winner.span.name, gap }
-      : { say: 'moreThere', quality, place: names(winner.scene.place.name), gap };
+      ? { say: 'moreThen', quality: told, when: span.name, gap }
+      : { say: 'moreThere', quality: told, place: names(scene.place.name), gap };
   return { verdict: [verdict], factOf };
 }

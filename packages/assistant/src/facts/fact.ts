@@ -15,7 +15,7 @@ import type { Note, Sentences } from '@weather/languages/assistant/replies';
 
 /** A time, which a language turns into an adverbial. */
 export type TimeName =
-  | { as: 'now' | 'restOfToday' | 'weekend' }
+  | { as: 'now' | 'restOfToday' | 'weekend' | 'sameTime' }
   | { as: 'inMinutes' | 'nextHours' | 'nextDays'; count: number }
   | { as: 'days'; dates: LocalDate[] }
   | { as: 'dayRange'; first: LocalDate; last: LocalDate }

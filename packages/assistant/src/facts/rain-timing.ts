@@ -1,4 +1,4 @@
-import { endOf, isFalling, rainLikelihood, rainSoon, startOf, summarise } from '@weather/core';
+import { dateOf, endOf, isFalling, rainLikelihood, rainSoon, startOf, summarise } from '@weather/core';
 import type { Fall } from '@weather/languages/assistant/concepts';
 import { localTimeAt } from '../spans/calendar';
 import type { Span } from '../spans/span';
@@ -47,11 +47,18 @@ export function whenItFalls(asked: Fall, span: Span, scene: Scene, wantsEnd: boo
   const start: Fact = isUnderWay
     ? { say: 'fall', what, isLikely, when: { as: 'now' } }
     : { say: 'starts', what, isLikely, when: atMoment(first.time) };
+  const ends = localTimeAt(calendar, endOf(last));
   const end: Fact =
     last === rows.at(-1)
       ? { say: 'continues', what, when: span.name }
-      : { say: 'stops', what, when: atMoment(localTimeAt(calendar, endOf(last))) };
+      : {
+          say: 'stops',
+          what,
+          when: !isUnderWay && dateOf(ends) === dateOf(first.time) ? { as: 'at', time: ends } : atMoment(ends),
+        };
+  const isDryNow = wantsEnd && !isUnderWay && span.from <= calendar.now;
   const facts = present<Fact>(
+    isDryNow && { say: 'fallNow', what, isFalling: false },
     isFallingNow ? { say: 'fallNow', what, isFalling: true } : start,
     (end.say === 'stops' || first === rows[0]) && end,
   );

@@ -1,6 +1,7 @@
-import { isUnspaced } from '../text/normalise';
+import { isUnspaced, type PlainText } from '../text/normalise';
 import { isStrong, isUnexplained, type Senses, type Token } from '../text/token';
 import { holds, isActivity } from './matter';
+import { isWellKnown } from './places/candidate';
 import type { Question } from './question';
 
 /** A `fragment` is about the weather only if the conversation already is. */
@@ -38,6 +39,9 @@ const isTimeOrPlace = (senses: Senses) =>
   senses.am ??
   senses.pm;
 
+const isCity = ({ places: [place] }: Question) =>
+  place?.kind === 'listed' && place.matches.some((match) => isWellKnown(match) && !match.alias);
+
 export const isVetoed = (tokens: readonly Token[]) => tokens.some(({ senses }) => isStrong(senses.offTopic));
 
 function evidenceIn(tokens: readonly Token[], plain: string, question: Question) {
@@ -56,7 +60,7 @@ function evidenceIn(tokens: readonly Token[], plain: string, question: Question)
 }
 
 /** Whether a question is ours to answer. The first rule that applies decides. */
-export function decide(tokens: readonly Token[], plain: string, question: Question): Standing {
+export function decide(tokens: readonly Token[], { plain, typed }: PlainText, question: Question): Standing {
   if (isVetoed(tokens)) return 'other';
   const { subjects, topics, hasTime, hasPlace, support, doubt } = evidenceIn(tokens, plain, question);
   const isElsewhere = holds(tokens, 'offTopic');
@@ -69,10 +73,15 @@ export function decide(tokens: readonly Token[], plain: string, question: Questi
   if (topics.length > 0 && doubt <= support) return 'weather';
 
   const isBare = tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses));
-  const isJudged = subjects.length > 0 && (holds(tokens, 'suitable') || question.ask === 'best');
+  const isJudged =
+    subjects.length > 0 &&
+    (holds(tokens, 'suitable') || question.ask === 'best' || (hasTime && question.ask === 'more'));
   const looksOutside = tokens.some(({ senses }) => isStrong(senses.outside));
   if (isJudged && doubt <= Number(hasTime)) return 'weather';
-  if (doubt === 0 && (looksOutside || (isBare && (hasTime || question.places[0]?.kind === 'listed')))) return 'weather';
+  const isAsked = /[?？؟]/.test(typed) || holds(tokens, 'followUp') || subjects.length > 0;
+  const standsAlone =
+    isBare && (hasTime ? isAsked || isCity(question) : isCity(question) && tokens.length <= 2 + Number(isAsked));
+  if (doubt === 0 && (looksOutside || standsAlone)) return 'weather';
 
   const refines =
     subjects.length > 0 ||

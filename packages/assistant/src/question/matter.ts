@@ -1,6 +1,6 @@
 import type { Measures } from '@weather/core';
 import { ACTIVITIES, type Activity, GEAR, type Gear, type Subject } from '@weather/languages/assistant/concepts';
-import type { Kind, Token } from '../text/token';
+import { isStrong, type Kind, type Token } from '../text/token';
 import type { Ask, Matter } from './question';
 
 const MOST_SUBJECTS = 3;
@@ -105,7 +105,26 @@ export function forceTokenIn(tokens: readonly Token[]): Token | undefined {
 
 /** "more than 20 degrees" sets a figure, and compares no days. */
 function isThreshold(tokens: readonly Token[]): boolean {
-  return tokens.some(({ senses }, index) => senses.number && tokens[index + 1]?.senses.unit);
+  const comparative = tokens.findIndex(({ senses }) => senses.more ?? senses.less);
+  return tokens.some(({ senses }, index) => {
+    const { unit, timeUnit, clock, am, pm } = tokens[index + 1]?.senses ?? {};
+    const isTime = timeUnit ?? clock ?? am ?? pm ?? tokens[index - 1]?.senses.clock;
+    return isStrong(senses.number) && (unit || (!isTime && index > comparative && index <= comparative + 2));
+  });
+}
+
+/** "The day" as such, as in "le jour le plus chaud", and not three days, this day or the day Monday. */
+function speaksOfADay(tokens: readonly Token[]): boolean {
+  const pinsItDown = (token: Token | undefined) => {
+    const { number, weekday, next, than } = token?.senses ?? {};
+    return isStrong(number) || (weekday ?? next ?? than ?? token?.senses.this);
+  };
+  const isDay = ({ senses: { timeUnit } }: Token, index: number) =>
+    timeUnit?.name === 'day' &&
+    timeUnit.number === 0 &&
+    !pinsItDown(tokens[index - 1]) &&
+    !pinsItDown(tokens[index + 1]);
+  return tokens.some(isDay) && !holds(tokens, 'day') && !holds(tokens, 'weekday');
 }
 
 export function matterOf(tokens: readonly Token[]): Matter {
@@ -114,7 +133,7 @@ export function matterOf(tokens: readonly Token[]): Matter {
     subject === 'beaufort' && force === undefined ? 'wind' : subject,
   );
   const ask = ASKS.find(([kind]) => holds(tokens, kind))?.[1] ?? 'whether';
-  const byDay = holds(tokens, 'whichDay');
+  const byDay = holds(tokens, 'whichDay') || (['best', 'most', 'more'].includes(ask) && speaksOfADay(tokens));
   const isReversed = holds(tokens, 'least') || holds(tokens, 'less');
   if (ask !== 'more') return { subjects, ask, isReversed, byDay, force };
   const comparison = byDay || holds(tokens, 'when') ? 'most' : 'more';

@@ -45,15 +45,24 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));
   const force = forceTokenIn(tokens);
   const timeTokens = tokens.map((token) => (token === force ? { ...token, senses: { filler: plainSense() } } : token));
+  const matter = matterOf(tokens);
+  // "When will it stop raining?" looks on from now.
+  const looksAhead = matter.ask === 'when' || matter.ask === 'stops';
+  const whens = readTimes(timeTokens, plain, language.lexicon).filter(
+    ({ moment, days }) => !(looksAhead && moment && !days),
+  );
+  // "Will it get warmer this week?" has nothing to compare with but its own days.
+  const isWithinWeek = whens.length === 1 && whens[0]?.days?.kind === 'week' && whens[0].days.week === 0;
   const question: Question = {
-    ...matterOf(tokens),
-    whens: readTimes(timeTokens, plain, language.lexicon),
+    ...matter,
+    ask: matter.ask === 'more' && isWithinWeek && explained.places.length < 2 ? 'most' : matter.ask,
+    whens,
     places: withHere(explained.places, tokens),
     measures: measuresOf(tokens),
     wantsReason: holds(tokens, 'why'),
   };
 
-  const standing = decide(tokens, plain, question);
+  const standing = decide(tokens, tokenised.text, question);
   if (standing === 'other') return { language, standing };
   if (standing === 'courtesy') {
     const courtesy = COURTESIES.find((name) => tokens.some(({ senses }) => senses.courtesy?.name === name));

@@ -9,8 +9,11 @@ import { choosePlace } from './choose-place';
 
 /** The places that a question is about. "Is it warmer in Madrid?" sets Madrid against the active place. */
 export function placesOf({ places, ask, whens }: Question, active: Place, finder: PlaceFinder, lang: Lang): Place[] {
+  // In "Seville or Córdoba", the Córdoba near Seville is meant.
+  let near = active;
   const placeOf = (mention: Mention) => {
-    const place = mention.kind === 'listed' ? choosePlace(mention.matches, active, finder, lang) : undefined;
+    const place = mention.kind === 'listed' ? choosePlace(mention.matches, near, finder, lang) : undefined;
+    near = place ?? near;
     return !place || (place.id === active.id && !active.near) ? active : place;
   };
   const addsActive = places.length === 0 || (ask === 'more' && places.length === 1 && whens.length === 0);

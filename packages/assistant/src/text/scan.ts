@@ -8,6 +8,7 @@ const TOKEN_COST = 0.4;
 const JOINT_COST = 0.5;
 /** Shorter words would turn up inside any long one. */
 const LEAST_COMPOUND_WEIGHT = 3;
+const LEAST_STEM_WEIGHT = 2;
 
 /** What the last token leaves room for: a new word, or within one, what may follow each kind of part. */
 const STATES = { newWord: 0, afterPrefix: 1, afterStem: 2, afterShortStem: 3 };
@@ -57,13 +58,15 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
   function takePhrase({ stem, prefix, suffix }: Forms, end: number, weight: number) {
     const gain = weight - TOKEN_COST;
     const opensWord = state <= STATES.afterPrefix;
-    if (stem) {
+    const isWholeWord = state === STATES.newWord && edges[end];
+    if (stem && (isWholeWord || weight >= LEAST_STEM_WEIGHT)) {
       const compounds = language.lexicon.compounds && (weight >= LEAST_COMPOUND_WEIGHT || isNumeral(stem));
       if (opensWord || (compounds && state === STATES.afterStem))
         reach(end, compounds ? STATES.afterStem : STATES.afterShortStem, stem, gain);
     }
-    if (prefix && opensWord) reach(end, STATES.afterPrefix, prefix, gain);
-    if (suffix && (!opensWord || (state === STATES.newWord && edges[end]))) reach(end, state, suffix, gain);
+    if (prefix && opensWord && (isWholeWord || !edges[end] || isDigit(plain.charCodeAt(end))))
+      reach(end, STATES.afterPrefix, prefix, gain);
+    if (suffix && (isWholeWord || !opensWord)) reach(end, state, suffix, gain);
   }
 
   function takeTail({ tail }: Forms, end: number, weight: number) {
@@ -76,7 +79,7 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
     reach(end, state, UNEXPLAINED, 0);
     if (!hasTails) return;
     const head = { start, senses: UNEXPLAINED, score: previous.score, previous };
-    for (start += LEAST_COMPOUND_WEIGHT; start < end; start++) {
+    for (start += LEAST_STEM_WEIGHT; start < end; start++) {
       previous = { ...head, end: start };
       phrases.match(text, start, takeTail);
     }

@@ -3,7 +3,7 @@ import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
 import { ANY_ENDING, type Entry, entriesOf, type Form } from './notation';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
-import { BARE_AFFIX, isStrong, type Kind, namesTime, type Senses } from './token';
+import { BARE_AFFIX, type Kind, namesTime, type Senses } from './token';
 import { Trie } from './trie';
 import { Typos } from './typos';
 
@@ -70,10 +70,21 @@ const SHORTEST_WEAK_GUESS = 7;
 const isWorthGuessing = (word: string, senses: Senses) =>
   namesTime(senses) || (senses.subject && (!senses.subject.weak || word.length >= SHORTEST_WEAK_GUESS));
 
+/** "llovió" is listed as a past tense, and is rain by the stem `llov*`. */
+function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {
+  const { stem } = forms;
+  if (!stem || stem.subject || stem.filler || stem.offTopic || namesTime(stem)) return;
+  for (let length = word.length - 1; length > 1; length--) {
+    const subject = words.get(word.slice(0, length) + ANY_ENDING)?.stem?.subject;
+    if (!subject) continue;
+    forms.stem = { ...stem, subject };
+    return;
+  }
+}
+
 function compile(language: AssistantLanguage): Vocabulary {
   const phrases = new Trie<Forms>();
-  const words = new Map<string, Senses>();
-  let hasTails = false;
+  const words = new Map<string, Forms>();
   for (const list of listsOf(language.lexicon)) {
     for (const entry of entriesOf(list[1]).flatMap(variantsOf)) {
       const forms = phrases.ensure(entry.plain, () => ({
@@ -82,14 +93,16 @@ function compile(language: AssistantLanguage): Vocabulary {
         suffix: undefined,
         tail: undefined,
       }));
-      const senses = withSense(forms[entry.form], list, entry);
-      forms[entry.form] = senses;
-      hasTails ||= entry.form === 'tail';
-      if (entry.form === 'stem' && !/[ *]/.test(entry.plain)) words.set(entry.plain, senses);
+      forms[entry.form] = withSense(forms[entry.form], list, entry);
+      if (!entry.plain.includes(' ')) words.set(entry.plain, forms);
     }
   }
   const typos = new Typos();
-  for (const [word, senses] of words) if (isWorthGuessing(word, senses)) typos.add(word, senses);
+  for (const [word, forms] of words) {
+    inheritSubject(word, forms, words);
+    if (forms.stem && !word.endsWith(ANY_ENDING) && isWorthGuessing(word, forms.stem)) typos.add(word, forms.stem);
+  }
+  const hasTails = [...words.values()].some(({ tail }) => tail);
   return { language, phrases, hasTails, typos, placeSpelling: placeSpellingOf(language.lexicon) };
 }
 

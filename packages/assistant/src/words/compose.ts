@@ -1,15 +1,9 @@
 import type { Place } from '@weather/core';
-import type { Passage } from '../reply/plan';
+import type { Line } from '../reply/lines';
 import { type Audience, createVoice } from './voice';
 
 /** Its towns are known by their state. */
 const KNOWN_BY_REGION = 'US';
-
-interface Setting {
-  active: Place;
-  /** Left out where it goes without saying that the active place is meant. */
-  namesPlaces: boolean;
-}
 
 /** Enough to tell a place from its namesakes: the region at home, and the country abroad. */
 function areaOf(place: Place, active: Place): string | undefined {
@@ -19,28 +13,16 @@ function areaOf(place: Place, active: Place): string | undefined {
   return area && !area.includes(place.name) && !place.name.includes(area) ? area : undefined;
 }
 
-/** Joins the sentences of a reply. `lead` runs to the end of the verdict, which only a warning comes before. */
-export function compose(passages: Passage[], audience: Audience, { active, namesPlaces }: Setting) {
+/** Words the lines of a reply. `lead` runs to the end of the verdict, which only a warning comes before. */
+export function compose(lines: Line[], audience: Audience, active: Place) {
   const { join } = audience.language.replies;
-  const sentences: string[] = [];
-  let leadLength = 0;
-  let named: Place | undefined;
-  for (const { scene, facts } of passages) {
-    const voice = createVoice({ ...audience, today: scene?.calendar.today ?? audience.today });
-    for (const fact of facts) {
-      let sentence = voice.say(fact);
-      if (namesPlaces && scene && scene.place !== named) {
-        named = scene.place;
-        const area = areaOf(named, active);
-        sentence = join.label(
-          area ? join.place(voice.name(named.name), voice.name(area)) : voice.name(named.name),
-          sentence,
-        );
-      }
-      // Two subjects may rest on the same figure.
-      if (!('when' in fact && sentences.some((said) => said.endsWith(sentence)))) sentences.push(sentence);
-      if (fact.say !== 'warning') leadLength ||= sentences.length;
-    }
-  }
-  return { text: sentences.join(join.space), lead: sentences.slice(0, leadLength || 1).join(join.space) };
+  const home = createVoice(audience);
+  const sentences = lines.map(({ fact, today = audience.today, label }) => {
+    const { say, name } = today === audience.today ? home : createVoice({ ...audience, today });
+    if (!label) return say(fact);
+    const area = areaOf(label, active);
+    return join.label(area ? join.place(name(label.name), name(area)) : name(label.name), say(fact));
+  });
+  const verdict = lines.findIndex(({ fact }) => fact.say !== 'warning');
+  return { text: sentences.join(join.space), lead: sentences.slice(0, Math.max(0, verdict) + 1).join(join.space) };
 }

@@ -25,7 +25,10 @@ export interface Audience {
 /** Keeps a Latin name from reordering the right-to-left sentence around it. */
 const isolate = (name: string) => `\u2068${name}\u2069`;
 
-export const capitalised = (text: string) => text.replace(/^[¿¡]?\p{Ll}/u, (start) => start.toUpperCase());
+/** Closes the gap that an unsaid time leaves, and drops the second full stop of "7 p. m..". */
+const tidied = (sentence: string) => sentence.replace(/^[ ,，、،]+| +(?=[ ,.:،])|\.(?=\.$)/g, '');
+
+const capitalised = (text: string) => text.replace(/^[¿¡]?\p{Ll}/u, (start) => start.toUpperCase());
 
 /** Puts figures and facts into one language's words, for the eye or for the ear. */
 export function createVoice({ language: { terms, replies }, measures, medium, today, namesScale }: Audience) {
@@ -50,7 +53,8 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
       case 'now':
       case 'restOfToday':
       case 'weekend':
-        return time[figure.as];
+      case 'sameTime':
+        return time[figure.as] ?? '';
       case 'inMinutes':
       case 'nextHours':
       case 'nextDays':
@@ -106,8 +110,7 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
   function say({ say: sentence, ...values }: Fact): string {
     const worded: Record<string, unknown> = {};
     for (const [key, value] of Object.entries(values)) worded[key] = typeof value === 'object' ? word(value) : value;
-    // A time may end in a full stop of its own: "a las 7 p. m."
-    return capitalised(sentences[sentence](worded as never)).replace(/\.\.$/, '.');
+    return capitalised(tidied(sentences[sentence](worded as never)));
   }
 
   return { format, word, say, name };

@@ -1,5 +1,6 @@
 import { type ChatReply, type ChatRequest, completeMeasures } from '@weather/core';
 import type { Understanding } from '../question/understand';
+import { linesOf } from '../reply/lines';
 import type { Plan } from '../reply/plan';
 import { FRESH_STARTS, followUps } from '../reply/suggestions';
 import { compose } from './compose';
@@ -19,12 +20,13 @@ export function wordReply(
     today: scene?.calendar.today,
     namesScale: wanted.units !== undefined,
   };
+  // A word that we could not explain may have been a place, so the reply then says which one it is about.
   const namesPlaces = !!asked && (asked.question.places.length > 0 || !asked.isWhole);
-  const setting = { active: request.place, namesPlaces };
+  const lines = linesOf(passages, { namesPlaces, dropsTimes: language.replies.time.sameTime !== undefined });
   const suggestions = asked && sides[0] ? followUps(asked.question, sides[0]) : FRESH_STARTS;
   return {
-    ...compose(passages, { ...audience, medium: 'written' }, setting),
-    speech: compose(passages, { ...audience, medium: 'spoken' }, setting).text,
+    ...compose(lines, { ...audience, medium: 'written' }, request.place),
+    speech: compose(lines, { ...audience, medium: 'spoken' }, request.place).text,
     lang: language.terms.lang,
     kind,
     topics: asked?.question.subjects ?? [],

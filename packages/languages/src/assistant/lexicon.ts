@@ -15,7 +15,8 @@ import type { Activity, Courtesy, DayPart, Gear, Topic } from './concepts';
  *
  * A phrase has the sense of every list that holds it: "tonight" is under `days` and `parts`, "warmer" under
  * `topics.hot` and `asks.more`. The longest phrase wins and hides the words in it, so "sunny side up" under
- * `offTopic` beats "sunny".
+ * `offTopic` beats "sunny". A word listed in full under `filler`, `offTopic` or a subject is an exception to
+ * any `*` stem that fits it; listed elsewhere, it keeps that stem's subject.
  */
 export type Words = string;
 

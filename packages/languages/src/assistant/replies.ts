@@ -17,6 +17,12 @@ export interface TimePhrases {
   /** "on Monday", from Monday. */
   weekdays: Phrases<7>;
   weekend: string;
+  /**
+   * Stands in for a `when` that the sentence before has just given. With '', stray spaces and a leading comma are
+   * tidied away, so every sentence must then read well without its `when`. Left out, the time is repeated.
+   * A space that must stay before a colon has to be a no-break one.
+   */
+  sameTime?: string;
   /** `day` is one of the phrases above, and `daysAhead` is 0 for today: "this evening", "on Friday night". */
   part(values: { part: DayPart; day: string; daysAhead: number }): string;
   at(time: string): string;
@@ -85,6 +91,7 @@ export interface ForecastSentences {
     direction?: string;
     gusts?: string;
   }>;
+  windDrops: Sentence<{ when: string; force: string }>;
   gusts: Sentence<{ when: string; speed: string }>;
   humidity: Sentence<{ when: string; isNow: boolean; percent: string; level: 'low' | 'moderate' | 'high' }>;
   uv: Sentence<{ when: string; isPeak: boolean; index: string; band: string }>;

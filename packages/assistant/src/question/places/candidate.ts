@@ -56,11 +56,10 @@ export function leastPopulation(candidate: Candidate): number | undefined {
 export function isCredible({ words, cue, name }: Candidate, least: number, { population, alias }: PlaceMatch): boolean {
   if (population < least) return false;
   if (!alias) return true;
-  return (
-    words.some(isUnknown) &&
-    (population >= LARGE_CITY ||
-      (cue !== undefined && (population >= CITY || (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME))))
-  );
+  if (!words.some(isUnknown)) return false;
+  if (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME) return true;
+  const standsOut = cue !== undefined || !!words[0]?.isCapitalised;
+  return standsOut ? population >= CITY : population >= LARGE_CITY && !/^[a-z]{1,5}$/.test(name);
 }
 
 export const isWellKnown = ({ population }: PlaceMatch) => population >= CITY;

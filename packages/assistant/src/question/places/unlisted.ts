@@ -11,15 +11,26 @@ const LONGEST_NAME = 40;
 const touches = (a: { start: number; end: number }, b: { start: number; end: number }) =>
   Math.abs(a.end - b.start) <= 1 || Math.abs(b.end - a.start) <= 1;
 
-function looksLikeName(run: Candidate, isOnlyRun: boolean, listed: Found[]): boolean {
+/** After a weak cue such as "for", a name ends the question or has a time close behind it. */
+function closesPhrase({ words: run }: Candidate, words: Word[]): boolean {
+  const last = run.at(-1) as Word;
+  const next = words.slice(words.indexOf(last) + 1).slice(0, 2);
+  return (
+    !!last.cueAfter ||
+    next.length <= 1 ||
+    next.some(({ standing }) => standing === 'time' || (last.isUnspaced && standing === 'subject'))
+  );
+}
+
+function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[]): boolean {
   const [first] = run.words;
   if (run.name.length < (first?.isUnspaced || (first?.isCapitalised && run.cue) ? 2 : 3)) return false;
   const neighbour = listed.find((place) => touches(place, run));
   // "Kenwood, California" is not Los Angeles, but "downtown Chicago" is Chicago.
-  if (neighbour)
-    return !neighbour.matches.some(isCity) && !first?.isUnspaced && (run.cue !== undefined || !!first?.isCapitalised);
+  if (neighbour && first?.isUnspaced) return !neighbour.matches.some(isWellKnown);
+  if (neighbour) return !neighbour.matches.some(isCity) && (run.cue !== undefined || !!first?.isCapitalised);
   if (first?.isCapitalised) return listed.length === 0 || run.cue !== undefined;
-  return listed.length === 0 && (run.cue === 'strong' || (run.cue === 'weak' && isOnlyRun));
+  return listed.length === 0 && (run.cue === 'strong' || (run.cue === 'weak' && standsOut));
 }
 
 /** Among the words that nothing explains, finds misspelt cities, and names that we do not have. */
@@ -34,7 +45,7 @@ export function findUnlisted(
     .filter((run) => run.some(isUnknown))
     .map((run) => candidateOf(run, tokenised));
   return runs
-    .filter((run) => looksLikeName(run, runs.length === 1, listed))
+    .filter((run) => looksLikeName(run, runs.length === 1 && closesPhrase(run, words), listed))
     .map(({ start, end, name, cue }) => {
       const mayBeMisspelt = name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
       return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };

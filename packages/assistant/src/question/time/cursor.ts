@@ -46,6 +46,12 @@ export class Cursor {
     return undefined;
   }
 
+  /** A word that can stand on either side belongs to the time after it, if there is one. */
+  readonly closesTime = ({ leads, trails }: { leads: boolean; trails: boolean }) => {
+    const { timeUnit, weekday } = this.peek(1);
+    return trails && !(leads && (timeUnit ?? weekday));
+  };
+
   attempt<Result>(read: (cursor: Cursor) => Result | undefined): Result | undefined {
     const start = this.position;
     const result = read(this);

@@ -25,7 +25,7 @@ function readDay(cursor: Cursor) {
   const { timeUnit, unit, am, pm, clock } = cursor.peek();
   if (!after && (timeUnit || unit || am || pm || clock?.trails)) return undefined;
   const isMarked = after !== undefined || (!number.weak && (isStrong(before) || (before && ordinal) !== undefined));
-  return { day: number.number, isMarked, isWeak: number.weak };
+  return { day: number.number, isMarked };
 }
 
 /** 2027-03-12, 12/3, 12.3.2027. "7.30" is left for the clock. */

@@ -1,5 +1,5 @@
 import type { TimeUnit } from '@weather/languages/assistant/lexicon';
-import { type Cursor, leads, trails } from './cursor';
+import { type Cursor, leads } from './cursor';
 import { dayAhead, OUT_OF_RANGE, THIS_WEEK, type When } from './when';
 
 const MINUTES_IN: Record<TimeUnit, number> = {
@@ -48,7 +48,7 @@ export function readDuration(cursor: Cursor): When | undefined {
   const isCountAfter = !countBefore && unit.weak && cursor.peek(1).next;
   const count = countBefore ?? (isCountAfter ? cursor.take('number') : undefined);
   const half = cursor.take('clockShift', ({ number, trails }) => trails && number === 30) ? 0.5 : 0;
-  const trailing = LINKS.find((link) => cursor.seek(link, trails));
+  const trailing = LINKS.find((link) => cursor.seek(link, cursor.closesTime));
   const link = trailing ?? inner ?? leading;
 
   // Unlinked, "3 heures" is an hour, "3日" a date, and "a day" or "days" no time at all.

@@ -1,10 +1,10 @@
-import { type Cursor, leads, trails } from './cursor';
+import { type Cursor, leads } from './cursor';
 import { dayAhead, OUT_OF_RANGE, type When } from './when';
 
 const MODIFIERS = ['next', 'last', 'this'] as const;
 type Modifier = (typeof MODIFIERS)[number];
 
-const takeModifier = (cursor: Cursor, side: typeof leads | typeof trails) =>
+const takeModifier = (cursor: Cursor, side: Cursor['closesTime']) =>
   MODIFIERS.find((modifier) => cursor.take(modifier, side));
 
 function whichOne(cursor: Cursor, modifier: Modifier | undefined) {
@@ -18,7 +18,7 @@ export function readWeekdays(cursor: Cursor): When | undefined {
   const before = takeModifier(cursor, leads);
   const weekday = cursor.take('weekday', ({ weak }) => !weak || before !== undefined);
   const kind = weekday ? undefined : cursor.take('period')?.name;
-  const which = whichOne(cursor, takeModifier(cursor, trails) ?? before);
+  const which = whichOne(cursor, takeModifier(cursor, cursor.closesTime) ?? before);
   if (weekday) return { days: { kind: 'weekday', weekday: weekday.number - 1, ...which } };
   return kind === 'weekend' || kind === 'workweek' ? { days: { kind, ...which } } : undefined;
 }
@@ -30,7 +30,7 @@ export function readPart(cursor: Cursor): When | undefined {
   const { day } = cursor.peek();
   const part = cursor.take('part');
   if (!part || (part.weak && !before && !dayBefore && !weekdayBefore)) return undefined;
-  const modifier = takeModifier(cursor, trails) ?? before;
+  const modifier = takeModifier(cursor, cursor.closesTime) ?? before;
   if (modifier === 'last') return OUT_OF_RANGE;
   if (day && !part.weak) return { days: dayAhead(day.number), part: part.name };
   return modifier === 'this' ? { days: dayAhead(0), part: part.name } : { part: part.name };

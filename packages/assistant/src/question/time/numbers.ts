@@ -36,6 +36,9 @@ function readYearByDigits(cursor: Cursor): Token['senses'] | undefined {
 
 function readSpokenNumber(cursor: Cursor): Token['senses'] | undefined {
   const start = cursor.position;
+  // In "без двадцати восемь" the last number is the hour.
+  const { minutesTo } = cursor.peek(-1);
+  const endsInHour = isStrong(minutesTo) && minutesTo?.leads;
   const first = readTerm(cursor);
   if (!first) return undefined;
   let { value: total, isOrdinal } = first;
@@ -43,7 +46,7 @@ function readSpokenNumber(cursor: Cursor): Token['senses'] | undefined {
   function readAddend() {
     const afterAnd = cursor.take('and') !== undefined;
     const term = readTerm(cursor);
-    if (!term) return undefined;
+    if (!term || (endsInHour && !cursor.peek().number)) return undefined;
     const isTens = term.value % 10 === 0 && term.value < 100 && afterAnd === term.value > 10;
     const followsUnits = cursor.lexicon.unitsFirst && isTens && total % 100 > 0 && total % 100 < 10;
     return followsUnits || fills(total, term.value, afterAnd) ? term : undefined;

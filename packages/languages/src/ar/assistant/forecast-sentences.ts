@@ -47,6 +47,7 @@ export const forecastSentences: ForecastSentences = {
     `الطقس ${when}: ${sky}${maybe`، ونسبة الغيوم ${cover}`}${maybe`، وأصفى الأوقات ${hours}`}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${isPeak ? `تصل قوة الرياح ${when} إلى` : `تبلغ قوة الرياح ${when}`} ${force} بوفورت (${name})، بسرعة ${speed}${maybe` ${direction}`}${maybe`، مع هبّات تبلغ ${gusts}`}.`,
+  windDrops: ({ when, force }) => `يُتوقع أن تهدأ الرياح إلى القوة ${force} ${when}.`,
   gusts: ({ when, speed }) => `تصل هبّات الرياح ${when} إلى ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>
     `الرطوبة ${when} ${LEVELS[level]}، وتبلغ ${isNow ? '' : 'نحو '}${percent}.`,

@@ -20,6 +20,7 @@ export const time: TimePhrases = {
   tomorrow: 'غدًا',
   weekdays: ['يوم الاثنين', 'يوم الثلاثاء', 'يوم الأربعاء', 'يوم الخميس', 'يوم الجمعة', 'يوم السبت', 'يوم الأحد'],
   weekend: 'في عطلة نهاية الأسبوع',
+  sameTime: '',
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `عند الساعة ${clock}`,
   between: (from, to) => `من ${from} إلى ${to}`,

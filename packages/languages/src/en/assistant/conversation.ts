@@ -43,7 +43,7 @@ export const suggestions: Suggestions = {
   andWeekend: 'And this weekend?',
   andWind: 'And the wind?',
   rain: 'Will it rain?',
-  temperature: 'How warm will it be?',
+  temperature: 'What’s the temperature?',
   clothes: 'What should I wear?',
   sunscreen: 'Do I need sunscreen?',
   rainStops: 'When will the rain stop?',

@@ -39,6 +39,7 @@ export const forecastSentences: ForecastSentences = {
     `${sky} ${when}${maybe`, with ${cover} cloud cover`}${maybe`, clearest ${hours}`}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,
+  windDrops: ({ when, force }) => `The wind should ease to force ${force} ${when}.`,
   gusts: ({ when, speed }) => `Gusts reach ${speed} ${when}.`,
   humidity: ({ when, isNow, percent, level }) =>
     isNow ? `Humidity is ${level} ${when}, at ${percent}.` : `Humidity will be ${level} ${when}, around ${percent}.`,

@@ -19,6 +19,7 @@ export const time: TimePhrases = {
   tomorrow: 'tomorrow',
   weekdays: ['on Monday', 'on Tuesday', 'on Wednesday', 'on Thursday', 'on Friday', 'on Saturday', 'on Sunday'],
   weekend: 'this weekend',
+  sameTime: '',
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `at ${clock}`,
   between: (from, to) => `from ${from} to ${to}`,

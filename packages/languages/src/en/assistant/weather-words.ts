@@ -12,7 +12,7 @@ export const weatherWords: WeatherWords = {
       (nice|lovely|pleasant|bad|fine|beautiful|nasty|miserable) (out|outside|outdoors), (it|be|stay) (nice|pleasant|fine)?,
       (nice|lovely|pleasant|beautiful) day?, nicer?, nicest day?, (best|better|worst) day?`,
     temperature: 'temperature?, temp?, degrees?, thermometer?, how many degrees?, mercury?',
-    high: '(the|todays|tomorrows|a|daily) high?, highs?, high (for|temp|temperature)?, (|the )max(|imum)?, (highest|peak|top) temp(|erature), how (hot|warm) (will it|does it|is it going to) get',
+    high: 'high?, (|the )max(|imum)?, (highest|peak|top) temp(|erature), how (hot|warm) (will it|does it|is it going to) get',
     low: 'low?, minimum?, (lowest|min) temp(|erature), how (cold|low) (will it|does it|is it going to) (get|go|drop)',
     feelsLike:
       'feel(|s) like?, it feel?, real(| )feel, wind(| )chill, heat index, (apparent|perceived|felt) temp(|erature)',
@@ -111,7 +111,7 @@ export const weatherWords: WeatherWords = {
     less: 'less, lower, weaker, worse',
     than: 'than, compar(e|ed|ison)(| to| with), versus, vs, difference',
     suitable: `(can|could|should|shall|may) (i|we|you|the kids), (i|we) (can|could|should), good, ok, okay, alright, fine, safe, suitable, nice,
-      decent, perfect, great, enough, too, worth, wise, able to, recommend, will (the|my)`,
+      decent, perfect, great, enough, too, worth, wise, able to, recommend, good night for`,
     outside: 'outside, outdoor(|s), out?, out there',
     why: 'why, why not, how come, how so, what makes you, explain, are you sure',
     followUp: '(what|how) about, and (for|in|on|at), instead, same (for|in)',

@@ -53,7 +53,7 @@ export const suggestions: Suggestions = {
   weatherTomorrow: '¿Qué tiempo hará mañana?',
   weatherWeekend: '¿Qué tiempo hará el fin de semana?',
   frostTonight: '¿Va a helar esta noche?',
-  windToday: '¿Cuánto viento hace hoy?',
+  windToday: '¿Hace mucho viento hoy?',
   bestDayOut: '¿Cuál es el mejor día para pasear?',
   warnings: '¿Hay avisos meteorológicos?',
 };

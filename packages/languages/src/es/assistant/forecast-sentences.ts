@@ -50,6 +50,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}, ${lower(sky)}${maybe`, con un ${cover} de nubosidad`}${maybe` y más claros ${hours}`}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
+  windDrops: ({ when, force }) => `El viento debería amainar a fuerza ${force} ${when}.`,
   gusts: ({ when, speed }) => `${when} las rachas llegan a ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>
     `${when} la humedad ${isNow ? 'es' : 'será'} ${LEVELS[level]}, en torno al ${percent}.`,

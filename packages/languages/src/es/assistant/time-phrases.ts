@@ -20,6 +20,7 @@ export const time: TimePhrases = {
   tomorrow: 'mañana',
   weekdays: ['el lunes', 'el martes', 'el miércoles', 'el jueves', 'el viernes', 'el sábado', 'el domingo'],
   weekend: 'este fin de semana',
+  sameTime: '',
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `a ${theHour(clock)}`,
   between: (from, to) => `entre ${theHour(from)} y ${theHour(to)}`,

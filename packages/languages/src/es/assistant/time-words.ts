@@ -7,7 +7,7 @@ export const timeWords: TimeWords = {
     28 veintiocho, 29 veintinueve, 30 treinta, 40 cuarenta, 50 cincuenta, 60 sesenta, 70 setenta, 80 ochenta, 90 noventa`,
   multipliers: '100 cien, 1000 mil',
   ordinals: '1 primero',
-  days: '0 (hoy|hoy día|todo el día|resto del día), 1 (mañana|mñn), 2 pasado mañana',
+  days: '0 (hoy|hoy día|resto del día), 1 (mañana|mñn), 2 pasado mañana',
   weekdays: '1 lunes, 2 martes, 3 miércoles, 4 jueves, 5 viernes, 6 sábado, 7 domingo',
   months: `1 enero, 2 febrero, 3 marzo, 4 abril, 5 mayo, 6 junio, 7 julio, 8 agosto, 9 se(|p)tiembre, 10 octubre, 11 noviembre, 12 diciembre`,
   holidays:

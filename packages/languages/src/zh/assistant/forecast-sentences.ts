@@ -44,14 +44,15 @@ export const forecastSentences: ForecastSentences = {
   sky: ({ when, sky, cover, hours }) => `${when}${sky}${maybe`，云量${cover}`}${maybe`，${hours}最晴朗`}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when}${maybe`吹${direction}，`}风力${isPeak ? '最大' : ''}${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
+  windDrops: ({ when, force }) => `预计${when}风力减弱到${force}级。`,
   gusts: ({ when, speed }) => `${when}阵风可达${speed}。`,
   humidity: ({ when, isNow, percent, level }) => `${when}${LEVELS[level]}，相对湿度${isNow ? '' : '约'}${percent}。`,
   uv: ({ when, isPeak, index, band }) => `${when}紫外线${band}，指数${isPeak ? '最高' : ''}为${index}。`,
-  sun: ({ what, when, at }) => `${when}的${what === 'sunrise' ? '日出' : '日落'}时间是${at}。`,
+  sun: ({ what, when, at }) => `${when}${what === 'sunrise' ? '日出' : '日落'}时间是${at}。`,
   daylight: ({ when, length }) => `${when}白昼长${length}。`,
   polar: ({ when, isDay }) => (isDay ? `${when}是极昼，太阳不会落下。` : `${when}是极夜，太阳不会升起。`),
   air: ({ when, band, index }) => `${when}空气质量${band}，指数为${index}。`,
-  pollen: ({ when, levels }) => (levels ? `${when}的花粉浓度：${levels}。` : `${when}空气中几乎没有花粉。`),
+  pollen: ({ when, levels }) => (levels ? `${when}花粉浓度：${levels}。` : `${when}空气中几乎没有花粉。`),
   beaufort: ({ force, name, from, to }) => `蒲福风级${force}级叫“${name}”，风速为${from}${to ? `至${to}` : '以上'}。`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer}发布了${kind}，${starts ? `${starts}生效` : '正在生效'}${maybe`，${ends}结束`}。`,

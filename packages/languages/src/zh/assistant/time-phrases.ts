@@ -20,6 +20,7 @@ export const time: TimePhrases = {
   tomorrow: '明天',
   weekdays: WEEKDAYS,
   weekend: '这个周末',
+  sameTime: '',
   part: ({ part, day }) => `${day}${PARTS[part]}`,
   at: (clock) => clock,
   between: (from, to) => `${from}至${to}`,

@@ -1,0 +1,28 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  '¿Qué tiempo hace?': 'weather now',
+  'esta lloviendo': 'rain now',
+  'llovera manana': 'rain Tue',
+  '¿lloverá esta mañana?': 'rain Mon 09:20-12:00',
+  'viento mañana por la mañana': 'wind Tue 06:00-12:00',
+  'tiempo pasado mañana': 'weather Wed',
+  'va a llover a las siete y media de la tarde': 'rain Mon 19:30',
+  'lloverá mañana a las 8 menos cuarto': 'rain Tue 07:45',
+  'llueve de las 3 a las 5 el miércoles': 'rain Wed 15:00-17:00',
+  'tiempo el catorce de mayo en La Paz': 'weather Fri @La Paz',
+  '¿Qué tiempo hará el finde en Buenos Aires?': 'weather Sat-Sun @Buenos Aires',
+  'clima en Los Ángeles dentro de 2 días': 'weather Wed @Los Angeles',
+  'cómo viene la semana': 'weather Mon-Sun',
+  '¿hará más calor mañana que hoy?': 'hot:more Tue, Mon',
+  '¿qué día hará más frío?': 'cold:most Mon-Sun',
+  '¿cuándo para de llover?': 'rain:stops Mon-Sun',
+  '¿puedo tender la ropa el jueves?': 'laundry Thu',
+  '¿me llevo chaqueta esta noche?': 'coat Mon 18:00-06:00',
+  '¿lloverá mañana? > ¿y en Londres?': 'rain Tue @London',
+  'qué es fuerza 7': 'force 7',
+  'el tiempo en Villarriba': 'unknown_place',
+  '¿llovió ayer?': 'out_of_range',
+  'muchas gracias': 'small_talk',
+  'cuánto tiempo se cuece un huevo': 'declined',
+};

@@ -1,0 +1,26 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  '明天会下雨吗？': 'rain Tue',
+  后天下午三点半北京多少度: 'temperature Wed 15:30 @Beijing',
+  明天上午９点到１１点下雨吗: 'rain Tue 09:00-11:00',
+  今晚十一点冷不冷: 'cold Mon 23:00',
+  三小时后下雨吗: 'rain Mon 12:20',
+  五月十四号杭州天气: 'weather Fri @Hangzhou',
+  浙江宁波周五天气怎么样: 'weather Fri @Ningbo',
+  未来三天天气: 'weather Mon-Wed',
+  这周哪天最热: 'hot:most Mon-Sun',
+  明天比今天冷吗: 'cold:more Tue, Mon',
+  成都和重庆哪个更热: 'hot:more now @Chengdu, Chongqing',
+  日本天气: 'weather now @Tokyo',
+  雨什么时候停: 'rain:stops Mon-Sun',
+  周末适合爬山吗: 'hiking Sat-Sun',
+  周四能晒被子吗: 'laundry Thu',
+  明天穿什么: 'clothes Tue',
+  '明天下雨吗 > 那上海呢 > 风大吗': 'wind Tue @Shanghai',
+  七级风是什么意思: 'force 7',
+  布洛普维尔天气怎么样: 'unknown_place',
+  下周三会下雪吗: 'out_of_range',
+  谢谢你: 'small_talk',
+  把空调调到26度: 'declined',
+};
