@@ -141,6 +141,21 @@ describe('the hours', () => {
     expect(hours()[1]).toHaveAccessibleName(/^06:00–12:00, Sunny, High 14°, Low 9°/);
   });
 
+  test('a wet day and a frost at both its ends are not given as midnight to midnight', async () => {
+    const change = (day, hour) => day === 1 && { precipProb: 90, precipMm: 1, tempC: hour < 5 || hour > 21 ? -1 : 4 };
+    await openMain({ change });
+    fireEvent.press(days()[1]);
+    expect(card('hours').getByText('Rain all day · 24 mm')).toBeOnTheScreen();
+    expect(card('hazards').getByText('Tuesday 00:00–05:00, 22:00–00:00')).toBeOnTheScreen();
+  });
+
+  test('a dry evening is not called dry above a wet night', async () => {
+    jest.setSystemTime(Date.parse('2027-01-11T22:30:00+01:00'));
+    await openMain({ change: (day) => ({ precipProb: day === 0 ? 0 : 70 }) });
+    expect(hours()[2]).toHaveTextContent(/70%/);
+    expect(card('hours').queryByText('Dry')).toBeNull();
+  });
+
   test('late in the evening they run on into the night, and at midnight the week moves on', async () => {
     jest.setSystemTime(Date.parse('2027-01-11T23:59:00+01:00'));
     await openMain();

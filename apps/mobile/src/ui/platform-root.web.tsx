@@ -7,8 +7,11 @@ import { useDirection } from './ui-context';
 export function PlatformRoot({ children }: PropsWithChildren) {
   const { fontFamily, fontSize } = useFont('body');
   const { colors } = useTheme();
+  const direction = useDirection();
   const toastOptions = {
     style: {
+      // sonner misplaces a right-to-left toaster on narrow screens, so only the toasts are turned.
+      direction,
       fontFamily,
       fontSize,
       color: colors.text,
@@ -16,12 +19,18 @@ export function PlatformRoot({ children }: PropsWithChildren) {
       borderColor: colors.border,
       borderRadius: radius.control,
     },
-    actionButtonStyle: { fontSize, minHeight: TOUCH_SIZE, paddingInline: space.lg, borderRadius: radius.pill },
+    actionButtonStyle: {
+      fontSize,
+      minHeight: TOUCH_SIZE,
+      marginInline: 'auto 0',
+      paddingInline: space.lg,
+      borderRadius: radius.pill,
+    },
   };
   return (
     <>
       {children}
-      <Toaster position="top-center" theme="system" dir={useDirection()} toastOptions={toastOptions} />
+      <Toaster position="top-center" theme="system" dir="ltr" toastOptions={toastOptions} />
     </>
   );
 }

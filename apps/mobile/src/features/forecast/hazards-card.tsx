@@ -32,12 +32,12 @@ const SIGNS: Record<Hazard, { icon: IconType; color: ColorName }> = {
 };
 
 /** One day with its hours, or else the days, an unbroken run of them by its first and last. */
-function whenOf(rows: readonly Hour[], week: readonly LocalDate[], { dayName, listed, span }: Wording): string {
+function whenOf(spells: readonly Hour[][], week: readonly LocalDate[], { dayName, listed, span }: Wording): string {
   const nameOf = (date: LocalDate) => dayName({ date }, week[0] ?? date);
-  const dates = [...new Set(rows.map(dateOfRow))];
+  const dates = [...new Set(spells.flat().map(dateOfRow))];
   const runs = spellsOf(week, (date) => dates.includes(date)).map((run) => run.map(nameOf));
   const days = listed(...runs.flatMap((names) => (names.length > 2 ? `${names[0]} – ${names.at(-1)}` : names)));
-  return dates.length === 1 ? `${days} ${span(rows)}` : days;
+  return dates.length === 1 ? `${days} ${listed(...spells.map(span))}` : days;
 }
 
 /** Gales, thunder, heat and frost in the week ahead, as our own forecast shows them. */
@@ -50,6 +50,8 @@ export function HazardsCard({ place }: { place: Place }) {
   const hazards = hazardsIn(rowsAhead(hourly, now).filter((row) => week.includes(dateOfRow(row))));
   if (hazards.length === 0) return null;
 
+  const spellsAmong = (rows: readonly Hour[]) => spellsOf(hourly, (row) => rows.includes(row));
+
   return (
     <Card testID="hazards" title={wording.phrases.hazards}>
       {hazards.map(({ hazard, rows }) => (
@@ -58,7 +60,7 @@ export function HazardsCard({ place }: { place: Place }) {
           <View style={styles.texts}>
             <Text>{wording.format.terms.hazards[hazard]}</Text>
             <Text size="caption" color="muted">
-              {whenOf(rows, week, wording)}
+              {whenOf(spellsAmong(rows), week, wording)}
             </Text>
           </View>
         </View>

@@ -4,6 +4,7 @@ import {
   type Formatter,
   familyOf,
   type Hour,
+  hoursIn,
   type LocalDate,
   mainWetSpell,
   placeTime,
@@ -17,6 +18,8 @@ import { dotted } from '../../ui/dotted';
 
 /** Stands where the source has no figure. */
 export const GAP = '–';
+
+const HOURS_IN_A_DAY = 24;
 
 type Figure = number | null;
 type Rain = Pick<Day, 'precipProbMax' | 'precipMm'>;
@@ -47,6 +50,7 @@ function createWording(format: Formatter, phrases: ForecastPhrases) {
   const endTime = (row: Hour) => format.time(placeTime([row], endOf(row)));
 
   function span(rows: readonly Hour[]) {
+    if (hoursIn(rows) >= HOURS_IN_A_DAY) return phrases.allDay;
     const first = rows[0];
     const last = rows.at(-1);
     return first && last ? `${format.time(first.time)}–${endTime(last)}` : '';

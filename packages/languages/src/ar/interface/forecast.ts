@@ -27,6 +27,7 @@ export const forecast: ForecastPhrases = {
   hours: 'التوقعات بالساعة',
   noHours: 'لا توجد توقعات بالساعة لهذا اليوم.',
   dry: 'بلا أمطار',
+  allDay: 'طوال اليوم',
   mainly: (condition, span) => `${condition}، خصوصًا ${span}`,
 
   nextTwoHours: 'الساعتان القادمتان',

@@ -33,6 +33,8 @@ export const forecast = {
   hours: 'Hourly forecast',
   noHours: 'There is no hourly forecast for this day.',
   dry: 'Dry',
+  /** Stands where a span of hours would: "Rain all day". */
+  allDay: 'all day',
   /** "Rain, mainly 13:00–17:00" */
   mainly: (condition: string, span: string) => `${condition}, mainly ${span}`,
 

@@ -30,6 +30,7 @@ export const forecast: ForecastPhrases = {
   hours: 'Pronóstico por horas',
   noHours: 'No hay pronóstico por horas para este día.',
   dry: 'Sin lluvia',
+  allDay: 'todo el día',
   mainly: (condition, span) => `${condition}, sobre todo ${span}`,
 
   nextTwoHours: 'Próximas dos horas',

@@ -27,6 +27,7 @@ export const forecast: ForecastPhrases = {
   hours: '逐小时预报',
   noHours: '这一天没有逐小时预报。',
   dry: '无降水',
+  allDay: '全天',
   mainly: (condition, span) => `${condition}，集中在${span}`,
 
   nextTwoHours: '未来两小时',

@@ -7,7 +7,9 @@ export const HOUR_SYMBOL_SIZE = 32;
 const RAIN_BAR_HEIGHT = 28;
 const FULL_BAR_MM_AN_HOUR = 2.5;
 const LINE_HEIGHT = 32;
-const LEAST_HOUR_WIDTHS = { '24h': 44, '12h': 54 };
+const NARROW_HOUR_WIDTH = 44;
+/** Holds "11 AM" or "0.4 mm". */
+const WIDE_HOUR_WIDTH = 56;
 const SPAN_WIDTH = 66;
 
 export interface HourColumnLayout {
@@ -46,8 +48,10 @@ function bandsFor(rows: readonly Hour[], textScale: number) {
 export type Bands = ReturnType<typeof bandsFor>;
 
 /** Leaves half a column at the edge of the view, which shows that there is more to scroll to. */
-function hourWidthIn({ viewWidth, textScale, measures }: Room): number {
-  const wholeColumns = Math.floor(viewWidth / (LEAST_HOUR_WIDTHS[measures.clock] * textScale) - 0.5);
+function hourWidthFor(rows: readonly Hour[], { viewWidth, textScale, measures }: Room): number {
+  const hasLongLabels = measures.clock === '12h' || rows.some((row) => row.precipProb === null);
+  const leastWidth = (hasLongLabels ? WIDE_HOUR_WIDTH : NARROW_HOUR_WIDTH) * textScale;
+  const wholeColumns = Math.floor(viewWidth / leastWidth - 0.5);
   return viewWidth / (Math.max(wholeColumns, 1) + 0.5);
 }
 
@@ -60,10 +64,11 @@ interface Room {
 
 export function layOutHours(rows: readonly Hour[], room: Room) {
   const { viewWidth, textScale, measures } = room;
+  const hourWidth = hourWidthFor(rows, room);
   const items = rows.map((row) => ({
     row,
     figures: summarise([row]),
-    width: isSpan(row) ? SPAN_WIDTH * textScale : hourWidthIn(room),
+    width: isSpan(row) ? SPAN_WIDTH * textScale : hourWidth,
   }));
   const stretch = Math.max(1, viewWidth / items.reduce((sum, { width }) => sum + width, 0));
   const highs = items.map(({ figures }) => figures.maxC);

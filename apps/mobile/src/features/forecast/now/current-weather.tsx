@@ -5,7 +5,7 @@ import { Described } from '../../../ui/described';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { space, TYPE_SIZES } from '../../../ui/theme';
-import { GUTTER, useCardWidth } from '../../../ui/use-layout';
+import { GUTTER, useCardWidth, useHasLargeText } from '../../../ui/use-layout';
 import { WeatherSymbol } from '../../../ui/weather-symbol';
 import { known, useWording } from '../wording';
 import { CurrentFigures } from './current-figures';
@@ -17,7 +17,9 @@ const TEMPERATURE_WIDTH = 195;
 export function CurrentWeather({ current, outlook }: { current: Current; outlook: ReactNode }) {
   const { format, phrases, listed, temperature } = useWording();
   const spareWidth = Math.max(0, useCardWidth() - TEMPERATURE_WIDTH * useTextScale('display'));
-  const symbolSize = Math.min(SYMBOL_MAX_SIZE, spareWidth);
+  // The symbol reaches down beside the condition, unless large text needs that line's whole width.
+  const isBesideCondition = !useHasLargeText();
+  const symbolSize = Math.min(isBesideCondition ? SYMBOL_MAX_SIZE : TYPE_SIZES.display.lineHeight, spareWidth);
   const condition = format.condition(current.weatherCode, current.isDay);
   return (
     <View testID="current-weather" style={styles.card}>
@@ -29,7 +31,7 @@ export function CurrentWeather({ current, outlook }: { current: Current; outlook
           <Text size="display" color="onSky" style={styles.temperature}>
             {temperature(current.tempC)}
           </Text>
-          <Text size="heading" weight="medium" color="onSky">
+          <Text size="heading" weight="medium" color="onSky" style={isBesideCondition && { paddingEnd: symbolSize }}>
             {condition}
           </Text>
         </Described>
