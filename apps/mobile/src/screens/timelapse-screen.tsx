@@ -13,5 +13,9 @@ export default function TimelapseScreen({ navigation }: ScreenProps<'Timelapse'>
     if (!webcam) navigation.popTo('Main');
   }, [webcam, navigation]);
 
-  return <Screen title={phrases.webcam.timelapse}>{webcam && <Timelapse webcam={webcam} />}</Screen>;
+  return (
+    <Screen title={phrases.webcam.timelapse} scroll={false}>
+      {webcam && <Timelapse webcam={webcam} />}
+    </Screen>
+  );
 }

@@ -34,7 +34,7 @@ function sceneAt({ lat, lon }: Position, time: number): string {
     return blend(sunset, altitude > 0 ? day : night, twilightOver);
   }
   const bearing = lat < 0 ? (azimuth + 180) % 360 : azimuth;
-  const sun = `cx="${WIDTH / 2 + (bearing - 180) * 4}" cy="${HORIZON - 30 - altitude * 5}"`;
+  const sun = `cx="${WIDTH / 2 + (bearing - 180) * 4}" cy="${HORIZON - 30 - altitude * 3.2}"`;
 
   const stars = repeat(60, (star) => `<circle cx="${(star * 397) % WIDTH}" cy="${(star ** 2 * 31) % 270}" r="1.3"/>`);
   const clouds = repeat(5, (cloud) => {

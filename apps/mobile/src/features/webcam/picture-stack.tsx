@@ -1,6 +1,7 @@
 import { memo, type PropsWithChildren, useCallback, useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { DARK } from '../../ui/theme';
+import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Spinner } from '../../ui/spinner';
+import { makeStyles } from '../../ui/theme';
 
 type Outcome = 'loaded' | 'failed';
 type Report = (uri: string, outcome: Outcome | undefined) => void;
@@ -41,16 +42,20 @@ const Layer = memo(function Layer({ uri, level, report }: { uri: string; level: 
 interface Props {
   stack: ReturnType<typeof usePictureStack>['stack'];
   label: string;
+  style: ViewStyle;
+  /** Of the pictures, which are never cropped. */
   maxWidth?: number;
 }
 
 /** Pictures load unseen, and the last one stays beneath the present one, so that nothing flashes between them. */
-export function PictureStack({ stack, label, maxWidth, children }: PropsWithChildren<Props>) {
+export function PictureStack({ stack, label, style, maxWidth, children }: PropsWithChildren<Props>) {
+  const styles = useStyles();
   const { top, beneath, waiting, report } = stack;
   const uris = [...new Set([beneath, top, ...waiting])].filter((uri) => uri !== undefined).sort();
   return (
-    <View style={styles.ground}>
+    <View style={[styles.ground, style]}>
       <View accessible role="img" aria-label={label} style={[styles.pictures, { maxWidth }]}>
+        {!top && <Spinner />}
         {uris.map((uri) => (
           <Layer key={uri} uri={uri} level={uri === top ? TOP : Number(uri === beneath)} report={report} />
         ))}
@@ -60,7 +65,7 @@ export function PictureStack({ stack, label, maxWidth, children }: PropsWithChil
   );
 }
 
-const styles = StyleSheet.create({
-  ground: { ...PICTURE_SHAPE, alignItems: 'center', backgroundColor: DARK.colors.fill },
-  pictures: { width: '100%', height: '100%' },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  ground: { alignItems: 'center', backgroundColor: colors.fill },
+  pictures: { flex: 1, width: '100%', justifyContent: 'center' },
+}));

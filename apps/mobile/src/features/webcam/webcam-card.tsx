@@ -5,11 +5,9 @@ import { appOpened, reconnected, refreshRequested, useOnEvent } from '../../stat
 import { useAppDispatch } from '../../state/hooks';
 import { usePhrases } from '../../state/language';
 import { timelapseChosen } from '../../state/timelapse';
-import { Card } from '../../ui/card';
-import { TYPE_SIZES } from '../../ui/theme';
-import { PictureSkeleton } from './picture-skeleton';
 import { useNearestWebcam } from './use-nearest-webcam';
 import { WebcamNotice } from './webcam-notice';
+import { WebcamSkeleton } from './webcam-skeleton';
 import { WebcamStill } from './webcam-still';
 
 interface Props {
@@ -36,13 +34,7 @@ function NearestWebcam({ place, onPlay }: Props) {
   }
 
   if (webcam === null) return <WebcamNotice message={phrases.noneNearby} />;
-  if (!webcam && !hasFailed) {
-    return (
-      <Card padded={false}>
-        <PictureSkeleton footHeight={TYPE_SIZES.body.lineHeight} />
-      </Card>
-    );
-  }
+  if (!webcam && !hasFailed) return <WebcamSkeleton />;
   if (!webcam || webcam === withoutPicture) return <WebcamNotice message={phrases.unavailable} onRetry={refresh} />;
   return <WebcamStill latest={webcam} onPlay={play} onFail={() => setWithoutPicture(webcam)} />;
 }

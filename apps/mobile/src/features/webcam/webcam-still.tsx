@@ -11,7 +11,7 @@ import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { stillAddressOf } from './addresses';
 import { FreshnessBadge } from './freshness-badge';
-import { PictureStack, usePictureStack } from './picture-stack';
+import { PICTURE_SHAPE, PictureStack, usePictureStack } from './picture-stack';
 import { WebcamCaption } from './webcam-caption';
 
 interface Props {
@@ -41,7 +41,13 @@ export function WebcamStill({ latest, onPlay, onFail }: Props) {
   return (
     <Card padded={false} testID="webcam-card">
       <View>
-        <PictureStack stack={stack} label={label} maxWidth={windy?.width} />
+        {/* The last picture may be another camera's, of another shape, and would show around this one. */}
+        <PictureStack
+          stack={{ ...stack, beneath: undefined }}
+          style={PICTURE_SHAPE}
+          label={label}
+          maxWidth={windy?.width}
+        />
         {windy && (
           <Touchable
             role="link"

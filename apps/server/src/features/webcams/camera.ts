@@ -55,6 +55,8 @@ export interface Site {
 
 /** Whoever runs a camera, and on what terms. */
 export interface Operator {
+  /** Starts its cameras' ids. */
+  slug?: string;
   credit: string;
   /** The deployer vouches for its addresses, so they may be private ones. */
   trusted?: boolean;
@@ -86,6 +88,6 @@ export interface Cameras {
   byId(id: string): Camera | undefined;
 }
 
-export function cameraOf(operator: OpenOperator, { key, title, lat, lon, imageUrl }: Entry): Camera {
-  return { id: `${operator.slug}:${key}`, key, title, lat, lon, imageUrl, operator };
+export function cameraOf(operator: Operator, { key, title, lat, lon, imageUrl }: Entry): Camera {
+  return { id: operator.slug ? `${operator.slug}:${key}` : key, key, title, lat, lon, imageUrl, operator };
 }

@@ -3,6 +3,7 @@ import type { Camera } from './camera';
 import { PICTURE_DEADLINE_MS } from './pictures/picture-fetcher';
 import type { Health, Still } from './pictures/sighting';
 import type { Watch } from './pictures/watch';
+import { webcamsUnavailable } from './unavailable';
 
 /** The nearest few are asked together, so that an error card shows by being on two. Then ever more are. */
 const WAVE_SIZES = [3, 9, 24];
@@ -56,9 +57,9 @@ export async function choose(candidates: Camera[], watch: Watch, network: string
     if (working) return working;
   }
 
-  await within(PICTURE_DEADLINE_MS - WAVE_PATIENCE_MS, Promise.all(looks.values()));
+  await within(PICTURE_DEADLINE_MS, Promise.all(looks.values()));
   const chosen = first('working') ?? first('stopped');
-  // "No webcam nearby" would be untrue of cameras that we did not try.
-  if (!chosen && refusals.length > 0) throw refusals[0];
-  return chosen;
+  if (chosen || stills.size === candidates.length) return chosen;
+  // "No webcam nearby" would be untrue of cameras that we did not get to try.
+  throw refusals[0] ?? webcamsUnavailable();
 }

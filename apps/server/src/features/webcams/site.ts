@@ -50,8 +50,10 @@ export function catalogueSite(
   stop?: AbortSignal,
 ) {
   return siteAt(origin, (url) => {
-    const deadline = AbortSignal.timeout(CATALOGUE_DEADLINE_MS);
-    const signal = stop ? AbortSignal.any([deadline, stop]) : deadline;
+    // Node 20 can collect an `AbortSignal.timeout` that only `any` refers to, and it then never fires.
+    const deadline = new AbortController();
+    setTimeout(() => deadline.abort(), CATALOGUE_DEADLINE_MS).unref();
+    const signal = stop ? AbortSignal.any([deadline.signal, stop]) : deadline.signal;
     return download(url, { trusted: true, mostBytes: MOST_CATALOGUE_BYTES, headers, signal });
   });
 }

@@ -42,7 +42,7 @@ function listedCameras(path: string, log: Log): Camera[] {
   const { entries, faults } = readDeployersList(path);
   for (const fault of faults.slice(0, MOST_FAULTS_LOGGED)) log.warn(`WEBCAM_LIST, ${fault}`);
   log.info({ cameras: entries.length, leftOut: faults.length }, 'WEBCAM_LIST was read');
-  return entries.map((entry) => ({ ...entry, id: entry.key, operator: { credit: entry.operator, trusted: true } }));
+  return entries.map((entry) => cameraOf({ credit: entry.operator, trusted: true }, entry));
 }
 
 export function realWebcamSources(settings: WebcamSettings, userAgent: string, log: Log): WebcamSources {

@@ -1,7 +1,7 @@
 import { distanceKm, freshnessOf, MINUTE, type Position, positionKey, roundPosition } from '@weather/core';
 import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
-import { HttpError, rateLimited } from '../../platform/http/errors';
+import { rateLimited } from '../../platform/http/errors';
 import { createLimiter } from '../../platform/limits';
 import type { Platform } from '../../platform/platform';
 import { createSingleFlight } from '../../platform/providers/single-flight';
@@ -9,6 +9,7 @@ import { type Operator, REACH_KM, type Site } from './camera';
 import { instant } from './operators/fields';
 import { believable } from './pictures/capture-time';
 import { rowsOf } from './site';
+import { webcamsUnavailable } from './unavailable';
 import { bestView, type View } from './view';
 
 const PAGE_SIZE = 50;
@@ -73,7 +74,7 @@ export function createWindy({ now, log }: Platform, site: Site) {
       const query = `nearby=${positionKey(position)},${radius}&include=images,location,player,urls&limit=${PAGE_SIZE}`;
       const { total, webcams } = await site.json(`/webcams/api/v3/webcams?${query}`, PageSchema).catch((err) => {
         log.warn({ err }, 'Windy did not answer');
-        throw new HttpError(503, 'unavailable', 'Webcams are unavailable for a moment. Try again.', 30);
+        throw webcamsUnavailable();
       });
       views.push(...webcams.map((webcam) => viewOf(webcam, now())));
       if (total <= PAGE_SIZE) break;

@@ -6,7 +6,7 @@ export function EmbeddedPlayer({ url, label }: { url: string; label: string }) {
       src={url}
       sandbox="allow-scripts allow-same-origin allow-popups"
       referrerPolicy="no-referrer"
-      style={{ width: '100%', height: '100%', border: 0 }}
+      style={{ width: '100%', flex: 1, border: 0 }}
     />
   );
 }

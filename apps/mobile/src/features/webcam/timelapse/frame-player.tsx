@@ -11,6 +11,7 @@ import { space } from '../../../ui/theme';
 import { PictureStack } from '../picture-stack';
 import { useCaptureTime } from '../use-capture-time';
 import { Scrubber } from './scrubber';
+import { STAGE } from './stage';
 import { type Frames, usePlayback } from './use-playback';
 
 interface Props {
@@ -32,7 +33,7 @@ export function FramePlayer({ frames, label, failure }: Props) {
   const last = frames.at(-1) ?? first;
   return (
     <>
-      <PictureStack stack={stack} label={label}>
+      <PictureStack stack={stack} label={label} style={STAGE}>
         <View testID="frame-time" style={styles.corner}>
           {shown && <Badge label={timeOf(shown.capturedAt)} />}
         </View>

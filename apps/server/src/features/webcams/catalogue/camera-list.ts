@@ -8,6 +8,7 @@ const RowSchema = v.pipe(
   v.string(),
   v.parseJson(undefined, 'is not JSON'),
   v.object({ id: key, ...fields, operator: label }, 'must be a JSON object'),
+  v.transform(({ id, title, lat, lon, imageUrl, operator }) => ({ key: id, title, lat, lon, imageUrl, operator })),
 );
 
 export type ListedEntry = Entry & { operator: string };
@@ -23,8 +24,8 @@ export function parseCameraList(text: string): { entries: ListedEntry[]; faults:
     if (!line.trim()) continue;
     const row = v.safeParse(RowSchema, line.trim(), { abortEarly: true });
     if (!row.success) faults.push(`line ${index + 1}: ${faultOf(row.issues[0])}`);
-    else if (entries.has(row.output.id)) faults.push(`line ${index + 1}: id is already used by an earlier row`);
-    else entries.set(row.output.id, { ...row.output, key: row.output.id });
+    else if (entries.has(row.output.key)) faults.push(`line ${index + 1}: id is already used by an earlier row`);
+    else entries.set(row.output.key, row.output);
   }
   return { entries: [...entries.values()], faults };
 }

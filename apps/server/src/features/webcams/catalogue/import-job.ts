@@ -7,10 +7,10 @@ import type { WebcamSources } from '../sources';
 import { importCatalogue } from './import-catalogue';
 
 const TASK = 'import_webcams';
-/** Under a day, so that the daily run finds yesterday's import due and a restart does not. */
+/** Just under a day, so that a good import is repeated at the same hour tomorrow. */
 const DUE_AFTER_MS = 20 * HOUR;
 
-/** Imports the catalogues that are due, daily and when a server starts. */
+/** Imports each catalogue daily. It runs more often, and when a server starts, to catch up on those that failed. */
 export function createImportJob(
   { api, db, now, log }: Platform,
   sources: WebcamSources,
@@ -44,6 +44,6 @@ export function createImportJob(
 
   return {
     tasks: { [TASK]: (_payload, { abortSignal }) => importDue(abortSignal) },
-    cron: [{ task: TASK, match: '17 3 * * *' }],
+    cron: [{ task: TASK, match: '17 */6 * * *' }],
   };
 }

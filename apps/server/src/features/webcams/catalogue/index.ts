@@ -7,7 +7,7 @@ import { indexCameras } from './camera-index';
 const RECHECK_MS = MINUTE;
 
 /** Every camera that we know, held in memory and brought up to date after any server's import. */
-export function createCatalogue({ db, now, log }: Platform, { operators, bundled, listed }: WebcamSources) {
+export function createCatalogue({ api, db, now, log }: Platform, { operators, bundled, listed }: WebcamSources) {
   let cameras = indexCameras([...bundled, ...listed]);
   let version: string | undefined;
   let checkedAt = Number.NEGATIVE_INFINITY;
@@ -44,5 +44,6 @@ export function createCatalogue({ db, now, log }: Platform, { operators, bundled
     return cameras;
   }
 
+  api.server.addHook('onListen', async () => void (await current()));
   return { current, reload };
 }

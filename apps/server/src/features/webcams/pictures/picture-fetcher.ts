@@ -2,11 +2,12 @@ import { MINUTE } from '@weather/core';
 import { fileTypeFromBuffer } from 'file-type';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
-import { HttpError, rateLimited } from '../../../platform/http/errors';
+import { rateLimited } from '../../../platform/http/errors';
 import { createLimiter } from '../../../platform/limits';
 import type { Platform } from '../../../platform/platform';
 import type { Camera } from '../camera';
 import type { Download, Downloaded } from '../download';
+import { webcamsUnavailable } from '../unavailable';
 
 export interface Picture {
   body: Buffer;
@@ -16,8 +17,10 @@ export type FetchedPicture = Picture & Downloaded;
 
 export const PICTURE_DEADLINE_MS = 5000;
 const MOST_PICTURE_BYTES = 4 * 1024 * 1024;
-const MOST_AT_ONCE = 24;
-const MOST_WAITING = 256;
+const MOST_AT_ONCE = 32;
+/** So that one operator's outage leaves room for the others. */
+const PER_HOST = { atOnce: 12, waiting: 100 };
+const MOST_HOSTS = 200;
 /** Enough for a dozen timelapses that no one else has watched. */
 const PER_NETWORK = { uses: 600, windowMs: 10 * MINUTE };
 const RASTER_TYPES = new Set(['image/jpeg', 'image/png', 'image/gif', 'image/webp']);
@@ -28,7 +31,12 @@ export const createPictureCache = (mostBytes: number) =>
 /** A fetch gives `undefined` if the camera fails, is slow, or sends too much or no picture. */
 export function createPictureFetcher({ now, metrics }: Platform, download: Download) {
   const budgets = createLimiter({ ...PER_NETWORK, now });
-  const queue = new PQueue({ concurrency: MOST_AT_ONCE });
+  const overall = new PQueue({ concurrency: MOST_AT_ONCE });
+  const hosts = new LRUCache<string, PQueue>({
+    max: MOST_HOSTS,
+    memoMethod: () => new PQueue({ concurrency: PER_HOST.atOnce }),
+  });
+  const queueOf = (url: string) => hosts.memo(URL.parse(url)?.host ?? '');
   const fetches = metrics.counter('webcam_fetches', 'Pictures asked of webcam operators', ['outcome']);
 
   async function fetchRaster(url: string, trusted = false): Promise<FetchedPicture | undefined> {
@@ -39,21 +47,23 @@ export function createPictureFetcher({ now, metrics }: Platform, download: Downl
     return type && RASTER_TYPES.has(type) ? { ...reply, type } : undefined;
   }
 
-  async function inTurn(priority: number, fetch: () => Promise<FetchedPicture | undefined>) {
-    const picture = await queue.add(fetch, { priority }).catch(() => undefined);
+  async function inTurn(url: string, { priority, trusted }: { priority: number; trusted?: boolean }) {
+    const picture = await queueOf(url)
+      .add(() => overall.add(() => fetchRaster(url, trusted), { priority }), { priority })
+      .catch(() => undefined);
     fetches.inc({ outcome: picture ? 'picture' : 'failed' });
     return picture;
   }
 
   return {
     /** Comes before each fetch, and throws if the caller or this server has asked for too many. */
-    admit(network: string) {
-      if (queue.size >= MOST_WAITING) throw new HttpError(503, 'unavailable', 'Webcams are busy. Try again.', 5);
+    admit(url: string, network: string) {
+      if (queueOf(url).size >= PER_HOST.waiting) throw webcamsUnavailable();
       const wait = budgets.spend(network);
       if (wait) throw rateLimited(wait);
     },
-    still: ({ imageUrl, operator }: Camera) => inTurn(1, () => fetchRaster(imageUrl, operator.trusted)),
-    frame: (url: string) => inTurn(0, () => fetchRaster(url)),
+    still: ({ imageUrl, operator }: Camera) => inTurn(imageUrl, { priority: 1, trusted: operator.trusted }),
+    frame: (url: string) => inTurn(url, { priority: 0 }),
   };
 }
 export type PictureFetcher = ReturnType<typeof createPictureFetcher>;

@@ -1,10 +1,10 @@
 import { DAY, MINUTE } from '@weather/core';
 import { LRUCache } from 'lru-cache';
-import { HttpError } from '../../../platform/http/errors';
 import type { Platform } from '../../../platform/platform';
 import { createSingleFlight } from '../../../platform/providers/single-flight';
 import type { Camera, PastFrame } from '../camera';
 import type { Sites } from '../site';
+import { webcamsUnavailable } from '../unavailable';
 import { believable, fileTimeOf } from './capture-time';
 import { createPictureCache, type FetchedPicture, type Picture, type PictureFetcher } from './picture-fetcher';
 
@@ -36,7 +36,7 @@ export function createTimelapses({ now, log }: Platform, fetcher: PictureFetcher
 
   const fetchFrame = (url: string, network: string) =>
     fetches.run(url, async () => {
-      fetcher.admit(network);
+      fetcher.admit(url, network);
       return fetcher.frame(url);
     });
 
@@ -53,7 +53,7 @@ export function createTimelapses({ now, log }: Platform, fetcher: PictureFetcher
   async function list(camera: Camera, network: string): Promise<Frame[]> {
     const past = await camera.operator.pastFrames?.(camera, siteOf(camera.operator)).catch((err) => {
       log.warn({ err }, "A webcam's past frames could not be listed");
-      throw new HttpError(503, 'unavailable', "The webcam's operator does not answer. Try again.", 30);
+      throw webcamsUnavailable();
     });
     const found = await Promise.all((past ?? []).map((frame) => dated(camera, frame, network)));
     const distinct = new Map(found.flat().map((frame) => [frame.capturedAt, frame]));

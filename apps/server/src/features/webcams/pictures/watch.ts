@@ -31,7 +31,7 @@ export function createWatch(platform: Platform, fetcher: PictureFetcher, siteOf:
     const previous = await store.latest(camera.id);
     if (previous && isResting(camera, previous)) return previous;
 
-    fetcher.admit(network);
+    fetcher.admit(camera.imageUrl, network);
     const [picture, reportedAt] = await Promise.all([
       fetcher.still(camera),
       camera.operator.capturedAt?.(camera, siteOf(camera.operator)).catch(() => null),
