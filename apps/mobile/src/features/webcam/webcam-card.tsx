@@ -1,12 +1,13 @@
 import type { Place, Webcam } from '@weather/core';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState } from 'react';
 import { useCapabilities } from '../../state/capabilities';
 import { appOpened, reconnected, refreshRequested, useOnEvent } from '../../state/events';
 import { useAppDispatch } from '../../state/hooks';
 import { usePhrases } from '../../state/language';
 import { timelapseChosen } from '../../state/timelapse';
+import { StatusCard } from '../../ui/status-card';
 import { useNearestWebcam } from './use-nearest-webcam';
-import { WebcamNotice } from './webcam-notice';
 import { WebcamSkeleton } from './webcam-skeleton';
 import { WebcamStill } from './webcam-still';
 
@@ -17,7 +18,7 @@ interface Props {
 }
 
 function NearestWebcam({ place, onPlay }: Props) {
-  const { webcam: phrases } = usePhrases();
+  const { webcam: phrases, common } = usePhrases();
   const dispatch = useAppDispatch();
   const { webcam, hasFailed, refetch } = useNearestWebcam(place);
   const [withoutPicture, setWithoutPicture] = useState<Webcam>();
@@ -33,9 +34,12 @@ function NearestWebcam({ place, onPlay }: Props) {
     onPlay();
   }
 
-  if (webcam === null) return <WebcamNotice message={phrases.noneNearby} />;
+  if (webcam === null) return <StatusCard icon={VideoOff} message={phrases.noneNearby} />;
   if (!webcam && !hasFailed) return <WebcamSkeleton />;
-  if (!webcam || webcam === withoutPicture) return <WebcamNotice message={phrases.unavailable} onRetry={refresh} />;
+  if (!webcam || webcam === withoutPicture)
+    return (
+      <StatusCard icon={VideoOff} message={phrases.unavailable} action={{ label: common.retry, onPress: refresh }} />
+    );
   return <WebcamStill latest={webcam} onPlay={play} onFail={() => setWithoutPicture(webcam)} />;
 }
 
