@@ -49,6 +49,7 @@ export function createVoice({ api, now, log }: Platform, { transcriber, settings
     if (!clip) throw notAudio();
     const work = queue.run(network, signal, () => transcriber.transcribe(clip, { fallbackLang: query.lang, signal }));
     const transcript = await unlessLate(DEADLINE_MS, work).catch((err) => {
+      if (err instanceof HttpError) throw err;
       if (!signal.aborted) log.warn({ err }, 'The transcriber failed');
       throw failed();
     });

@@ -21,8 +21,8 @@ export function ListeningStatus() {
   const loudness = isRecording && level !== undefined ? Math.max(0, 1 + level / METERED_DB) : 0;
   const secondsLeft = Math.max(0, Math.ceil((LONGEST_RECORDING_MS - recordedMs) / 1000));
   return (
-    <View style={styles.status}>
-      <View aria-hidden testID="level-meter" style={styles.meter}>
+    <View testID="listening" style={styles.status}>
+      <View aria-hidden style={styles.meter}>
         {BARS.map((share) => (
           <View key={share} style={[styles.bar, { height: BAR_WIDTH + share * loudness * BAR_RISE }]} />
         ))}

@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { makeStyles, radius, space } from '../../../ui/theme';
 import type { Action } from '../../../ui/touchable';
+import { problemText } from '../problem-text';
 import { listen, resend } from './listen';
 
 /** In large text a notice scrolls, and so leaves the composer on the screen. */
