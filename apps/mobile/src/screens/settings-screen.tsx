@@ -2,6 +2,7 @@ import { LANGUAGE_NAMES } from '@weather/languages/names';
 import Database from 'lucide-react-native/icons/database';
 import Languages from 'lucide-react-native/icons/languages';
 import { AccountRows } from '../features/account/account-rows';
+import { VoiceSettings } from '../features/chat/voice/voice-settings';
 import { MeasureSettings } from '../features/settings/measure-settings';
 import { NotificationsRow } from '../features/summaries/notifications-row';
 import { usePhrases } from '../state/language';
@@ -24,6 +25,7 @@ export default function SettingsScreen({ navigation: { navigate } }: ScreenProps
         />
       </Section>
       <MeasureSettings />
+      <VoiceSettings />
       <AccountRows onOpen={(screen) => navigate(screen)} />
       <Section>
         <Row title={settings.credits} icon={Database} onPress={() => navigate('Credits')} />

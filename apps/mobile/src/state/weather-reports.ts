@@ -26,7 +26,8 @@ export type Report = Reports[ReportKind];
 
 const IS_OLD: { [Kind in ReportKind]: (report: Reports[Kind], now: number) => boolean } = {
   forecast: isStale,
-  warnings: (report, now) => ageOf(report, now) > 15 * MINUTE,
+  // MeteoAlarm's terms allow no longer a delay.
+  warnings: (report, now) => ageOf(report, now) > 10 * MINUTE,
   air: (report, now) => ageOf(report, now) > 3 * HOUR,
   nowcast: (report, now) => ageOf(report, now) > (report.covered ? 12 * MINUTE : 6 * HOUR),
 };

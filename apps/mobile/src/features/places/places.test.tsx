@@ -1,9 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 import { routes } from '@weather/core';
 import { AMSTERDAM, sampleForecast } from '@weather/core/dev';
+import fc from 'fast-check';
 import { NOW, openApp, pass, reply, requests, requestsTo, server, unreachable } from '../../../test/app';
 import { createFakeLocator } from '../../../test/fake-device';
+import { createFakeServices } from '../../../test/services';
 import { MADRID, OSLO, PARIS } from '../../../test/towns';
+import { townsChanged } from '../../state/places';
+import { editSavedPlace } from '../../state/saved-places';
+import { openStore } from '../../state/store';
+import { moveTown, selectSavedTowns } from './saved-towns';
 
 const HERE = { ...AMSTERDAM, source: 'gps' };
 const never = () => new Promise(() => {});
@@ -134,6 +140,25 @@ describe('saved places', () => {
     await user.press(await screen.findByLabelText('Save Amsterdam'));
     expect(await screen.findByText(/list is full/)).toBeOnTheScreen();
     expect(store.getState().savedPlaces).toHaveLength(20);
+  });
+
+  test('keep the order that any run of moves gives them', async () => {
+    const towns = [AMSTERDAM, MADRID, OSLO, PARIS];
+    const moves = fc.array(fc.tuple(fc.constantFrom(...towns), fc.constantFrom(-1, 1)), { size: 'medium' });
+    const agreesWithList = fc.asyncProperty(moves, async (run) => {
+      const store = await openStore(createFakeServices());
+      store.dispatch(townsChanged(towns.map((place) => ({ place, lang: 'en' }))));
+      for (const [rank, { id }] of towns.entries())
+        store.dispatch(editSavedPlace({ placeId: id, rank, removed: false }));
+      const list = [...towns];
+      for (const [town, step] of run) {
+        store.dispatch(moveTown(town, step));
+        const from = list.indexOf(town);
+        list.splice(Math.max(0, from + step), 0, ...list.splice(from, 1));
+      }
+      expect(selectSavedTowns(store.getState())).toEqual(list);
+    });
+    await fc.assert(agreesWithList, { seed: 1, numRuns: 20 });
   });
 
   test('are renamed with the language', async () => {
