@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
 import { type Timing, takeTurn } from '../schedules/turns';
+import { firstOfIndex } from './ledger';
 
 const BATCH_SIZE = 3000;
 const MAILBOX = '00000000-0000-0000-0000-000000000000';
@@ -14,7 +15,7 @@ async function lockDue(trx: Database, now: number): Promise<Group[]> {
     from (
       select id, timezone, local_time, weekdays, next_at from schedules
       where next_at <= ${new Date(now)}
-      order by next_at, place_id limit ${BATCH_SIZE}
+      order by next_at, place_id ${firstOfIndex(BATCH_SIZE)}
       for no key update skip locked
     ) due
     group by timezone, local_time, weekdays, next_at
@@ -28,12 +29,11 @@ function moveOn(trx: Database, groups: Group[], now: number) {
     return { ids: group.ids, next_at: new Date(next.at), due_at: due && new Date(due.at), local_date: due?.date };
   });
   return sql`
-    with moves as (
-      select unnest(ids) as id, next_at, due_at, local_date
+    with moved as (
+      update schedules set next_at = move.next_at
       from json_to_recordset(${JSON.stringify(moves)})
         as move (ids bigint[], next_at timestamptz, due_at timestamptz, local_date date)
-    ), moved as (
-      update schedules set next_at = moves.next_at from moves where schedules.id = moves.id
+      where schedules.id = any (move.ids)
       returning schedules.id, user_id, guest_id, channels, due_at, local_date
     )
     insert into deliveries (schedule_id, local_date, recipient, carrier, due_at, try_at)

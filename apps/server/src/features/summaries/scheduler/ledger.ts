@@ -25,6 +25,12 @@ export type Settlement = Pick<Delivery, 'schedule_id' | 'local_date' | 'recipien
   sent_at?: number;
 };
 
+/**
+ * A limit that the planner cannot see. In a rush its figures are stale, and it would
+ * sort all that is waiting for each batch instead of reading the start of the index.
+ */
+export const firstOfIndex = (count: number) => sql`limit (select ${count}::int)`;
+
 export async function carriersWithWork(db: Database, now: number): Promise<Carrier[]> {
   const { rows } = await sql<{ name: Carrier }>`
     select name from unnest(${CARRIERS}::text[]) as name
@@ -45,7 +51,7 @@ export async function leaseDeliveries(db: Database, carrier: Carrier, most: numb
       where ctid = any (array(
         select ctid from deliveries
         where carrier = ${carrier} and try_at <= ${new Date(now)}
-        order by try_at limit ${most}
+        order by try_at ${firstOfIndex(most)}
         for no key update skip locked
       ))
       returning schedule_id, local_date, recipient, due_at, failures
