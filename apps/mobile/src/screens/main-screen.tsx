@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { Platform } from 'react-native';
 import { AirCard } from '../features/air/air-card';
+import { AskBar } from '../features/chat/ask-bar';
 import { Forecast } from '../features/forecast/forecast';
 import { ForecastCredit } from '../features/forecast/forecast-credit';
 import { HazardsCard } from '../features/forecast/hazards-card';
@@ -15,6 +16,7 @@ import { WarningBanner } from '../features/warnings/warning-banner';
 import { WarningCoverage } from '../features/warnings/warning-coverage';
 import { WebcamCard } from '../features/webcam/webcam-card';
 import { useActivePlace } from '../state/active-place';
+import { useAppDispatch } from '../state/hooks';
 import { usePhrases } from '../state/language';
 import { useRefresh } from '../state/weather';
 import { CardBoundaries } from '../ui/card-boundary';
@@ -28,6 +30,7 @@ const HAS_REFRESH_BUTTON = Platform.OS === 'web';
 
 export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
   const phrases = usePhrases();
+  const dispatch = useAppDispatch();
   const place = useActivePlace();
   const sky = useSky(place);
   const { isRefreshing, refresh } = useRefresh(place);
@@ -52,6 +55,9 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
     </PlaceHeader>
   );
 
+  const listen = async () => dispatch((await import('./chat-screen')).listen());
+  const askBar = <AskBar onOpen={() => navigation.navigate('Chat')} onListen={listen} />;
+
   const urgent = (
     <CardBoundaries>
       <WarningBanner place={place} onOpen={() => navigation.navigate('Warnings')} />
@@ -73,7 +79,7 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
   );
 
   return (
-    <SkyScreen sky={sky} header={header} isRefreshing={isRefreshing} onRefresh={refresh}>
+    <SkyScreen sky={sky} header={header} floating={askBar} isRefreshing={isRefreshing} onRefresh={refresh}>
       <Columns
         key={place.id}
         first={<Forecast place={place} date={route.params?.date} urgent={urgent} />}

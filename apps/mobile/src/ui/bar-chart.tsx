@@ -7,6 +7,7 @@ export interface Bar {
   key: string;
   /** Of the chart's height, from 0 to 1. Null leaves a gap. */
   share: number | null;
+  /** Makes the other bars pale. */
   strong?: boolean;
 }
 
@@ -21,15 +22,23 @@ interface Props {
 const HEIGHT = 48;
 const BASELINE = 2;
 
-const heightOf = (share: number | null) => (share === null ? 0 : Math.max(BASELINE, Math.min(share, 1) * HEIGHT));
+const heightOf = (share: number) => Math.max(BASELINE, Math.min(share, 1) * HEIGHT);
 
 export function BarChart({ label, bars, ticks }: Props) {
   const styles = useStyles();
+  const hasStrongBars = bars.some(({ strong }) => strong);
   return (
     <Described label={label} style={styles.chart}>
       <View style={styles.bars}>
         {bars.map(({ key, share, strong }) => (
-          <View key={key} style={[styles.bar, strong && styles.strong, { height: heightOf(share) }]} />
+          <View
+            key={key}
+            style={[
+              styles.bar,
+              hasStrongBars && !strong && styles.pale,
+              share === null ? styles.gap : { height: heightOf(share) },
+            ]}
+          />
         ))}
       </View>
       <View style={styles.ticks}>
@@ -47,7 +56,8 @@ const useStyles = makeStyles(({ colors }) => ({
   chart: { gap: space.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT },
   bar: { flex: 1, borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs, backgroundColor: colors.rainBar },
-  strong: { backgroundColor: colors.rain },
+  pale: { backgroundColor: colors.selected, borderTopWidth: BASELINE, borderTopColor: colors.rainBar },
+  gap: { opacity: 0 },
   ticks: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   tick: { flexShrink: 1 },
 }));

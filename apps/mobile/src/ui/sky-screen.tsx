@@ -29,6 +29,7 @@ export function SkyScreen({ sky, header, floating, isRefreshing, onRefresh, chil
   const isFocused = useIsFocused();
   const [floatingHeight, setFloatingHeight] = useState(0);
   const foot = Math.max(bottom, GUTTER);
+  const clearance = GUTTER + floatingHeight + foot;
   return (
     <LinearGradient
       role="main"
@@ -45,7 +46,8 @@ export function SkyScreen({ sky, header, floating, isRefreshing, onRefresh, chil
           testID="sky-scroll"
           tabIndex={SCROLLER_TAB_INDEX}
           showsVerticalScrollIndicator={false}
-          contentContainerStyle={[styles.page, { paddingBottom: GUTTER + floatingHeight + foot }]}
+          style={{ scrollPaddingBottom: clearance }}
+          contentContainerStyle={[styles.page, { paddingBottom: clearance }]}
           refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.onSky} />}
         >
           {!isHeaderPinned && header}

@@ -11,6 +11,10 @@ declare module 'react-native' {
     onKeyDown?: (event: { key: string; repeat: boolean; preventDefault(): void }) => void;
   }
 
+  interface ViewStyle {
+    scrollPaddingBottom?: number;
+  }
+
   interface TextProps {
     dir?: 'ltr' | 'rtl' | 'auto';
     lang?: string;

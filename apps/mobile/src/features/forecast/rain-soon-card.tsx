@@ -16,7 +16,7 @@ const FULL_BAR_MM = 2;
 /** By the square root, so that drizzle shows beside a downpour. */
 function barOf(quarter: Quarter): Bar {
   const share = isWetQuarter(quarter) ? Math.sqrt((quarter.precipMm ?? 0) / FULL_BAR_MM) : 0;
-  return { key: quarter.time, share, strong: share >= 1 };
+  return { key: quarter.time, share };
 }
 
 function QuarterChart({ quarters }: Pick<RainSoon, 'quarters'>) {
