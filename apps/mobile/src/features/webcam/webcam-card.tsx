@@ -1,4 +1,5 @@
 import type { Place, Webcam } from '@weather/core';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState } from 'react';
 import { useCapabilities } from '../../state/capabilities';
@@ -6,6 +7,7 @@ import { appOpened, reconnected, refreshRequested, useOnEvent } from '../../stat
 import { useAppDispatch } from '../../state/hooks';
 import { usePhrases } from '../../state/language';
 import { timelapseChosen } from '../../state/timelapse';
+import { IconButton } from '../../ui/icon-button';
 import { StatusCard } from '../../ui/status-card';
 import { useNearestWebcam } from './use-nearest-webcam';
 import { WebcamSkeleton } from './webcam-skeleton';
@@ -38,7 +40,11 @@ function NearestWebcam({ place, onPlay }: Props) {
   if (!webcam && !hasFailed) return <WebcamSkeleton />;
   if (!webcam || webcam === withoutPicture)
     return (
-      <StatusCard icon={VideoOff} message={phrases.unavailable} action={{ label: common.retry, onPress: refresh }} />
+      <StatusCard
+        icon={VideoOff}
+        message={phrases.unavailable}
+        action={<IconButton icon={RefreshCw} label={common.retry} onPress={refresh} />}
+      />
     );
   return <WebcamStill latest={webcam} onPlay={play} onFail={() => setWithoutPicture(webcam)} />;
 }

@@ -3,7 +3,6 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhrases } from '../../../state/language';
-import { Badge } from '../../../ui/badge';
 import { DirectedView } from '../../../ui/directed-view';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
@@ -34,9 +33,9 @@ export function FramePlayer({ frames, label, failure }: Props) {
   return (
     <>
       <PictureStack stack={stack} label={label} style={STAGE}>
-        <View testID="frame-time" style={styles.corner}>
-          {shown && <Badge label={timeOf(shown.capturedAt)} />}
-        </View>
+        <Text testID="frame-time" size="heading" color="onScrim" align="center" style={styles.time}>
+          {timeOf((shown ?? wanted).capturedAt)}
+        </Text>
       </PictureStack>
       {/* Both platforms' guidelines keep playback controls left to right in every language. */}
       <DirectedView direction="ltr" style={styles.controls}>
@@ -71,7 +70,7 @@ export function FramePlayer({ frames, label, failure }: Props) {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', width: '100%', padding: space.md },
+  time: { padding: space.md, fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg, paddingBottom: space.xs },
   timeline: { flex: 1 },
   range: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
