@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sampleHour } from '../../dev';
 import { hourOf, twoDigits } from '../time';
-import { conditionOf, WEATHER_CODES } from './conditions';
+import { conditionOf, familyOf, WEATHER_CODES } from './conditions';
 import { hazardsIn } from './hazards';
 import { isWet, rainLikelihood } from './rain';
 import { mainWetSpell, summarise, wetSpells } from './summarise';
@@ -103,6 +103,21 @@ describe('for any rows', () => {
         expect(summary.minC ?? 0).toBeLessThanOrEqual(summary.maxC ?? 0);
         expect(summary.humidityMean ?? 0).toBeLessThanOrEqual(100);
         expect([...WEATHER_CODES, null]).toContain(summary.weatherCode);
+      }),
+    );
+  });
+
+  test('a span that is called dry never has a symbol of rain, sleet or snow', () => {
+    const drier = (row) => ({
+      ...row,
+      precipProb: row.precipProb && row.precipProb / 3,
+      precipMm: row.precipMm && row.precipMm / 10,
+    });
+    fc.assert(
+      fc.property(anyRows, (rows) => {
+        const { precipProbMax, precipMm, weatherCode } = summarise(rows.map(drier));
+        fc.pre(rainLikelihood(precipProbMax, precipMm) === 'unlikely');
+        expect(['rain', 'sleet', 'snow']).not.toContain(familyOf(weatherCode));
       }),
     );
   });

@@ -4,6 +4,8 @@ import { isWet, LIKELY_PERCENT, POSSIBLE_PERCENT, rainLikelihood, spellsOf } fro
 import { symbolFor } from './symbol';
 import { beaufortOf } from './wind';
 
+export { credibleCode } from './symbol';
+
 /** A span with at least this share of daylight takes its symbol from the daylight alone. */
 const DAYTIME_SHARE = 1 / 6;
 
@@ -12,15 +14,17 @@ export function summarise(rows: readonly Hour[]) {
   const daylight = rows.filter((row) => row.isDay);
   const isDay = hoursIn(daylight) >= hoursIn(rows) * DAYTIME_SHARE;
   const windMaxKmh = highest(rows, (row) => row.windKmh);
+  const precipProbMax = highest(rows, (row) => row.precipProb);
+  const precipMm = total(rows, (row) => row.precipMm);
   return {
     maxC: highest(rows, (row) => row.maxC ?? row.tempC),
     minC: lowest(rows, (row) => row.minC ?? row.tempC),
     feelsMaxC: highest(rows, (row) => row.feelsLikeC),
     feelsMinC: lowest(rows, (row) => row.feelsLikeC),
-    weatherCode: symbolFor(isDay ? daylight : rows),
+    weatherCode: symbolFor(isDay ? daylight : rows, rainLikelihood(precipProbMax, precipMm) === 'unlikely'),
     isDay,
-    precipProbMax: highest(rows, (row) => row.precipProb),
-    precipMm: total(rows, (row) => row.precipMm),
+    precipProbMax,
+    precipMm,
     snowCm: total(rows, (row) => row.snowCm),
     windMaxKmh,
     gustMaxKmh: highest(rows, (row) => row.gustKmh),

@@ -1,12 +1,15 @@
 import type { Hour } from '../schemas/forecast';
 import { familyOf, importanceOf, isFalling } from './conditions';
 import { highest, hoursIn, mean, total } from './figures';
-import { rainLikelihood } from './rain';
+import { POSSIBLE_PERCENT, rainLikelihood } from './rain';
 
 /** Cloud cover at which the sky codes 1, 2 and 3 begin. */
 const CLOUD_STEPS = [20, 50, 80];
 const OVERCAST = 3;
 const NOTICEABLE_MM = 1;
+const TRACE_MM = 0.5;
+
+const isDangerous = ({ weatherCode }: Hour) => ['thunder', 'ice'].includes(familyOf(weatherCode));
 
 /** The code that brings the most, by hours and by millimetres. The graver wins a tie. */
 function dominantCode(rows: readonly Hour[]): number | null {
@@ -27,23 +30,27 @@ function skyCode({ weatherCode, cloudCover }: Hour): number | null {
   return family === 'unknown' ? null : OVERCAST;
 }
 
+/** A row's own code, but its sky where a provider calls a trace at a small chance rain. */
+export function credibleCode(row: Hour): number | null {
+  const isTrace = row.precipProb !== null && row.precipProb < POSSIBLE_PERCENT && (row.precipMm ?? 0) < TRACE_MM;
+  return isTrace && isFalling(row.weatherCode) && !isDangerous(row) ? skyCode(row) : row.weatherCode;
+}
+
 function marksTheSpan(falling: readonly Hour[], spanHours: number): boolean {
   const mm = total(falling, (row) => row.precipMm);
   const chance = highest(falling, (row) => row.precipProb);
   return hoursIn(falling) * 3 >= spanHours || (mm ?? 0) >= NOTICEABLE_MM || rainLikelihood(chance, mm) === 'likely';
 }
 
-/** One code for several rows. Thunder and ice always show; a passing drizzle or fog does not. */
-export function symbolFor(rows: readonly Hour[]): number | null {
-  if (rows.length <= 1) return rows[0]?.weatherCode ?? null;
-  const inFamily = (family: string) => rows.filter((row) => familyOf(row.weatherCode) === family);
+/** One code for several rows. Thunder and ice always show; a passing fog or drizzle does not, nor rain in a dry span. */
+export function symbolFor(rows: readonly Hour[], isDry: boolean): number | null {
   const spanHours = hoursIn(rows);
 
-  const dangerous = [...inFamily('thunder'), ...inFamily('ice')];
+  const dangerous = rows.filter(isDangerous);
   if (dangerous.length > 0) return dominantCode(dangerous);
   const falling = rows.filter((row) => isFalling(row.weatherCode));
-  if (marksTheSpan(falling, spanHours)) return dominantCode(falling);
-  const foggy = inFamily('fog');
+  if (!isDry && marksTheSpan(falling, spanHours)) return dominantCode(falling);
+  const foggy = rows.filter((row) => familyOf(row.weatherCode) === 'fog');
   if (hoursIn(foggy) * 2 >= spanHours) return dominantCode(foggy);
   return mean(rows, skyCode);
 }

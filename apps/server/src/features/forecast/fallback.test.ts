@@ -44,6 +44,16 @@ describe('Open-Meteo', () => {
     expect(rowAt(hourly, end)).toMatchObject({ weatherCode: 1, precipMm: 0, tempC: -1 });
   });
 
+  test.each([
+    ['drizzle', 51, 3],
+    ['freezing drizzle', 56, 56],
+  ])('has a trace of %s at a 2%% chance, code %d, shown as %d', async (_, code, shown) => {
+    const trace = { weather_code: code, precipitation: 0.1, precipitation_probability: 2 };
+    app.answers.openMeteo = openMeteoWith((variable) => trace[variable]);
+    const { current, hourly, daily } = await forecast();
+    expect([current, hourly[12], daily[0]].map((span) => span.weatherCode)).toEqual([shown, shown, shown]);
+  });
+
   test('leaves a gap for what is null or impossible', async () => {
     const dataEnds = app.clock.now() + 5 * DAY - 6 * HOUR;
     const odd = { precipitation_probability: null, relative_humidity_2m: -999 };

@@ -4,6 +4,7 @@ import {
   buildDays,
   type Current,
   CurrentSchema,
+  credibleCode,
   dateOf,
   daysBetween,
   FORECAST_DAYS,
@@ -27,11 +28,14 @@ const DAY_END_SLACK_MS = 3 * HOUR;
 
 const endOf = ({ start, hours }: SourceRow) => start + hours * HOUR;
 
-const toHour = (point: Point, { start, ...figures }: SourceRow): Hour => ({
-  time: timeIn(point.timezone, start),
-  isDay: isSunUp(point, start + (figures.hours * HOUR) / 2),
-  ...figures,
-});
+const withCredibleCode = (row: Hour): Hour => ({ ...row, weatherCode: credibleCode(row) });
+
+const toHour = (point: Point, { start, ...figures }: SourceRow) =>
+  withCredibleCode({
+    time: timeIn(point.timezone, start),
+    isDay: isSunUp(point, start + (figures.hours * HOUR) / 2),
+    ...figures,
+  });
 
 /** The first date that is not shown: the eighth, or the one in which the rows run out. */
 function dateAfterLast(rows: SourceRow[], zone: string, today: LocalDate): LocalDate {
@@ -41,8 +45,8 @@ function dateAfterLast(rows: SourceRow[], zone: string, today: LocalDate): Local
 
 function currentOf(point: Point, hourly: Hour[], reported: SourceForecast['current'], instant: number): Current {
   const row = rowAt(hourly, instant) ?? rowAt(hourly, instant + HOUR);
-  const known = Object.entries(reported).filter(([, figure]) => figure !== null);
-  const current = v.parse(CurrentSchema, { ...row, ...Object.fromEntries(known) });
+  const known = Object.fromEntries(Object.entries(reported).filter(([, figure]) => figure !== null));
+  const current = v.parse(CurrentSchema, row ? withCredibleCode({ ...row, ...known }) : known);
   return { ...current, isDay: isSunUp(point, instant), beaufort: beaufortOf(current.windKmh) };
 }
 
