@@ -32,7 +32,10 @@ const openPool = (url: string, maxConnections: number) =>
 
 /** `undefined` while `SMTP_URL` is unset. */
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: MailSettings, log: Log): Mailer | undefined {
-  if (!SMTP_URL) return undefined;
+  if (!SMTP_URL) {
+    log.info('Email is off: SMTP_URL is not set');
+    return undefined;
+  }
   const { hostname } = new URL(PUBLIC_URL);
   const from = MAIL_FROM ?? `Weather <weather@${hostname}>`;
   const urgentPool = openPool(SMTP_URL, MOST_CONNECTIONS.urgent);
