@@ -8,6 +8,7 @@ import { serverUrl } from './src/services/server-url';
 runApp({
   ...createCommonServices(serverUrl),
   push: devicePush,
+  findRecogniser: async (locales) => (await import('./src/services/voice/device-recogniser')).findRecogniser(locales),
   auth: createAuthClient(serverUrl, () => import('react-native-passkeys')),
 });
 keepOfflineCopy();

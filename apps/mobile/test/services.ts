@@ -1,5 +1,6 @@
 import { createFakeAuth } from '../dev/fake-auth';
 import { createFakePush } from '../dev/fake-push';
+import { findFakeRecogniser } from '../dev/fake-recogniser';
 import { createFakeLocator, createFakePresence, createFakeStorage } from './fake-device';
 import { createFakeSecrets } from './fake-secrets';
 import { SERVER_URL } from './server';
@@ -13,5 +14,6 @@ export const createFakeServices = () => ({
   secrets: createFakeSecrets(),
   push: createFakePush('ios', 'unasked'),
   auth: createFakeAuth(),
+  findRecogniser: findFakeRecogniser,
   share: jest.fn(async () => 'offered'),
 });

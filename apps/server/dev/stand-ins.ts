@@ -2,6 +2,7 @@ import type { Adapters } from '../src/adapters';
 import type { Clock } from '../src/platform/clock';
 import { createFakeMailer } from './fake-mailer';
 import { createFakePushSender } from './fake-push-sender';
+import { fakeTranscriber } from './fake-transcriber';
 import { sampleAirSource } from './weather/air-source';
 import { sampleForecastSource } from './weather/forecast-source';
 import { sampleNowcastSource } from './weather/nowcast-source';
@@ -19,5 +20,6 @@ export function createStandIns(now: Clock) {
     webcams: sampleWebcam(now),
     pushSender: createFakePushSender(),
     mailer: createFakeMailer(),
+    transcriber: fakeTranscriber,
   } satisfies Adapters;
 }

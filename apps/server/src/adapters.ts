@@ -2,6 +2,7 @@ import { type AirSource, realAirSource } from './features/air';
 import { type ForecastSource, realForecastSources } from './features/forecast';
 import { type NowcastSource, realNowcastSource } from './features/nowcast';
 import { createPushSender, type PushSender } from './features/push';
+import { realTranscriber, type Transcriber } from './features/voice';
 import { realWarningSources, type WarningSource } from './features/warnings';
 import { realWebcamSources, type WebcamSources } from './features/webcams';
 import type { Clock } from './platform/clock';
@@ -25,6 +26,7 @@ export interface Adapters extends Sources {
   now: Clock;
   mailer: Mailer | undefined;
   pushSender: PushSender;
+  transcriber: Transcriber | undefined;
 }
 
 export async function realSources(settings: Settings, log: Log): Promise<Sources> {
@@ -44,6 +46,7 @@ export async function realAdapters(settings: Settings, log: Log): Promise<Adapte
     ...(await realSources(settings, log)),
     now: Date.now,
     mailer: createSmtpMailer(settings, log),
+    transcriber: realTranscriber(settings, log),
     pushSender: createPushSender(settings, log, { now: Date.now }),
   };
 }

@@ -9,6 +9,7 @@ import { createPush } from './features/push';
 import { createService } from './features/service';
 import { createSummaries } from './features/summaries';
 import { createSync } from './features/sync';
+import { createVoice } from './features/voice';
 import { createWarnings } from './features/warnings';
 import { createWebcams } from './features/webcams';
 import type { Database } from './platform/database';
@@ -52,6 +53,7 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
   const nowcast = createNowcast(platform, { places, providers, source: adapters.nowcastSource });
   const warnings = createWarnings(platform, { places, providers, sources: adapters.warningSources });
   const { assistant } = createChat(platform, { places, forecasts, warnings, air, nowcast });
+  createVoice(platform, { transcriber: adapters.transcriber, settings });
   const webcams = createWebcams(platform, { places, sources: adapters.webcams });
 
   const { mailer, pushSender } = adapters;
@@ -71,7 +73,7 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
 
   createService(platform, {
     email: mailer !== undefined,
-    transcription: false,
+    transcription: adapters.transcriber !== undefined,
     webcams: webcams.available,
     push: pushSender.platforms,
     webPushKey: pushSender.webPushKey,

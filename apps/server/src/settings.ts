@@ -4,6 +4,7 @@ import { accountSettings } from './features/accounts/settings';
 import { forecastSettings } from './features/forecast/settings';
 import { pushSettings } from './features/push/settings';
 import { summarySettings } from './features/summaries/settings';
+import { voiceSettings } from './features/voice/settings';
 import { warningSettings } from './features/warnings/settings';
 import { webcamSettings } from './features/webcams/settings';
 import { mailSettings } from './platform/mail/settings';
@@ -37,6 +38,7 @@ const SettingsSchema = v.pipe(
     ...webcamSettings,
     ...pushSettings,
     ...summarySettings,
+    ...voiceSettings,
   }),
   v.check(
     (settings) => settings.TRUST_PROXY !== undefined || !settings.PUBLIC_URL.startsWith('https:'),

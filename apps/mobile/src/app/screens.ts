@@ -25,6 +25,12 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<Name> } = {
     component: lazy(() => import('../screens/places-screen')),
     title: ({ places }) => places.title,
   },
+  Chat: {
+    path: LINKS.chat,
+    component: lazy(() => import('../screens/chat-screen')),
+    title: ({ chat }) => chat.title,
+    needsPlace: true,
+  },
   Settings: {
     path: LINKS.settings,
     component: lazy(() => import('../screens/settings-screen')),

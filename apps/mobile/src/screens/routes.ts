@@ -5,6 +5,7 @@ export type Routes = {
   Main: { date?: string } | undefined;
   PlaceLink: { id: string; date?: string };
   Places: undefined;
+  Chat: undefined;
   Settings: undefined;
   Notifications: undefined;
   Language: undefined;

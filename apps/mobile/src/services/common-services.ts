@@ -16,4 +16,6 @@ export const createCommonServices = (serverUrl: string) =>
     readLocale: readDeviceLocale,
     secrets: deviceSecrets,
     share: shareOnDevice,
+    loadRecorder: async () => (await import('./voice/device-recorder')).deviceRecorder,
+    loadSpeaker: async () => (await import('./voice/device-speaker')).deviceSpeaker,
   }) satisfies Partial<Services>;

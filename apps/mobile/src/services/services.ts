@@ -6,6 +6,8 @@ import type { Push } from './push';
 import type { SecretStore } from './secrets';
 import type { ShareLink } from './share';
 import type { Storage } from './storage';
+import type { FindRecogniser, Listener } from './voice/listening';
+import type { Speaker } from './voice/speaker';
 
 /** Everything that the app needs of the device. An entry point builds it and hands it in. */
 export interface Services {
@@ -18,4 +20,7 @@ export interface Services {
   secrets: SecretStore;
   auth: AuthClient;
   push: Push;
+  loadRecorder(): Promise<Listener>;
+  loadSpeaker(): Promise<Speaker>;
+  findRecogniser: FindRecogniser;
 }
