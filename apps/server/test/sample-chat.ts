@@ -60,8 +60,11 @@ export function sampleChat({
       const request = requestOf(turns, fields);
       const understood = assistant.understand(request);
       const { kind, sides } = await assistant.plan(understood, request, now);
-      if (!sides) return kind === 'answer' ? `force ${understood.question.force}` : kind;
-      const { subjects, ask, places } = understood.question;
+      if (!sides)
+        return kind === 'answer' ? `${understood.question.quantity.kind} ${understood.question.quantity.value}` : kind;
+      const { subjects, places, quantity } = understood.question;
+      const limit = quantity?.kind === 'threshold' && `${quantity.isAbove ? '>' : '<'}${quantity.value}`;
+      const ask = limit || understood.question.ask;
       const distinct = (describe) => [...new Set(sides.map(describe))].join(', ');
       const where =
         places.length > 0 ? ` @${distinct(({ scene }) => loadDirectory().byId(scene.place.id, 'en').name)}` : '';

@@ -1,13 +1,13 @@
-import type { ChatReply, ChatRequest, Lang } from '@weather/core';
+import { type ChatReply, type ChatRequest, completeMeasures, type Lang } from '@weather/core';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import { LANGUAGE_NAMES } from '@weather/languages/names';
-import { atMoment, type Fact, names, note } from './facts/fact';
-import type { Scene } from './facts/scene';
+import { type Fact, names, note } from './facts/fact';
+import { conversionFact, fetchedWhen, forceFact, sourceFact } from './facts/reference';
 import type { PlaceFinder, WeatherLookUps } from './look-ups';
 import { type Conversation, type Understanding, understand, type WeatherQuestion } from './question/understand';
 import { gather, placesOf } from './reply/gather';
-import { beaufortPlan, type Plan, plan } from './reply/plan';
-import { localTimeAt } from './spans/calendar';
+import { type Plan, plan } from './reply/plan';
+import { calendarOf } from './spans/calendar';
 import { dailySummary, type SummaryRequest } from './summary';
 import { wordReply } from './words/word-reply';
 
@@ -19,12 +19,7 @@ export interface AssistantOptions<Asker> extends WeatherLookUps<Asker> {
   offline?: boolean;
 }
 
-const saying = (kind: Plan['kind'], fact: Fact): Plan => ({ kind, passages: [{ facts: [fact] }] });
-
-const savedAt = ({ calendar }: Scene): Fact => ({
-  say: 'offline',
-  when: atMoment(localTimeAt(calendar, calendar.fetchedAt)),
-});
+const saying = (kind: Plan['kind'], ...facts: Fact[]): Plan => ({ kind, passages: [{ facts }] });
 
 /** `Asker` is whatever the look-ups need to know about the caller. */
 export function createAssistant<Asker = void>({ languages, findPlaces, offline, ...lookUps }: AssistantOptions<Asker>) {
@@ -36,7 +31,10 @@ export function createAssistant<Asker = void>({ languages, findPlaces, offline, 
     asker: Asker,
   ): Promise<Plan> {
     const { question } = asked;
-    if (question.force !== undefined && question.whens.length === 0) return beaufortPlan(question.force);
+    const { quantity } = question;
+    if (quantity?.kind === 'conversion') return saying('answer', conversionFact(quantity.value, quantity.from));
+    if (quantity?.kind === 'force' && (question.whens.length === 0 || asked.isTimeAssumed))
+      return saying('answer', forceFact(quantity.value));
     if (question.subjects.every((subject) => subject === 'lacking')) return saying('no_data', note('lacking'));
     const unknown = question.places.find((mention) => mention.kind === 'unknown');
     if (unknown)
@@ -49,8 +47,13 @@ export function createAssistant<Asker = void>({ languages, findPlaces, offline, 
       places.map((place) => gather(place, question, request, now, lookUps, asker)),
     );
     if (!scene || !others.every((other) => other !== undefined)) return saying('no_data', note('forecastUnavailable'));
-    const planned = plan(asked, [scene, ...others], question.measures.units ?? request.units);
-    return offline ? { ...planned, passages: [...planned.passages, { facts: [savedAt(scene)] }] } : planned;
+    const planned = plan(asked, [scene, ...others], { ...completeMeasures(request), ...question.measures });
+    return offline
+      ? {
+          ...planned,
+          passages: [...planned.passages, { facts: [{ say: 'offline', when: fetchedWhen(scene.calendar) }] }],
+        }
+      : planned;
   }
 
   async function planReply(understood: Understanding, request: ChatRequest, now: number, asker: Asker): Promise<Plan> {
@@ -58,7 +61,8 @@ export function createAssistant<Asker = void>({ languages, findPlaces, offline, 
       case 'weather':
         return planAnswer(understood, understood.language.terms.lang, request, now, asker);
       case 'courtesy':
-        return saying('small_talk', note(understood.courtesy));
+        if (understood.courtesy !== 'source') return saying('small_talk', note(understood.courtesy));
+        return saying('small_talk', sourceFact(calendarOf(request.forecast, now)), note('accuracy'));
       case 'otherLanguage':
         return saying(
           'declined',
@@ -78,7 +82,7 @@ export function createAssistant<Asker = void>({ languages, findPlaces, offline, 
 
     async reply(request: ChatRequest, now: number, asker: Asker): Promise<ChatReply> {
       const understood = understand(request, languages, findPlaces);
-      return wordReply(understood, await planReply(understood, request, now, asker), request);
+      return wordReply(understood, await planReply(understood, request, now, asker), request, now);
     },
 
     summary({ lang, ...request }: SummaryRequest & { lang: Lang }, now: number) {

@@ -13,13 +13,12 @@ import { airFact, pollenFact } from './facts/air';
 import { skyOf, uvFact, windFact } from './facts/atmosphere';
 import { type Fact, figure, names, note, onDays, present, temperatures } from './facts/fact';
 import { needFor } from './facts/gear';
+import { partsOf } from './facts/overview';
 import { mainHours, wetnessOf } from './facts/rain';
 import type { Scene } from './facts/scene';
 import { sunFact } from './facts/sun';
 import { distinctKinds, hazardFact, warningFact, warningsDuring } from './facts/warnings';
-import { dayAhead } from './question/time/when';
 import { calendarOf } from './spans/calendar';
-import { resolve } from './spans/resolve';
 import { daySpan, type Span } from './spans/span';
 import { createVoice } from './words/voice';
 
@@ -44,7 +43,6 @@ export interface DailySummary {
 
 type Voice = ReturnType<typeof createVoice>;
 
-const PARTS = ['morning', 'afternoon', 'evening'] as const;
 /** The first that is needed is the one thing worth doing. */
 const ADVICE: [Gear, 'yes' | 'maybe'][] = [
   ['umbrella', 'yes'],
@@ -103,8 +101,7 @@ export function dailySummary(
   now: number,
 ): DailySummary | undefined {
   const calendar = calendarOf(forecast, now);
-  const daysAhead = calendar.days.findIndex((day) => day.date === date);
-  const day = calendar.days[daysAhead];
+  const day = calendar.days.find((candidate) => candidate.date === date);
   const span = day && { ...daySpan(calendar, day), name: onDays(date) };
   const temperature = span && temperatures(span.figures.minC, span.figures.maxC);
   if (!day || !span || !temperature) return undefined;
@@ -138,9 +135,6 @@ export function dailySummary(
     title: voice.say({ say: 'summaryTitle', weekday: { as: 'weekday', date }, place: names(place.name) }),
     body: body.map(voice.say).join(language.replies.join.space),
     details: details.filter(({ say }) => say !== 'missing').map(voice.say),
-    course: PARTS.flatMap((part) => {
-      const hours = resolve({ days: dayAhead(daysAhead), part }, calendar);
-      return hours && hours.rows.length > 0 ? [courseRow(language.replies.partLabels[part], hours, voice)] : [];
-    }),
+    course: partsOf(span, calendar).map((part) => courseRow(language.replies.partLabels[part.part], part.span, voice)),
   };
 }

@@ -1,11 +1,11 @@
-import { endOf, type Hour, hourOf, hoursIn, startOf, summarise } from '@weather/core';
+import { dateOf, endOf, type Hour, hourOf, hoursIn, spellsOf, startOf, summarise } from '@weather/core';
 import type { Activity } from '@weather/languages/assistant/concepts';
 import { hoursOf, type Span } from '../spans/span';
 import { comfortOf, type Hindrance, hindranceIn, LIMITS } from './activity-limits';
 import { windFact } from './atmosphere';
 import { type Answer, type Fact, factsOr, note, onDay, present, type TimeName } from './fact';
-import { overviewFact } from './overview';
-import { fallFact } from './rain';
+import { conditionsFact } from './overview';
+import { fallFact, tellsOfFall } from './rain';
 import type { Scene } from './scene';
 import { warningsDuring } from './warnings';
 
@@ -70,24 +70,29 @@ function mainHindrance(hours: Judged[]): Hindrance | undefined {
 }
 
 /** The figures behind a verdict. Where wind matters they give the gusts, and what we cannot know is said. */
-function withReasons(verdict: Fact[], activity: Activity, span: Span, scene: Scene, hindrance?: Hindrance): Answer {
+function withReasons(verdict: Fact, activity: Activity, span: Span, scene: Scene, hindrance?: Hindrance): Answer {
   const {
     wind: [leastForce],
     caveat,
   } = LIMITS[activity];
-  const mindsWind = leastForce > 0 || hindrance?.obstacle === 'wind' || (!hindrance && activity === 'watersports');
-  const rain = hindrance?.obstacle === 'wet' && fallFact('rain', span, scene.calendar);
-  const [reason, ...extras] = mindsWind
-    ? present(windFact(span), rain, overviewFact(span))
-    : present(rain, overviewFact(span), windFact(span));
-  return {
-    facts: present(...verdict, reason, caveat && note(caveat)),
-    extras,
-  };
+  const obstacle = hindrance?.obstacle;
+  const mindsWind =
+    leastForce > 0 || obstacle === 'wind' || (!hindrance && (activity === 'watersports' || activity === 'drone'));
+  const fall = hindrance && fallFact('rain', span, scene.calendar);
+  const rain = fall && tellsOfFall(fall) && fall;
+  const [reason, ...extras] = present(
+    mindsWind && windFact(span),
+    obstacle === 'wet' && rain,
+    !mindsWind && obstacle !== 'wet' && conditionsFact(span),
+    obstacle === 'wind' && rain,
+  );
+  return { facts: present(verdict, reason ?? conditionsFact(span), caveat && note(caveat)), extras };
 }
 
-function windowSpan(day: Span, rows: Hour[], { calendar }: Scene): Span {
-  return { ...day, shape: 'hours', name: hoursOf(rows, calendar) as TimeName, rows, figures: summarise(rows) };
+/** The unbroken good hours around the best ones. */
+function spellAround(window: Hour[], hours: Judged[]): Hour[] {
+  const spells = spellsOf(hours, ({ hindrance }) => !hindrance).map((spell) => spell.map(({ row }) => row));
+  return spells.find((rows) => rows.some((row) => window.includes(row))) ?? window;
 }
 
 /** Whether a span suits an activity. A day that is only partly good is answered with its good hours. */
@@ -95,43 +100,47 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
   const hours = (span.days ?? [span]).flatMap((day) => judge(activity, day, scene));
   if (hours.length === 0 || span.figures.maxC === null) return { facts: factsOr(undefined, span.name) };
   const hindrance = warningsDuring(span, scene).length > 0 ? UNDER_WARNING : mainHindrance(hours);
-  const when = span.name;
   const isMinor =
     !hindrance?.isGrave &&
     hindrance?.obstacle !== 'wet' &&
     hours.filter((hour) => hour.hindrance).length * 3 <= hours.length;
-  if (!hindrance || isMinor)
-    return withReasons([{ say: 'activity', activity, when, rating: 'good' }], activity, span, scene);
+  if (!hindrance || isMinor) return withReasons({ say: 'activity', activity, rating: 'good' }, activity, span, scene);
 
-  const window = span.days || hindrance === UNDER_WARNING || LIMITS[activity].caveat ? undefined : bestWindow(hours);
-  const verdict: Fact = {
-    say: 'activity',
-    activity,
-    when,
-    rating: window || !hindrance.isGrave ? 'fair' : 'poor',
-    obstacle: hindrance.obstacle,
-  };
-  const best = window && hoursOf(window, scene.calendar);
-  return withReasons(
-    present<Fact>(verdict, best && { say: 'bestTime', activity, when, best }),
-    activity,
-    span,
-    scene,
-    hindrance,
-  );
+  // Nobody is sent out on the water or the slopes for a lull in a bad day.
+  const window =
+    span.days || hindrance === UNDER_WARNING || (LIMITS[activity].caveat && hindrance.isGrave)
+      ? undefined
+      : bestWindow(hours);
+  const goodHours = window && hoursOf(spellAround(window, hours), scene.calendar);
+  const obstacle = hindrance.obstacle === 'wet' || hindrance.obstacle === 'wind' ? undefined : hindrance.obstacle;
+  const verdict: Fact = goodHours
+    ? { say: 'goodHours', activity, hours: goodHours }
+    : { say: 'activity', activity, rating: hindrance.isGrave ? 'poor' : 'fair', obstacle };
+  return withReasons(verdict, activity, span, scene, hindrance);
 }
 
-/** The best hours of a span, on its best day or, for "when can I…?", on the first day that has any. */
+/** The best hours of one day; of several, the good hours of the best or, for "when can I…?", of the first that has any. */
 export function answerBestTime(activity: Activity, span: Span, scene: Scene, wantsSoonest: boolean): Answer {
   const choices = (span.days ?? [span]).flatMap((day) => {
     const hours = judge(activity, day, scene);
     const window = bestWindow(hours);
-    return window ? [{ day, window, score: meanScore(hours) }] : [];
+    return window ? [{ day, rows: span.days ? spellAround(window, hours) : window, score: meanScore(hours) }] : [];
   });
   const [choice] = wantsSoonest ? choices : choices.sort((a, b) => b.score - a.score);
   if (!choice || span.rows.length === 1 || span.figures.maxC === null) return answerActivity(activity, span, scene);
 
-  const chosen = windowSpan(choice.day, choice.window, scene);
-  const best = span.days ? onDay(choice.day.dates[0] as string, chosen.name) : chosen.name;
-  return withReasons([{ say: 'bestTime', activity, when: span.name, best }], activity, chosen, scene);
+  const { day, rows } = choice;
+  const chosen: Span = {
+    ...day,
+    shape: 'hours',
+    name: hoursOf(rows, scene.calendar) as TimeName,
+    rows,
+    figures: summarise(rows),
+  };
+  return withReasons(
+    { say: 'bestTime', activity, when: onDay(dateOf((rows[0] as Hour).time), chosen.name) },
+    activity,
+    chosen,
+    scene,
+  );
 }

@@ -23,6 +23,7 @@ export const LIMITS: Record<Activity, Limits> = {
   walking: { celsius: [0, 30], wind: [0, 6] },
   running: { celsius: [0, 25], wind: [0, 5] },
   cycling: { celsius: [5, 31], wind: [0, 4], isTravel: true },
+  motorbike: { celsius: [7, 36], wind: [0, 5], isTravel: true },
   hiking: { celsius: [3, 29], wind: [0, 5], needs: 'light', isTravel: true },
   sport: { celsius: [7, 30], wind: [0, 4] },
   picnic: { celsius: [16, 31], wind: [0, 4], needs: 'light' },
@@ -36,16 +37,16 @@ export const LIMITS: Record<Activity, Limits> = {
   fishing: { celsius: [3, 32], wind: [0, 4], shrugsOff: 'rain', caveat: 'overLand' },
   skiing: { celsius: [-18, 5], wind: [0, 5], needs: 'light', shrugsOff: 'snow', caveat: 'noSnowDepth' },
   kite: { celsius: [3, 33], wind: [2, 5], needs: 'light' },
+  drone: { celsius: [0, 38], wind: [0, 4], needs: 'light', isTravel: true },
   stargazing: { celsius: [-15, 35], wind: [0, 6], needs: 'dark', mostCloud: 30 },
   driving: { celsius: [-25, 48], wind: [0, 7], shrugsOff: 'rain', isTravel: true },
   gardening: { celsius: [6, 30], wind: [0, 5], needs: 'light' },
   laundry: { celsius: [6, 48], wind: [0, 6] },
   carWash: { celsius: [3, 38], wind: [0, 6] },
-  airing: { celsius: [8, 27], wind: [0, 5] },
 };
 
 export interface Hindrance {
-  obstacle: Obstacle;
+  obstacle: Obstacle | 'wet' | 'wind';
   /** It rules the activity out, and does not just make it less pleasant. */
   isGrave: boolean;
 }
@@ -58,7 +59,7 @@ const DOWNPOUR_MM = 4;
 const GUST_FORCES = 2;
 
 /** How far a figure is past its limit: any excess hinders, and `grave` of it rules the activity out. */
-const past = (obstacle: Obstacle, excess: number, grave: number) =>
+const past = (obstacle: Hindrance['obstacle'], excess: number, grave: number) =>
   excess > 0 && { obstacle, isGrave: excess >= grave };
 
 function wetHindrance(row: Hour, { shrugsOff }: Limits): Hindrance | false {

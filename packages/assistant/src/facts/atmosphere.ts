@@ -1,4 +1,14 @@
-import { beaufortOf, familyOf, type Hour, hazardsIn, hoursIn, mean, STRONG_WIND_FORCE, spellsOf } from '@weather/core';
+import {
+  beaufortOf,
+  conditionOf,
+  familyOf,
+  type Hour,
+  hazardsIn,
+  hoursIn,
+  mean,
+  STRONG_WIND_FORCE,
+  spellsOf,
+} from '@weather/core';
 import type { WeatherEvent } from '@weather/languages/assistant/concepts';
 import type { Calendar } from '../spans/calendar';
 import { hoursOf, type Span } from '../spans/span';
@@ -7,8 +17,8 @@ import { atMoment, type Fact, type Figure, figure, onDays } from './fact';
 const EASING_FORCES = 2;
 const DRY_AIR_PERCENT = 35;
 const HUMID_AIR_PERCENT = 70;
-/** The codes for a clear and a mainly clear sky. */
-const CLEAR_CODES: (number | null)[] = [0, 1];
+
+export const isClear = (code: number | null) => ['clear', 'mainlyClear'].includes(conditionOf(code));
 
 export const skyOf = ({ figures }: Span): Figure => ({ as: 'sky', code: figures.weatherCode, isDay: figures.isDay });
 
@@ -72,9 +82,17 @@ export const longest = (spells: Hour[][]): Hour[] =>
 export function skyFact(span: Span, calendar: Calendar): Fact | undefined {
   const { weatherCode, isDay } = span.figures;
   if (weatherCode === null) return undefined;
-  const clearest = longest(spellsOf(span.rows, (row) => row.isDay === isDay && CLEAR_CODES.includes(row.weatherCode)));
-  const hours = CLEAR_CODES.includes(weatherCode) ? undefined : hoursOf(clearest, calendar);
+  const clearest = longest(spellsOf(span.rows, (row) => row.isDay === isDay && isClear(row.weatherCode)));
+  const hours = isClear(weatherCode) ? undefined : hoursOf(clearest, calendar);
   return { say: 'sky', when: span.name, sky: skyOf(span), cover: figure('percent', cloudCoverOf(span)), hours };
+}
+
+/** When the sky first clears. `undefined` if it is clear from the start. */
+export function clearsFact({ name, rows }: Span): Fact | undefined {
+  const clear = rows.find((row) => isClear(row.weatherCode));
+  return clear === rows[0]
+    ? undefined
+    : { say: 'clears', isClearing: !!clear, when: clear ? atMoment(clear.time) : name };
 }
 
 function rowsWith(what: WeatherEvent, rows: Hour[]): Hour[] {

@@ -8,6 +8,7 @@ import {
   type LocalTime,
   type Pollen,
   type PollenLevel,
+  type Units,
   type WarningKind,
 } from '@weather/core';
 import type { DayPart } from '@weather/languages/assistant/concepts';
@@ -22,10 +23,21 @@ export type TimeName =
   | { as: 'part'; date: LocalDate; part: DayPart }
   | { as: 'at'; time: LocalTime }
   | { as: 'between'; from: LocalTime; to: LocalTime }
-  | { as: 'dayAndHours'; day: TimeName; hours: TimeName };
+  | { as: 'dayAndHours'; day: Figure; hours: Figure }
+  | { as: 'times'; times: Figure[] };
 
-type Scalar =
-  'temperature' | 'percent' | 'speed' | 'rain' | 'snow' | 'whole' | 'beaufortName' | 'windFrom' | 'uvBand' | 'minutes';
+export type Scalar =
+  | 'temperature'
+  | 'percent'
+  | 'speed'
+  | 'rain'
+  | 'snow'
+  | 'whole'
+  | 'force'
+  | 'beaufortName'
+  | 'windFrom'
+  | 'uvBand'
+  | 'minutes';
 
 /** A value in the snapshot's own units, which becomes words only once the reader and the medium are known. */
 export type Figure =
@@ -33,6 +45,8 @@ export type Figure =
   | { as: Scalar; value: number }
   | { as: 'temperatures' | 'gap'; from: number; to: number }
   | { as: 'sky'; code: number | null; isDay: boolean }
+  | { as: 'brief'; code: number | null; isDay: boolean; celsius: number }
+  | { as: 'scaled'; celsius: number; units: Units }
   | { as: 'airBand'; scale: AirScale; band: AirBand }
   | { as: 'pollen'; levels: { plant: Pollen; level: PollenLevel }[] }
   | { as: 'hazards'; hazards: Hazard[] }

@@ -1,26 +1,24 @@
-import { highest, hourOf, isWet, lowest, STRONG_WIND_FORCE } from '@weather/core';
+import { hourOf, isWet, mean, STRONG_WIND_FORCE } from '@weather/core';
 import type { Gear } from '@weather/languages/assistant/concepts';
 import type { Calendar } from '../spans/calendar';
 import type { Span } from '../spans/span';
 import { cloudCoverOf, skyFact, uvFact, windFact } from './atmosphere';
 import { chartOf } from './charts';
 import { type Answer, type Fact, factsOr, present } from './fact';
+import { answerWeather } from './overview';
 import { fallChart, fallFact, howMuchFalls, tellsOfFall, wetnessOf } from './rain';
 import { extremeFact, feelOf, temperatureFact } from './temperature';
 
 type Need = 'yes' | 'maybe' | 'no';
 
+const CHILLY_ROOM_C = 8;
 const UP_HOUR = 7;
 const BED_HOUR = 22;
 
-/** Nobody dresses for four in the morning unless they asked about it. */
-function feltRange(span: Span) {
-  const waking = span.rows.filter(({ time }) => hourOf(time) >= UP_HOUR && hourOf(time) < BED_HOUR);
-  const rows = waking.length > 0 && span.rows.length - waking.length !== 1 ? waking : span.rows;
-  return {
-    coldest: lowest(rows, (row) => row.feelsLikeC ?? row.tempC) ?? span.figures.minC,
-    warmest: highest(rows, (row) => row.feelsLikeC ?? row.tempC) ?? span.figures.maxC,
-  };
+/** How it feels on average. Nobody dresses for four in the morning unless they asked about it. */
+function dressedFor({ rows, figures }: Span): number | null {
+  const waking = rows.filter(({ time }) => hourOf(time) >= UP_HOUR && hourOf(time) < BED_HOUR);
+  return mean(waking.length > 0 ? waking : rows, (row) => row.feelsLikeC ?? row.tempC) ?? figures.maxC;
 }
 
 /** Grades a figure against the values from which it is a yes and a maybe. They may run upwards or downwards. */
@@ -37,13 +35,17 @@ const againstRain = (span: Span) => BY_LIKELIHOOD[wetnessOf('rain', span).likeli
 const NEEDS: Record<Gear, (span: Span) => Need | undefined> = {
   umbrella: againstRain,
   raincoat: againstRain,
-  coat: (span) => graded(feltRange(span).coldest, 10, 17),
-  gloves: (span) => graded(feltRange(span).coldest, 2, 6),
-  shorts: (span) => graded(feltRange(span).warmest, 22, 18),
+  coat: (span) => graded(dressedFor(span), 9, 20),
+  gloves: (span) => graded(dressedFor(span), 2, 6),
+  shorts: (span) => graded(dressedFor(span), 21, 18),
   sunscreen: ({ figures: { uvMax } }) => graded(uvMax && Math.round(uvMax), 5, 3),
   sunglasses: (span) => (span.figures.isDay ? graded(cloudCoverOf(span), 40, 75) : 'no'),
   watering: ({ figures }) => graded(figures.precipMm, 1, 5),
   windscreen: ({ figures }) => graded(figures.minC, 0, 3),
+  windows: (span) =>
+    (span.figures.beaufort ?? 0) >= STRONG_WIND_FORCE || (span.figures.minC ?? 0) < CHILLY_ROOM_C
+      ? 'yes'
+      : againstRain(span),
 };
 
 export const needFor = (what: Gear, span: Span) => NEEDS[what](span);
@@ -65,12 +67,14 @@ function reasonFor(what: Gear, span: Span, calendar: Calendar): Answer {
       return { facts: factsOr(skyFact(span, calendar), span.name) };
     case 'watering':
       return { facts: howMuchFalls('rain', span, calendar).facts };
+    case 'windows':
+      return answerWeather(span, calendar);
     case 'windscreen':
       return { facts: present(extremeFact('low', span)) };
     default:
       return {
         facts: factsOr(temperatureFact(span), span.name),
-        extras: [fallFact('rain', span, calendar)].filter(tellsOfFall),
+        extras: what === 'coat' ? [fallFact('rain', span, calendar)].filter(tellsOfFall) : [],
       };
   }
 }
@@ -84,12 +88,12 @@ export function answerGear(what: Gear, span: Span, calendar: Calendar): Answer {
 }
 
 export function answerClothes(span: Span): Answer {
-  const { coldest, warmest } = feltRange(span);
-  if (coldest === null || warmest === null) return { facts: factsOr(undefined, span.name) };
+  const felt = dressedFor(span);
+  if (felt === null) return { facts: factsOr(undefined, span.name) };
   const { likelihood } = wetnessOf('rain', span);
   const umbrella: Fact = { say: 'gear', what: 'umbrella', need: likelihood === 'likely' ? 'yes' : 'maybe' };
   return {
-    facts: [{ say: 'clothes', feel: feelOf((coldest + warmest) / 2) }, ...factsOr(temperatureFact(span), span.name)],
+    facts: [{ say: 'clothes', feel: feelOf(felt) }, ...factsOr(temperatureFact(span), span.name)],
     extras: present(isWet(likelihood) && umbrella),
   };
 }

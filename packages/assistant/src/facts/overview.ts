@@ -1,41 +1,84 @@
-import { STRONG_WIND_FORCE } from '@weather/core';
+import { conditionOf, familyOf, GALE_FORCE, STRONG_WIND_FORCE } from '@weather/core';
+import type { Breeze } from '@weather/languages/assistant/concepts';
+import { dayAhead } from '../question/time/when';
 import type { Calendar } from '../spans/calendar';
+import { resolve } from '../spans/resolve';
 import { daySpan, type Span } from '../spans/span';
-import { skyOf, windFact } from './atmosphere';
+import { skyOf } from './atmosphere';
 import { chartOf } from './charts';
-import { type Answer, type Fact, factsOr, present, temperatures } from './fact';
-import { fallFact, tellsOfFall } from './rain';
-import { notableFeelsLike, temperatureFact } from './temperature';
+import { type Answer, type Fact, factsOr, figure, present, temperatures } from './fact';
+import { fallChart, fallFact, tellsOfFall, wetnessOf } from './rain';
+import { highLowFact, notableFeelsLike, temperatureFact } from './temperature';
 import { hazardFact } from './warnings';
 
 /** Up to so many days are told one by one. */
-export const FEW_DAYS = 2;
+const FEW_DAYS = 2;
+export const toldApart = (span: Span) => (span.days && span.days.length <= FEW_DAYS ? span.days : [span]);
 
-export function overviewFact(span: Span): Fact | undefined {
-  if (span.days) return temperatureFact(span);
-  const temperature = temperatures(span.figures.minC, span.figures.maxC);
-  if (!temperature) return undefined;
-  const sky = skyOf(span);
-  return span.shape === 'now'
-    ? { say: 'now', sky, temperature, feelsLike: notableFeelsLike(span) }
-    : { say: 'overview', when: span.name, sky, temperature };
+/** Each, with the force that it stays under. */
+const BREEZES: [Breeze, number][] = [
+  ['calm', 2],
+  ['light', 4],
+  ['moderate', STRONG_WIND_FORCE],
+  ['strong', GALE_FORCE],
+];
+
+function briefWind({ figures: { beaufort } }: Span) {
+  if (beaufort === null) return {};
+  return { breeze: BREEZES.find(([, under]) => beaufort < under)?.[0] ?? 'gale', force: figure('whole', beaufort) };
 }
+
+/** Sky, temperature and wind in one breath. After a sentence on the rain, a sky of plain rain is not said again. */
+export function conditionsFact(span: Span, followsRain = false): Fact | undefined {
+  if (span.days) return temperatureFact(span);
+  const { minC, maxC, weatherCode } = span.figures;
+  const temperature = temperatures(minC, maxC);
+  if (!temperature) return undefined;
+  if (span.shape === 'now')
+    return { say: 'now', sky: skyOf(span), temperature, feelsLike: notableFeelsLike(span), ...briefWind(span) };
+  const isDry = wetnessOf('rain', span).likelihood === 'unlikely' && familyOf(weatherCode) === 'sky';
+  const sky = followsRain && isPlainFall(weatherCode) ? undefined : skyOf(span);
+  return { say: 'conditions', when: span.name, sky, isDry, temperature, ...briefWind(span) };
+}
+
+const isPlainFall = (code: number | null) =>
+  ['drizzle', 'lightRain', 'showers', 'rain', 'lightSnow', 'snowShowers', 'snow'].includes(conditionOf(code));
 
 /** The day that "now" lies in, or else the span itself. */
 export const widened = (span: Span, calendar: Calendar) =>
   span.shape === 'now' && calendar.days[0] ? daySpan(calendar, calendar.days[0]) : span;
 
-/** The weather in general: sky and temperature, then whatever else stands out. */
+/** The morning, afternoon and evening of a day, as far as they are still ahead. */
+export function partsOf({ dates: [date] }: Span, calendar: Calendar) {
+  const days = dayAhead(calendar.days.findIndex((day) => day.date === date));
+  return (['morning', 'afternoon', 'evening'] as const).flatMap((part) => {
+    const span = resolve({ days, part }, calendar);
+    return span && span.rows.length > 0 ? [{ part, span }] : [];
+  });
+}
+
+export function answerByHour(span: Span, calendar: Calendar): Answer {
+  const day = widened(span, calendar);
+  const facts = present(...partsOf(day, calendar).map((part) => conditionsFact(part.span)));
+  if (day.shape !== 'day' || facts.length === 0) return answerWeather(span, calendar);
+  return { facts, chart: fallChart('rain', day, calendar) ?? chartOf('tempC', day, calendar) };
+}
+
+/** The weather in general, led by the rain where that is what the day is known by. */
 export function answerWeather(span: Span, calendar: Calendar): Answer {
-  const told = span.days && span.days.length <= FEW_DAYS ? span.days : [span];
   const whole = widened(span, calendar);
+  const told = toldApart(span);
   const fall = fallFact('rain', whole, calendar);
-  const wind = windFact(whole);
-  const isWindy = (whole.figures.beaufort ?? 0) >= STRONG_WIND_FORCE;
-  const rest = tellsOfFall(fall) || (span.days && !isWindy) ? [fall, wind] : [wind, fall];
+  const leadsWithFall = span === whole && !span.days && tellsOfFall(fall) && isPlainFall(span.figures.weatherCode);
+  const showsThunder = told.some(({ days, figures }) => !days && familyOf(figures.weatherCode) === 'thunder');
+  const isFallNews = tellsOfFall(fall) || (fall.say === 'noFall' && told[0]?.days);
   return {
-    facts: [...told.flatMap((part) => factsOr(overviewFact(part), part.name)), ...present(hazardFact(whole))],
-    extras: present(whole !== span && overviewFact(whole), ...rest).filter(({ say }) => say !== 'missing'),
+    facts: present(
+      leadsWithFall && fall,
+      ...told.flatMap((part) => factsOr(conditionsFact(part, leadsWithFall), part.name)),
+      hazardFact(whole, showsThunder ? 'thunder' : undefined),
+    ),
+    extras: present(whole !== span && highLowFact(whole), !leadsWithFall && isFallNews && fall),
     chart: span.days && chartOf('tempC', span, calendar),
   };
 }

@@ -1,9 +1,9 @@
-import { dateOf, endOf, isFalling, rainLikelihood, rainSoon, startOf, summarise } from '@weather/core';
+import { dateOf, endOf, isFalling, type LocalTime, rainLikelihood, rainSoon, startOf, summarise } from '@weather/core';
 import type { Fall } from '@weather/languages/assistant/concepts';
 import { localTimeAt } from '../spans/calendar';
 import type { Span } from '../spans/span';
 import { nowcastChart } from './charts';
-import { type Answer, atMoment, type Fact, present } from './fact';
+import { type Answer, atMoment, type Fact, present, type TimeName } from './fact';
 import { dampSpells, fallIn, isSnowy } from './fall';
 import { fallChart, wetnessOf, whetherItFalls } from './rain';
 import type { Scene } from './scene';
@@ -39,31 +39,33 @@ export function whenItFalls(asked: Fall, span: Span, scene: Scene, wantsEnd: boo
   const last = spell.at(-1);
   if (!first || !last || rows.length === 1) return whetherItFalls(asked, span, calendar);
 
+  const day = span.days?.find((candidate) => candidate.rows.some((row) => row.time === first.time));
+  const chart = fallChart(asked, day ?? span, calendar);
   const what = asked === 'snow' ? asked : fallIn(spell);
   const { precipProbMax, precipMm } = summarise(spell);
   const isLikely = rainLikelihood(precipProbMax, precipMm) === 'likely';
-  const isUnderWay = startOf(first) <= calendar.now;
-  const isFallingNow = isUnderWay && isFalling(calendar.current?.weatherCode ?? null);
-  const start: Fact = isUnderWay
-    ? { say: 'fall', what, isLikely, when: { as: 'now' } }
-    : { say: 'starts', what, isLikely, when: atMoment(first.time) };
-  const ends = localTimeAt(calendar, endOf(last));
-  const end: Fact =
-    last === rows.at(-1)
-      ? { say: 'continues', what, when: span.name }
-      : {
-          say: 'stops',
-          what,
-          when: !isUnderWay && dateOf(ends) === dateOf(first.time) ? { as: 'at', time: ends } : atMoment(ends),
-        };
-  const isDryNow = wantsEnd && !isUnderWay && span.from <= calendar.now;
-  const facts = present<Fact>(
-    isDryNow && { say: 'fallNow', what, isFalling: false },
-    isFallingNow ? { say: 'fallNow', what, isFalling: true } : start,
-    (end.say === 'stops' || first === rows[0]) && end,
-  );
-  const day = span.days?.find((candidate) => candidate.rows.some((row) => row.time === first.time));
-  return { facts: wantsEnd && isUnderWay ? facts.slice(-1) : facts, chart: fallChart(asked, day ?? span, calendar) };
+  const ends = last === rows.at(-1) ? undefined : localTimeAt(calendar, endOf(last));
+
+  if (startOf(first) <= calendar.now) {
+    const end: Fact = ends ? { say: 'stops', what, when: atMoment(ends) } : { say: 'continues', what, when: span.name };
+    const start: Fact = isFalling(calendar.current?.weatherCode ?? null)
+      ? { say: 'fallNow', what, isFalling: true }
+      : { say: 'fall', what, isLikely, when: { as: 'now' } };
+    return { facts: wantsEnd ? [end] : [start, end], chart };
+  }
+  const otherEnd = (time: LocalTime): TimeName =>
+    dateOf(ends ?? '') === dateOf(first.time) ? { as: 'at', time } : atMoment(time);
+  if (wantsEnd && ends && isLikely)
+    return { facts: [{ say: 'stops', what, when: atMoment(ends), starts: otherEnd(first.time) }], chart };
+  const isDryNow = wantsEnd && span.from <= calendar.now;
+  const start: Fact = {
+    say: 'starts',
+    what,
+    isLikely,
+    when: atMoment(first.time),
+    stops: ends ? otherEnd(ends) : undefined,
+  };
+  return { facts: present<Fact>(isDryNow && { say: 'fallNow', what, isFalling: false }, start), chart };
 }
 
 export function whetherItFallsNow(asked: Fall, span: Span): Fact {

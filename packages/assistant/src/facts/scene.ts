@@ -1,5 +1,6 @@
 import type { AirReport, Nowcast, Place, WarningReport } from '@weather/core';
 import type { Calendar } from '../spans/calendar';
+import type { Span } from '../spans/span';
 
 /** All that is known of one place. A report that is missing could not be had, or was not needed. */
 export interface Scene {
@@ -8,4 +9,10 @@ export interface Scene {
   warnings?: WarningReport;
   air?: AirReport;
   nowcast?: Nowcast;
+}
+
+/** A span at a place. */
+export interface Side {
+  span: Span;
+  scene: Scene;
 }

@@ -55,6 +55,11 @@ export function extremeFact(say: 'high' | 'low', { name: when, figures }: Span):
   return temperature && { say, when, temperature };
 }
 
+export function highLowFact({ name: when, figures }: Span): Fact | undefined {
+  const [high, low] = [figure('temperature', figures.maxC), figure('temperature', figures.minC)];
+  return high && low && { say: 'highLow', when, high, low };
+}
+
 export function feelsLikeFact({ name: when, shape, figures }: Span): Fact | undefined {
   const feelsLike = temperatures(figures.feelsMinC, figures.feelsMaxC);
   const temperature = temperatures(figures.minC, figures.maxC);

@@ -1,4 +1,4 @@
-import { canGiveAllClear, dateOf, hazardsIn, type Warning, warningsBetween } from '@weather/core';
+import { canGiveAllClear, dateOf, type Hazard, hazardsIn, type Warning, warningsBetween } from '@weather/core';
 import { type Calendar, localTimeAt } from '../spans/calendar';
 import type { Span } from '../spans/span';
 import { type Answer, atMoment, type Fact, names, note, onDays, present } from './fact';
@@ -34,8 +34,8 @@ export const distinctKinds = (warnings: Warning[]) =>
     .slice(0, MOST_WARNINGS);
 
 /** What our own forecast shows. Over several days, the gravest hazard is given with its own days. */
-export function hazardFact(span: Span): Fact | undefined {
-  const found = hazardsIn(span.rows);
+export function hazardFact(span: Span, alreadyTold?: Hazard): Fact | undefined {
+  const found = hazardsIn(span.rows).filter(({ hazard }) => hazard !== alreadyTold);
   const [gravest] = found;
   if (!gravest) return undefined;
   const dates = span.days

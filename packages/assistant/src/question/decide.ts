@@ -1,15 +1,15 @@
-import { isUnspaced, type PlainText } from '../text/normalise';
+import { isUnspaced } from '../text/normalise';
 import { isStrong, isUnexplained, type Senses, type Token } from '../text/token';
 import { holds, isActivity } from './matter';
 import { isWellKnown } from './places/candidate';
 import type { Question } from './question';
+import type { When } from './time/when';
 
 /** A `fragment` is about the weather only if the conversation already is. */
 export type Standing = 'weather' | 'fragment' | 'courtesy' | 'other';
 
 /** More unexplained words than this around a word such as "snow" make it a story about something else. */
 const MOST_UNEXPLAINED = 2;
-const OTHER_DOMAIN_DOUBT = 2;
 const SHORT_REMARK_TOKENS = 3;
 
 /** Two characters without spaces make about one word. A doubtful name explains nothing. */
@@ -44,6 +44,11 @@ const isCity = ({ places: [place] }: Question) =>
 
 export const isVetoed = (tokens: readonly Token[]) => tokens.some(({ senses }) => isStrong(senses.offTopic));
 
+/** A lone "today" or "this month" may be about anything, where "tomorrow" or "tonight" asks for a forecast. */
+const looksAhead = ({ days, part }: When) =>
+  part !== undefined ||
+  (days?.kind === 'ahead' ? days.first > 0 : ['weekday', 'weekend', 'week'].includes(days?.kind ?? ''));
+
 function evidenceIn(tokens: readonly Token[], plain: string, question: Question) {
   const subjects = tokens.flatMap(({ senses }) => senses.subject ?? []);
   const hasTime = question.whens.length > 0;
@@ -51,44 +56,70 @@ function evidenceIn(tokens: readonly Token[], plain: string, question: Question)
   const hasSeveral = subjects.some(({ name }) => name !== subjects[0]?.name);
   return {
     subjects,
-    topics: subjects.filter(({ name }) => !isActivity(name)),
     hasTime,
     hasPlace,
     support: [hasTime, hasPlace, hasSeveral, holds(tokens, 'outside')].filter(Boolean).length,
     doubt: tokens.reduce((sum, token) => sum + doubtOf(token, plain), 0),
+    otherDomains: tokens.filter(({ senses }) => senses.offTopic).length,
   };
+}
+type Evidence = ReturnType<typeof evidenceIn>;
+
+function isAboutATopic({ subjects, hasTime, hasPlace, support, doubt, otherDomains }: Evidence): boolean {
+  const topics = subjects.filter(({ name }) => !isActivity(name));
+  const strong = topics.filter(isStrong);
+  if (strong.some(({ name }) => name === 'weather'))
+    return hasTime || hasPlace || otherDomains === 0 || otherDomains + doubt < 2;
+  if (otherDomains > 0 && (strong.length === 0 || !hasTime)) return false;
+  return (
+    topics.length > 0 && doubt <= (strong.length > 0 ? MOST_UNEXPLAINED * (1 + 2 * support) - otherDomains : support)
+  );
+}
+
+/** "Can I cycle tomorrow?", "how is it outside?", "what about Friday?", "Rome tomorrow". */
+function asksWithoutTopic(
+  tokens: readonly Token[],
+  question: Question,
+  { subjects, hasTime, doubt }: Evidence,
+): boolean {
+  const { ask, whens } = question;
+  if (subjects.length > 0 && holds(tokens, 'suitable')) return doubt <= Number(hasTime);
+  if (doubt > 0) return false;
+  if (question.quantity) return true;
+  if (subjects.length > 0 && (ask === 'best' || (hasTime && ask === 'more'))) return true;
+  if (tokens.some(({ senses }) => isStrong(senses.outside))) return true;
+  const isPointed =
+    whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));
+  return (
+    isPointed &&
+    question.places.length <= 1 + Number(holds(tokens, 'and')) &&
+    tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses))
+  );
+}
+
+function isFragment(question: Question, { subjects, hasTime, hasPlace, doubt }: Evidence): boolean {
+  const { places, ask, wantsReason, measures } = question;
+  if (places.length > 0) return doubt <= (hasPlace ? MOST_UNEXPLAINED : 1);
+  return (
+    doubt < 1 &&
+    (hasTime || subjects.length > 0 || wantsReason || ask !== 'whether' || Object.keys(measures).length > 0)
+  );
 }
 
 /** Whether a question is ours to answer. The first rule that applies decides. */
-export function decide(tokens: readonly Token[], { plain, typed }: PlainText, question: Question): Standing {
+export function decide(tokens: readonly Token[], plain: string, question: Question): Standing {
   if (isVetoed(tokens)) return 'other';
-  const { subjects, topics, hasTime, hasPlace, support, doubt } = evidenceIn(tokens, plain, question);
-  const isElsewhere = holds(tokens, 'offTopic');
-  const strong = topics.filter(isStrong);
-
-  if (strong.some(({ name }) => name === 'weather')) return 'weather';
-  if (strong.length > 0)
-    return doubt + (isElsewhere ? OTHER_DOMAIN_DOUBT : 0) <= MOST_UNEXPLAINED * (1 + 2 * support) ? 'weather' : 'other';
-  if (isElsewhere) return 'other';
-  if (topics.length > 0 && doubt <= support) return 'weather';
-
-  const isBare = tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses));
-  const isJudged =
-    subjects.length > 0 &&
-    (holds(tokens, 'suitable') || question.ask === 'best' || (hasTime && question.ask === 'more'));
-  const looksOutside = tokens.some(({ senses }) => isStrong(senses.outside));
-  if (isJudged && doubt <= Number(hasTime)) return 'weather';
-  const isAsked = /[?？؟]/.test(typed) || holds(tokens, 'followUp') || subjects.length > 0;
-  const standsAlone =
-    isBare && (hasTime ? isAsked || isCity(question) : isCity(question) && tokens.length <= 2 + Number(isAsked));
-  if (doubt === 0 && (looksOutside || standsAlone)) return 'weather';
-
-  const refines =
-    subjects.length > 0 ||
-    question.wantsReason ||
-    question.ask !== 'whether' ||
-    Object.keys(question.measures).length > 0;
-  const allowed = hasPlace || (isBare && question.places.length > 0) ? 1 : 0;
-  if ((hasTime || question.places.length > 0 || refines) && doubt <= allowed) return 'fragment';
-  return holds(tokens, 'courtesy') && doubt <= Number(tokens.length <= SHORT_REMARK_TOKENS) ? 'courtesy' : 'other';
+  const evidence = evidenceIn(tokens, plain, question);
+  const isAboutUs = tokens.some(
+    ({ senses }) => senses.courtesy?.name === 'source' || senses.courtesy?.name === 'complaint',
+  );
+  if (isAboutUs && !evidence.hasTime && !evidence.hasPlace && evidence.otherDomains + evidence.doubt < 1)
+    return 'courtesy';
+  if (isAboutATopic(evidence)) return 'weather';
+  if (evidence.otherDomains > 0) return 'other';
+  if (asksWithoutTopic(tokens, question, evidence)) return 'weather';
+  if (isFragment(question, evidence)) return 'fragment';
+  return holds(tokens, 'courtesy') && evidence.doubt <= Number(tokens.length <= SHORT_REMARK_TOKENS)
+    ? 'courtesy'
+    : 'other';
 }

@@ -59,7 +59,11 @@ export function explainPlaces(tokenised: Tokenised, mended: Token[], finder: Pla
     const place = found.find((candidate) => overlaps(token, candidate));
     if (!place && token.senses !== BARE_AFFIX) tokens.push(token);
     if (place && tokens.at(-1)?.end !== place.end) {
-      const weak = place.matches.length === 0 && place.cue !== 'strong';
+      const weak =
+        !listed.includes(place) &&
+        place.matches.length === 0 &&
+        place.cue !== 'strong' &&
+        !words.some((word) => word.isCapitalised && overlaps(word, place));
       tokens.push({ start: place.start, end: place.end, senses: { place: { ...plainSense(), weak } } });
       places.push(mentionOf(place, tokenised));
     }

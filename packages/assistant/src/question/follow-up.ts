@@ -1,4 +1,4 @@
-import type { Matter, Question } from './question';
+import type { Matter, Mention, Question } from './question';
 import type { When } from './time/when';
 
 const isToday = ({ days, daysLater }: When) => !daysLater && (!days || (days.kind === 'ahead' && days.first === 0));
@@ -46,19 +46,20 @@ function matterOf(question: Question, earlier: Question, isFollowUp: boolean): M
   // After "which day is warmest?", "and tomorrow?" asks how warm that day is.
   const wasAboutDays = earlier.byDay || (earlier.ask === 'more' && earlier.places.length < 2);
   const leavesChoosing = wasAboutDays && question.whens.length === 1 && question.whens.every(isOneDay);
-  return isPlain && !leavesChoosing ? earlier : { ...question, subjects: earlier.subjects, force: earlier.force };
+  return isPlain && !leavesChoosing
+    ? earlier
+    : { ...question, subjects: earlier.subjects, quantity: isPlain ? earlier.quantity : undefined };
 }
 
 /** Fills what a question leaves unsaid from the one before it. */
 export function completeFrom(earlier: Question, question: Question, isFollowUp: boolean): Question {
-  const { subjects, ask, isReversed, byDay, force } = matterOf(question, earlier, isFollowUp);
-  const matter = { subjects, ask, isReversed, byDay, force };
+  const { subjects, ask, isReversed, byDay, quantity } = matterOf(question, earlier, isFollowUp);
+  const matter = { subjects, ask, isReversed, byDay, quantity };
   const isElliptical = isFollowUp || question.subjects.length === 0;
-  // A whole new question moves on from a place that could not be found.
+  // A whole new question moves on from a comparison, or from a place that could not be found.
   const movesOn = !isElliptical && question.whens.length > 0;
-  const earlierPlaces = earlier.places.filter(
-    ({ kind }) => !(movesOn && (kind === 'unknown' || earlier.places.length > 1)),
-  );
+  const isSettled = earlier.places.length <= 1 && earlier.places[0]?.kind !== 'unknown';
+  const earlierPlaces: Mention[] = movesOn && !isSettled ? [{ kind: 'here' }] : earlier.places;
   return {
     ...matter,
     whens: timesOf(question, matter, earlier, isElliptical),

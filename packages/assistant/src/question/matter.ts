@@ -1,7 +1,6 @@
-import type { Measures } from '@weather/core';
 import { ACTIVITIES, type Activity, GEAR, type Gear, type Subject } from '@weather/languages/assistant/concepts';
 import { isStrong, type Kind, type Token } from '../text/token';
-import type { Ask, Matter } from './question';
+import type { Ask, Matter, Quantity } from './question';
 
 const MOST_SUBJECTS = 3;
 const STRONGEST_FORCE = 12;
@@ -52,6 +51,7 @@ const COVERS: Partial<Record<Subject, Subject[]>> = {
   surfing: ['wind', 'calm'],
   kite: ['wind', 'calm'],
   cycling: ['wind'],
+  drone: ['wind', 'calm'],
 };
 
 function subjectsOf(tokens: readonly Token[]): Subject[] {
@@ -80,6 +80,7 @@ function subjectsOf(tokens: readonly Token[]): Subject[] {
 /** The first of these that a question holds decides what it wants. */
 const ASKS: [Kind, Ask][] = [
   ['stops', 'stops'],
+  ['byHour', 'byHour'],
   ['best', 'best'],
   ['most', 'most'],
   ['least', 'most'],
@@ -91,27 +92,6 @@ const ASKS: [Kind, Ask][] = [
   ['whichDay', 'when'],
   ['howMuch', 'howMuch'],
 ];
-
-/** The number beside "force" or "Beaufort", which is then no hour. */
-export function forceTokenIn(tokens: readonly Token[]): Token | undefined {
-  const index = tokens.findIndex(({ senses }) => senses.subject?.name === 'beaufort');
-  if (index < 0) return undefined;
-  return [1, -1, 2, -2, -3]
-    .map((offset) => tokens[index + offset])
-    .find(
-      (token) => token?.senses.number && !token.senses.number.weak && token.senses.number.number <= STRONGEST_FORCE,
-    );
-}
-
-/** "more than 20 degrees" sets a figure, and compares no days. */
-function isThreshold(tokens: readonly Token[]): boolean {
-  const comparative = tokens.findIndex(({ senses }) => senses.more ?? senses.less);
-  return tokens.some(({ senses }, index) => {
-    const { unit, timeUnit, clock, am, pm } = tokens[index + 1]?.senses ?? {};
-    const isTime = timeUnit ?? clock ?? am ?? pm ?? tokens[index - 1]?.senses.clock;
-    return isStrong(senses.number) && (unit || (!isTime && index > comparative && index <= comparative + 2));
-  });
-}
 
 /** "The day" as such, as in "le jour le plus chaud", and not three days, this day or the day Monday. */
 function speaksOfADay(tokens: readonly Token[]): boolean {
@@ -127,25 +107,33 @@ function speaksOfADay(tokens: readonly Token[]): boolean {
   return tokens.some(isDay) && !holds(tokens, 'day') && !holds(tokens, 'weekday');
 }
 
-export function matterOf(tokens: readonly Token[]): Matter {
-  const force = forceTokenIn(tokens)?.senses.number?.number;
-  const subjects = subjectsOf(tokens).map((subject) =>
-    subject === 'beaufort' && force === undefined ? 'wind' : subject,
-  );
-  const ask = ASKS.find(([kind]) => holds(tokens, kind))?.[1] ?? 'whether';
-  const byDay = holds(tokens, 'whichDay') || (['best', 'most', 'more'].includes(ask) && speaksOfADay(tokens));
-  const isReversed = holds(tokens, 'least') || holds(tokens, 'less');
-  if (ask !== 'more') return { subjects, ask, isReversed, byDay, force };
-  const comparison = byDay || holds(tokens, 'when') ? 'most' : 'more';
-  return { subjects, ask: isThreshold(tokens) ? 'whether' : comparison, isReversed, byDay, force };
+/** A number may say what it measures by its unit alone: "over 50 km/h", "above 20". */
+function subjectMeasured(tokens: readonly Token[]): Subject {
+  const unit = tokens.find(({ senses }) => senses.unit)?.senses.unit?.name ?? 'degrees';
+  if (unit === 'millimetres' || unit === 'inches') return 'rain';
+  return ['degrees', 'metric', 'imperial'].includes(unit) ? 'temperature' : 'wind';
 }
 
-export function measuresOf(tokens: readonly Token[]): Partial<Measures> {
-  const measures: Partial<Measures> = {};
-  for (const { senses } of tokens) {
-    const unit = senses.unit?.name;
-    if (unit === 'metric' || unit === 'imperial') measures.units = unit;
-    else if (unit && unit !== 'degrees') measures.windUnit = unit;
+export function matterOf(tokens: readonly Token[], quantity: Quantity | undefined): Matter {
+  const said = subjectsOf(tokens);
+  if (quantity) {
+    const measured = said.filter((subject) => subject !== 'weather' && subject !== 'frost');
+    return {
+      subjects: measured.length > 0 ? measured : [subjectMeasured(tokens)],
+      ask: 'whether',
+      isReversed: false,
+      byDay: false,
+      quantity,
+    };
   }
-  return measures;
+  const ask = ASKS.find(([kind]) => holds(tokens, kind))?.[1] ?? 'whether';
+  const byDay = holds(tokens, 'whichDay') || (['best', 'most', 'more', 'when'].includes(ask) && speaksOfADay(tokens));
+  const picksOne = ask === 'more' && (byDay || holds(tokens, 'when'));
+  return {
+    subjects: said,
+    ask: picksOne ? 'most' : ask,
+    isReversed: holds(tokens, 'least') || holds(tokens, 'less'),
+    byDay,
+    quantity,
+  };
 }

@@ -1,4 +1,4 @@
-import type { Measures } from '@weather/core';
+import type { Measures, Units } from '@weather/core';
 import type { Subject } from '@weather/languages/assistant/concepts';
 import type { PlaceMatch } from '../look-ups';
 import type { When } from './time/when';
@@ -6,7 +6,17 @@ import type { When } from './time/when';
 export type Mention = { kind: 'here' } | { kind: 'listed'; matches: PlaceMatch[] } | { kind: 'unknown'; name: string };
 
 /** What is wanted about the subjects. `most` picks an extreme, and `more` sets days or places side by side. */
-export type Ask = 'whether' | 'howMuch' | 'when' | 'stops' | 'best' | 'most' | 'more';
+export type Ask = 'whether' | 'howMuch' | 'when' | 'stops' | 'byHour' | 'best' | 'most' | 'more';
+
+export interface Threshold {
+  kind: 'threshold';
+  value: number;
+  isAbove: boolean;
+}
+
+/** A number that is asked about, in the reader's units: "above 20?", "what is force 5?", "20 °C in Fahrenheit". */
+export type Quantity =
+  Threshold | { kind: 'force'; value: number } | { kind: 'conversion'; value: number; from: Units };
 
 /** What is asked, apart from where and when. */
 export interface Matter {
@@ -16,8 +26,7 @@ export interface Matter {
   isReversed: boolean;
   /** A day is wanted, not an hour. */
   byDay: boolean;
-  /** For "what is force 5?". */
-  force: number | undefined;
+  quantity: Quantity | undefined;
 }
 
 /** A question with nothing of its language left in it. An empty list means that it was not said. */

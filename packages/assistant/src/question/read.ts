@@ -5,21 +5,25 @@ import type { Tokenised } from '../text/detect';
 import { isUnexplained, plainSense, type Token } from '../text/token';
 import { decide, isVetoed, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
-import { forceTokenIn, holds, matterOf, measuresOf } from './matter';
+import { holds, matterOf } from './matter';
+import { measuresOf, takeQuantity } from './quantities';
 import type { Mention, Question } from './question';
 import { Cursor } from './time/cursor';
 import { joinNumbers } from './time/numbers';
 import { readTimes } from './time/read-times';
 
+export type Remark = Courtesy | 'source';
+
 /** One message, read without its conversation. */
 export type Reading = { language: AssistantLanguage } & (
   | { standing: Extract<Standing, 'weather' | 'fragment'>; question: Question; isFollowUp: boolean; isWhole: boolean }
-  | { standing: 'courtesy'; courtesy: Courtesy }
+  | { standing: 'courtesy'; courtesy: Remark }
   | { standing: 'other' }
 );
 
 /** Of several, the one that most needs an answer. */
-const COURTESIES: Courtesy[] = ['help', 'farewell', 'thanks', 'greeting', 'agreement'];
+const COURTESIES: Remark[] = ['source', 'complaint', 'help', 'farewell', 'thanks', 'greeting', 'agreement'];
+const MINUS_SIGN = /[-−]$/;
 /** With no subject, more than this cannot be just a place's name. */
 const MOST_TOKENS_IN_A_NAME = 8;
 
@@ -35,6 +39,18 @@ function withHere(places: Mention[], tokens: readonly Token[]): Mention[] {
   return isOwnPlace ? [...places, { kind: 'here' }] : places;
 }
 
+/** In "from London to Rome" and "not Paris, Rome", Rome is meant. */
+function withoutOrigins(places: Mention[], tokens: readonly Token[]): Mention[] {
+  if (places.length < 2) return places;
+  const isLeftBehind = tokens.flatMap(({ senses }, index) => {
+    const [before, after] = [tokens[index - 1]?.senses, tokens[index + 1]?.senses];
+    const [leading, trailing] = [before?.not ?? before?.from, after?.not ?? after?.from];
+    return senses.place ? [(leading?.leads && (!leading.weak || after?.until)) || trailing?.trails] : [];
+  });
+  const kept = places.filter((_, index) => !isLeftBehind[index]);
+  return kept.length > 0 && !holds(tokens, 'more') ? kept : places;
+}
+
 export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   const { language } = tokenised.vocabulary;
   const { plain } = tokenised.text;
@@ -43,13 +59,15 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
 
   const explained = explainPlaces(tokenised, mended, finder);
   const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));
-  const force = forceTokenIn(tokens);
-  const timeTokens = tokens.map((token) => (token === force ? { ...token, senses: { filler: plainSense() } } : token));
-  const matter = matterOf(tokens);
+  const { typed, origins } = tokenised.text;
+  const { quantity, rest: timeTokens } = takeQuantity(tokens, ({ start }) =>
+    MINUS_SIGN.test(typed.slice(0, origins[start])),
+  );
+  const matter = matterOf(tokens, quantity);
   // "When will it stop raining?" looks on from now.
   const looksAhead = matter.ask === 'when' || matter.ask === 'stops';
   const whens = readTimes(timeTokens, plain, language.lexicon).filter(
-    ({ moment, days }) => !(looksAhead && moment && !days),
+    ({ moment, days }) => !(looksAhead && moment && moment !== 'later' && !days),
   );
   // "Will it get warmer this week?" has nothing to compare with but its own days.
   const isWithinWeek = whens.length === 1 && whens[0]?.days?.kind === 'week' && whens[0].days.week === 0;
@@ -57,12 +75,12 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
     ...matter,
     ask: matter.ask === 'more' && isWithinWeek && explained.places.length < 2 ? 'most' : matter.ask,
     whens,
-    places: withHere(explained.places, tokens),
+    places: withHere(withoutOrigins(explained.places, tokens), tokens),
     measures: measuresOf(tokens),
     wantsReason: holds(tokens, 'why'),
   };
 
-  const standing = decide(tokens, tokenised.text, question);
+  const standing = decide(tokens, plain, question);
   if (standing === 'other') return { language, standing };
   if (standing === 'courtesy') {
     const courtesy = COURTESIES.find((name) => tokens.some(({ senses }) => senses.courtesy?.name === name));

@@ -1,12 +1,11 @@
 import { CHAT_LIMITS, type ChatRequest, matchLang } from '@weather/core';
-import type { Courtesy } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import { seemsForeign, tokenise } from '../text/detect';
 import { normalise } from '../text/normalise';
 import { completeFrom } from './follow-up';
 import type { Question } from './question';
-import { type Reading, read } from './read';
+import { type Reading, type Remark, read } from './read';
 
 export interface WeatherQuestion {
   kind: 'weather';
@@ -19,7 +18,7 @@ export interface WeatherQuestion {
 
 export type Understanding = { language: AssistantLanguage } & (
   | WeatherQuestion
-  | { kind: 'courtesy'; courtesy: Courtesy }
+  | { kind: 'courtesy'; courtesy: Remark }
   | { kind: 'otherTopic' | 'otherLanguage' }
 );
 
@@ -48,7 +47,9 @@ export function understand(
         tokenise(normalise(turn.text.slice(0, CHAT_LIMITS.characters)), languages, language),
         finder,
       );
-      earlier = questionIn(reading, earlier) ?? earlier;
+      const question = questionIn(reading, earlier);
+      // "What is force 5?" is an aside, and the conversation stays where it was.
+      if (question && (question.quantity?.kind ?? 'threshold') === 'threshold') earlier = question;
       language = reading.language;
     } else language = languageOf(turn.lang) ?? language;
   }

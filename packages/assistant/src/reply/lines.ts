@@ -7,42 +7,75 @@ export interface Line {
   fact: Fact;
   /** At the place that it is about. */
   today: LocalDate | undefined;
-  /** The place whose name leads it. */
-  label: Place | undefined;
+  /** The places whose names lead it. */
+  label: Place[];
 }
 
 const isSame = (a: unknown, b: unknown) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
-/** The time that a sentence leaves in the reader's mind. */
-function timeGivenBy(fact: Fact): Figure | undefined {
-  if (fact.say === 'bestTime' && fact.best.as === 'dayAndHours') return fact.best.hours;
-  if ('best' in fact) return fact.best;
-  return 'when' in fact && fact.say !== 'moreThen' ? fact.when : undefined;
+/** "tomorrow at 8 and at 17:30" */
+function bothTimes(a: Figure, b: Figure): Figure {
+  if (isSame(a, b)) return a;
+  if (a.as === 'dayAndHours' && b.as === 'dayAndHours' && isSame(a.day, b.day))
+    return { ...a, hours: bothTimes(a.hours, b.hours) };
+  return { as: 'times', times: [...(a.as === 'times' ? a.times : [a]), b] };
 }
 
-/** Runs passages together, so that no place, time or fact is said twice in a row. */
+/** Facts that differ only in their time become one. A verdict is dropped only if it is the one last given. */
+function withoutRepeats(facts: Fact[]): Fact[] {
+  const kept: Fact[] = [];
+  for (const fact of facts) {
+    const rivals = 'when' in fact ? kept : kept.filter(({ say }) => say === fact.say).slice(-1);
+    const twin = rivals.find((other) => other.say === fact.say && isSame({ ...other, when: 0 }, { ...fact, when: 0 }));
+    const mayMerge = twin && (!('when' in fact) || twin === kept.at(-1) || isSame(twin, fact));
+    if (!mayMerge) kept.push(fact);
+    else if ('when' in twin && 'when' in fact)
+      kept[kept.indexOf(twin)] = { ...twin, when: bothTimes(twin.when, fact.when) };
+  }
+  return kept;
+}
+
+/** One block for each run of passages about a place. Places of which the same is said share one. */
+function blocksOf(passages: Passage[]) {
+  const runs: Passage[] = [];
+  for (const { scene, facts } of passages) {
+    const last = runs.at(-1);
+    if (last && last.scene === scene) last.facts.push(...facts);
+    else runs.push({ scene, facts: [...facts] });
+  }
+  const blocks: { places: Place[]; today: LocalDate | undefined; facts: Fact[] }[] = [];
+  for (const { scene, facts } of runs) {
+    const last = blocks.at(-1);
+    if (scene && last && last.today === scene.calendar.today && isSame(last.facts, facts))
+      last.places.push(scene.place);
+    else blocks.push({ places: scene ? [scene.place] : [], today: scene?.calendar.today, facts });
+  }
+  return blocks;
+}
+
+/** The time that a sentence leaves in the reader's mind. */
+function timeGivenBy(fact: Fact): Figure | undefined {
+  if (fact.say === 'bestTime') return fact.when.as === 'dayAndHours' ? fact.when.hours : fact.when;
+  return 'when' in fact ? fact.when : undefined;
+}
+
+/** Runs passages together, so that no place, time or fact is said twice. */
 export function linesOf(
   passages: Passage[],
   { namesPlaces, dropsTimes }: { namesPlaces: boolean; dropsTimes: boolean },
 ): Line[] {
-  const lines: Line[] = [];
-  let place: Place | undefined;
-  let said: Fact[] = [];
-  for (const { scene, facts } of passages) {
-    for (const fact of facts) {
-      const isNewPlace = scene !== undefined && scene.place !== place;
-      if (isNewPlace) [place, said] = [scene.place, []];
-      const hasTime = 'when' in fact && fact.say !== 'missing';
-      if (hasTime && said.some((earlier) => earlier.say === fact.say && isSame(earlier, fact))) continue;
-
-      const repeatsTime = dropsTimes && hasTime && isSame(fact.when, said.map(timeGivenBy).filter(Boolean).at(-1));
-      lines.push({
+  return blocksOf(passages).flatMap(({ places, today, facts }) => {
+    let given: Figure | undefined;
+    return withoutRepeats(facts).map((fact, index) => {
+      const repeatsTime =
+        dropsTimes && 'when' in fact && fact.say !== 'missing' && !('other' in fact) && isSame(fact.when, given);
+      given = timeGivenBy(fact) ?? given;
+      const isLabelled = namesPlaces && index === 0 && fact.say !== 'comparePlaces';
+      return {
         fact: repeatsTime ? { ...fact, when: { as: 'sameTime' } } : fact,
-        today: scene?.calendar.today,
-        label: namesPlaces && isNewPlace ? place : undefined,
-      });
-      said.push(fact);
-    }
-  }
-  return lines;
+        today,
+        label: isLabelled ? places : [],
+      };
+    });
+  });
 }

@@ -1,15 +1,18 @@
-import { beaufortRange, type ChatChart, type ChatReply, type LocalDate, type Units } from '@weather/core';
+import type { ChatChart, ChatReply, LocalDate, Measures } from '@weather/core';
+import { answerActivity } from '../facts/activities';
 import { answerAbout } from '../facts/answer';
-import { compare, isComparable, type Side } from '../facts/choosing';
-import { type Fact, figure, note } from '../facts/fact';
-import type { Scene } from '../facts/scene';
+import { compare } from '../facts/choosing';
+import { type Fact, present } from '../facts/fact';
+import { conditionsFact } from '../facts/overview';
+import { sourceFact } from '../facts/reference';
+import { isComparable } from '../facts/scales';
+import type { Scene, Side } from '../facts/scene';
+import { answerThreshold } from '../facts/thresholds';
 import { warningFact, warningsDuring } from '../facts/warnings';
 import { isActivity } from '../question/matter';
 import type { Question } from '../question/question';
-import type { When } from '../question/time/when';
 import type { WeatherQuestion } from '../question/understand';
-import { timesToCompare, usualTime } from '../spans/defaults';
-import { resolve } from '../spans/resolve';
+import { sidesOf } from './sides';
 
 /** What is said about one place, or about none in particular. */
 export interface Passage {
@@ -24,52 +27,16 @@ export interface Plan {
   sides?: Side[];
   chart?: ChatChart;
 }
+type Body = Pick<Plan, 'passages' | 'chart'>;
 
 const SENTENCES = 3;
 const MOST_ANSWERS = 6;
 const NO_DATA_NOTES = ['lacking', 'warningsNotCovered', 'warningsUnavailable', 'airUnavailable', 'pollenNotCovered'];
+const VERDICTS: Fact['say'][] = ['gear', 'clothes', 'activity', 'goodHours', 'note'];
 
-const lacksData = (fact: Fact) => fact.say === 'missing' || (fact.say === 'note' && NO_DATA_NOTES.includes(fact.note));
+const lacksData = (fact: Fact | undefined) =>
+  fact?.say === 'missing' || (fact?.say === 'note' && NO_DATA_NOTES.includes(fact.note));
 const lastDate = ({ calendar }: Scene) => ({ as: 'date', date: calendar.days.at(-1)?.date as LocalDate }) as const;
-const comparedSubject = ({ ask, subjects }: Question) =>
-  ask === 'more' || ask === 'most' || ask === 'best' ? subjects.find(isComparable) : undefined;
-
-export function beaufortPlan(force: number): Plan {
-  const { fromKmh, toKmh } = beaufortRange(force);
-  const fact: Fact = {
-    say: 'beaufort',
-    force: figure('whole', force),
-    name: figure('beaufortName', force),
-    from: figure('speed', fromKmh),
-    to: figure('speed', toKmh === 0 ? 1 : toKmh),
-  };
-  return { kind: 'answer', passages: [{ facts: [fact] }] };
-}
-
-/** Each asked span at each place, and whether the forecast falls short of any. */
-function sidesOf({ question, isTimeAssumed }: WeatherQuestion, scenes: Scene[]) {
-  const spansAt = (scene: Scene, whens: When[]) => {
-    const comparesTimes = question.ask === 'more' && scenes.length === 1 && comparedSubject(question);
-    const asked = whens.length > 0 ? whens : [usualTime(question, scene.calendar)];
-    return (comparesTimes ? timesToCompare(whens) : asked).map((when) => resolve(when, scene.calendar));
-  };
-  const sides: Side[] = [];
-  let fallsShort = false;
-  for (const scene of scenes) {
-    let spans = spansAt(scene, question.whens);
-    if (isTimeAssumed && !spans[0]) spans = spansAt(scene, []);
-    fallsShort ||= question.whens.length > 0 && spans.some((span) => !span || span.isClipped);
-    // Half a comparison answers nothing.
-    if (question.ask === 'more' && spans.includes(undefined)) continue;
-    for (const span of spans) {
-      const isRepeat = sides.some(
-        (side) => side.scene === scene && side.span.from === span?.from && side.span.to === span.to,
-      );
-      if (span && !isRepeat) sides.push({ span, scene });
-    }
-  }
-  return { sides, fallsShort };
-}
 
 /** The gravest official warning over the asked times, for each place. */
 function warningPassages(sides: Side[], scenes: Scene[]): Passage[] {
@@ -79,24 +46,28 @@ function warningPassages(sides: Side[], scenes: Scene[]): Passage[] {
   });
 }
 
-function comparison(question: Question, sides: Side[], units: Units): Pick<Plan, 'passages'> | undefined {
-  const subject = comparedSubject(question);
-  if (!subject || sides.length < 2 || (question.ask !== 'more' && sides.some(({ span }) => span.days)))
-    return undefined;
-  const { verdict, factOf } = compare(subject, question.isReversed, sides, units);
-  const factsOf = (side: Side) =>
-    isActivity(subject)
-      ? answerAbout(subject, side.span, side.scene, { ...question, ask: 'whether' }).facts.slice(0, 1)
-      : factOf(side);
-  return { passages: [{ facts: verdict }, ...sides.map((side) => ({ scene: side.scene, facts: factsOf(side) }))] };
+function comparison({ ask, subjects, isReversed }: Question, sides: Side[], { units }: Measures): Body | undefined {
+  const subject = subjects.find(isComparable);
+  const picksASide = ask === 'more' || ((ask === 'most' || ask === 'best') && !sides.some(({ span }) => span.days));
+  const outcome = subject && picksASide && sides.length > 1 && compare(subject, isReversed, sides, units);
+  if (!outcome) return undefined;
+  const { span, scene } = outcome.winner;
+  // The better of two bad times is not recommended: each then gets its own verdict.
+  const [verdict] = isActivity(subject) ? answerActivity(subject, span, scene).facts : [];
+  return verdict?.say === 'activity' && verdict.rating === 'poor'
+    ? undefined
+    : { passages: [{ scene: sides[0]?.scene, facts: [outcome.fact] }] };
 }
 
-/** Every subject for every side. One that stands alone may fill the room that is left with its extras. */
-function answers(question: Question, sides: Side[], room: number): Pick<Plan, 'passages' | 'chart'> {
-  const asked = sides
-    .flatMap((side) => question.subjects.map((subject) => ({ ...side, subject })))
-    .slice(0, MOST_ANSWERS);
-  const given = asked.map(({ subject, span, scene }) => ({ scene, ...answerAbout(subject, span, scene, question) }));
+/** Every subject for every side, warnings first. One that stands alone fills the room that is left with its extras. */
+function answers(question: Question, sides: Side[], measures: Measures, room: number): Body {
+  const { quantity } = question;
+  const subjects = [...question.subjects].sort((a, b) => Number(b === 'warnings') - Number(a === 'warnings'));
+  const asked = sides.flatMap((side) => subjects.map((subject) => ({ ...side, subject }))).slice(0, MOST_ANSWERS);
+  const given = asked.map(({ subject, span, scene }) => {
+    const byLimit = quantity?.kind === 'threshold' ? answerThreshold(subject, quantity, span, measures) : undefined;
+    return { scene, ...(byLimit ?? answerAbout(subject, span, scene, question)) };
+  });
   const passages = given.map(({ scene, facts, extras = [] }) => {
     const spare = given.length === 1 ? Math.max(0, room - facts.length) : 0;
     return { scene, facts: [...facts, ...extras.slice(0, spare)] };
@@ -104,31 +75,34 @@ function answers(question: Question, sides: Side[], room: number): Pick<Plan, 'p
   return { passages, chart: given.length === 1 ? given[0]?.chart : undefined };
 }
 
-const VERDICTS: Fact['say'][] = ['gear', 'clothes'];
+/** "Why?" gets the figures behind the verdict, the weather around them, and where they come from. */
+function reasonsFor({ passages }: Body, { span, scene }: Side): Passage[] {
+  const reasons = passages.map((passage) => ({
+    ...passage,
+    facts: passage.facts.filter(({ say }) => !VERDICTS.includes(say)),
+  }));
+  const [only, ...others] = reasons.flatMap(({ facts }) => facts);
+  const addsWeather = others.length === 0 && !span.days && !(only && ('temperature' in only || 'force' in only));
+  return [
+    ...reasons,
+    { scene, facts: present(addsWeather && conditionsFact(span, only?.say === 'fall'), sourceFact(scene.calendar)) },
+  ];
+}
 
 /** Decides what to say, from the question and what is known of its places. */
-export function plan(asked: WeatherQuestion, scenes: [Scene, ...Scene[]], units: Units): Plan {
+export function plan(asked: WeatherQuestion, scenes: [Scene, ...Scene[]], measures: Measures): Plan {
   const { question } = asked;
   const [scene] = scenes;
   const { sides, fallsShort } = sidesOf(asked, scenes);
-  if (sides.length === 0)
+  const [side] = sides;
+  if (!side)
     return { kind: 'out_of_range', passages: [{ scene, facts: [{ say: 'outOfRange', last: lastDate(scene) }] }] };
 
   const warnings = question.subjects.includes('warnings') ? [] : warningPassages(sides, scenes);
   const closing: Passage[] = fallsShort ? [{ facts: [{ say: 'partly', last: lastDate(scene) }] }] : [];
-  const warningsFirst = {
-    ...question,
-    subjects: [...question.subjects].sort((a, b) => Number(b === 'warnings') - Number(a === 'warnings')),
-  };
-  const body =
-    comparison(question, sides, units) ??
-    answers(warningsFirst, sides, SENTENCES - warnings.length - closing.length - Number(question.wantsReason));
-  const kind = body.passages.every(({ facts }) => facts[0] === undefined || lacksData(facts[0])) ? 'no_data' : 'answer';
-
-  const reasons = body.passages.map((passage) => ({
-    ...passage,
-    facts: passage.facts.filter(({ say }) => !VERDICTS.includes(say)),
-  }));
-  const said = question.wantsReason && kind === 'answer' ? [{ facts: [note('because')] }, ...reasons] : body.passages;
+  const room = SENTENCES - warnings.length - closing.length - Number(question.wantsReason);
+  const body = comparison(question, sides, measures) ?? answers(question, sides, measures, room);
+  const kind = body.passages.every(({ facts }) => lacksData(facts[0])) ? 'no_data' : 'answer';
+  const said = question.wantsReason && kind === 'answer' ? reasonsFor(body, side) : body.passages;
   return { ...body, kind, sides, passages: [...warnings, ...said, ...closing] };
 }

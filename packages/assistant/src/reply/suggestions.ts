@@ -10,9 +10,9 @@ import {
 import type { Subject } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Suggestions } from '@weather/languages/assistant/replies';
-import type { Side } from '../facts/choosing';
 import { present } from '../facts/fact';
 import { needFor } from '../facts/gear';
+import type { Side } from '../facts/scene';
 import type { Question } from '../question/question';
 import { dayAhead } from '../question/time/when';
 import { calendarOf } from '../spans/calendar';

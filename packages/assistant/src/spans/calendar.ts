@@ -18,6 +18,7 @@ import {
 export interface Calendar {
   now: number;
   fetchedAt: number;
+  source: string | undefined;
   today: LocalDate;
   /** The days that the screen shows. */
   days: Day[];
@@ -46,6 +47,7 @@ export function calendarOf(forecast: ForecastSnapshot, now: number, countryCode?
   return {
     now,
     fetchedAt: Date.parse(forecast.fetchedAt),
+    source: forecast.credit?.name,
     today,
     days,
     hourly,

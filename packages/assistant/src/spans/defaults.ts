@@ -36,11 +36,11 @@ const USUAL_TIMES: Partial<Record<Subject, When>> = {
 };
 
 /** The time that a question means when it names none. */
-export function usualTime({ subjects: [subject = 'weather'], ask, byDay }: Matter, calendar: Calendar): When {
+export function usualTime({ subjects: [subject = 'weather'], ask, byDay, quantity }: Matter, calendar: Calendar): When {
   if (subject === 'sunrise') return Date.parse(calendar.days[0]?.sunrise ?? '') < calendar.now ? TOMORROW : TODAY;
   const usual = USUAL_TIMES[subject];
   const searches = ask === 'when' || ask === 'stops' || ask === 'best' || ask === 'most';
-  if (byDay || (searches && usual !== TODAY)) return THIS_WEEK;
+  if (byDay || quantity || (searches && usual !== TODAY)) return THIS_WEEK;
   if (usual) return usual;
   if (hourOf(localTimeAt(calendar, calendar.now)) < LATE_HOUR) return TODAY;
   return isActivity(subject) || ['sun', 'uv', 'sunscreen', 'sunglasses', 'pollen'].includes(subject)

@@ -5,7 +5,7 @@ import type { Ask, Period, TimeLink, TimeUnit, WeatherWords } from '@weather/lan
 interface Names {
   subject: Subject;
   unit: keyof WeatherWords['units'];
-  courtesy: Courtesy;
+  courtesy: Courtesy | 'source';
   part: DayPart;
   timeUnit: TimeUnit;
   period: Period;

@@ -18,10 +18,12 @@ export function compose(lines: Line[], audience: Audience, active: Place) {
   const { join } = audience.language.replies;
   const home = createVoice(audience);
   const sentences = lines.map(({ fact, today = audience.today, label }) => {
-    const { say, name } = today === audience.today ? home : createVoice({ ...audience, today });
-    if (!label) return say(fact);
-    const area = areaOf(label, active);
-    return join.label(area ? join.place(name(label.name), name(area)) : name(label.name), say(fact));
+    const { say, name, list } = today === audience.today ? home : createVoice({ ...audience, today });
+    const places = label.map((place) => {
+      const area = areaOf(place, active);
+      return area && label.length === 1 ? join.place(name(place.name), name(area)) : name(place.name);
+    });
+    return places.length > 0 ? join.label(list(places), say(fact)) : say(fact);
   });
   const verdict = lines.findIndex(({ fact }) => fact.say !== 'warning');
   return { text: sentences.join(join.space), lead: sentences.slice(0, Math.max(0, verdict) + 1).join(join.space) };

@@ -43,17 +43,20 @@ const name = each('beaufortName', [...Array(13).keys()]);
 const proper = [{ as: 'names', names: ['§'] }];
 const last = [{ as: 'date', date: TODAY }];
 const kinds = WARNING_KINDS.map((kind) => ({ as: 'warningKinds', kinds: [kind] }));
-const event = words('thunder gale fog frost ice');
+const event = words('storm thunder gale fog frost ice');
 const feel = words('freezing cold cool mild warm hot');
 const quality = words('warm cold wet dry windy calm sunny cloudy fine');
+const breeze = words('calm light moderate strong gale');
+const figure = [temperature[0], amount[0], { as: 'brief', code: 0, isDay: true, celsius: 21 }];
 const gap = optional([{ as: 'gap', from: 3, to: 8 }]);
 
 const VALUES = {
-  now: { sky, temperature, feelsLike: optional(temperature) },
-  overview: { when, sky, temperature },
+  now: { sky, temperature, feelsLike: optional(temperature), breeze, force: whole },
+  conditions: { when, sky: optional(sky), isDry: either, temperature, breeze, force: whole },
   days: { when, highs: temperature, low: temperature },
   temperature: { when, isNow: either, feel, temperature, feelsLike: optional(temperature) },
   high: { when, temperature },
+  highLow: { when, high: temperature, low: temperature },
   low: { when, temperature },
   feelsLike: { when, isNow: either, feelsLike: temperature, temperature },
   fall: {
@@ -68,8 +71,8 @@ const VALUES = {
   fallDays: { what: fall, when, likely: days, possible: optional(days) },
   fallNow: { what: fall, isFalling: either },
   amount: { what: fall, when, amount },
-  starts: { what: fall, isLikely: either, when },
-  stops: { what: fall, when },
+  starts: { what: fall, isLikely: either, when, stops: optional(when.slice(-1)) },
+  stops: { what: fall, when, starts: optional(when.slice(-1)) },
   continues: { what: fall, when },
   event: { what: event, when, mainly: optional(hours) },
   noEvent: { what: event, when },
@@ -82,6 +85,13 @@ const VALUES = {
     speed,
     direction: optional(each('windFrom', [0, 45, 270])),
     gusts: optional(speed),
+  },
+  clears: { isClearing: either, when },
+  daysThatAre: { kind: words('sunny dry warm'), isFound: either, when },
+  threshold: { isAbove: either, isMet: either, limit: speed, when, figure },
+  conversion: {
+    from: [{ as: 'scaled', celsius: 20, units: 'metric' }],
+    to: [{ as: 'scaled', celsius: 20, units: 'imperial' }],
   },
   windDrops: { when, force: whole },
   gusts: { when, speed },
@@ -109,17 +119,18 @@ const VALUES = {
   clothes: { feel },
   activity: {
     activity: ACTIVITIES,
-    when,
     rating: words('fair poor'),
-    obstacle: words('warning thunder ice wind wet fog heat cold calm cloud dark light'),
+    obstacle: optional(words('warning thunder ice fog heat cold calm cloud dark light')),
   },
-  bestTime: { activity: ACTIVITIES, when, best: hours },
-  extreme: { quality, when, best: days },
-  moreThen: { quality, when, gap },
-  moreThere: { quality, place: proper, gap },
+  goodHours: { activity: ACTIVITIES, hours },
+  bestTime: { activity: ACTIVITIES, when },
+  extreme: { quality, when, best: days, figure },
+  compareTimes: { quality, when, gap, figure, other: days, otherFigure: figure },
+  comparePlaces: { quality, when, gap, figure, place: proper, other: proper, otherFigure: figure },
+  source: { name: optional(proper), updated: when.slice(-1) },
   note: {
     note: words(
-      'greeting thanks farewell agreement help declined lacking because same overLand noSnowDepth warningsNotCovered pollenNotCovered warningsUnavailable airUnavailable forecastUnavailable placeOffline dry',
+      'greeting thanks farewell agreement help declined lacking complaint someSun noSun overLand noSnowDepth warningsNotCovered pollenNotCovered warningsUnavailable airUnavailable forecastUnavailable placeOffline dry',
     ),
   },
   outOfRange: { last },
@@ -154,7 +165,13 @@ function factsOf(say, values) {
 
 const FACTS = [
   ...Object.entries(VALUES).flatMap(([say, values]) => factsOf(say, values)),
-  ...ACTIVITIES.map((activity) => ({ say: 'activity', activity, when: when[0], rating: 'good' })),
+  ...ACTIVITIES.map((activity) => ({ say: 'activity', activity, rating: 'good' })),
+  ...['compareTimes', 'comparePlaces'].map((say) => ({
+    ...factsOf(say, VALUES[say])[0],
+    quality: undefined,
+    gap: undefined,
+  })),
+  ...['now', 'conditions'].map((say) => ({ ...factsOf(say, VALUES[say])[0], breeze: undefined, force: undefined })),
 ];
 const AUDIENCES = [
   { medium: 'written', measures: completeMeasures({}) },

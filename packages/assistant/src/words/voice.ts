@@ -61,6 +61,8 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
         return format.count(figure.count, time[figure.as]);
       case 'days':
         return list(figure.dates.map(day));
+      case 'times':
+        return list(figure.times.map(word));
       case 'dayRange':
         return time.dayRange(weekdayOf(figure.first), weekdayOf(figure.last), terms.weekdays);
       case 'part':
@@ -90,6 +92,14 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
         return terms.uvBands[uvBandOf(figure.value)];
       case 'sky':
         return format.condition(figure.code, figure.isDay);
+      case 'brief':
+        return join.brief(format.condition(figure.code, figure.isDay), degrees(figure.celsius));
+      case 'scaled':
+        return createFormatter(terms, { ...measures, units: figure.units }, medium).temperatureWithScale(
+          figure.celsius,
+        );
+      case 'force':
+        return `${figure.value}${join.space}${terms.beaufortUnit}`;
       case 'airBand':
         return terms.airBands[figure.scale][figure.band];
       case 'pollen':
@@ -113,5 +123,5 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
     return capitalised(tidied(sentences[sentence](worded as never)));
   }
 
-  return { format, word, say, name };
+  return { format, word, say, name, list };
 }

@@ -1,4 +1,4 @@
-import { type ChatReply, type ChatRequest, completeMeasures } from '@weather/core';
+import { type ChatReply, type ChatRequest, completeMeasures, todayAt } from '@weather/core';
 import type { Understanding } from '../question/understand';
 import { linesOf } from '../reply/lines';
 import type { Plan } from '../reply/plan';
@@ -9,6 +9,7 @@ export function wordReply(
   understood: Understanding,
   { kind, passages, sides = [], chart }: Plan,
   request: ChatRequest,
+  now: number,
 ): ChatReply {
   const { language } = understood;
   const asked = understood.kind === 'weather' ? understood : undefined;
@@ -17,7 +18,7 @@ export function wordReply(
   const audience = {
     language,
     measures: { ...completeMeasures(request), ...wanted },
-    today: scene?.calendar.today,
+    today: scene?.calendar.today ?? todayAt(request.forecast.hourly, now),
     namesScale: wanted.units !== undefined,
   };
   // A word that we could not explain may have been a place, so the reply then says which one it is about.

@@ -34,7 +34,7 @@ export type Topic =
   | 'warnings'
   // The scale itself: "what is force 5?"
   | 'beaufort'
-  // Weather that we do not have: tides, waves, radar, pressure, the moon's phase, snow depth.
+  // Weather that we do not have: tides, waves, radar, pressure, the moon's phase, snow depth, what is normal, records.
   | 'lacking';
 
 export const GEAR = [
@@ -47,6 +47,7 @@ export const GEAR = [
   'sunglasses',
   'watering',
   'windscreen',
+  'windows',
 ] as const;
 /** Things to take or do. `gloves` stands for all winter wear, and `shorts` for all summer wear. */
 export type Gear = (typeof GEAR)[number];
@@ -56,6 +57,7 @@ export const ACTIVITIES = [
   'walking',
   'running',
   'cycling',
+  'motorbike',
   'hiking',
   'sport',
   'picnic',
@@ -69,12 +71,12 @@ export const ACTIVITIES = [
   'fishing',
   'skiing',
   'kite',
+  'drone',
   'stargazing',
   'driving',
   'gardening',
   'laundry',
   'carWash',
-  'airing',
 ] as const;
 /** `watersports` wants still air (kayak, paddleboard, boat), and `surfing` wind. `gardening` is any work outside. */
 export type Activity = (typeof ACTIVITIES)[number];
@@ -82,15 +84,17 @@ export type Activity = (typeof ACTIVITIES)[number];
 /** 0–6, 6–12, 11–14, 12–18, 18–23, 18 until 6 the next morning, and 6–18. */
 export type DayPart = 'earlyHours' | 'morning' | 'midday' | 'afternoon' | 'evening' | 'night' | 'daytime';
 
-export type Courtesy = 'greeting' | 'thanks' | 'farewell' | 'agreement' | 'help';
+export type Courtesy = 'greeting' | 'thanks' | 'farewell' | 'agreement' | 'complaint' | 'help';
 
 export type Fall = 'rain' | 'snow';
-export type WeatherEvent = 'thunder' | 'gale' | 'fog' | 'frost' | 'ice';
+export type WeatherEvent = 'storm' | 'thunder' | 'gale' | 'fog' | 'frost' | 'ice';
+/** Forces 0–1, 2–3, 4–5, 6–7, and 8 or more. */
+export type Breeze = 'calm' | 'light' | 'moderate' | 'strong' | 'gale';
+export type KindOfDay = 'sunny' | 'dry' | 'warm';
 export type Feel = 'freezing' | 'cold' | 'cool' | 'mild' | 'warm' | 'hot';
 
 /** What days and places are compared by. `fine` is better weather all round. */
 export type Quality = 'warm' | 'cold' | 'wet' | 'dry' | 'windy' | 'calm' | 'sunny' | 'cloudy' | 'fine';
 
-/** What stands in an activity's way. `warning` is an official one; `calm` is too little wind. */
-export type Obstacle =
-  'warning' | 'thunder' | 'ice' | 'wind' | 'wet' | 'fog' | 'heat' | 'cold' | 'calm' | 'cloud' | 'dark' | 'light';
+/** What stands in an activity's way, beyond rain and wind. `warning` is an official one; `calm` is too little wind. */
+export type Obstacle = 'warning' | 'thunder' | 'ice' | 'fog' | 'heat' | 'cold' | 'calm' | 'cloud' | 'dark' | 'light';

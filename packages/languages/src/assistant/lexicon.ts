@@ -27,16 +27,20 @@ export interface WeatherWords {
   /** Always weak: they also need a time, `asks.suitable`, `asks.best` or a topic. */
   activities: Record<Activity, Words>;
   asks: Record<Ask, Words>;
-  /** "in Fahrenheit", "in knots". `degrees` marks a number as neither a time nor a date. */
-  units: Record<Units | WindUnit | 'degrees', Words>;
+  /** "in Fahrenheit", "in knots". `millimetres` takes centimetres too. */
+  units: Record<Units | WindUnit | 'degrees' | 'millimetres' | 'inches', Words>;
 }
 
 export type Ask =
   // "when", "what time"
   | 'when'
   | 'whichDay'
+  // Also "coming", "on the way": with no time, the whole week is searched.
   | 'starts'
+  // Also "how long", "die down". "Clear up" is this and `topics.cloud`.
   | 'stops'
+  // "hourly", "hour by hour"
+  | 'byHour'
   | 'howMuch'
   // "best", "nicest"
   | 'best'
@@ -48,6 +52,10 @@ export type Ask =
   | 'less'
   // "than", "compared with"
   | 'than'
+  // Beside a number: "above", "<or more"; "under"; "minus", "<below zero".
+  | 'above'
+  | 'below'
+  | 'minus'
   // "can I", "good for", "safe to"
   | 'suitable'
   // "outside": it bears out a weak word.
@@ -130,6 +138,8 @@ export type TimeLink =
   | 'minutesTo'
   // Makes a number a day of the month: "el", "<th".
   | 'date'
+  // Rules out the time or place beside it: "not" today, "instead of" Rome.
+  | 'not'
   // "was", "did".
   | 'pastTense';
 
@@ -152,12 +162,13 @@ export interface OtherWords {
   placeCues: Words;
   /** How to undo a name's inflection, at its end (`-е>а`, `-owie>ów`, `-ya>`) or its start (`d->`, `لل->ال`). */
   placeForms: Words;
-  /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. */
+  /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. With none, an area that no town can speak for: `alps>`. */
   placeNicknames: Words;
   /** "here", "home", "my area": back to the active place. */
   here: Words;
 
-  courtesies: Record<Courtesy, Words>;
+  /** `complaint` is "you're wrong" or an insult. `source` asks where the forecast comes from, or how good it is. */
+  courtesies: Record<Courtesy | 'source', Words>;
   /** Other domains' words. A strong one ("play") always declines; a weak one ("meeting?") unless a topic is strong. */
   offTopic: Words;
   /**

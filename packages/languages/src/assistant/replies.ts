@@ -1,5 +1,17 @@
 import type { Phrases, Plural, Weekday } from '@weather/core';
-import type { Activity, Courtesy, DayPart, Fall, Feel, Gear, Obstacle, Quality, WeatherEvent } from './concepts';
+import type {
+  Activity,
+  Breeze,
+  Courtesy,
+  DayPart,
+  Fall,
+  Feel,
+  Gear,
+  KindOfDay,
+  Obstacle,
+  Quality,
+  WeatherEvent,
+} from './concepts';
 
 /**
  * One whole sentence. Its strings come formatted, for the eye or for the ear, and its first letter is capitalised
@@ -46,6 +58,8 @@ export interface Joiners {
   list(items: string[]): string;
   /** "10° to 15°". It stands wherever one temperature can. */
   range(from: string, to: string): string;
+  /** A day in two words, for use as a figure inside a sentence: "sunny and 21°". */
+  brief(sky: string, temperature: string): string;
   /** "grass (high)" */
   aside(text: string, remark: string): string;
   /** Leads a reply with a place, so that its name is never inflected: "Madrid: …". */
@@ -56,13 +70,22 @@ export interface Joiners {
 
 /** `isNow` asks for the present tense. `isPeak` says that the figure is the highest of several hours. */
 export interface ForecastSentences {
-  now: Sentence<{ sky: string; temperature: string; feelsLike?: string }>;
-  /** `sky` may be an adjective ("Cloudy") or a noun ("Showers"). */
-  overview: Sentence<{ when: string; sky: string; temperature: string }>;
+  /** `sky` may be an adjective ("Cloudy") or a noun ("Showers"). `breeze` and `force` come together. */
+  now: Sentence<{ sky: string; temperature: string; feelsLike?: string; breeze?: Breeze; force?: string }>;
+  /** "Sunny and dry on Friday, 10° to 21°, with a light breeze (force 2)." After a sentence on rain it has no `sky`. */
+  conditions: Sentence<{
+    when: string;
+    sky?: string;
+    isDry: boolean;
+    temperature: string;
+    breeze?: Breeze;
+    force?: string;
+  }>;
   /** Several days: the range of their highs, and the lowest low. */
   days: Sentence<{ when: string; highs: string; low: string }>;
   temperature: Sentence<{ when: string; isNow: boolean; feel: Feel; temperature: string; feelsLike?: string }>;
   high: Sentence<{ when: string; temperature: string }>;
+  highLow: Sentence<{ when: string; high: string; low: string }>;
   low: Sentence<{ when: string; temperature: string }>;
   feelsLike: Sentence<{ when: string; isNow: boolean; feelsLike: string; temperature: string }>;
   /** Likely, or else possible. */
@@ -73,14 +96,21 @@ export interface ForecastSentences {
   fallDays: Sentence<{ what: Fall; when: string; likely?: string; possible?: string }>;
   fallNow: Sentence<{ what: Fall; isFalling: boolean }>;
   amount: Sentence<{ what: Fall; when: string; amount: string }>;
-  starts: Sentence<{ what: Fall; isLikely: boolean; when: string }>;
-  stops: Sentence<{ what: Fall; when: string }>;
+  /** `stops` and `starts` are the spell's other end, as an adverbial. */
+  starts: Sentence<{ what: Fall; isLikely: boolean; when: string; stops?: string }>;
+  stops: Sentence<{ what: Fall; when: string; starts?: string }>;
   continues: Sentence<{ what: Fall; when: string }>;
   /** `mainly` is the hours, or the days, that it is expected in. */
   event: Sentence<{ what: WeatherEvent; when: string; mainly?: string }>;
   noEvent: Sentence<{ what: WeatherEvent; when: string }>;
   /** `cover` is the share of cloud, and `hours` the clearest spell. */
   sky: Sentence<{ when: string; sky: string; cover?: string; hours?: string }>;
+  /** The sky clears at `when`, or does not clear during it. */
+  clears: Sentence<{ isClearing: boolean; when: string }>;
+  /** It is so at `when`, or no such day falls within it. */
+  daysThatAre: Sentence<{ kind: KindOfDay; isFound: boolean; when: string }>;
+  /** For any measure: whether it goes above or below `limit`. `figure` is the furthest that it goes that way. */
+  threshold: Sentence<{ isAbove: boolean; isMet: boolean; limit: string; when: string; figure: string }>;
   /** `name` is the Beaufort name, and `direction` one of `Terms.windFrom`. */
   wind: Sentence<{
     when: string;
@@ -105,6 +135,8 @@ export interface ForecastSentences {
   pollen: Sentence<{ when: string; levels?: string }>;
   /** Force 12 has no `to`. */
   beaufort: Sentence<{ force: string; name: string; from: string; to?: string }>;
+  /** "20°C is 68°F." */
+  conversion: Sentence<{ from: string; to: string }>;
   /** `kind` is "Heat warning"; `starts` and `ends` are adverbials. Without `starts` it is in force. */
   warning: Sentence<{ kind: string; issuer: string; starts?: string; ends?: string }>;
   noWarnings: Sentence<{ when: string }>;
@@ -113,18 +145,29 @@ export interface ForecastSentences {
 }
 
 export interface AdviceSentences {
-  /** `need` is whether to take or do it; for `windscreen`, whether it will ice over. */
+  /** `need` is whether to take or do it; for `windscreen`, whether it ices over; for `windows`, whether to close them. */
   gear: Sentence<{ what: Gear; need: 'yes' | 'maybe' | 'no' }>;
   clothes: Sentence<{ feel: Feel }>;
-  /** All but `good` come with an obstacle. */
-  activity: Sentence<{ activity: Activity; when: string; rating: 'good' | 'fair' | 'poor'; obstacle?: Obstacle }>;
-  /** `best` is the adverbial for the time chosen within `when`. */
-  bestTime: Sentence<{ activity: Activity; when: string; best: string }>;
-  /** "This weekend it will be warmest on Sunday." */
-  extreme: Sentence<{ quality: Quality; when: string; best: string }>;
-  /** The winner of a comparison: "It will be 5° warmer tomorrow." Each side's figures follow. */
-  moreThen: Sentence<{ quality: Quality; when: string; gap?: string }>;
-  moreThere: Sentence<{ quality: Quality; place: string; gap?: string }>;
+  /** A short verdict. The next sentence gives the time and the figures, and tells of any rain or wind. */
+  activity: Sentence<{ activity: Activity; rating: 'good' | 'fair' | 'poor'; obstacle?: Obstacle }>;
+  /** The verdict on a day that is good only in part. */
+  goodHours: Sentence<{ activity: Activity; hours: string }>;
+  bestTime: Sentence<{ activity: Activity; when: string }>;
+  /** `best` is the time chosen within `when`: "This weekend it will be warmest on Sunday: 23°." */
+  extreme: Sentence<{ quality: Quality; when: string; best: string; figure: string }>;
+  /** "It's 4° colder tomorrow: 15°, against 19° today." `other` is an adverbial. With no `quality`, they hardly differ. */
+  compareTimes: Sentence<Comparison>;
+  /** The same for `place` and `other`, whose names must not need inflecting. */
+  comparePlaces: Sentence<Comparison & { place: string }>;
+}
+
+export interface Comparison {
+  quality?: Quality;
+  gap?: string;
+  when: string;
+  figure: string;
+  other: string;
+  otherFigure: string;
 }
 
 export type Note =
@@ -132,10 +175,11 @@ export type Note =
   | 'declined'
   // Weather that we do not have, such as tides.
   | 'lacking'
-  // Leads the answer to "why?".
-  | 'because'
-  // The sides of a comparison hardly differ.
-  | 'same'
+  // Follows `source`: a forecast is surest for the first few days.
+  | 'accuracy'
+  // Short verdicts on "is it sunny?".
+  | 'someSun'
+  | 'noSun'
   // We know the wind over land, and no waves.
   | 'overLand'
   | 'noSnowDepth'
@@ -160,6 +204,8 @@ export interface ConversationSentences {
   /** The forecast lacks the figure that was asked for. */
   missing: Sentence<{ when: string }>;
   unknownPlace: Sentence<{ name: string }>;
+  /** Ends the answer to "why?", and answers "how accurate is this?": whose forecast we go by, and from when. */
+  source: Sentence<{ name?: string; updated: string }>;
   /** Not understood: we answer weather questions, in these languages. */
   otherLanguage: Sentence<{ languages: string }>;
   /** With no connection, this comes from the forecast saved at that time. */

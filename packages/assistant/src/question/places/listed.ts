@@ -1,7 +1,7 @@
 import type { PlaceFinder, PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { typedBetween } from '../../text/normalise';
-import { type Candidate, candidateOf, isCredible, isOpen, leastPopulation } from './candidate';
+import { type Candidate, candidateOf, isCredible, isOpen, isWellKnown, leastPopulation } from './candidate';
 import type { Word } from './words';
 
 const MOST_WORDS = 5;
@@ -38,7 +38,12 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
     const { start, end, cue } = candidate;
     let rare: Name | undefined;
     for (const spelling of spellingsOf(candidate.name)) {
-      const matches = finder.named(spelling).filter((match) => isCredible(candidate, least, match));
+      if (!spelling) return { start, end, cue, matches: [], spelling, length: candidate.words.length };
+      // With nothing pointing to a name, undoing an ending must not reach some village.
+      const isGuess = !cue && spelling !== candidate.name;
+      const matches = finder
+        .named(spelling)
+        .filter((match) => isCredible(candidate, least, match) && (!isGuess || isWellKnown(match)));
       if (matches.length === 0) continue;
       const name = { start, end, cue, matches, spelling, length: candidate.words.length };
       if (matches.some(({ alias }) => !alias)) return name;

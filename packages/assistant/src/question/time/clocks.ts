@@ -70,7 +70,14 @@ export function readClock(cursor: Cursor): ClockReading | undefined {
   if (!hour) return undefined;
   const wordAfter = cursor.take('clock', trails);
   const minutesAfter = cursor.attempt(readMinutesAfter);
-  if (!wordAfter && (cursor.peek().unit || cursor.peek().month)) return undefined;
+  const { unit, month, timeUnit, date } = cursor.peek();
+  if (
+    !wordAfter &&
+    !hour.isMarked &&
+    minutesAfter === undefined &&
+    (unit || month || date?.trails || (timeUnit && !date))
+  )
+    return undefined;
   const half = halfBefore ?? readHalf(cursor, trails);
 
   const isSure = hour.isMarked || [half, wordAfter, minutesBefore, shift].some((mark) => mark !== undefined);

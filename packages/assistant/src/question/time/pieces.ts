@@ -17,7 +17,7 @@ export interface Piece {
 
 /** A piece with what the words around it make of it. */
 export interface LinkedPiece extends Piece {
-  role: 'from' | 'until' | undefined;
+  role: 'from' | 'until' | 'not' | undefined;
   /** "and" or "or" parts it from the piece before. */
   isAnother: boolean;
 }
@@ -93,6 +93,8 @@ export function linkedPieces(cursor: Cursor): LinkedPiece[] {
     const gap = gapBefore(index);
     const isClose = index > 0 && gap.length <= LINK_REACH;
     const isAnother = index > 0 && gap.some((senses) => senses.and);
+    const isRuledOut = gap.at(-1)?.not?.leads || gapBefore(index + 1)[0]?.not?.trails;
+    if (isRuledOut && pieces.length > 1) return { ...piece, role: 'not', isAnother };
     const isBetween = isClose && (linkOf(index - 1, 'between')?.leads || linkOf(index, 'between')?.trails);
     // "a las" both starts a clock time and means "to".
     const ownLink = linkOf(index - 1, 'from') && cursor.tokens[piece.start]?.senses.until;

@@ -8,6 +8,7 @@ const MOST_TIMES = 4;
 
 /** Keeps a bare number where a neighbour makes it an hour ("7 tonight", "after 5") or a date ("3 to 5 March"). */
 function settle(piece: LinkedPiece, index: number, pieces: LinkedPiece[]): LinkedPiece[] {
+  if (piece.role === 'not') return [];
   if (!piece.isBare) return [piece];
   const previous = pieces[index - 1];
   const next = pieces[index + 1];

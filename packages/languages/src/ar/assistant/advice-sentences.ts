@@ -1,5 +1,5 @@
 import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
-import type { AdviceSentences } from '../../assistant/replies';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
@@ -19,6 +19,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   },
   sunglasses: { yes: 'خذ نظارتك الشمسية.', maybe: 'قد تفيدك النظارة الشمسية.', no: 'لن تحتاج إلى نظارة شمسية.' },
   watering: { yes: 'اسقِ النباتات إن كانت التربة جافة.', maybe: 'يكفي ريّ خفيف.', no: 'اترك الريّ للمطر.' },
+  windows: {
+    yes: 'الأفضل أن تُبقي النوافذ مغلقة.',
+    maybe: 'أغلق النوافذ إن لم تكن قريبًا منها.',
+    no: 'يمكنك ترك النوافذ مفتوحة.',
+  },
   windscreen: {
     yes: 'توقّع صقيعًا على زجاج السيارة.',
     maybe: 'قد يتجمد زجاج السيارة.',
@@ -41,6 +46,7 @@ const ACTIVITIES: Record<Activity, string> = {
   walking: 'للمشي',
   running: 'للجري',
   cycling: 'لركوب الدراجة',
+  motorbike: 'لركوب الدراجة النارية',
   hiking: 'للمشي الجبلي',
   sport: 'للرياضة في الخارج',
   picnic: 'للنزهة',
@@ -54,20 +60,18 @@ const ACTIVITIES: Record<Activity, string> = {
   fishing: 'للصيد',
   skiing: 'للتزلج',
   kite: 'للطائرة الورقية',
+  drone: 'لتطيير الدرون',
   stargazing: 'لرصد النجوم',
   driving: 'للقيادة',
   gardening: 'للعمل في الخارج',
   laundry: 'لنشر الغسيل',
   carWash: 'لغسل السيارة',
-  airing: 'لفتح النوافذ',
 };
 
 const OBSTACLES: Record<Obstacle, string> = {
   warning: 'التحذير الرسمي',
   thunder: 'العواصف الرعدية',
   ice: 'خطر الجليد',
-  wind: 'الرياح',
-  wet: 'احتمال الهطول',
   fog: 'الضباب',
   heat: 'الحر',
   cold: 'البرد',
@@ -91,13 +95,18 @@ const QUALITIES: Record<Quality, string> = {
 
 const RATINGS = { good: 'مناسب', fair: 'ليس مثاليًا', poor: 'غير مناسب' };
 
+const more = ({ quality, gap }: Comparison) => (quality ? `${QUALITIES[quality]}${maybe` بفارق ${gap}`}` : 'مشابه');
+
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
-  activity: ({ activity, when, rating, obstacle }) =>
-    `الطقس ${when} ${RATINGS[rating]} ${ACTIVITIES[activity]}${maybe` بسبب ${obstacle && OBSTACLES[obstacle]}`}.`,
-  bestTime: ({ activity, when, best }) => `أفضل وقت ${ACTIVITIES[activity]} ${when} هو ${best}.`,
-  extreme: ({ quality, when, best }) => `${when}، يكون الطقس ال${QUALITIES[quality]} ${best}.`,
-  moreThen: ({ quality, when, gap }) => `الطقس ${when} ${QUALITIES[quality]}${maybe` بفارق ${gap}`}.`,
-  moreThere: ({ quality, place, gap }) => `الطقس في ${place} ${QUALITIES[quality]}${maybe` بفارق ${gap}`}.`,
+  activity: ({ activity, rating, obstacle }) =>
+    `الجو ${RATINGS[rating]} ${ACTIVITIES[activity]}${maybe` بسبب ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `الجو مناسب ${ACTIVITIES[activity]} ${hours} فقط.`,
+  bestTime: ({ activity, when }) => `أفضل وقت ${ACTIVITIES[activity]} هو ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when}، يكون الطقس ال${QUALITIES[quality]} ${best}: ${figure}.`,
+  compareTimes: (sides) =>
+    `الطقس ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} ${sides.other}.`,
+  comparePlaces: (sides) =>
+    `الطقس في ${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} في ${sides.other}.`,
 };

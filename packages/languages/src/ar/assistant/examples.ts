@@ -1,6 +1,7 @@
 import type { Examples } from '../../assistant/language';
 
 export const examples: Examples = {
+  'هل تتجاوز الحرارة 20 درجة هذا الأسبوع': 'temperature:>20 Mon-Sun',
   'هل ستمطر غدًا؟': 'rain Tue',
   'بكرة في مطر بالرياض': 'rain Tue @Riyadh',
   'الجو عامل ايه النهاردة في اسكندرية': 'weather Mon @Alexandria',

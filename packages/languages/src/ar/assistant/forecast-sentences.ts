@@ -1,4 +1,4 @@
-import type { Feel, WeatherEvent } from '../../assistant/concepts';
+import type { Breeze, Feel, WeatherEvent } from '../../assistant/concepts';
 import type { ForecastSentences } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
@@ -14,6 +14,7 @@ const FEELS: Record<Feel, string> = {
   hot: 'حار',
 };
 const EVENTS: Record<WeatherEvent, string> = {
+  storm: 'حدوث عواصف',
   thunder: 'حدوث عواصف رعدية',
   gale: 'هبوب رياح عاتية',
   fog: 'تشكّل الضباب',
@@ -21,14 +22,28 @@ const EVENTS: Record<WeatherEvent, string> = {
   ice: 'تشكّل الجليد',
 };
 
+const KINDS_OF_DAY = { sunny: 'مشمس', dry: 'جاف', warm: 'دافئ' };
+const BREEZES: Record<Breeze, string> = {
+  calm: 'شبه ساكنة',
+  light: 'خفيفة',
+  moderate: 'معتدلة',
+  strong: 'قوية',
+  gale: 'عاتية',
+};
+const withWind = (breeze?: Breeze, force?: string) => maybe`، مع رياح ${breeze && BREEZES[breeze]} (القوة ${force})`;
+
 export const forecastSentences: ForecastSentences = {
-  now: ({ sky, temperature, feelsLike }) =>
-    `الطقس الآن: ${sky}، والحرارة ${temperature}${maybe`، والمحسوسة ${feelsLike}`}.`,
-  overview: ({ when, sky, temperature }) => `الطقس ${when}: ${sky}، والحرارة ${temperature}.`,
+  now: ({ sky, temperature, feelsLike, breeze, force }) =>
+    `الطقس الآن: ${sky}، والحرارة ${temperature}${maybe` والمحسوسة ${feelsLike}`}${withWind(breeze, force)}.`,
+  conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
+    sky
+      ? `الطقس ${when}: ${sky}${isDry ? ' بلا أمطار' : ''}، والحرارة ${temperature}${withWind(breeze, force)}.`
+      : `الحرارة ${when} ${temperature}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `${when} تكون العظمى ${highs}، وتنخفض الصغرى إلى ${low}.`,
   temperature: ({ when, feel, temperature, feelsLike }) =>
     `الجو ${when} ${FEELS[feel]}، والحرارة ${temperature}${maybe`، والمحسوسة ${feelsLike}`}.`,
   high: ({ when, temperature }) => `الحرارة العظمى ${when} ${temperature}.`,
+  highLow: ({ when, high, low }) => `العظمى ${when} ${high} والصغرى ${low}.`,
   low: ({ when, temperature }) => `الحرارة الصغرى ${when} ${temperature}.`,
   feelsLike: ({ when, feelsLike, temperature }) => `الحرارة المحسوسة ${when} ${feelsLike}، والفعلية ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
@@ -38,13 +53,20 @@ export const forecastSentences: ForecastSentences = {
     `${when}، ${FALLING[what]} ${[maybe`مرجح ${likely}`, maybe`محتمل ${possible}`].filter(Boolean).join('، و')}.`,
   fallNow: ({ what, isFalling }) => `${isFalling ? '' : 'لا '}${what === 'rain' ? 'يهطل المطر' : 'يتساقط الثلج'} الآن.`,
   amount: ({ what, when, amount }) => `يُتوقع نحو ${amount} من ال${FALLS[what]} ${when}.`,
-  starts: ({ what, isLikely, when }) => `${isLikely ? 'يُتوقع أن' : 'قد'} يبدأ ${FALLING[what]} ${when}.`,
-  stops: ({ what, when }) => `يُتوقع أن يتوقف ${FALLING[what]} ${when}.`,
+  starts: ({ what, isLikely, when, stops }) =>
+    `${isLikely ? 'يُتوقع أن' : 'قد'} يبدأ ${FALLING[what]} ${when}${maybe` ويتوقف ${stops}`}.`,
+  stops: ({ what, when, starts }) => `يُتوقع أن يتوقف ${FALLING[what]} ${when}${maybe`، بعد أن يبدأ ${starts}`}.`,
   continues: ({ what, when }) => `يُتوقع أن يستمر ${FALLING[what]} ${when}.`,
   event: ({ what, when, mainly }) => `يُتوقع ${EVENTS[what]} ${when}${maybe`، خاصةً ${mainly}`}.`,
   noEvent: ({ what, when }) => `لا يُتوقع ${EVENTS[what]} ${when}.`,
   sky: ({ when, sky, cover, hours }) =>
     `الطقس ${when}: ${sky}${maybe`، ونسبة الغيوم ${cover}`}${maybe`، وأصفى الأوقات ${hours}`}.`,
+  clears: ({ isClearing, when }) => `${isClearing ? '' : 'لا '}يُتوقع أن تصفو السماء ${when}.`,
+  daysThatAre: ({ kind, isFound, when }) => `${isFound ? 'يُتوقع طقس' : 'لا يُتوقع يوم'} ${KINDS_OF_DAY[kind]} ${when}.`,
+  threshold: ({ isAbove, isMet, limit, when, figure }) => {
+    const [passing, utmost] = isAbove ? ['تجاوز', 'الأقصى'] : ['النزول عن', 'الأدنى'];
+    return `${isMet ? '' : 'لا '}يُتوقع ${passing} ${limit} ${when}، والحد ${utmost} ${figure}.`;
+  },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${isPeak ? `تصل قوة الرياح ${when} إلى` : `تبلغ قوة الرياح ${when}`} ${force} بوفورت (${name})، بسرعة ${speed}${maybe` ${direction}`}${maybe`، مع هبّات تبلغ ${gusts}`}.`,
   windDrops: ({ when, force }) => `يُتوقع أن تهدأ الرياح إلى القوة ${force} ${when}.`,
@@ -62,6 +84,7 @@ export const forecastSentences: ForecastSentences = {
     levels ? `مستوى حبوب اللقاح ${when}: ${levels}.` : `لا تكاد توجد حبوب لقاح في الهواء ${when}.`,
   beaufort: ({ force, name, from, to }) =>
     `القوة ${force} على مقياس بوفورت تعني «${name}»، بسرعة ${to ? `من ${from} إلى ${to}` : `${from} أو أكثر`}.`,
+  conversion: ({ from, to }) => `${from} تعادل ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} صادر عن ${issuer}، ${starts ? `يبدأ ${starts}` : 'وهو سارٍ الآن'}${maybe` وينتهي ${ends}`}.`,
   noWarnings: ({ when }) => `لا توجد حتى اللحظة تحذيرات رسمية ${when}.`,

@@ -37,6 +37,7 @@ export const join: Joiners = {
   space: ' ',
   list: listWith(' و', ' و'),
   range: (from, to) => `بين ${from} و${to}`,
+  brief: (sky, temperature) => `${sky} و${temperature}`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}: ${text}`,
   place: (town, area) => `${town}، ${area}`,

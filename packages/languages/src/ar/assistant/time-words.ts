@@ -68,6 +68,7 @@ export const timeWords: TimeWords = {
     minutesPast: '<و-',
     minutesTo: '<إلا',
     date: 'يوم, تاريخ',
+    not: 'ليس, مش, مو, بدل',
     pastTense: '(كيف|كم|هل|شلون|ماذا) (كان|كانت), أمطرت, مطرت',
   },
 };

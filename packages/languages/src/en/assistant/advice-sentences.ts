@@ -1,5 +1,5 @@
 import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
-import type { AdviceSentences } from '../../assistant/replies';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
@@ -31,6 +31,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'A light watering should do.',
     no: 'Leave the watering to the rain.',
   },
+  windows: {
+    yes: 'Better keep the windows closed.',
+    maybe: 'Close the windows if you won’t be near them.',
+    no: 'You can leave the windows open.',
+  },
   windscreen: {
     yes: 'Expect to scrape the windscreen.',
     maybe: 'The windscreen could ice over.',
@@ -52,6 +57,7 @@ const ACTIVITIES: Record<Activity, string> = {
   walking: 'a walk',
   running: 'a run',
   cycling: 'a ride',
+  motorbike: 'the motorbike',
   hiking: 'hiking',
   sport: 'outdoor sport',
   picnic: 'a picnic',
@@ -65,27 +71,25 @@ const ACTIVITIES: Record<Activity, string> = {
   fishing: 'fishing',
   skiing: 'skiing',
   kite: 'flying a kite',
+  drone: 'flying a drone',
   stargazing: 'stargazing',
   driving: 'driving',
   gardening: 'working outside',
   laundry: 'drying laundry outside',
   carWash: 'washing the car',
-  airing: 'having the windows open',
 };
 
 const OBSTACLES: Record<Obstacle, string> = {
-  warning: 'the official warning',
-  thunder: 'thunderstorms',
-  ice: 'the risk of ice',
-  wind: 'the wind',
-  wet: 'the risk of getting wet',
-  fog: 'fog',
-  heat: 'the heat',
-  cold: 'the cold',
-  calm: 'the lack of wind',
-  cloud: 'the cloud',
-  dark: 'the dark',
-  light: 'the daylight',
+  warning: 'there’s an official warning',
+  thunder: 'there may be lightning',
+  ice: 'it could be icy',
+  fog: 'it’s foggy',
+  heat: 'it’s too hot',
+  cold: 'it’s too cold',
+  calm: 'there’s too little wind',
+  cloud: 'there’s too much cloud',
+  dark: 'it will be dark',
+  light: 'it won’t be dark',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -100,15 +104,21 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['nicer', 'nicest'],
 };
 
-const RATINGS = { good: 'good', fair: 'less than ideal', poor: 'poor' };
+const RATINGS = { good: 'It looks good', fair: 'It’s not ideal', poor: 'It’s no weather' };
+
+const more = ({ quality, gap }: Comparison) =>
+  quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'much the same';
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
-  activity: ({ activity, when, rating, obstacle }) =>
-    `It looks ${RATINGS[rating]} for ${ACTIVITIES[activity]} ${when}${maybe`, because of ${obstacle && OBSTACLES[obstacle]}`}.`,
-  bestTime: ({ activity, when, best }) => `The best time for ${ACTIVITIES[activity]} ${when} is ${best}.`,
-  extreme: ({ quality, when, best }) => `${when}, it will be ${QUALITIES[quality][1]} ${best}.`,
-  moreThen: ({ quality, when, gap }) => `It’s ${maybe`${gap} `}${QUALITIES[quality][0]} ${when}.`,
-  moreThere: ({ quality, place, gap }) => `${place} is ${maybe`${gap} `}${QUALITIES[quality][0]}.`,
+  activity: ({ activity, rating, obstacle }) =>
+    `${RATINGS[rating]} for ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `It’s fine for ${ACTIVITIES[activity]}, but only ${hours}.`,
+  bestTime: ({ activity, when }) => `The best time for ${ACTIVITIES[activity]} is ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when} it’s ${QUALITIES[quality][1]} ${best}: ${figure}.`,
+  compareTimes: (sides) =>
+    `It’s ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} ${sides.other}.`,
+  comparePlaces: (sides) =>
+    `${sides.place} is ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} in ${sides.other}.`,
 };

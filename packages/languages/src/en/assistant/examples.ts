@@ -1,6 +1,14 @@
 import type { Examples } from '../../assistant/language';
 
 export const examples: Examples = {
+  'is it going to get above 20 this week': 'temperature:>20 Mon-Sun',
+  'gusts over 50 km/h tomorrow?': 'gusts:>50 Tue',
+  'colder than -5 tonight?': 'cold:<-5 Mon 18:00-06:00',
+  'what’s 20 celsius in fahrenheit': 'conversion 20',
+  'not today, tomorrow - will it rain?': 'rain Tue',
+  'flying from London to Rome on Saturday, what should I pack?': 'clothes Sat @Rome',
+  'what’s it like in the alps': 'unknown_place',
+  'how accurate is this forecast': 'small_talk',
   'What’s the weather like?': 'weather now',
   'alexa is it gonna rain tmrw': 'rain Tue',
   'rain at 10:30 and 17:30?': 'rain Mon 10:30, Mon 17:30',
@@ -27,7 +35,7 @@ export const examples: Examples = {
   'best day for a bike ride?': 'cycling:best Mon-Sun',
   'which day is the warmest': 'hot:most Mon-Sun',
   'warmer tomorrow?': 'hot:more Tue, Mon',
-  'will it be more than 20 degrees tomorrow': 'temperature Tue',
+  'will it be more than 20 degrees tomorrow': 'temperature:>20 Tue',
   'Saturday or Sunday, which is better for hiking?': 'hiking:more Sat, Sun',
   'is Madrid warmer than here': 'hot:more now @Madrid, Amsterdam',
   'weather in Nice': 'weather now @Nice',

@@ -1,8 +1,9 @@
-import type { WeatherEvent } from '../../assistant/concepts';
+import type { Breeze, WeatherEvent } from '../../assistant/concepts';
 import type { ForecastSentences } from '../../assistant/replies';
 import { lower, maybe } from '../../assistant/wording';
 
 const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
+  storm: ['Storms are forecast', 'No storms are forecast'],
   thunder: ['Thunderstorms are forecast', 'No thunderstorms are forecast'],
   gale: ['Gales are forecast', 'No gales are forecast'],
   fog: ['Fog is forecast', 'No fog is forecast'],
@@ -12,13 +13,27 @@ const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
 
 const itIs = (isNow: boolean) => (isNow ? 'It’s' : 'It will be');
 
+const BREEZES: Record<Breeze, string> = {
+  calm: 'hardly any wind',
+  light: 'a light breeze',
+  moderate: 'a fair breeze',
+  strong: 'strong wind',
+  gale: 'gales',
+};
+const withWind = (breeze?: Breeze, force?: string) => maybe`, with ${breeze && BREEZES[breeze]} (force ${force})`;
+
 export const forecastSentences: ForecastSentences = {
-  now: ({ sky, temperature, feelsLike }) => `${sky} and ${temperature} right now${maybe`, feeling like ${feelsLike}`}.`,
-  overview: ({ when, sky, temperature }) => `${sky} ${when}, ${temperature}.`,
+  now: ({ sky, temperature, feelsLike, breeze, force }) =>
+    `${sky} and ${temperature} right now${maybe`, feeling like ${feelsLike}`}${withWind(breeze, force)}.`,
+  conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
+    sky
+      ? `${sky}${isDry ? ' and dry' : ''} ${when}, ${temperature}${withWind(breeze, force)}.`
+      : `Expect ${temperature} ${when}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `Expect highs of ${highs} ${when}, and lows down to ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${itIs(isNow)} ${feel} ${when}, ${temperature}${maybe`, feeling like ${feelsLike}`}.`,
   high: ({ when, temperature }) => `The high ${when} is ${temperature}.`,
+  highLow: ({ when, high, low }) => `The high ${when} is ${high} and the low ${low}.`,
   low: ({ when, temperature }) => `The low ${when} is ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `It ${isNow ? 'feels' : 'will feel'} like ${feelsLike} ${when}, with the air at ${temperature}.`,
@@ -30,13 +45,23 @@ export const forecastSentences: ForecastSentences = {
     `${when}, ${what} is ${[maybe`likely ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', and ')}.`,
   fallNow: ({ what, isFalling }) => `It’s ${isFalling ? '' : 'not '}${what}ing right now.`,
   amount: ({ what, when, amount }) => `Expect about ${amount} of ${what} ${when}.`,
-  starts: ({ what, isLikely, when }) => `${what} ${isLikely ? 'should' : 'could'} start ${when}.`,
-  stops: ({ what, when }) => `The ${what} should stop ${when}.`,
+  starts: ({ what, isLikely, when, stops }) =>
+    `${what} ${isLikely ? 'should' : 'could'} start ${when}${maybe` and stop ${stops}`}.`,
+  stops: ({ what, when, starts }) => `The ${what} should stop ${when}${maybe`, after starting ${starts}`}.`,
   continues: ({ what, when }) => `The ${what} is not expected to stop ${when}.`,
   event: ({ what, when, mainly }) => `${EVENTS[what][0]} ${when}${maybe`, mainly ${mainly}`}.`,
   noEvent: ({ what, when }) => `${EVENTS[what][1]} ${when}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${sky} ${when}${maybe`, with ${cover} cloud cover`}${maybe`, clearest ${hours}`}.`,
+  clears: ({ isClearing, when }) => `It ${isClearing ? 'should' : 'isn’t expected to'} clear up ${when}.`,
+  daysThatAre: ({ kind, isFound, when }) =>
+    isFound ? `It should be ${kind} ${when}.` : `There’s no ${kind} day in sight ${when}.`,
+  threshold: ({ isAbove, isMet, limit, when, figure }) => {
+    const [past, reaching, utmost] = isAbove ? ['above', 'up', 'most'] : ['below', 'down', 'least'];
+    return isMet
+      ? `It will be ${past} ${limit} ${when}, ${reaching} to ${figure}.`
+      : `It won’t be ${past} ${limit} ${when}: ${figure} at ${utmost}.`;
+  },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,
   windDrops: ({ when, force }) => `The wind should ease to force ${force} ${when}.`,
@@ -54,6 +79,7 @@ export const forecastSentences: ForecastSentences = {
     levels ? `Pollen ${when}: ${lower(levels)}.` : `There is hardly any pollen in the air ${when}.`,
   beaufort: ({ force, name, from, to }) =>
     `Force ${force} on the Beaufort scale is “${lower(name)}”: wind of ${from} ${to ? `to ${to}` : 'or more'}.`,
+  conversion: ({ from, to }) => `${from} is ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} from ${issuer}, ${starts ? `starting ${starts}` : 'in force now'}${maybe` and ending ${ends}`}.`,
   noWarnings: ({ when }) => `No official warnings apply ${when}, as things stand.`,

@@ -1,6 +1,6 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
-import { listWith } from '../../assistant/wording';
+import { listWith, lower } from '../../assistant/wording';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['in the early hours today', 'in the early hours'],
@@ -36,6 +36,7 @@ export const join: Joiners = {
   space: ' ',
   list: listWith(', ', ' and '),
   range: (from, to) => `${from} to ${to}`,
+  brief: (sky, temperature) => `${lower(sky)} and ${temperature}`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}: ${text}`,
   place: (town, area) => `${town}, ${area}`,

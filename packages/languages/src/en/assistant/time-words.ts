@@ -31,7 +31,7 @@ export const timeWords: TimeWords = {
   timeUnits: {
     second: 'second, sec',
     minute: 'minute, min, 30 half (|an )hour, 90 (|an )hour and a half',
-    hour: 'hour, hr, h, 6 hours?, 12 hourly',
+    hour: 'hour, hr, h, 6 hours?',
     day: 'day, 3 days?, 7 (|up)coming week, 7 week ahead, 7 (weekly|extended|long range)',
     week: 'week, 2 fortnight',
     month: 'month, 1 monthly',
@@ -39,7 +39,7 @@ export const timeWords: TimeWords = {
   },
   periods: {
     now: `now, right now, currently, current?, presently, at present, (at the|this) moment, atm, this (minute|second),
-      (raining|snowing|storming|drizzling|pouring|hailing)?`,
+      (raining|snowing|storming|drizzling|sun out|sun shining|pouring|hailing)?`,
     soon: 'soon, shortly, about to, in a (bit|while|moment), any (minute|moment)',
     later: 'later, later on',
     weekend: 'week(| )end, end of (the|this) week',
@@ -50,8 +50,8 @@ export const timeWords: TimeWords = {
       (labor|memorial|mothers|fathers) day, next season`,
   },
   links: {
-    this: 'this, these, this coming, coming, upcoming, current',
-    next: 'next, following, <ahead',
+    this: 'this, these, this coming, the coming, coming, upcoming, current',
+    next: '(|early |late )next, following, <ahead',
     last: 'last, past, previous',
     hence: 'in, after, <from (now|today), <later, <time',
     ago: '<ago, <back',
@@ -65,6 +65,7 @@ export const timeWords: TimeWords = {
     minutesPast: 'past',
     minutesTo: 'to?',
     date: 'the?, on the, <st, <nd, <rd, <th',
+    not: 'not, instead of, rather than',
     pastTense:
       'was (it|the|there), it was, did (it|we get), were there, has it (been|got), has fallen, fell, rained, snowed',
   },

@@ -1,5 +1,6 @@
 import type { WeatherWords } from '../../assistant/lexicon';
 
+const IT_IS = '(is it|it be|it get|itll be|it (going to|gonna) (be|get))';
 const WARMER = 'warmer, hotter, milder';
 const COLDER = 'colder, cooler, chillier';
 const WARMING = '(warm|heat)(|ing) up';
@@ -7,31 +8,32 @@ const COOLING = 'cool(|ing) (down|off)';
 
 export const weatherWords: WeatherWords = {
   topics: {
-    weather: `*weather, weather(man|forecast|report|wise), (the|hows) whether, wether, forecast(|ed|ing), (how is|hows) it (out|outside), climate?, conditions?, outlook?, meteorolog*, wx,
-      (it|day) like?, (it|day) looking like?, (hows|how is) it (going to|gonna) be?, how will it be?, its pleasant?, it (going to|gonna) be like?, it be like?, it looking?, like out(|side|doors),
+    weather: `*weather, weather news, weather(man|forecast|report|wise), (the|hows) whether, wether, forecast(|ed|ing), (how is|hows) it (out|outside), climate?, conditions?, outlook?, meteorolog*, wx,
+      (it|day) like?, (it|day) looking like?, (hows|how is) it (going to|gonna) be?, how will it be?, its pleasant?, it (going to|gonna) be like?, it be like?, it looking?, shaping up?, look(|ing) like?, looking?, like out(|side|doors),
       (nice|lovely|pleasant|bad|fine|beautiful|nasty|miserable) (out|outside|outdoors), (it|be|stay) (nice|pleasant|fine)?,
       (nice|lovely|pleasant|beautiful) day?, nicer?, nicest day?, (best|better|worst) day?`,
     temperature: 'temperature?, temp?, degrees?, thermometer?, how many degrees?, mercury?',
     high: 'high?, (|the )max(|imum)?, (highest|peak|top) temp(|erature), how (hot|warm) (will it|does it|is it going to) get',
     low: 'low?, minimum?, (lowest|min) temp(|erature), how (cold|low) (will it|does it|is it going to) (get|go|drop)',
     feelsLike:
-      'feel(|s) like?, it feel?, real(| )feel, wind(| )chill, heat index, (apparent|perceived|felt) temp(|erature)',
-    hot: `hot?, warm?, warmth?, heat?, mild?, temperate?, balmy, boiling?, scorch(ing|er), sweltering, roasting?, toasty?,
+      'feels like?, it feel(| like)?, real(| )feel, wind(| )chill, heat index, (apparent|perceived|felt) temp(|erature)',
+    hot: `${IT_IS} (hot|warm), hot?, warm?, warmth?, heat?, mild?, temperate?, balmy, boiling?, scorch(ing|er), sweltering, roasting?, toasty?,
       heat(| )wave, warmer?, hotter?, milder?, warmest, hottest?, mildest, ${WARMING}?`,
-    cold: `cold?, chilly, chill?, (be|it|stay|get|how|too) cool?, nippy, frigid, brisk?, cold (snap|spell|wave|front), colder?,
+    cold: `${IT_IS} cold, cold?, chilly, chill?, (be|it|stay|get|how|too) cool?, nippy, frigid, brisk?, cold (snap|spell|wave|front), colder?,
       cooler?, chillier, coldest, coolest?, chilliest, ${COOLING}?`,
     rain: `rain(|y|ing|ed|ier|iest|fall|storm|drop), shower(|y)?, drizzl(e|y|ing), downpour, pour(|ing)?, precip(|itation),
       wet?, wetter, wettest, soaked?, drenched?, sprinkl(e|ing)?, monsoon, (chuck|bucket|tip|piss)(|ing|ping) (it |)down`,
     dry: 'dry?, drier?, driest, rain free, without rain',
     snow: 'snow(|y|ing|ed|ier|iest|fall|storm|flake), snow (storm|shower), flurries, blizzard, sleet(|ing), slush(|y), shovel?, snow(| )plow?',
-    thunder: 'thunder(|y|ing|storm|shower), (thunder|electrical|lightning|t) storm, lightning, hail(|ing|storm)',
+    thunder: 'thunder(|y|ing|storm|shower), (thunder|electrical|lightning|t) storm, lightning, hail?, hail(ing|storm)',
     storm: 'storm(|y|ing), (a|tropical) depression?, squall',
     fog: 'fog(|gy), mist(|y), haze?, hazy',
-    frost: 'frost(|y), freez(e|ing)?, (below|above|under) (freezing|zero), sub(| )zero',
+    frost: 'frost(|y), (is it|it be) freezing, freez(e|ing)?, (below|above|under) (freezing|zero), sub(| )zero',
     ice: 'ice?, icy, black ice, slippery, freezing rain, ice storm',
     sun: `sun?, sunny, sunni(er|est), sun(| )shine, sunlight?, (clear|blue) sk(y|ies), (be|it|stay) (clear|bright)?, sk(y|ies)?,
-      clear(|ing) up?, brighten up?, clearer?, clearest?`,
-    cloud: 'cloud?, cloud(y|ier|iest|iness), cloud cover(|age), overcast, gloomy?, gr(e|a)y?, dull?, dreary',
+      sun (out|shining), clearer?, clearest?`,
+    cloud:
+      'clear(|ing) up?, brighten up?, cloud?, cloud(y|ier|iest|iness), cloud cover(|age), overcast, gloomy?, gr(e|a)y?, dull?, dreary',
     wind: 'wind?, wind(y|ier|iest|iness), wind(| )(speed|direction|strength|factor), breez(e|y|ier), blustery, blowy, gale',
     gusts: 'gust(|y|ing|iest)',
     calm: 'calm(|er|est)?, windless',
@@ -48,10 +50,10 @@ export const weatherWords: WeatherWords = {
     warnings: `warning?, alert?, advisor(y|ies)?, (weather|storm|heat|flood|wind|snow|tornado) (warning|alert|advisory|advisories|watch),
       (severe|extreme|dangerous) weather, hurricane?, tornado(|es)?, typhoon?, cyclone?, flood(|ing)?`,
     beaufort: 'force?, wind force',
-    lacking: `tide?, (|the )(high|low) tide, radar?, (rain|weather) (radar|map), satellite (image|picture|view)?, (air|atmospheric|barometric) pressure,
+    lacking: `tide?, (|the )(high|low) tide, radar?, (rain|weather) (radar|map), satellite (image|picture|view)?, air pressure?, (atmospheric|barometric) pressure,
       pressure?, barometer, dew(| )point, visibility?, waves?, wave height, swell?, surf (report|forecast), moon(| )(phase|rise|set), (full|new) moon,
       (sea|water|ocean|lake) temp(|erature), (warm|cold) is the (sea|water|ocean|lake), snow depth, deep is the snow, aurora (borealis|forecast),
-      northern lights, rainbow?, avalanche?, (sand|dust)(| )storm`,
+      northern lights, rainbow?, record (high|low|heat), (normal|typical|usual|average) for, time of (|the )year, avalanche?, (sand|dust)(| )storm`,
   },
   gear: {
     umbrella: 'umbrella, brolly',
@@ -66,14 +68,17 @@ export const weatherWords: WeatherWords = {
     sunglasses: 'sun(| )glasses?, shades?, sunnies',
     watering:
       'water(|ing) (|the |my |our )(plant|garden|lawn|grass|flower|tomatoes|veg|vegetable|yard)?, watering?, sprinkler?',
+    windows: 'window?, air (|out )the (house|room|flat)?',
     windscreen: 'wind(screen|shield)?, scrape?, de(| )ice(|r), defrost (|the |my )car',
   },
   activities: {
-    outdoors: `(go|going|get|be|being|head|sit|eat|play|stay|time|day) (out|outside|outdoors), outdoor (activity|activities|event|party|wedding),
-      outing, playground, zoo, sightseeing, (to|at|in) the park`,
+    outdoors: `(go|going|get|be|being|head|day) (out|outside|outdoors), (sit|eat|play|stay|time) (outside|outdoors),
+      outdoor (activity|activities|event|party|wedding),
+      outing, playground, zoo, photograph(y|s), photo(| )shoot, sightseeing, (to|at|in) the park`,
     walking: 'walk(|ing), stroll, walk (the|my) dog',
     running: 'run(|ning), jog(|ging), marathon, (exercise|work out|train) (outside|outdoors)',
-    cycling: 'cycl(e|ing), bik(e|ing), bicycle, bike ride, (a|to) ride, motor(bike|cycle), scooter',
+    cycling: 'cycl(e|ing), bik(e|ing), bicycle, bike ride, (a|to) ride',
+    motorbike: 'motor(bike|cycle), scooter, moped',
     hiking: 'hik(e|ing), trek(|king), climb(|ing), hill walking',
     sport:
       '(|play |playing )(tennis|golf|football|soccer|cricket|baseball|basketball|volleyball|padel|pickleball|sport), golfing',
@@ -88,19 +93,23 @@ export const weatherWords: WeatherWords = {
     fishing: 'fishing, angling, to fish',
     skiing: 'ski(|ing), snowboard(|ing), sled(|ding|ging)',
     kite: '(|fly a |fly my |flying a )kite',
+    drone: '(|fly |flying |fly a |fly my |flying a |flying my )drone',
     stargazing: 'star(| )gaz(e|ing), (see|watch) (|the |any )stars, stars, meteor shower, telescope, milky way',
     driving: 'driv(e|ing), road trip, roads',
     gardening:
       'garden(|ing), mow(|ing), (mow|cut) (the|my) (lawn|grass), yard work, paint (the|my) (fence|house|shed|deck), work outside',
     laundry: 'laundry, washing, (dry|hang|hang out) (|my |the )(clothes|sheets), clothes(| )line',
     carWash: '(wash|washing|clean) (|the |my )car, car(| )wash',
-    airing: 'window, air (|out )the (house|room|flat)',
   },
   asks: {
     when: 'when, (what|which) (time|hour), how soon, how long (until|till|before)',
     whichDay: `(which|what) day(|s), (best|better|worst|nicest) day`,
-    starts: 'start(|ing), begin(|ning), arrive',
-    stops: `stop(|ping), end, ease(| off| up), let up, (die|calm) down, be over, (till|until) when, how long, finish, go away`,
+    starts: 'start(|ing), begin(|ning), arrive, coming, on (the|its) way, ever',
+    stops: `stop(|ping), clear(|ing) up, brighten up, end, ease(| off| up), let up, (die|calm) down, be over, (till|until) when, how long, finish, go away`,
+    byHour: 'hourly, hour by hour, by (|the )hour, breakdown, throughout the day',
+    above: 'above, over, exceed, top, hit, reach, <or (more|higher|above)',
+    below: 'below, under, <or (less|lower|below)',
+    minus: 'minus, negative, <below zero',
     howMuch:
       'how much, how many (inches|mm|cm|(milli|centi)met(re|er)s), amount, accumulat(e|ion), total, how (heavy|hard)',
     best: 'best, best day, nicest(| day), ideal, optimal',
@@ -118,11 +127,13 @@ export const weatherWords: WeatherWords = {
   },
   units: {
     metric: 'centigrade, metric, (in|degrees) c',
-    imperial: 'far(|h)enheit, imperial, (in|degrees) f, in inches',
+    imperial: 'far(|h)enheit, imperial, (in|degrees) f',
     kmh: 'kilomet(re|er)s (per|an) hour',
     mph: 'miles (per|an) hour',
     ms: 'met(re|er)s (per|a) second',
     kn: 'knot, kts',
-    degrees: 'degree, degrees, percent, inch(|es), mm, cm',
+    millimetres: 'mm, cm, (milli|centi)met(re|er)',
+    inches: 'inch(|es), how many inches',
+    degrees: 'degree, degrees, percent',
   },
 };

@@ -1,5 +1,5 @@
 import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
-import type { AdviceSentences } from '../../assistant/replies';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
@@ -35,6 +35,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'Bastará con regar un poco.',
     no: 'Deja que riegue la lluvia.',
   },
+  windows: {
+    yes: 'Mejor ten las ventanas cerradas.',
+    maybe: 'Cierra las ventanas si no vas a estar cerca.',
+    no: 'Puedes dejar las ventanas abiertas.',
+  },
   windscreen: {
     yes: 'Tocará rascar el parabrisas.',
     maybe: 'El parabrisas podría helarse.',
@@ -55,7 +60,8 @@ const ACTIVITIES: Record<Activity, string> = {
   outdoors: 'estar al aire libre',
   walking: 'pasear',
   running: 'correr',
-  cycling: 'ir sobre dos ruedas',
+  cycling: 'ir en bici',
+  motorbike: 'ir en moto',
   hiking: 'hacer senderismo',
   sport: 'hacer deporte fuera',
   picnic: 'ir de pícnic',
@@ -69,27 +75,25 @@ const ACTIVITIES: Record<Activity, string> = {
   fishing: 'pescar',
   skiing: 'esquiar',
   kite: 'volar una cometa',
+  drone: 'volar un dron',
   stargazing: 'ver las estrellas',
   driving: 'conducir',
   gardening: 'trabajar fuera',
   laundry: 'tender la ropa',
   carWash: 'lavar el coche',
-  airing: 'tener las ventanas abiertas',
 };
 
 const OBSTACLES: Record<Obstacle, string> = {
-  warning: 'el aviso oficial',
-  thunder: 'las tormentas',
-  ice: 'el riesgo de hielo',
-  wind: 'el viento',
-  wet: 'el riesgo de precipitaciones',
-  fog: 'la niebla',
-  heat: 'el calor',
-  cold: 'el frío',
-  calm: 'la falta de viento',
-  cloud: 'las nubes',
-  dark: 'la falta de luz',
-  light: 'la luz del día',
+  warning: 'hay un aviso oficial',
+  thunder: 'puede haber rayos',
+  ice: 'puede haber hielo',
+  fog: 'hay niebla',
+  heat: 'hace demasiado calor',
+  cold: 'hace demasiado frío',
+  calm: 'hay muy poco viento',
+  cloud: 'hay demasiadas nubes',
+  dark: 'será de noche',
+  light: 'habrá demasiada luz',
 };
 
 const QUALITIES: Record<Quality, string> = {
@@ -104,15 +108,21 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'hace mejor tiempo',
 };
 
-const RATINGS = { good: 'es bueno', fair: 'no es el ideal', poor: 'es malo' };
+const RATINGS = { good: 'Buen tiempo', fair: 'No es el tiempo ideal', poor: 'Mal tiempo' };
+
+const more = ({ quality, gap }: Comparison) =>
+  quality ? `${QUALITIES[quality]}${maybe` (${gap} de diferencia)`}` : 'apenas hay diferencia';
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
-  activity: ({ activity, when, rating, obstacle }) =>
-    `${when} el tiempo ${RATINGS[rating]} para ${ACTIVITIES[activity]}${maybe`, por ${obstacle && OBSTACLES[obstacle]}`}.`,
-  bestTime: ({ activity, when, best }) => `${when}, el mejor momento para ${ACTIVITIES[activity]} es ${best}.`,
-  extreme: ({ quality, when, best }) => `${when}, cuando ${QUALITIES[quality]} es ${best}.`,
-  moreThen: ({ quality, when, gap }) => `${when} ${QUALITIES[quality]}${maybe`, con ${gap} de diferencia`}.`,
-  moreThere: ({ quality, place, gap }) => `En ${place} ${QUALITIES[quality]}${maybe`, con ${gap} de diferencia`}.`,
+  activity: ({ activity, rating, obstacle }) =>
+    `${RATINGS[rating]} para ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `Buen tiempo para ${ACTIVITIES[activity]}, pero solo ${hours}.`,
+  bestTime: ({ activity, when }) => `El mejor momento para ${ACTIVITIES[activity]} es ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when}, cuando ${QUALITIES[quality]} es ${best}: ${figure}.`,
+  compareTimes: (sides) =>
+    `${sides.when} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} ${sides.other}.`,
+  comparePlaces: (sides) =>
+    `${sides.when} en ${sides.place} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} en ${sides.other}.`,
 };

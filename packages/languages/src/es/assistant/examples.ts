@@ -1,6 +1,7 @@
 import type { Examples } from '../../assistant/language';
 
 export const examples: Examples = {
+  '¿pasaremos de 20 grados esta semana?': 'temperature:>20 Mon-Sun',
   '¿Qué tiempo hace?': 'weather now',
   'esta lloviendo': 'rain now',
   'llovera manana': 'rain Tue',

@@ -1,4 +1,4 @@
-import type { Feel, WeatherEvent } from '../../assistant/concepts';
+import type { Breeze, Feel, WeatherEvent } from '../../assistant/concepts';
 import type { ForecastSentences } from '../../assistant/replies';
 import { lower, maybe } from '../../assistant/wording';
 
@@ -15,6 +15,7 @@ const FEELS: Record<Feel, string> = {
   hot: 'calor',
 };
 const EVENTS: Record<WeatherEvent, string> = {
+  storm: 'se esperan tormentas',
   thunder: 'se esperan tormentas',
   gale: 'se espera temporal de viento',
   fog: 'se espera niebla',
@@ -22,14 +23,28 @@ const EVENTS: Record<WeatherEvent, string> = {
   ice: 'hay riesgo de hielo',
 };
 
+const KINDS_OF_DAY = { sunny: 'soleado', dry: 'seco', warm: 'cálido' };
+const BREEZES: Record<Breeze, string> = {
+  calm: 'sin apenas viento',
+  light: 'con viento flojo',
+  moderate: 'con viento moderado',
+  strong: 'con viento fuerte',
+  gale: 'con temporal',
+};
+const withWind = (breeze?: Breeze, force?: string) => maybe`, ${breeze && BREEZES[breeze]} (fuerza ${force})`;
+
 export const forecastSentences: ForecastSentences = {
-  now: ({ sky, temperature, feelsLike }) =>
-    `Ahora mismo, ${lower(sky)} y ${temperature}${maybe`, con sensación de ${feelsLike}`}.`,
-  overview: ({ when, sky, temperature }) => `${when}, ${lower(sky)} y ${temperature}.`,
+  now: ({ sky, temperature, feelsLike, breeze, force }) =>
+    `Ahora mismo, ${lower(sky)} y ${temperature}${maybe` (sensación de ${feelsLike})`}${withWind(breeze, force)}.`,
+  conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
+    sky
+      ? `${when}, ${lower(sky)}${isDry ? ' y sin lluvia' : ''}, ${temperature}${withWind(breeze, force)}.`
+      : `${when} habrá ${temperature}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `${when} habrá máximas de ${highs}, y mínimas de hasta ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} ${isNow ? 'hace' : 'hará'} ${FEELS[feel]}: ${temperature}${maybe`, con sensación de ${feelsLike}`}.`,
   high: ({ when, temperature }) => `${when}, la máxima es de ${temperature}.`,
+  highLow: ({ when, high, low }) => `${when}, la máxima es de ${high} y la mínima de ${low}.`,
   low: ({ when, temperature }) => `${when}, la mínima es de ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} la sensación térmica ${isNow ? 'es' : 'será'} de ${feelsLike}, con una temperatura real de ${temperature}.`,
@@ -41,13 +56,21 @@ export const forecastSentences: ForecastSentences = {
     `${when}, la ${FALLS[what]} es ${[maybe`probable ${likely}`, maybe`posible ${possible}`].filter(Boolean).join(', y ')}.`,
   fallNow: ({ what, isFalling }) => `Ahora mismo ${isFalling ? '' : 'no '}está ${FALLING[what]}.`,
   amount: ({ what, when, amount }) => `${when} se esperan cerca de ${amount} de ${FALLS[what]}.`,
-  starts: ({ what, isLikely, when }) => `${isLikely ? 'Debería' : 'Podría'} empezar a ${TO_FALL[what]} ${when}.`,
-  stops: ({ what, when }) => `Debería dejar de ${TO_FALL[what]} ${when}.`,
+  starts: ({ what, isLikely, when, stops }) =>
+    `${isLikely ? 'Debería' : 'Podría'} empezar a ${TO_FALL[what]} ${when}${maybe` y parar ${stops}`}.`,
+  stops: ({ what, when, starts }) => `Debería dejar de ${TO_FALL[what]} ${when}${maybe`, tras empezar ${starts}`}.`,
   continues: ({ what, when }) => `No parece que vaya a dejar de ${TO_FALL[what]} ${when}.`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what]}${maybe`, sobre todo ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} no ${EVENTS[what]}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when}, ${lower(sky)}${maybe`, con un ${cover} de nubosidad`}${maybe` y más claros ${hours}`}.`,
+  clears: ({ isClearing, when }) => `${isClearing ? 'Debería despejarse' : 'No parece que vaya a despejarse'} ${when}.`,
+  daysThatAre: ({ kind, isFound, when }) =>
+    isFound ? `Habrá tiempo ${KINDS_OF_DAY[kind]} ${when}.` : `No se espera ningún día ${KINDS_OF_DAY[kind]} ${when}.`,
+  threshold: ({ isAbove, isMet, limit, when, figure }) => {
+    const [passes, utmost] = isAbove ? ['pasará', 'máximo'] : ['bajará', 'mínimo'];
+    return `${isMet ? '' : 'no '}se ${passes} de ${limit} ${when}: el ${utmost} es de ${figure}.`;
+  },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
   windDrops: ({ when, force }) => `El viento debería amainar a fuerza ${force} ${when}.`,
@@ -65,6 +88,7 @@ export const forecastSentences: ForecastSentences = {
     levels ? `Niveles de polen ${when}: ${lower(levels)}.` : `${when} apenas hay polen en el aire.`,
   beaufort: ({ force, name, from, to }) =>
     `La fuerza ${force} de la escala Beaufort es «${lower(name)}»: viento de ${from} ${to ? `a ${to}` : 'o más'}.`,
+  conversion: ({ from, to }) => `${from} equivalen a ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} de ${issuer}: ${starts ? `empieza ${starts}` : 'está en vigor'}${maybe` y termina ${ends}`}.`,
   noWarnings: ({ when }) => `De momento no hay avisos oficiales ${when}.`,

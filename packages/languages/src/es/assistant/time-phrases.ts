@@ -37,6 +37,7 @@ export const join: Joiners = {
   space: ' ',
   list: listWith(', ', ' y '),
   range: (from, to) => `entre ${from} y ${to}`,
+  brief: (sky, temperature) => `${lower(sky)} y ${temperature}`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}: ${text}`,
   place: (town, area) => `${town}, ${area}`,

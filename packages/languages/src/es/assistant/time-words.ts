@@ -59,6 +59,7 @@ export const timeWords: TimeWords = {
     minutesPast: '<y, <con',
     minutesTo: '<menos',
     date: 'el, (|el )día',
+    not: 'en (vez|lugar) de',
     pastTense: 'hizo, hacía, estuvo, fue, hubo, llovió, nevó, ha (llovido|nevado|hecho|caído)',
   },
 };

@@ -1,5 +1,5 @@
 import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
-import type { AdviceSentences } from '../../assistant/replies';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
@@ -11,6 +11,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   sunscreen: { yes: '记得涂防晒。', maybe: '在户外待得久就涂点防晒。', no: '不用涂防晒。' },
   sunglasses: { yes: '记得带墨镜。', maybe: '墨镜可能用得上。', no: '不用带墨镜。' },
   watering: { yes: '土干了就该浇水。', maybe: '少浇一点水就行。', no: '不用浇水，雨水足够了。' },
+  windows: { yes: '最好把窗户关上。', maybe: '人不在的话最好关窗。', no: '可以开着窗户。' },
   windscreen: { yes: '挡风玻璃多半会结霜。', maybe: '挡风玻璃可能会结霜。', no: '挡风玻璃应该不会结霜。' },
 };
 
@@ -28,6 +29,7 @@ const ACTIVITIES: Record<Activity, string> = {
   walking: '散步',
   running: '跑步',
   cycling: '骑车',
+  motorbike: '骑摩托车',
   hiking: '爬山',
   sport: '户外运动',
   picnic: '野餐',
@@ -41,20 +43,18 @@ const ACTIVITIES: Record<Activity, string> = {
   fishing: '钓鱼',
   skiing: '滑雪',
   kite: '放风筝',
+  drone: '飞无人机',
   stargazing: '看星星',
   driving: '开车',
   gardening: '在户外干活',
   laundry: '晾晒',
   carWash: '洗车',
-  airing: '开窗通风',
 };
 
 const OBSTACLES: Record<Obstacle, string> = {
   warning: '有官方预警',
   thunder: '有雷雨',
   ice: '可能结冰',
-  wind: '风大',
-  wet: '可能有降水',
   fog: '有雾',
   heat: '气温偏高',
   cold: '气温偏低',
@@ -78,13 +78,19 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
 
 const RATINGS = { good: '很适合', fair: '不太适合', poor: '不适合' };
 
+const more = ({ quality, gap }: Comparison, winner: string) =>
+  quality ? `${winner}${QUALITIES[quality][0]}${maybe`，相差${gap}`}` : '差别不大';
+
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
-  activity: ({ activity, when, rating, obstacle }) =>
-    `${when}${RATINGS[rating]}${ACTIVITIES[activity]}${maybe`，因为${obstacle && OBSTACLES[obstacle]}`}。`,
-  bestTime: ({ activity, when, best }) => `${when}最适合${ACTIVITIES[activity]}的时间是${best}。`,
-  extreme: ({ quality, when, best }) => `${when}，${best}${QUALITIES[quality][1]}。`,
-  moreThen: ({ quality, when, gap }) => `${when}${QUALITIES[quality][0]}${maybe`，相差${gap}`}。`,
-  moreThere: ({ quality, place, gap }) => `${place}${QUALITIES[quality][0]}${maybe`，相差${gap}`}。`,
+  activity: ({ activity, rating, obstacle }) =>
+    `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
+  goodHours: ({ activity, hours }) => `只有${hours}适合${ACTIVITIES[activity]}。`,
+  bestTime: ({ activity, when }) => `${when}最适合${ACTIVITIES[activity]}。`,
+  extreme: ({ quality, when, best, figure }) => `${when}，${best}${QUALITIES[quality][1]}：${figure}。`,
+  compareTimes: (sides) =>
+    `${more(sides, sides.when)}：${sides.when}${sides.figure}，${sides.other}${sides.otherFigure}。`,
+  comparePlaces: (sides) =>
+    `${sides.when}${more(sides, sides.place)}：${sides.place}${sides.figure}，${sides.other}${sides.otherFigure}。`,
 };

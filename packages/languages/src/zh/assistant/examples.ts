@@ -1,6 +1,7 @@
 import type { Examples } from '../../assistant/language';
 
 export const examples: Examples = {
+  这周会超过20度吗: 'temperature:>20 Mon-Sun',
   '明天会下雨吗？': 'rain Tue',
   后天下午三点半北京多少度: 'temperature Wed 15:30 @Beijing',
   明天上午９点到１１点下雨吗: 'rain Tue 09:00-11:00',

@@ -1,4 +1,4 @@
-import type { Feel, WeatherEvent } from '../../assistant/concepts';
+import type { Breeze, Feel, WeatherEvent } from '../../assistant/concepts';
 import type { ForecastSentences } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
@@ -13,6 +13,7 @@ const FEELS: Record<Feel, string> = {
   hot: '很热',
 };
 const EVENTS: Record<WeatherEvent, string> = {
+  storm: '风暴',
   thunder: '雷雨',
   gale: '大风',
   fog: '雾',
@@ -20,13 +21,26 @@ const EVENTS: Record<WeatherEvent, string> = {
   ice: '结冰风险',
 };
 
+const KINDS_OF_DAY = { sunny: '晴天', dry: '不下雨的日子', warm: '暖和的日子' };
+const BREEZES: Record<Breeze, string> = {
+  calm: '几乎无风',
+  light: '有微风',
+  moderate: '风稍大',
+  strong: '风很大',
+  gale: '有大风',
+};
+const withWind = (breeze?: Breeze, force?: string) => maybe`，${breeze && BREEZES[breeze]}（${force}级）`;
+
 export const forecastSentences: ForecastSentences = {
-  now: ({ sky, temperature, feelsLike }) => `现在${sky}，气温${temperature}${maybe`，体感${feelsLike}`}。`,
-  overview: ({ when, sky, temperature }) => `${when}${sky}，气温${temperature}。`,
+  now: ({ sky, temperature, feelsLike, breeze, force }) =>
+    `现在${sky}，气温${temperature}${maybe`，体感${feelsLike}`}${withWind(breeze, force)}。`,
+  conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
+    `${when}${maybe`${sky}，`}${isDry ? '无雨，' : ''}气温${temperature}${withWind(breeze, force)}。`,
   days: ({ when, highs, low }) => `${when}最高气温${highs}，最低降到${low}。`,
   temperature: ({ when, feel, temperature, feelsLike }) =>
     `${when}${FEELS[feel]}，气温${temperature}${maybe`，体感${feelsLike}`}。`,
   high: ({ when, temperature }) => `${when}最高气温${temperature}。`,
+  highLow: ({ when, high, low }) => `${when}最高${high}，最低${low}。`,
   low: ({ when, temperature }) => `${when}最低气温${temperature}。`,
   feelsLike: ({ when, feelsLike, temperature }) => `${when}体感温度${feelsLike}，实际气温${temperature}。`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
@@ -36,12 +50,17 @@ export const forecastSentences: ForecastSentences = {
     `${when}${maybe`，${likely}很可能下${FALLS[what]}`}${maybe`，${possible}可能有${FALLS[what]}`}。`,
   fallNow: ({ what, isFalling }) => `现在${isFalling ? '正在' : '没有'}下${FALLS[what]}。`,
   amount: ({ what, when, amount }) => `预计${when}降${FALLS[what]}量约${amount}。`,
-  starts: ({ what, isLikely, when }) => `${isLikely ? '预计' : '可能在'}${when}开始下${FALLS[what]}。`,
-  stops: ({ what, when }) => `预计${when}${FALLS[what]}停。`,
+  starts: ({ what, isLikely, when, stops }) =>
+    `${isLikely ? '预计' : '可能在'}${when}开始下${FALLS[what]}${maybe`，${stops}停`}。`,
+  stops: ({ what, when, starts }) => `预计${when}${FALLS[what]}停${maybe`（${starts}开始下）`}。`,
   continues: ({ what, when }) => `预计${when}${FALLS[what]}不会停。`,
   event: ({ what, when, mainly }) => `预计${when}有${EVENTS[what]}${maybe`，主要在${mainly}`}。`,
   noEvent: ({ what, when }) => `预计${when}没有${EVENTS[what]}。`,
   sky: ({ when, sky, cover, hours }) => `${when}${sky}${maybe`，云量${cover}`}${maybe`，${hours}最晴朗`}。`,
+  clears: ({ isClearing, when }) => `预计${when}${isClearing ? '' : '不会'}转晴。`,
+  daysThatAre: ({ kind, isFound, when }) => `${when}${isFound ? '是' : '没有'}${KINDS_OF_DAY[kind]}。`,
+  threshold: ({ isAbove, isMet, limit, when, figure }) =>
+    `${when}${isMet ? '会' : '不会'}${isAbove ? `超过${limit}，最高` : `低于${limit}，最低`}${figure}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when}${maybe`吹${direction}，`}风力${isPeak ? '最大' : ''}${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
   windDrops: ({ when, force }) => `预计${when}风力减弱到${force}级。`,
@@ -54,6 +73,7 @@ export const forecastSentences: ForecastSentences = {
   air: ({ when, band, index }) => `${when}空气质量${band}，指数为${index}。`,
   pollen: ({ when, levels }) => (levels ? `${when}花粉浓度：${levels}。` : `${when}空气中几乎没有花粉。`),
   beaufort: ({ force, name, from, to }) => `蒲福风级${force}级叫“${name}”，风速为${from}${to ? `至${to}` : '以上'}。`,
+  conversion: ({ from, to }) => `${from}等于${to}。`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer}发布了${kind}，${starts ? `${starts}生效` : '正在生效'}${maybe`，${ends}结束`}。`,
   noWarnings: ({ when }) => `${when}暂无官方预警。`,

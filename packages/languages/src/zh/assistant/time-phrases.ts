@@ -37,6 +37,7 @@ export const join: Joiners = {
   space: '',
   list: listWith('、', '和'),
   range: (from, to) => `${from}到${to}`,
+  brief: (sky, temperature) => `${sky}、${temperature}`,
   aside: (text, remark) => `${text}（${remark}）`,
   label: (name, text) => `${name}：${text}`,
   place: (town, area) => `${town}（${area}）`,

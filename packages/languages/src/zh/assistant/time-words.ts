@@ -59,6 +59,7 @@ export const timeWords: TimeWords = {
     minutesPast: '',
     minutesTo: '',
     date: '<号, <日',
+    not: '不是, 不问',
     pastTense: '',
   },
 };

@@ -1,0 +1,171 @@
+import { type ChatChart, HOUR, STRONG_WIND_FORCE } from '@weather/core';
+import type { Fall, Topic, WeatherEvent } from '@weather/languages/assistant/concepts';
+import type { Matter } from '../question/question';
+import type { Span } from '../spans/span';
+import { airFact, pollenFact } from './air';
+import {
+  clearsFact,
+  cloudCoverOf,
+  eventFact,
+  gustsFact,
+  humidityFact,
+  isClear,
+  skyFact,
+  uvFact,
+  windDropsFact,
+  windFact,
+} from './atmosphere';
+import { chartOf } from './charts';
+import { answerDaysThatAre } from './choosing';
+import { type Answer, type Fact, factsOr, note, present } from './fact';
+import { needFor } from './gear';
+import { answerByHour, answerWeather, toldApart, widened } from './overview';
+import { fallFact, howMuchFalls, whetherItFalls } from './rain';
+import { fallingSoon, whenItFalls, whetherItFallsNow } from './rain-timing';
+import type { Scene } from './scene';
+import { sunFact } from './sun';
+import { extremeFact, feelsLikeFact, highLowFact, temperatureFact } from './temperature';
+import { answerWarnings } from './warnings';
+
+type Answerer = (span: Span, scene: Scene, matter: Matter) => Answer;
+type Teller = (span: Span, scene: Scene) => Fact | undefined;
+
+const OVERCAST_PERCENT = 80;
+const NOWCAST_MS = 2 * HOUR;
+
+/** One sentence for the span, or for each of its few days. */
+const telling =
+  (tell: Teller, measure?: ChatChart['measure']): Answerer =>
+  (span, scene) => ({
+    facts: toldApart(span).flatMap((part) => factsOr(tell(part, scene), part.name)),
+    chart: measure && chartOf(measure, span, scene.calendar),
+  });
+
+const falling =
+  (what: Fall): Answerer =>
+  (span, scene, { ask, byDay }) => {
+    const { calendar } = scene;
+    if (ask === 'howMuch') return howMuchFalls(what, widened(span, calendar), calendar);
+    if (ask === 'stops' || (ask === 'when' && !byDay))
+      return whenItFalls(what, widened(span, calendar), scene, ask === 'stops');
+    const soon = span.from <= calendar.now ? fallingSoon(what, scene) : undefined;
+    if (span.shape === 'now') {
+      const later = soon?.facts ?? [fallFact(what, widened(span, calendar), calendar)];
+      const isWetNow = later[0]?.say === 'stops' || later[0]?.say === 'continues';
+      return {
+        facts: [isWetNow ? { say: 'fallNow', what, isFalling: true } : whetherItFallsNow(what, span)],
+        extras: later,
+        chart: soon?.chart,
+      };
+    }
+    if (soon && span.name.as === 'nextHours' && span.to <= calendar.now + NOWCAST_MS) return soon;
+    const answer = whetherItFalls(what, span, calendar);
+    return soon?.chart && !span.days ? { ...answer, extras: soon.facts } : answer;
+  };
+
+const happening =
+  (what: WeatherEvent, detail?: Teller): Answerer =>
+  (span, scene) => {
+    const kinds: WeatherEvent[] = what === 'storm' ? ['thunder', 'gale'] : [what];
+    const expected = kinds.map((kind) => eventFact(kind, span, scene.calendar)).filter(({ say }) => say !== 'noEvent');
+    return {
+      facts: expected.length > 0 ? expected : [{ say: 'noEvent', what, when: span.name }],
+      extras: present(detail?.(span, scene)),
+    };
+  };
+
+const sunTimes =
+  (what: 'sunrise' | 'sunset' | 'daylight'): Answerer =>
+  (span, { calendar }) => {
+    const days = calendar.days.filter(({ date }) => date === span.dates[0] || date === span.dates.at(-1));
+    const times = days.flatMap((day) =>
+      what === 'daylight' && !day.polar ? [sunFact('sunrise', day), sunFact('sunset', day)] : [],
+    );
+    return { facts: days.map((day) => sunFact(what, day)), extras: days.length === 1 ? times : [] };
+  };
+
+const temperature: Answerer = (span, scene, matter) => ({
+  ...telling(temperatureFact, 'tempC')(span, scene, matter),
+  extras: present(span.shape === 'now' && highLowFact(widened(span, scene.calendar))),
+});
+
+const extreme =
+  (which: 'high' | 'low'): Answerer =>
+  (span, scene, matter) => {
+    const wantsBoth = matter.subjects.includes('high') && matter.subjects.includes('low');
+    const tell: Teller = (part) => (wantsBoth ? highLowFact(part) : extremeFact(which, part));
+    return telling(tell, which === 'high' ? 'tempC' : undefined)(widened(span, scene.calendar), scene, matter);
+  };
+
+const wind: Answerer = (span, scene, matter) => {
+  const answer = telling(windFact, 'windKmh')(span, scene, matter);
+  const drop = matter.ask === 'stops' && windDropsFact(span);
+  if (drop) return { ...answer, facts: [drop] };
+  const day = widened(span, scene.calendar);
+  return {
+    ...answer,
+    extras: present((day.figures.beaufort ?? 0) > (span.figures.beaufort ?? 0) + 1 && windFact(day)),
+  };
+};
+
+const lowOf: Teller = (span) => (span.rows.length === 1 ? temperatureFact(span) : extremeFact('low', span));
+const strongWind: Teller = (span) => ((span.figures.beaufort ?? 0) >= STRONG_WIND_FORCE ? windFact(span) : undefined);
+
+const sky: Answerer = (span, scene, matter) => {
+  const clears = matter.ask === 'stops' && clearsFact(widened(span, scene.calendar));
+  if (clears) return { facts: [clears] };
+  if (toldApart(span)[0]?.days) return answerDaysThatAre('sunny', span);
+  const { facts } = telling((part) => skyFact(part, scene.calendar))(span, scene, matter);
+  const { weatherCode, isDay } = span.figures;
+  const needsVerdict =
+    matter.subjects.includes('sun') && isDay && !span.days && weatherCode !== null && !isClear(weatherCode);
+  return {
+    facts: present(
+      needsVerdict && note((cloudCoverOf(span) ?? 100) < OVERCAST_PERCENT ? 'someSun' : 'noSun'),
+      ...facts,
+    ),
+  };
+};
+
+const uv: Answerer = (span, scene, matter) => {
+  const answer = telling(uvFact, 'uvIndex')(span, scene, matter);
+  const need = needFor('sunscreen', span);
+  return need && need !== 'no' ? { ...answer, extras: [{ say: 'gear', what: 'sunscreen', need }] } : answer;
+};
+
+export const TOPICS: Record<Topic, Answerer> = {
+  weather: (span, { calendar }, { ask }) => (ask === 'byHour' ? answerByHour : answerWeather)(span, calendar),
+  temperature,
+  hot: temperature,
+  cold: temperature,
+  high: extreme('high'),
+  low: extreme('low'),
+  feelsLike: telling(feelsLikeFact),
+  rain: falling('rain'),
+  dry: (span, scene, matter) =>
+    falling('rain')(span, scene, matter.ask === 'when' ? { ...matter, ask: 'stops' } : matter),
+  snow: falling('snow'),
+  thunder: happening('thunder'),
+  storm: happening('storm', strongWind),
+  fog: happening('fog'),
+  frost: happening('frost', lowOf),
+  ice: happening('ice', lowOf),
+  sun: sky,
+  cloud: sky,
+  wind,
+  calm: wind,
+  beaufort: wind,
+  gusts: (span, scene, matter) => ({
+    ...telling(gustsFact, 'windKmh')(span, scene, matter),
+    ...(!gustsFact(span) && { extras: present(windFact(span)) }),
+  }),
+  humidity: telling(humidityFact),
+  uv,
+  sunrise: sunTimes('sunrise'),
+  sunset: sunTimes('sunset'),
+  daylight: sunTimes('daylight'),
+  air: (span, { air }) => ({ facts: [airFact(span, air)] }),
+  pollen: (span, { air }) => ({ facts: [pollenFact(span, air)] }),
+  warnings: answerWarnings,
+  lacking: () => ({ facts: [note('lacking')] }),
+};

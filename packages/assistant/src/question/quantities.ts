@@ -1,0 +1,86 @@
+import type { Measures } from '@weather/core';
+import { isStrong, plainSense, type Senses, type Token } from '../text/token';
+import type { Quantity } from './question';
+
+const STRONGEST_FORCE = 12;
+/** "above" may stand so many tokens from its number: "more than minus 5", "30 度 以上". */
+const REACH = [1, 2, 3];
+
+const sensesAt = (tokens: readonly Token[], index: number): Senses => tokens[index]?.senses ?? {};
+
+function isTime(tokens: readonly Token[], index: number): boolean {
+  const { timeUnit, clock, am, pm, month, date, part } = sensesAt(tokens, index + 1);
+  const before = sensesAt(tokens, index - 1);
+  return !!(
+    (timeUnit ?? am ?? pm ?? month) ||
+    clock?.trails ||
+    date?.trails ||
+    isStrong(before.clock) ||
+    before.month ||
+    (part && before.and)
+  );
+}
+
+/** The nearest word that sets a number as a limit. "Colder than 5" is below it. */
+function isAboveAt(tokens: readonly Token[], index: number): boolean | undefined {
+  for (const distance of REACH) {
+    const [before, after] = [sensesAt(tokens, index - distance), sensesAt(tokens, index + distance)];
+    if (before.above?.leads || after.above?.trails) return true;
+    if (before.below?.leads || after.below?.trails || before.less) return false;
+    if (before.more) return before.subject?.name !== 'cold';
+  }
+  return undefined;
+}
+
+function quantityAt(tokens: readonly Token[], index: number, hasMinusSign: boolean): Quantity | undefined {
+  const { number } = sensesAt(tokens, index);
+  if (!number || number.weak || isTime(tokens, index)) return undefined;
+  const isNegative =
+    hasMinusSign ||
+    sensesAt(tokens, index - 1).minus?.leads ||
+    [1, 2].some((distance) => sensesAt(tokens, index + distance).minus?.trails);
+  const value = isNegative ? -number.number : number.number;
+
+  const isAbove = isAboveAt(tokens, index);
+  if (isAbove !== undefined) return { kind: 'threshold', value, isAbove };
+  const isBesideForce = [1, -1, 2, -2, -3].some(
+    (offset) => sensesAt(tokens, index + offset).subject?.name === 'beaufort',
+  );
+  if (isBesideForce && value >= 0 && value <= STRONGEST_FORCE) return { kind: 'force', value };
+
+  const scales = tokens.flatMap(({ senses: { unit } }, at) =>
+    unit?.name === 'metric' || unit?.name === 'imperial'
+      ? [{ from: unit.name, distance: Math.abs(at - index - 0.5) }]
+      : [],
+  );
+  const [nearest, other] = scales.sort((a, b) => a.distance - b.distance);
+  const isOnlyTarget = nearest && !other && nearest.distance > 1.5;
+  if (isOnlyTarget) return { kind: 'conversion', value, from: nearest.from === 'metric' ? 'imperial' : 'metric' };
+  return nearest && other && other.from !== nearest.from
+    ? { kind: 'conversion', value, from: nearest.from }
+    : undefined;
+}
+
+/** Finds the number that is a limit, a force or a temperature to convert, and hides it from the reading of times. */
+export function takeQuantity(tokens: Token[], hasMinusSign: (token: Token) => boolean) {
+  for (const [index, token] of tokens.entries()) {
+    const quantity = token.senses.number && quantityAt(tokens, index, hasMinusSign(token));
+    if (quantity)
+      return {
+        quantity,
+        rest: tokens.map((other) => (other === token ? { ...token, senses: { filler: plainSense() } } : other)),
+      };
+  }
+  return { quantity: undefined, rest: tokens };
+}
+
+export function measuresOf(tokens: readonly Token[]): Partial<Measures> {
+  const measures: Partial<Measures> = {};
+  for (const { senses } of tokens) {
+    const unit = senses.unit?.name;
+    if (unit === 'metric' || unit === 'imperial') measures.units = unit;
+    else if (unit === 'millimetres' || unit === 'inches') measures.units = unit === 'inches' ? 'imperial' : 'metric';
+    else if (unit && unit !== 'degrees') measures.windUnit = unit;
+  }
+  return measures;
+}

@@ -1,0 +1,33 @@
+import { isComparable } from '../facts/scales';
+import type { Scene, Side } from '../facts/scene';
+import type { Question } from '../question/question';
+import type { When } from '../question/time/when';
+import type { WeatherQuestion } from '../question/understand';
+import { timesToCompare, usualTime } from '../spans/defaults';
+import { resolve } from '../spans/resolve';
+
+function spansAt({ calendar }: Scene, whens: When[], question: Question, isOnlyPlace: boolean) {
+  const comparesTimes = question.ask === 'more' && isOnlyPlace && question.subjects.some(isComparable);
+  const asked = whens.length > 0 ? whens : [usualTime(question, calendar)];
+  return (comparesTimes ? timesToCompare(whens) : asked).map((when) => resolve(when, calendar));
+}
+
+/** Each asked span at each place, and whether the forecast falls short of any. */
+export function sidesOf({ question, isTimeAssumed }: WeatherQuestion, scenes: Scene[]) {
+  const sides: Side[] = [];
+  let fallsShort = false;
+  for (const scene of scenes) {
+    let spans = spansAt(scene, question.whens, question, scenes.length === 1);
+    if (isTimeAssumed && !spans[0]) spans = spansAt(scene, [], question, scenes.length === 1);
+    fallsShort ||= question.whens.length > 0 && spans.some((span) => !span || span.isClipped);
+    // Half a comparison answers nothing.
+    if (question.ask === 'more' && spans.includes(undefined)) continue;
+    for (const span of spans) {
+      const isRepeat = sides.some(
+        (side) => side.scene === scene && side.span.from === span?.from && side.span.to === span.to,
+      );
+      if (span && !isRepeat) sides.push({ span, scene });
+    }
+  }
+  return { sides, fallsShort };
+}
