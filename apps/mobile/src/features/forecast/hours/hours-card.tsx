@@ -9,6 +9,7 @@ import {
   startOf,
   summarise,
 } from '@weather/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
 import { Text } from '../../../ui/text';
@@ -35,7 +36,7 @@ interface Props {
 
 const reachesMorning = (row: Hour) => isSpan(row) || hourOf(row.time) >= MORNING_HOUR;
 
-export function HoursCard({ day, hourly, today, now, width }: Props) {
+export const HoursCard = memo(function HoursCard({ day, hourly, today, now, width }: Props) {
   const { format, phrases, dayName, rainIn } = useWording();
   const textScale = useTextScale();
   const ahead = rowsAhead(hourly, now);
@@ -83,6 +84,6 @@ export function HoursCard({ day, hourly, today, now, width }: Props) {
       <HoursKey />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ table: { flexDirection: 'row', alignItems: 'flex-start' } });

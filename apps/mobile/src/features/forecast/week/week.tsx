@@ -1,5 +1,5 @@
 import { type Day, FORECAST_DAYS, type Hour, type LocalDate } from '@weather/core';
-import { Fragment, useState } from 'react';
+import { Fragment, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePhrases } from '../../../state/language';
 import { Card } from '../../../ui/card';
@@ -29,7 +29,9 @@ export function Week({ days, hourly, today, now, openOn }: Props) {
   const columnsFit = innerWidth / FORECAST_DAYS >= LEAST_COLUMN_WIDTH * useTextScale();
   const [chosenDate, choose] = useState(openOn);
   const chosen = days.find(({ date }) => date === chosenDate) ?? days[0];
-  if (!chosen) return null;
+  // The mark moves in the frame after a tap, and the hours, which take longer to draw, follow it.
+  const detailed = useDeferredValue(chosen);
+  if (!chosen || !detailed) return null;
 
   const card = {
     testID: 'week',
@@ -38,9 +40,7 @@ export function Week({ days, hourly, today, now, openOn }: Props) {
     padded: false,
     style: styles.card,
   } as const;
-  const hours = (
-    <HoursCard day={chosen} hourly={hourly} today={today} now={now} width={columnsFit ? cardWidth : innerWidth} />
-  );
+  const hours = { hourly, today, now };
 
   if (columnsFit) {
     return (
@@ -48,7 +48,7 @@ export function Week({ days, hourly, today, now, openOn }: Props) {
         <Card {...card}>
           <WeekChart days={days} today={today} width={innerWidth} chosenDate={chosen.date} onChoose={choose} />
         </Card>
-        {hours}
+        <HoursCard day={detailed} width={cardWidth} {...hours} />
       </>
     );
   }
@@ -58,7 +58,7 @@ export function Week({ days, hourly, today, now, openOn }: Props) {
       {days.map((day) => (
         <Fragment key={day.date}>
           <DayRow day={day} today={today} isChosen={day === chosen} onChoose={choose} />
-          {day === chosen && hours}
+          {day === chosen && <HoursCard day={day} width={innerWidth} {...hours} />}
         </Fragment>
       ))}
     </Card>
