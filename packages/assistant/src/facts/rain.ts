@@ -98,7 +98,9 @@ export function whetherItFalls(asked: Fall, span: Span, calendar: Calendar): Ans
   const fact = fallFact(asked, span, calendar);
   const rainInstead =
     asked === 'snow' && !tellsOfFall(fact) ? [fallFact('rain', span, calendar)].filter(tellsOfFall) : [];
-  return { facts: [fact], extras: rainInstead, chart: fallChart(asked, span, calendar) };
+  // A span that is named by its days would name them twice.
+  const apart = span.name.as === 'days' ? span.days?.map((day) => fallFact(asked, day, calendar)) : undefined;
+  return { facts: apart ?? [fact], extras: rainInstead, chart: fallChart(asked, span, calendar) };
 }
 
 export function howMuchFalls(asked: Fall, span: Span, calendar: Calendar): Answer {

@@ -3,7 +3,6 @@ import { isStrong, type Kind, type Token } from '../text/token';
 import type { Ask, Matter, Quantity } from './question';
 
 const MOST_SUBJECTS = 3;
-const STRONGEST_FORCE = 12;
 
 export const isActivity = (subject: Subject): subject is Activity =>
   (ACTIVITIES as readonly string[]).includes(subject);
@@ -107,6 +106,14 @@ function speaksOfADay(tokens: readonly Token[]): boolean {
   return tokens.some(isDay) && !holds(tokens, 'day') && !holds(tokens, 'weekday');
 }
 
+/** "The next sunny day", "el próximo día seco". */
+const asksForNextOfAKind = (tokens: readonly Token[]) =>
+  tokens.some(({ senses }, index) => {
+    const pair = senses.next ? tokens.slice(index + 1, index + 3).map((token) => token.senses) : [];
+    const isOneDay = pair.some(({ timeUnit }) => timeUnit?.name === 'day' && timeUnit.number === 0);
+    return isOneDay && pair.some(({ subject }) => subject && ['sun', 'dry', 'hot', 'rain'].includes(subject.name));
+  });
+
 /** A number may say what it measures by its unit alone: "over 50 km/h", "above 20". */
 function subjectMeasured(tokens: readonly Token[]): Subject {
   const unit = tokens.find(({ senses }) => senses.unit)?.senses.unit?.name ?? 'degrees';
@@ -126,6 +133,7 @@ export function matterOf(tokens: readonly Token[], quantity: Quantity | undefine
       quantity,
     };
   }
+  if (asksForNextOfAKind(tokens)) return { subjects: said, ask: 'when', isReversed: false, byDay: true, quantity };
   const ask = ASKS.find(([kind]) => holds(tokens, kind))?.[1] ?? 'whether';
   const byDay = holds(tokens, 'whichDay') || (['best', 'most', 'more', 'when'].includes(ask) && speaksOfADay(tokens));
   const picksOne = ask === 'more' && (byDay || holds(tokens, 'when'));

@@ -9,16 +9,9 @@ const REACH = [1, 2, 3];
 const sensesAt = (tokens: readonly Token[], index: number): Senses => tokens[index]?.senses ?? {};
 
 function isTime(tokens: readonly Token[], index: number): boolean {
-  const { timeUnit, clock, am, pm, month, date, part } = sensesAt(tokens, index + 1);
+  const { timeUnit, clock, am, pm, month, date } = sensesAt(tokens, index + 1);
   const before = sensesAt(tokens, index - 1);
-  return !!(
-    (timeUnit ?? am ?? pm ?? month) ||
-    clock?.trails ||
-    date?.trails ||
-    isStrong(before.clock) ||
-    before.month ||
-    (part && before.and)
-  );
+  return !!((timeUnit ?? am ?? pm ?? month) || clock?.trails || date?.trails || isStrong(before.clock) || before.month);
 }
 
 /** The nearest word that sets a number as a limit. "Colder than 5" is below it. */

@@ -2,7 +2,7 @@ import type { Courtesy } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
-import { isUnexplained, plainSense, type Token } from '../text/token';
+import { isUnexplained, type Token } from '../text/token';
 import { decide, isVetoed, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
 import { holds, matterOf } from './matter';
@@ -67,7 +67,8 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   // "When will it stop raining?" looks on from now.
   const looksAhead = matter.ask === 'when' || matter.ask === 'stops';
   const whens = readTimes(timeTokens, plain, language.lexicon).filter(
-    ({ moment, days }) => !(looksAhead && moment && moment !== 'later' && !days),
+    ({ moment, days, daysLater }) =>
+      days || !looksAhead || !(moment === 'now' || moment === 'soon' || (daysLater && matter.byDay)),
   );
   // "Will it get warmer this week?" has nothing to compare with but its own days.
   const isWithinWeek = whens.length === 1 && whens[0]?.days?.kind === 'week' && whens[0].days.week === 0;

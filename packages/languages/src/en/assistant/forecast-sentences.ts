@@ -57,10 +57,10 @@ export const forecastSentences: ForecastSentences = {
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `It should be ${kind} ${when}.` : `There’s no ${kind} day in sight ${when}.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
-    const [past, reaching, utmost] = isAbove ? ['above', 'up', 'most'] : ['below', 'down', 'least'];
+    const [past, reaching, utmost] = isAbove ? ['more', 'up', 'most'] : ['less', 'down', 'least'];
     return isMet
-      ? `It will be ${past} ${limit} ${when}, ${reaching} to ${figure}.`
-      : `It won’t be ${past} ${limit} ${when}: ${figure} at ${utmost}.`;
+      ? `Expect ${past} than ${limit} ${when}, ${reaching} to ${figure}.`
+      : `Don’t expect ${past} than ${limit} ${when}: ${figure} at ${utmost}.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,

@@ -105,7 +105,7 @@ export const weatherWords: WeatherWords = {
     when: 'when, (what|which) (time|hour), how soon, how long (until|till|before)',
     whichDay: `(which|what) day(|s), (best|better|worst|nicest) day`,
     starts: 'start(|ing), begin(|ning), arrive, coming, on (the|its) way, ever',
-    stops: `stop(|ping), clear(|ing) up, brighten up, end, ease(| off| up), let up, (die|calm) down, be over, (till|until) when, how long, finish, go away`,
+    stops: `stop(|ping), clear(|ing) up, brighten up, end, ease(| off| up), let up, (die|calm) down, (till|until) when, how long, finish, go away`,
     byHour: 'hourly, hour by hour, by (|the )hour, breakdown, throughout the day',
     above: 'above, over, exceed, top, hit, reach, <or (more|higher|above)',
     below: 'below, under, <or (less|lower|below)',

@@ -7,7 +7,7 @@ export const weatherWords: WeatherWords = {
   topics: {
     weather: `tiempo?, del tiempo, qué tiempo?, (buen|mal) tiempo, qué tiempo (hace|hará|va a hacer), (está|estará|estar|será|es|tal|dime|chequea|comprueba) el tiempo, tiempo (hace|hará|hacía), clima,
       (pronóstico|previsión|predicción|informe|parte|estado|noticias) del tiempo, pronóstico?, previsi(ón|ones)?, predicci(ón|ones)?, meteo*,
-      climátic*, climatol*, condiciones?, (hace|hará|hacer|será) (|un )(buen|mal|lindo|bonito) día, (hace|hará|hacer) (bueno|malo), qué día hace?, cómo (viene|pinta|estará|va a estar)?,
+      climátic*, climatol*, condiciones?, (hace|hará|hacer|será) (|un )(buen|mal|lindo|bonito) día, (hace|hará|hacer) (bueno|malo), cómo (viene|pinta|estará|va a estar)?,
       (está|estará|estar|pinta|viene|será) el día?, agradable?, (mejor|peor) día?`,
     temperature: 'temperatura?, grados?, (cuántos|qué) grados?, termómetro?',
     high: 'máxima?, temperatura (máxima|más alta)',
