@@ -14,7 +14,7 @@ const test = base.extend({
     await gateways.close();
   },
 });
-test.use({ permissions: ['notifications'] });
+test.use({ permissions: ['notifications'], serviceWorkers: 'allow' });
 
 /** Chromium's own subscription would call its maker's servers, so the page gets one at the loopback service. */
 async function subscribeOnLoopback(page, pushService) {

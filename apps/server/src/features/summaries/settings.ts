@@ -8,6 +8,7 @@ export const summarySettings = {
 
 export interface SummarySettings {
   HOST: string;
+  ADDRESS_MISSES_PER_HOUR: number;
   BOUNCE_SMTP_PORT?: number;
   BOUNCE_DOMAIN?: string;
 }

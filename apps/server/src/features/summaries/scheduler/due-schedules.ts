@@ -64,13 +64,19 @@ export const enterDueSchedules = (db: Database, now: number, onMore: () => Promi
     await moveOn(trx, groups, now);
   });
 
-/** The places with a summary coming up, the soonest first. */
-export const placesDueSoon = (db: Database, now: number, withinMs: number) =>
-  db
-    .selectFrom('schedules')
-    .where('next_at', '>', new Date(now))
-    .where('next_at', '<=', new Date(now + withinMs))
-    .groupBy('place_id')
-    .select(['place_id as placeId', (query) => query.fn.min<Date>('next_at').as('dueAt')])
-    .orderBy('dueAt')
-    .execute();
+/** The places with a summary coming up, the soonest first. A guest with no push token is not counted. */
+export async function placesDueSoon(db: Database, now: number, withinMs: number) {
+  const { rows } = await sql<{ placeId: string; dueAt: Date }>`
+    select place_id as "placeId", min(next_at) as "dueAt"
+    from (
+      select distinct next_at, place_id from schedules
+      where next_at > ${new Date(now)} and next_at <= ${new Date(now + withinMs)}
+    ) coming, lateral (
+      select from schedules left join push_tokens on device_id = guest_id
+      where (next_at, place_id) = (coming.next_at, coming.place_id) and (user_id is not null or token is not null)
+      limit 1
+    ) reader
+    group by place_id order by "dueAt"
+  `.execute(db);
+  return rows;
+}

@@ -136,6 +136,8 @@ describe('the weather', () => {
   test("each place's forecast is fetched once, ahead of time", async () => {
     const changes = [{}, { lang: 'zh' }, { placeId: TOWN_IDS.lisbon, localTime: '06:00' }];
     const guests = await Promise.all(changes.map((change) => subscribedGuest(change)));
+    // With no token, nobody would read it.
+    await save(await createGuest(app), { placeId: TOWN_IDS.berlin });
     for (const [time, calls] of [
       ['06:30', 0],
       ['06:45', 2],

@@ -1,6 +1,7 @@
 import { DAY, MINUTE, NotificationScheduleSchema } from '@weather/core';
 import * as v from 'valibot';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { scatteredTowns } from '../../../../test/many-schedules';
 import { createGuest, signIn } from '../../../../test/sign-in';
 import { scheduleEdit, summariesOn, TOWN_IDS } from '../../../../test/summaries';
 import { startTestApp } from '../../../../test/test-app';
@@ -8,7 +9,7 @@ import { startTestApp } from '../../../../test/test-app';
 const MONDAY_NOON = Date.parse('2027-06-14T12:00+02:00');
 const stamp = (fromNow) => new Date(MONDAY_NOON + fromNow).toISOString();
 
-const app = await startTestApp();
+const app = await startTestApp({ env: { ADDRESS_MISSES_PER_HOUR: '3' } });
 const { save, schedulesOf, startOver } = summariesOn(app);
 beforeEach(() => startOver(MONDAY_NOON));
 afterAll(() => app.close());
@@ -78,4 +79,13 @@ test('a preview gives the next delivery and its text, with no token', async () =
   const { nextAt, notification } = (await app.request('POST', '/summaries/tomorrow/preview', { body })).json();
   expect(nextAt).toBe('2027-06-16T20:30:00+02:00');
   expect(notification.title).toBe('Thursday in Amsterdam');
+});
+
+test('one network cannot point its schedules at town after town, though it may use those in use', async () => {
+  app.clock.advance(DAY);
+  const guest = await createGuest(app);
+  const towns = scatteredTowns(4);
+  const statuses = [];
+  for (const { id } of [...towns, towns[0]]) statuses.push((await save(guest, { placeId: id })).statusCode);
+  expect(statuses).toEqual([200, 200, 200, 429, 200]);
 });
