@@ -14,7 +14,7 @@ export function SaveBar({ form: { changed, progress, save }, onDiscard }: { form
       {onDiscard && (
         <Banner tone="caution" message={phrases.unsaved} action={{ label: phrases.discard, onPress: onDiscard }} />
       )}
-      <Button label={phrases.save} busy={isSaving} disabled={changed.length === 0 && !progress} onPress={save} />
+      <Button label={phrases.save} busy={isSaving} disabled={changed.length === 0 && !isSaving} onPress={save} />
     </>
   );
 }

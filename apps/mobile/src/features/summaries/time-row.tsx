@@ -19,11 +19,9 @@ export function TimeRow({ title, label, value, onChange }: TimeRowProps) {
 
   if (Platform.OS === 'ios')
     return (
-      <Row
-        title={title}
-        icon={Clock}
-        trailing={<DateTimePicker {...picker} display="compact" accessibilityLabel={label} />}
-      />
+      <InlineTimeRow title={title}>
+        <DateTimePicker {...picker} display="compact" accessibilityLabel={label} />
+      </InlineTimeRow>
     );
   const open = () => DateTimePickerAndroid.open({ ...picker, is24Hour: format.measures.clock === '24h' });
   return <Row title={title} icon={Clock} value={showTime(format, value)} onPress={open} />;

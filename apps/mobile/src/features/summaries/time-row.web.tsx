@@ -1,8 +1,7 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { type ChangeEvent, useState } from 'react';
-import { Row } from '../../ui/row';
 import { useFont } from '../../ui/text-scale';
 import { radius, space, TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { InlineTimeRow } from './inline-time-row';
 import type { TimeRowProps } from './time-of-day';
 
 export function TimeRow({ title, label, value, onChange }: TimeRowProps) {
@@ -19,7 +18,6 @@ export function TimeRow({ title, label, value, onChange }: TimeRowProps) {
   const style = {
     minHeight: TOUCH_SIZE,
     padding: `0 ${space.md}px`,
-    marginInlineEnd: space.sm,
     border: 0,
     borderRadius: radius.control,
     background: colors.fill,
@@ -28,16 +26,17 @@ export function TimeRow({ title, label, value, onChange }: TimeRowProps) {
     fontFamily,
     fontSize,
   };
-  const input = (
-    <input
-      type="time"
-      required
-      aria-label={label}
-      value={isHalfTyped ? '' : value}
-      onChange={change}
-      onBlur={() => setIsHalfTyped(false)}
-      style={style}
-    />
+  return (
+    <InlineTimeRow title={title}>
+      <input
+        type="time"
+        required
+        aria-label={label}
+        value={isHalfTyped ? '' : value}
+        onChange={change}
+        onBlur={() => setIsHalfTyped(false)}
+        style={style}
+      />
+    </InlineTimeRow>
   );
-  return <Row title={title} icon={Clock} trailing={input} />;
 }

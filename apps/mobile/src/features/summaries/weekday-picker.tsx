@@ -29,7 +29,7 @@ export function WeekdayPicker({ label, value, onChange }: Props) {
             onPress={() => toggle(day)}
             style={[styles.day, isOn && styles.on]}
           >
-            <Text size="caption" weight="medium" align="center" color={isOn ? 'onAccent' : 'muted'}>
+            <Text size="caption" weight={isOn ? 'medium' : 'regular'} align="center" color={isOn ? 'link' : 'muted'}>
               {terms.shortWeekdays[day]}
             </Text>
           </Touchable>
@@ -40,13 +40,22 @@ export function WeekdayPicker({ label, value, onChange }: Props) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  week: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, paddingHorizontal: space.md, paddingVertical: space.md },
+  // Seven full-size targets just fit one line on a phone 375 points wide.
+  week: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    rowGap: space.xs,
+    padding: space.sm,
+    paddingVertical: space.md,
+  },
   day: {
-    flexGrow: 1,
     justifyContent: 'center',
     minWidth: TOUCH_SIZE,
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radius.control,
-    backgroundColor: colors.fill,
   },
-  on: { backgroundColor: colors.accent },
+  on: { borderColor: colors.link, backgroundColor: colors.selected },
 }));

@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { type PushTarget, routes } from '@weather/core';
 import type { Push, PushPermission } from '../../services/push';
+import type { Failure } from '../failure';
 import { send } from '../send';
 import { selectHeldToken, sessionRestored, signedIn, signedOut } from '../session';
 import type { AppThunk } from '../types';
@@ -45,27 +46,36 @@ export const checkPushAccess =
   };
 
 const targetInTime = (push: Push, webPushKey: string | null) =>
-  new Promise<PushTarget | undefined>((resolve) => {
-    const timer = setTimeout(() => resolve(undefined), TOKEN_DEADLINE_MS);
+  new Promise<PushTarget | 'late' | 'none'>((resolve) => {
+    const timer = setTimeout(() => resolve('late'), TOKEN_DEADLINE_MS);
     push
       .target(webPushKey)
-      .then(resolve, () => resolve(undefined))
+      .then(resolve, () => resolve('none'))
       .finally(() => clearTimeout(timer));
   });
 
-/** Tells the server this device's token, if that is news. Throws a `Failure`. */
-export const registerPush =
-  (): AppThunk<Promise<void>> =>
+/** A token that is merely late fails the round, so that it is asked for again soon. */
+const findTarget =
+  (): AppThunk<Promise<PushTarget | undefined>> =>
   async (dispatch, getState, { push }) => {
-    if ((await dispatch(checkPushAccess())) !== 'granted') return;
-    const capabilities = getState().capabilities ?? (await dispatch(send(routes.capabilities, {}))).data;
-    const target = capabilities && (await targetInTime(push, capabilities.webPushKey));
-    dispatch(pushChanged({ lacksToken: !target }));
-    if (!target || target.token === getState().push.registeredToken) return;
-
-    const holder = selectHeldToken(getState());
-    const { error } = await dispatch(send(routes.savePushToken, { body: target }));
-    if (error && error.kind !== 'refused') throw error;
-    if (holder === selectHeldToken(getState()))
-      dispatch(pushChanged(error ? { lacksToken: true } : { registeredToken: target.token }));
+    const { capabilities } = getState();
+    const { data, error } = capabilities ? { data: capabilities } : await dispatch(send(routes.capabilities, {}));
+    if (!data) throw error;
+    const target = await targetInTime(push, data.webPushKey);
+    dispatch(pushChanged({ lacksToken: target === 'late' || target === 'none' }));
+    if (target === 'late') throw { kind: 'timeout' } satisfies Failure;
+    return target === 'none' ? undefined : target;
   };
+
+/** Tells the server this device's token, if that is news. Throws a `Failure`. */
+export const registerPush = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  if ((await dispatch(checkPushAccess())) !== 'granted') return;
+  const target = await dispatch(findTarget());
+  if (!target || target.token === getState().push.registeredToken) return;
+
+  const holder = selectHeldToken(getState());
+  const { error } = await dispatch(send(routes.savePushToken, { body: target }));
+  if (error && error.kind !== 'refused') throw error;
+  if (holder === selectHeldToken(getState()))
+    dispatch(pushChanged(error ? { lacksToken: true } : { registeredToken: target.token }));
+};
