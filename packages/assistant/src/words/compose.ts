@@ -5,6 +5,9 @@ import { type Audience, createVoice } from './voice';
 /** Its towns are known by their state. */
 const KNOWN_BY_REGION = 'US';
 
+/** The first clause that is long enough to be a verdict, as "Mañana," is not. */
+const FIRST_CLAUSE = /^.{18,}?(?=[,،:] | \()|^.{5,}?(?=[，（：])/;
+
 /** Enough to tell a place from its namesakes: the region at home, and the country abroad. */
 function areaOf(place: Place, active: Place): string | undefined {
   if (place === active) return undefined;
@@ -23,8 +26,13 @@ export function compose(lines: Line[], audience: Audience, active: Place) {
       const area = areaOf(place, active);
       return area && label.length === 1 ? join.place(name(place.name), name(area)) : name(place.name);
     });
-    return places.length > 0 ? join.label(list(places), say(fact)) : say(fact);
+    const bare = say(fact);
+    return { bare, whole: places.length > 0 ? join.label(list(places), bare) : bare };
   });
   const verdict = lines.findIndex(({ fact }) => fact.say !== 'warning');
-  return { text: sentences.join(join.space), lead: sentences.slice(0, Math.max(0, verdict) + 1).join(join.space) };
+  const upToVerdict = sentences.slice(0, Math.max(0, verdict) + 1);
+  const { whole = '', bare = '' } = upToVerdict.pop() ?? {};
+  const detailLength = bare.length - (FIRST_CLAUSE.exec(bare)?.[0] ?? bare).length;
+  const lead = [...upToVerdict.map((sentence) => sentence.whole), whole.slice(0, whole.length - detailLength)];
+  return { text: sentences.map((sentence) => sentence.whole).join(join.space), lead: lead.join(join.space) };
 }
