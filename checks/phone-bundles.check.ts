@@ -80,21 +80,24 @@ describe('the native configuration asks only for what we use', () => {
   });
 });
 
-test('the dev entry needs no native module that Expo Go lacks', async () => {
+/** Expo Go has expo-notifications, but without remote pushes. */
+const isInExpoGo = (library) => library === 'expo' || (library in expoModules && library !== 'expo-notifications');
+
+async function missingFromExpoGo(entry) {
   const libraries = Object.keys(dependencies).filter((name) => !name.startsWith('@weather/'));
-  const entryPoints = [join(MOBILE, 'dev/index.ts')];
+  const entryPoints = [join(MOBILE, entry)];
   const { metafile } = await build({ entryPoints, bundle: true, write: false, metafile: true, external: libraries });
   // The entry guards each of its dynamic imports itself.
   const imported = Object.values(metafile.inputs)
     .flatMap(({ imports }) => imports)
     .filter(({ kind }) => kind !== 'dynamic-import')
     .map(({ path }) => `${path}/`);
-  const native = libraries
+  return libraries
     .filter((library) => imported.some((path) => path.startsWith(`${library}/`)))
-    .filter((library) => library !== 'expo' && existsSync(join(folderOf(library), 'android')));
+    .filter((library) => existsSync(join(folderOf(library), 'android')) && !isInExpoGo(library));
+}
 
-  expect(native).toContain('expo-location');
-  expect(native.filter((library) => !(library in expoModules))).toEqual([]);
-  // It is in Expo Go, but without remote pushes.
-  expect(native).not.toContain('expo-notifications');
+test('only the production entry needs native modules that Expo Go lacks', async () => {
+  expect(await missingFromExpoGo('dev/index.ts')).toEqual([]);
+  expect(await missingFromExpoGo('index.ts')).toContain('expo-speech-recognition');
 });
