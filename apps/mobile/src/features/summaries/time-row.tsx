@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { Platform } from 'react-native';
 import { useFormatter } from '../../state/language';
 import { Row } from '../../ui/row';
+import { InlineTimeRow } from './inline-time-row';
 import { partsOf, showTime, type TimeRowProps } from './time-of-day';
 
 /** The system's own picker: inline on iOS, a dialog on Android. */
