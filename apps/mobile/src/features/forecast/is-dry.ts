@@ -1,6 +1,6 @@
 import { type Day, isFalling, rainLikelihood } from '@weather/core';
 
-/** A source can give a rain symbol with a low chance. That is not called dry, so that the screen agrees with itself. */
+/** Thunder and ice keep their symbol at any chance, and what has such a symbol is not called dry. */
 export const isDry = ({
   precipProbMax,
   precipMm,

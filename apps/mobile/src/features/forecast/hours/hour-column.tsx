@@ -24,7 +24,7 @@ export function HourColumn({ row, figures, width, y, bands, date, opensNextDay }
   const label = listed(
     ownDate === date ? undefined : format.weekday(ownDate),
     isSpan(row) ? span([row]) : format.time(row.time),
-    describe(figures),
+    describe({ ...figures, weatherCode: row.weatherCode }),
     named(phrases.gusts, row.gustKmh, format.speed),
     named(phrases.humidity, row.humidity, format.percent),
   );
