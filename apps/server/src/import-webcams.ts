@@ -1,7 +1,8 @@
 import { importCatalogue } from './features/webcams/catalogue/import-catalogue';
 import { realWebcamSources } from './features/webcams/sources';
-import { explainConnectFailure, migrate, openDatabase } from './platform/database';
+import { openDatabase } from './platform/database';
 import { createLog } from './platform/log';
+import { prepareDatabase } from './platform/prepare-database';
 import { userAgentOf } from './platform/providers/settings';
 import { runEntry } from './platform/startup';
 import { readSettings } from './settings';
@@ -12,10 +13,8 @@ await runEntry(async () => {
   const settings = readSettings({ ...process.env, WEBCAM_OPERATORS });
   const log = createLog('warn');
   const sources = realWebcamSources(settings, userAgentOf(settings), log);
+  await prepareDatabase(settings.DATABASE_URL, log);
   const { db, pool } = openDatabase(settings.DATABASE_URL, log);
-  await migrate(db).catch((error) => {
-    throw explainConnectFailure(error, settings.DATABASE_URL);
-  });
 
   for (const operator of sources.operators) {
     try {

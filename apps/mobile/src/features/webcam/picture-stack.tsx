@@ -1,4 +1,4 @@
-import { memo, type PropsWithChildren, useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Spinner } from '../../ui/spinner';
 import { makeStyles } from '../../ui/theme';
@@ -48,7 +48,7 @@ interface Props {
 }
 
 /** Pictures load unseen, and the last one stays beneath the present one, so that nothing flashes between them. */
-export function PictureStack({ stack, label, style, maxWidth, children }: PropsWithChildren<Props>) {
+export function PictureStack({ stack, label, style, maxWidth }: Props) {
   const styles = useStyles();
   const { top, beneath, waiting, report } = stack;
   const uris = [...new Set([beneath, top, ...waiting])].filter((uri) => uri !== undefined).sort();
@@ -60,7 +60,6 @@ export function PictureStack({ stack, label, style, maxWidth, children }: PropsW
           <Layer key={uri} uri={uri} level={uri === top ? TOP : Number(uri === beneath)} report={report} />
         ))}
       </View>
-      {children}
     </View>
   );
 }

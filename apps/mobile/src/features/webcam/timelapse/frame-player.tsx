@@ -32,11 +32,10 @@ export function FramePlayer({ frames, label, failure }: Props) {
   const last = frames.at(-1) ?? first;
   return (
     <>
-      <PictureStack stack={stack} label={label} style={STAGE}>
-        <Text testID="frame-time" size="heading" color="onScrim" align="center" style={styles.time}>
-          {timeOf((shown ?? wanted).capturedAt)}
-        </Text>
-      </PictureStack>
+      <PictureStack stack={stack} label={label} style={STAGE} />
+      <Text testID="frame-time" size="heading" color="onScrim" align="center" style={styles.time}>
+        {timeOf((shown ?? wanted).capturedAt)}
+      </Text>
       {/* Both platforms' guidelines keep playback controls left to right in every language. */}
       <DirectedView direction="ltr" style={styles.controls}>
         <IconButton
@@ -70,7 +69,7 @@ export function FramePlayer({ frames, label, failure }: Props) {
 }
 
 const styles = StyleSheet.create({
-  time: { padding: space.md, fontVariant: ['tabular-nums'] },
+  time: { padding: space.md, backgroundColor: STAGE.backgroundColor, fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg, paddingBottom: space.xs },
   timeline: { flex: 1 },
   range: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
