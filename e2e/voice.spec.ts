@@ -67,7 +67,7 @@ test("a question spoken into Main's ask bar reaches the transcriber as audio, an
   await microphoneOn(page).hover();
   const pressedAt = Date.now();
   await page.mouse.down();
-  await page.waitForFunction(() => /0:2[0-8]$/m.test(document.querySelector('[data-testid=listening]')?.innerText));
+  await page.waitForFunction(() => /0:2[0-8]$/.test(document.querySelector('[data-testid=listening]')?.textContent));
   await page.mouse.up();
 
   await expect(page.getByTestId('question')).toHaveText('¿Va a llover mañana?');

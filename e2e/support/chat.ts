@@ -1,9 +1,9 @@
 /** Types a question into the open Chat screen, and gives its reply. */
 export async function ask(page, question) {
-  const earlier = await page.getByTestId('reply').count();
   await page.getByRole('textbox').fill(question);
   await page.keyboard.press('Enter');
-  const reply = page.getByTestId('reply').nth(earlier);
+  const exchange = page.getByTestId('question').filter({ hasText: question }).last().locator('..');
+  const reply = exchange.getByTestId('reply');
   await reply.waitFor();
   return reply;
 }

@@ -43,6 +43,7 @@ class AudioRecorder {
 export const expoAudio = {
   AudioModule: { AudioRecorder },
   RecordingPresets: { HIGH_QUALITY: {} },
+  getRecordingPermissionsAsync: permission,
   requestRecordingPermissionsAsync: permission,
   setAudioModeAsync: async (mode) => Object.assign(phone, { mode }),
 };
@@ -75,6 +76,8 @@ export const expoSpeechRecognition = {
     isRecognitionAvailable: () => phone.recogniser.exists,
     supportsOnDeviceRecognition: () => true,
     getSupportedLocales: async () => ({ locales: [], installedLocales: phone.recogniser.installedLocales }),
+    getPermissionsAsync: permission,
+    getMicrophonePermissionsAsync: permission,
     requestPermissionsAsync: permission,
     requestMicrophonePermissionsAsync: permission,
     addListener(name, listener) {

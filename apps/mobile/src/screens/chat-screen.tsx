@@ -14,8 +14,9 @@ import { useForecast } from '../state/weather';
 import { dotted } from '../ui/dotted';
 import { IconButton } from '../ui/icon-button';
 import { Screen } from '../ui/screen';
+import { useHasLargeText } from '../ui/use-layout';
 
-// Main's microphone loads this from here. As a script of its own, all that it shares with this screen would load with Main.
+// Main's microphone loads this from here, since the code that two lazy scripts share joins the first load.
 export { listen } from '../features/chat/voice/listen';
 
 /** Names the place and the forecast that replies go by. */
@@ -26,7 +27,8 @@ function useSubtitle(): string {
   const place = useActivePlace();
   const name = usePlaceName()(place);
   const forecast = useForecast(place).data;
-  if (!forecast) return name;
+  const hasLargeText = useHasLargeText();
+  if (!forecast || hasLargeText) return name;
   const { date, time } = fetchTimeOf(forecast, now, format);
   return dotted(name, chat.forecastFrom(date ?? time));
 }

@@ -7,6 +7,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { FLOATING_SHADOW, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHasLargeText } from '../../ui/use-layout';
 import { Pill } from './pill';
 import { ListeningStatus } from './voice/listening-status';
 import { MicrophoneButton } from './voice/microphone-button';
@@ -14,16 +15,17 @@ import { MicrophoneButton } from './voice/microphone-button';
 /** A question can be spoken right here. Chat opens once the finger has left the microphone. */
 export function AskBar({ onOpen, onListen }: { onOpen(): void; onListen(): Promise<void> }) {
   const { chat } = usePhrases();
+  const label = useHasLargeText() ? chat.title : chat.askBar;
   const isListening = useAppSelector(selectIsListening);
   return (
     <Pill style={styles.bar}>
       {isListening ? (
         <ListeningStatus />
       ) : (
-        <Touchable onPress={onOpen} style={styles.prompt}>
+        <Touchable aria-label={chat.askBar} onPress={onOpen} style={styles.prompt}>
           <Icon icon={MessageCircle} />
           <Text color="muted" style={styles.label}>
-            {chat.askBar}
+            {label}
           </Text>
         </Touchable>
       )}

@@ -24,7 +24,11 @@ export function ChatFooter() {
   const toggle = () => setChoosingLanguage(!isChoosingLanguage);
   return (
     <>
-      {isChoosingLanguage ? <ListeningLanguages onChosen={toggle} /> : <VoiceNotice otherwise={<FollowUps />} />}
+      {isChoosingLanguage ? (
+        <ListeningLanguages onChosen={toggle} />
+      ) : (
+        <VoiceNotice otherwise={<FollowUps at="composer" />} />
+      )}
       <Composer besideMicrophone={<BesideMicrophone isOpen={isChoosingLanguage} onPress={toggle} />} />
     </>
   );

@@ -14,9 +14,6 @@ import { problemText } from './problem-text';
 import { ReplyChart } from './reply-chart';
 import { SpeakerButton } from './voice/speaker-button';
 
-/** Digits, signs and emoji aside, the text begins in Hebrew or Arabic script. */
-const BEGINS_RIGHT_TO_LEFT = /^[^a-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7af]*[\u0590-\u08ff]/i;
-
 function ReplyText({ text, lead = '', lang }: ChatReply) {
   return (
     <Text selectable lang={lang} accessibilityLanguage={lang} direction={directionOf(lang)}>
@@ -57,11 +54,18 @@ function Outcome({ id, question, inputMode, reply, failure }: Exchange) {
 
 export const ExchangeBubbles = memo(function ExchangeBubbles({ exchange }: { exchange: Exchange }) {
   const { question, reply } = exchange;
-  const direction = BEGINS_RIGHT_TO_LEFT.test(question) ? 'rtl' : 'ltr';
+  // A declined question may be in a language that we lack. Its first letter then sets the direction.
+  const lang = reply?.kind === 'declined' ? undefined : reply?.lang;
   return (
     <View style={styles.exchange}>
       <Bubble kind="question">
-        <Text selectable color="onAccent" lang={reply?.lang} accessibilityLanguage={reply?.lang} direction={direction}>
+        <Text
+          selectable
+          color="onAccent"
+          lang={lang}
+          accessibilityLanguage={lang}
+          direction={lang && directionOf(lang)}
+        >
           {question}
         </Text>
       </Bubble>

@@ -6,6 +6,7 @@ import { usePhrases } from '../../state/language';
 import { SCROLLER_TAB_INDEX } from '../../ui/scroller-tab-index';
 import { dropOutdated, selectExchanges } from './conversation';
 import { ExchangeBubbles } from './exchange';
+import { FollowUps } from './follow-ups';
 import { loadLanguage } from './on-device';
 import { Starters } from './starters';
 import { useNewestInView } from './use-newest-in-view';
@@ -33,7 +34,8 @@ export function Messages() {
   const { chat } = usePhrases();
   const exchanges = useExchanges();
   const { listProps, onNewestLayout } = useNewestInView();
-  if (exchanges.length === 0) return <Starters />;
+  const newest = exchanges.at(-1);
+  if (!newest) return <Starters />;
   return (
     <ScrollView
       role="region"
@@ -43,8 +45,9 @@ export function Messages() {
       {...listProps}
     >
       {exchanges.map((exchange) => (
-        <View key={exchange.id} onLayout={exchange === exchanges.at(-1) ? onNewestLayout : undefined}>
+        <View key={exchange.id} onLayout={exchange === newest ? onNewestLayout : undefined}>
           <ExchangeBubbles exchange={exchange} />
+          {exchange === newest && <FollowUps at="list" />}
         </View>
       ))}
     </ScrollView>

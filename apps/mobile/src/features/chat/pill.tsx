@@ -6,7 +6,7 @@ export function Pill({ style, ...props }: ViewProps) {
   return <View style={[useStyles().pill, style]} {...props} />;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ dark, colors }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -15,6 +15,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: 28,
-    backgroundColor: colors.card,
+    backgroundColor: dark ? colors.fill : colors.card,
   },
 }));

@@ -5,6 +5,9 @@ import { BarChart } from '../../ui/bar-chart';
 import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-layout';
+
+const FEWEST_WITH_A_MIDDLE = 7;
 
 interface Scale {
   /** The values of an empty and a full bar. They are far enough apart that a trifle never fills the chart. */
@@ -24,6 +27,7 @@ const SCALES: Record<ChatChart['measure'], Scale> = {
 export function ReplyChart({ measure, step, points }: ChatChart) {
   const format = useFormatter();
   const { chat } = usePhrases();
+  const hasLargeText = useHasLargeText();
   const { range, write } = SCALES[measure];
   const nameOf = (time: LocalTime) => (step === 'day' ? format.shortWeekday(dateOf(time)) : format.time(time));
 
@@ -38,8 +42,10 @@ export function ReplyChart({ measure, step, points }: ChatChart) {
   const figures = points.flatMap(({ time, value }) =>
     value === null ? [] : `${nameOf(time)} ${write(format, value)}`,
   );
-  // With an even count no bar stands in the middle.
-  const ticked = [points[0], points[(points.length - 1) / 2], points.at(-1)];
+  const isEachNamed = step === 'day' && !hasLargeText;
+  const middle =
+    hasLargeText || points.length < FEWEST_WITH_A_MIDDLE ? undefined : points[Math.floor(points.length / 2)];
+  const ticked = isEachNamed ? points : [points[0], middle, points.at(-1)];
 
   return (
     <View style={styles.chart}>

@@ -3,6 +3,7 @@ import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recogniti
 import { Platform } from 'react-native';
 import { enterPlaybackMode } from './audio-mode';
 import type { FindRecogniser, Take } from './listening';
+import { isPermitted } from './permission';
 import { followRecognition } from './recognition';
 
 const NOT_LISTED = { locales: [] as string[], installedLocales: [] as string[] };
@@ -54,6 +55,18 @@ function onDeviceAmong(installed: string[]): string[] {
   return Platform.OS === 'ios' ? installed.filter((locale) => locale === getLocales()[0].languageTag) : installed;
 }
 
+const mayUseMicrophone = () =>
+  isPermitted(
+    () => recogniser.getMicrophonePermissionsAsync(),
+    () => recogniser.requestMicrophonePermissionsAsync(),
+  );
+
+const mayUseVendor = () =>
+  isPermitted(
+    () => recogniser.getPermissionsAsync(),
+    () => recogniser.requestPermissionsAsync(),
+  );
+
 export const findRecogniser: FindRecogniser = async (wanted) => {
   if (!recogniser.isRecognitionAvailable()) return undefined;
   const { locales, installedLocales } = await recogniser.getSupportedLocales({}).catch(() => NOT_LISTED);
@@ -64,8 +77,8 @@ export const findRecogniser: FindRecogniser = async (wanted) => {
   return {
     usesVendor: !onDevice,
     async start() {
-      const asking = onDevice ? recogniser.requestMicrophonePermissionsAsync() : recogniser.requestPermissionsAsync();
-      return (await asking).granted ? recognise(locale, onDevice !== undefined) : { problem: 'denied' };
+      const isAllowed = await (onDevice ? mayUseMicrophone() : mayUseVendor());
+      return isAllowed ? recognise(locale, onDevice !== undefined) : { problem: 'denied' };
     },
   };
 };

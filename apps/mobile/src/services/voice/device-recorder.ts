@@ -1,6 +1,7 @@
 import {
   AudioModule,
   type AudioRecorder,
+  getRecordingPermissionsAsync,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -9,6 +10,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { enterPlaybackMode, enterRecordingMode } from './audio-mode';
 import type { Listener } from './listening';
+import { isPermitted } from './permission';
 
 const { ios, android, ...aac } = RecordingPresets.HIGH_QUALITY;
 
@@ -49,7 +51,8 @@ async function open(): Promise<AudioRecorder> {
 
 export const deviceRecorder: Listener = {
   async start() {
-    if (!(await requestRecordingPermissionsAsync()).granted) return { problem: 'denied' };
+    if (!(await isPermitted(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)))
+      return { problem: 'denied' };
     const recorder = await open();
     return {
       level: () => recorder.getStatus().metering,

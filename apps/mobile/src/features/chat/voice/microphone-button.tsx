@@ -1,6 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
-import { useRef } from 'react';
 import type { GestureResponderEvent, ViewStyle } from 'react-native';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { usePhrases } from '../../../state/language';
@@ -14,6 +13,9 @@ const ECHO_MS = 300;
 const ANYWHERE = 10_000;
 const NO_PANNING = { touchAction: 'none' } as ViewStyle;
 
+/** Shared, since the press that follows a tap on Main's button can land on Chat's, in the same spot. */
+const touch = { x: 0, y: 0, endedAt: Number.NEGATIVE_INFINITY };
+
 interface Props {
   onListen(): Promise<void>;
   /** The finger has left without cancelling. */
@@ -26,7 +28,6 @@ export function MicrophoneButton({ onListen, onLetGo }: Props) {
   const { dispatch, getState } = useAppStore();
   const isListening = useAppSelector(selectIsListening);
   const isHandsFree = useAppSelector(({ voice }) => voice.microphone === 'recording' && voice.grip === 'free');
-  const touch = useRef({ x: 0, y: 0, endedAt: Number.NEGATIVE_INFINITY }).current;
   const change = (changes: Partial<Voice>) => dispatch(voiceChanged(changes));
 
   function toggle(grip: Voice['grip']) {
