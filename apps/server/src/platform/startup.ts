@@ -28,8 +28,12 @@ export function parseSettings<Schema extends v.GenericSchema>(
 }
 
 export function explainListenFailure(error: unknown, port: number, setting: string): unknown {
-  const busy = error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
-  return busy
-    ? new StartupError(`Port ${port} is busy. Stop what is using it, or set ${setting} to a free port.`)
-    : error;
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  if (code === 'EADDRINUSE')
+    return new StartupError(`Port ${port} is busy. Stop what is using it, or set ${setting} to a free port.`);
+  if (code === 'EACCES')
+    return new StartupError(`This user may not open port ${port}. Set ${setting} to one above 1023.`);
+  if (syscall === 'listen' || syscall === 'getaddrinfo')
+    return new StartupError(`HOST is not an address of this machine (${code}). Set it to one, or to 0.0.0.0 for all.`);
+  return error;
 }

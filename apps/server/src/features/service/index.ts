@@ -1,16 +1,14 @@
 import { type Capabilities, routes } from '@weather/core';
-import { sql } from 'kysely';
 import { openApiDocument } from '../../platform/http/open-api';
+import { PreparedReply } from '../../platform/http/prepared-reply';
 import type { Platform } from '../../platform/platform';
+import { handleProbes } from './probes';
 
 /** The routes by which the server describes itself. */
-export function createService({ api, db, publicUrl }: Platform, capabilities: Capabilities) {
-  const document = openApiDocument(routes, publicUrl);
-  api.handle(routes.openApi, () => document);
+export function createService(platform: Platform, capabilities: Capabilities, stopping?: AbortSignal) {
+  const { api, publicUrl } = platform;
+  const document = new PreparedReply(openApiDocument(routes, publicUrl));
+  api.handle(routes.openApi, ({ request, reply }) => document.send(request, reply));
   api.handle(routes.capabilities, () => capabilities);
-  api.handle(routes.health, () => ({ status: 'ok' as const }));
-  api.handle(routes.ready, async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' as const };
-  });
+  handleProbes(platform, stopping);
 }

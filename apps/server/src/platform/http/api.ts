@@ -1,6 +1,5 @@
 import type { InputOf, OutputOf, Route } from '@weather/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
-import { networkOf } from '../limits';
 import { HttpError, unauthorised } from './errors';
 import { validate } from './validate';
 
@@ -27,8 +26,7 @@ export interface Call<R extends Route> {
   query: OutputOf<R, 'query'>;
   body: OutputOf<R, 'body'>;
   caller: CallerOf<R>;
-  /** The caller's network address, as a key for limits. Never stored or logged. */
-  network: string;
+  network: FastifyRequest['network'];
   request: FastifyRequest;
   reply: FastifyReply;
 }
@@ -66,7 +64,7 @@ export function createApi(server: FastifyInstance, authenticate: Authenticate) {
             params: validate(route.params, request.params),
             query: validate(route.query, request.query),
             body: validate(route.body, request.body),
-            network: networkOf(request.ip),
+            network: request.network,
             request,
             reply,
           } as Call<R>);

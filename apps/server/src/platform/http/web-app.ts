@@ -2,16 +2,17 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { LINKS } from '@weather/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { notFound, sendError } from './errors';
+import { refuseUnknownRoute } from './unknown-route';
 
 /** The bundler puts a hash of the content in these names. */
 const NEVER_CHANGES = /[\\/](_expo|assets)[\\/].*[0-9a-f]{32}/;
 
 /** Serves the web build, under its content security policy. A page that is no file opens the app. */
-export async function serveWebApp(server: FastifyInstance, { root, publicUrl }: { root: string; publicUrl: string }) {
-  const isHttps = publicUrl.startsWith('https:');
+export async function serveWebApp(server: FastifyInstance, { root }: { root: string }) {
+  // The API's policy would win over the one that Helmet sets.
+  server.addHook('onRequest', async (_request, reply) => void reply.removeHeader('content-security-policy'));
   await server.register(helmet, {
-    strictTransportSecurity: isHttps,
+    strictTransportSecurity: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -43,6 +44,6 @@ export async function serveWebApp(server: FastifyInstance, { root, publicUrl }: 
   server.setNotFoundHandler((request, reply) =>
     request.method === 'GET' && request.headers.accept?.includes('text/html')
       ? openApp(request, reply)
-      : sendError(reply, notFound()),
+      : refuseUnknownRoute(request, reply),
   );
 }
