@@ -1,0 +1,42 @@
+import { ErrorBodySchema, routes } from '@weather/core';
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { EXAMPLES } from '../test/fuzz/examples';
+import { requestsFor } from '../test/fuzz/requests';
+import { createGuest, signIn } from '../test/sign-in';
+import { startTestApp } from '../test/test-app';
+
+const RUNS = Number(process.env.FUZZ_RUNS ?? 50);
+/** A route with no input has few ways to go. */
+const SHARE_WITHOUT_INPUT = 0.2;
+
+let app;
+let callers = 0;
+
+beforeAll(async () => {
+  app = await startTestApp({ time: '2027-05-10T08:20:00Z', env: { TRUST_PROXY: 'fd00::/8' } });
+});
+afterAll(() => app.close());
+
+/** Each request comes from a network of its own, so that no limit hides the code behind it. */
+const nextNetwork = () => `fd00:0:${(++callers >> 16).toString(16)}:${(callers & 0xffff).toString(16)}::1`;
+
+function expectInContract(route, response) {
+  expect(response.statusCode, app.logged.at(-1)).not.toBe(500);
+  const schema = response.statusCode >= 400 ? ErrorBodySchema : route.response;
+  const isPage = response.headers['content-type']?.startsWith('text/html');
+  if (schema && !isPage) v.assert(schema, response.json());
+}
+
+test.each(Object.entries(routes))('%s answers any request within its contract', async (name, route) => {
+  const [account, guest] = [await signIn(app), await createGuest(app)];
+  const requests = requestsFor(route, await EXAMPLES[name]?.(app, account));
+  const tokens = fc.constantFrom(account.token, account.token, account.token, guest.token, undefined);
+
+  const answersInContract = fc.asyncProperty(requests, tokens, async ({ url, ...request }, token) =>
+    expectInContract(route, await app.request(route.method, url, { ...request, token, remoteAddress: nextNetwork() })),
+  );
+  const hasInput = route.params || route.query || route.body;
+  await fc.assert(answersInContract, { numRuns: Math.ceil(hasInput ? RUNS : RUNS * SHARE_WITHOUT_INPUT) });
+});
