@@ -59,9 +59,9 @@ describe('a daily summary', () => {
       hourly: [{ time: `${FRIDAY}T12:00:00+01:00`, index, pollen: null }],
     });
     expect(summaryOf(FRIDAY, { change: () => ({ tempC: -0.3 }) }).body).toMatch(
-      /Sunny, 0°\..*frost on Friday \(not an official warning\)/,
+      /Sunny, 0°\..*frost \(not an official warning\)/,
     );
-    expect(summaryOf(FRIDAY, { air: airOf(70) }).body).toContain('Air quality on Friday is poor');
+    expect(summaryOf(FRIDAY, { air: airOf(70) }).body).toContain('Air quality is poor');
     expect(summaryOf(FRIDAY, { air: airOf(30) }).body).not.toContain('Air');
   });
 

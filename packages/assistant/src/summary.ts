@@ -69,8 +69,7 @@ function fallIn(span: Span, { calendar }: Scene): Fact | undefined {
 }
 
 /** Poor air or much pollen. */
-function airThatMatters(span: Span, { air }: Scene): Fact | undefined {
-  const [quality, pollen] = [airFact(span, air), pollenFact(span, air)];
+function airThatMatters(quality: Fact, pollen: Fact, span: Span): Fact | undefined {
   if (quality.say === 'air' && quality.band.as === 'airBand' && quality.band.band >= POOR_AIR_BAND[quality.band.scale])
     return quality;
   const [worst] = pollen.say === 'pollen' && pollen.levels?.as === 'pollen' ? pollen.levels.levels : [];
@@ -102,7 +101,10 @@ export function dailySummary(
 ): DailySummary | undefined {
   const calendar = calendarOf(forecast, now);
   const day = calendar.days.find((candidate) => candidate.date === date);
-  const span = day && { ...daySpan(calendar, day), name: onDays(date) };
+  const span = day && {
+    ...daySpan(calendar, day),
+    name: language.replies.time.sameTime === '' ? ({ as: 'sameTime' } as const) : onDays(date),
+  };
   const temperature = span && temperatures(span.figures.minC, span.figures.maxC);
   if (!day || !span || !temperature) return undefined;
 
@@ -110,7 +112,8 @@ export function dailySummary(
   const voice = createVoice({ language, measures, medium: 'written' });
   const official = distinctKinds(warningsDuring(span, scene));
   const [force, speed] = [figure('whole', span.figures.beaufort), figure('speed', span.figures.windMaxKmh)];
-  const notableAir = airThatMatters(span, scene);
+  const [quality, pollen] = [airFact(span, air), pollenFact(span, air)];
+  const notableAir = airThatMatters(quality, pollen, span);
   const body = present<Fact>(
     official.length > 0 && {
       say: 'summaryWarning',
@@ -126,9 +129,9 @@ export function dailySummary(
     ...official.map((warning) => warningFact(warning, calendar)),
     windFact(span),
     uvFact(span),
-    ...[airFact(span, air), pollenFact(span, air)].filter(({ say }) => say !== 'note' && say !== body.at(-1)?.say),
-    !day.polar && sunFact('sunrise', day),
-    sunFact('sunset', day),
+    ...[quality, pollen].filter(({ say }) => say !== 'note' && say !== body.at(-1)?.say),
+    !day.polar && sunFact('sunrise', day, span.name),
+    sunFact('sunset', day, span.name),
     !warnings && note('warningsUnavailable'),
   );
   return {

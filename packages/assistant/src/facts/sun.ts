@@ -1,8 +1,7 @@
 import { type Day, MINUTE } from '@weather/core';
 import { type Fact, figure, onDays } from './fact';
 
-export function sunFact(what: 'sunrise' | 'sunset' | 'daylight', day: Day): Fact {
-  const when = onDays(day.date);
+export function sunFact(what: 'sunrise' | 'sunset' | 'daylight', day: Day, when = onDays(day.date)): Fact {
   if (day.polar) return { say: 'polar', when, isDay: day.polar === 'day' };
   if (what !== 'daylight') {
     const time = day[what];

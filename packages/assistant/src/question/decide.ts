@@ -1,6 +1,7 @@
 import { isUnspaced } from '../text/normalise';
-import { isStrong, isUnexplained, type Senses, type Token } from '../text/token';
-import { holds, isActivity } from './matter';
+import { isStrong, type Senses } from '../text/senses';
+import { holds, isUnexplained, type Token } from '../text/token';
+import { isActivity } from './matter';
 import { isWellKnown } from './places/candidate';
 import type { Question } from './question';
 import type { When } from './time/when';
@@ -42,7 +43,7 @@ const isTimeOrPlace = (senses: Senses) =>
 const isCity = ({ places: [place] }: Question) =>
   place?.kind === 'listed' && place.matches.some((match) => isWellKnown(match) && !match.alias);
 
-export const isVetoed = (tokens: readonly Token[]) => tokens.some(({ senses }) => isStrong(senses.offTopic));
+const isVetoed = (tokens: readonly Token[]) => tokens.some(({ senses }) => isStrong(senses.offTopic));
 
 /** A lone "today" or "this month" may be about anything, where "tomorrow" or "tonight" asks for a forecast. */
 const looksAhead = ({ days, part }: When) =>
@@ -50,7 +51,7 @@ const looksAhead = ({ days, part }: When) =>
   (days?.kind === 'ahead' ? days.first > 0 : ['weekday', 'weekend', 'week'].includes(days?.kind ?? ''));
 
 function evidenceIn(tokens: readonly Token[], plain: string, question: Question) {
-  const subjects = tokens.flatMap(({ senses }) => senses.subject ?? []);
+  const subjects = tokens.map(({ senses }) => senses.subject).filter((subject) => subject !== undefined);
   const hasTime = question.whens.length > 0;
   const hasPlace = question.places.length > 0 && !tokens.some(({ senses }) => senses.place?.weak);
   const hasSeveral = subjects.some(({ name }) => name !== subjects[0]?.name);

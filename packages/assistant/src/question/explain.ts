@@ -1,18 +1,22 @@
 import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
 import { typedBetween } from '../text/normalise';
-import { BARE_AFFIX, isUnexplained, plainSense, type Senses, type Token } from '../text/token';
+import { plainSense, type Senses, sensesOf } from '../text/senses';
+import { isUnexplained, SPENT, type Token } from '../text/token';
+import { isUnknown } from './places/candidate';
 import { type Found, findListed } from './places/listed';
 import { findUnlisted } from './places/unlisted';
 import { type Word, wordsOf } from './places/words';
 import type { Mention } from './question';
 
+const PLACE = sensesOf({ place: plainSense() });
+const DOUBTFUL_PLACE = sensesOf({ place: plainSense(0, true) });
 const MOST_PLACES = 3;
 const LONGEST_QUOTED_NAME = 60;
 
 /** A guess is weak evidence that the question is about the weather. */
 const doubted = (senses: Senses): Senses =>
-  senses.subject ? { ...senses, subject: { ...senses.subject, weak: true } } : senses;
+  senses.subject ? sensesOf({ ...senses, subject: { ...senses.subject, weak: true } }) : senses;
 
 /** Gives each unexplained word that is one slip from a listed one that word's senses. */
 export function mendTypos({ text, tokens, vocabulary }: Tokenised): Token[] {
@@ -42,31 +46,34 @@ function inOrder(listed: Found[], unlisted: Found[]): Found[] {
   return found;
 }
 
-/** Finds the places in a question, and leaves one token for each. An exact name beats a guessed word. */
+/** An exact name beats a guessed word, and a guessed word beats an unknown name. */
+function findPlaces(words: Word[], tokenised: Tokenised, mended: Token[], finder: PlaceFinder): Found[] {
+  const listed = findListed(words, tokenised, finder);
+  const isFree = (stretch: Token | Word) => !listed.some((place) => overlaps(stretch, place));
+  const leftOver = mended.filter((token) => isUnexplained(token) && isFree(token));
+  if (leftOver.length === 0) return listed;
+
+  const starts = new Set(leftOver.map(({ start }) => start));
+  const isLeft = (word: Word) =>
+    isUnknown(word) ? starts.has(word.start) : word.isCapitalised && word.standing !== 'time' && isFree(word);
+  return inOrder(listed, findUnlisted(words, isLeft, listed, tokenised, finder));
+}
+
+/** Finds the places in a question, and leaves one token for each. */
 export function explainPlaces(tokenised: Tokenised, mended: Token[], finder: PlaceFinder) {
   const words = wordsOf(tokenised);
-  const listed = findListed(words, tokenised, finder);
-  const unexplained = new Set(mended.filter(isUnexplained).map(({ start }) => start));
-  const isLeft = (word: Word) =>
-    (unexplained.has(word.start) ||
-      (word.isCapitalised && word.standing !== 'time' && word.standing !== 'unexplained')) &&
-    !listed.some((place) => overlaps(word, place));
-  const found = inOrder(listed, unexplained.size > 0 ? findUnlisted(words, isLeft, listed, tokenised, finder) : []);
+  const found = findPlaces(words, tokenised, mended, finder);
+  const isSure = (place: Found) =>
+    place.matches.length > 0 ||
+    place.cue === 'strong' ||
+    words.some((word) => word.isCapitalised && overlaps(word, place));
 
   const tokens: Token[] = [];
-  const places: Mention[] = [];
   for (const token of mended) {
     const place = found.find((candidate) => overlaps(token, candidate));
-    if (!place && token.senses !== BARE_AFFIX) tokens.push(token);
-    if (place && tokens.at(-1)?.end !== place.end) {
-      const weak =
-        !listed.includes(place) &&
-        place.matches.length === 0 &&
-        place.cue !== 'strong' &&
-        !words.some((word) => word.isCapitalised && overlaps(word, place));
-      tokens.push({ start: place.start, end: place.end, senses: { place: { ...plainSense(), weak } } });
-      places.push(mentionOf(place, tokenised));
-    }
+    if (!place && token.senses !== SPENT) tokens.push({ start: token.start, end: token.end, senses: token.senses });
+    if (place && tokens.at(-1)?.end !== place.end)
+      tokens.push({ start: place.start, end: place.end, senses: isSure(place) ? PLACE : DOUBTFUL_PLACE });
   }
-  return { tokens, places: places.slice(0, MOST_PLACES) };
+  return { tokens, places: found.slice(0, MOST_PLACES).map((place) => mentionOf(place, tokenised)) };
 }

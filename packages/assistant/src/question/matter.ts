@@ -1,5 +1,6 @@
 import { ACTIVITIES, type Activity, GEAR, type Gear, type Subject } from '@weather/languages/assistant/concepts';
-import { isStrong, type Kind, type Token } from '../text/token';
+import { isStrong, type Kind, type Senses } from '../text/senses';
+import { holds, type Token } from '../text/token';
 import type { Ask, Matter, Quantity } from './question';
 
 const MOST_SUBJECTS = 3;
@@ -7,7 +8,6 @@ const MOST_SUBJECTS = 3;
 export const isActivity = (subject: Subject): subject is Activity =>
   (ACTIVITIES as readonly string[]).includes(subject);
 export const isGear = (subject: Subject): subject is Gear => (GEAR as readonly string[]).includes(subject);
-export const holds = (tokens: readonly Token[], kind: Kind) => tokens.some(({ senses }) => senses[kind]);
 
 const TEMPERATURES: Subject[] = ['temperature', 'hot', 'cold'];
 
@@ -54,7 +54,8 @@ const COVERS: Partial<Record<Subject, Subject[]>> = {
 };
 
 function subjectsOf(tokens: readonly Token[]): Subject[] {
-  const said = new Set(tokens.flatMap(({ senses }) => senses.subject?.name ?? []));
+  const said = new Set<Subject>();
+  for (const { senses } of tokens) if (senses.subject) said.add(senses.subject.name);
   if (said.size <= 1) return [...said];
   if (said.has('hot') && said.has('cold')) {
     said.delete('hot');
@@ -91,6 +92,9 @@ const ASKS: [Kind, Ask][] = [
   ['whichDay', 'when'],
   ['howMuch', 'howMuch'],
 ];
+
+const isAskWord = ({ stops, byHour, best, most, least, more, less, than, starts, when, whichDay, howMuch }: Senses) =>
+  stops ?? byHour ?? best ?? most ?? least ?? more ?? less ?? than ?? starts ?? when ?? whichDay ?? howMuch;
 
 /** "The day" as such, as in "le jour le plus chaud", and not three days, this day or the day Monday. */
 function speaksOfADay(tokens: readonly Token[]): boolean {
@@ -134,13 +138,14 @@ export function matterOf(tokens: readonly Token[], quantity: Quantity | undefine
     };
   }
   if (asksForNextOfAKind(tokens)) return { subjects: said, ask: 'when', isReversed: false, byDay: true, quantity };
-  const ask = ASKS.find(([kind]) => holds(tokens, kind))?.[1] ?? 'whether';
-  const byDay = holds(tokens, 'whichDay') || (['best', 'most', 'more', 'when'].includes(ask) && speaksOfADay(tokens));
-  const picksOne = ask === 'more' && (byDay || holds(tokens, 'when'));
+  const asking = tokens.filter(({ senses }) => isAskWord(senses));
+  const ask = ASKS.find(([kind]) => holds(asking, kind))?.[1] ?? 'whether';
+  const byDay = holds(asking, 'whichDay') || (['best', 'most', 'more', 'when'].includes(ask) && speaksOfADay(tokens));
+  const picksOne = ask === 'more' && (byDay || holds(asking, 'when'));
   return {
     subjects: said,
     ask: picksOne ? 'most' : ask,
-    isReversed: holds(tokens, 'least') || holds(tokens, 'less'),
+    isReversed: holds(asking, 'least') || holds(asking, 'less'),
     byDay,
     quantity,
   };

@@ -1,12 +1,11 @@
 import type { Measures } from '@weather/core';
-import { isStrong, plainSense, type Senses, type Token } from '../text/token';
+import { isStrong } from '../text/senses';
+import { SPENT, sensesAt, type Token } from '../text/token';
 import type { Quantity } from './question';
 
 const STRONGEST_FORCE = 12;
 /** "above" may stand so many tokens from its number: "more than minus 5", "30 度 以上". */
 const REACH = [1, 2, 3];
-
-const sensesAt = (tokens: readonly Token[], index: number): Senses => tokens[index]?.senses ?? {};
 
 function isTime(tokens: readonly Token[], index: number): boolean {
   const { timeUnit, clock, am, pm, month, date } = sensesAt(tokens, index + 1);
@@ -61,7 +60,7 @@ export function takeQuantity(tokens: Token[], hasMinusSign: (token: Token) => bo
     if (quantity)
       return {
         quantity,
-        rest: tokens.map((other) => (other === token ? { ...token, senses: { filler: plainSense() } } : other)),
+        rest: tokens.map((other) => (other === token ? { ...token, senses: SPENT } : other)),
       };
   }
   return { quantity: undefined, rest: tokens };

@@ -2,10 +2,10 @@ import type { Courtesy } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
-import { isUnexplained, type Token } from '../text/token';
-import { decide, isVetoed, type Standing } from './decide';
+import { holds, isUnexplained, type Token } from '../text/token';
+import { decide, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
-import { holds, matterOf } from './matter';
+import { matterOf } from './matter';
 import { measuresOf, takeQuantity } from './quantities';
 import type { Mention, Question } from './question';
 import { Cursor } from './time/cursor';
@@ -29,7 +29,7 @@ const MOST_TOKENS_IN_A_NAME = 8;
 
 /** Most texts that are not ours are told so before any place is looked up. */
 function isPlainlyOther(tokens: readonly Token[]): boolean {
-  if (holds(tokens, 'subject')) return isVetoed(tokens) && !holds(tokens, 'placeCue');
+  if (holds(tokens, 'subject')) return false;
   return holds(tokens, 'offTopic') || tokens.filter(isUnexplained).length > MOST_TOKENS_IN_A_NAME;
 }
 

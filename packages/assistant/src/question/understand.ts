@@ -1,7 +1,8 @@
 import { CHAT_LIMITS, type ChatRequest, matchLang } from '@weather/core';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
-import { seemsForeign, tokenise } from '../text/detect';
+import { tokenise } from '../text/detect';
+import { seemsForeign } from '../text/foreign';
 import { normalise } from '../text/normalise';
 import { completeFrom } from './follow-up';
 import type { Question } from './question';
@@ -38,7 +39,7 @@ export function understand(
   languages: readonly AssistantLanguage[],
   finder: PlaceFinder,
 ): Understanding {
-  const languageOf = (tag = '') => languages.find(({ terms }) => terms.lang === matchLang(tag));
+  const languageOf = (wanted: string | undefined) => languages.find(({ terms }) => terms.lang === wanted);
   let language = languageOf(lang) ?? (languages[0] as AssistantLanguage);
   let earlier: Question | undefined;
   for (const turn of history) {
@@ -51,7 +52,7 @@ export function understand(
       // "What is force 5?" is an aside, and the conversation stays where it was.
       if (question && (question.quantity?.kind ?? 'threshold') === 'threshold') earlier = question;
       language = reading.language;
-    } else language = languageOf(turn.lang) ?? language;
+    } else language = languageOf(turn.lang && matchLang(turn.lang)) ?? language;
   }
 
   const tokenised = tokenise(normalise(text.slice(0, CHAT_LIMITS.characters)), languages, language);

@@ -11,7 +11,7 @@ export interface PlainText {
   edges: boolean[];
 }
 
-const SPACE = 32;
+export const SPACE = 32;
 const NUMBER_JOINERS: Record<string, string> = {
   ':': ':',
   '：': ':',

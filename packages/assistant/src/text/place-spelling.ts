@@ -46,22 +46,28 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
       to: fold(to),
     })),
   ];
-  const formsOf = (word: string) => [
-    word,
-    ...rewrites.filter((rule) => fits(word, rule)).map((rule) => rewritten(word, rule)),
-  ];
+
+  function formsOf(word: string): string[] {
+    const forms = [word];
+    for (const rule of rewrites) if (fits(word, rule)) forms.push(rewritten(word, rule));
+    return forms;
+  }
+
+  function formsOfPhrase(words: string[]): string[] {
+    // Dictation spells initials out: "n y c".
+    if (words.at(-1)?.length === 1) return [words.join(' '), words.join(' ').replace(/\b([a-z]) (?=[a-z]\b)/g, '$1')];
+    const choices = words.length <= MOST_INFLECTED_WORDS ? words.map(formsOf) : [];
+    if (choices.every((forms) => forms.length === 1)) return [words.join(' ')];
+    return choices
+      .reduce((starts, forms) => starts.flatMap((start) => forms.map((form) => `${start} ${form}`)))
+      .slice(0, MOST_SPELLINGS);
+  }
 
   return {
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
-    spellingsOf(name) {
-      const [first = '', ...rest] = name.split(' ');
-      // Dictation spells initials out: "n y c".
-      const joinedInitials = rest.length > 0 ? name.replace(/\b([a-z]) (?=[a-z]\b)/g, '$1') : name;
-      let spellings = rest.length < MOST_INFLECTED_WORDS ? formsOf(first) : [];
-      for (const word of rest)
-        spellings = spellings.flatMap((start) => formsOf(word).map((form) => `${start} ${form}`));
-      const all = new Set([name, joinedInitials, ...spellings.slice(0, MOST_SPELLINGS)]);
-      return Array.from(all, (spelling) => nicknames.get(spelling) ?? spelling);
-    },
+    spellingsOf: (name) =>
+      (name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name)).map(
+        (spelling) => nicknames.get(spelling) ?? spelling,
+      ),
   };
 }

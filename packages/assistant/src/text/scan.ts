@@ -1,5 +1,6 @@
 import { isDigit, type PlainText, wordEnd } from './normalise';
-import { plainSense, type Senses, type Token, UNEXPLAINED } from './token';
+import { NO_SENSES, plainSense, type Senses, sensesOf } from './senses';
+import { isUnexplained, type Token } from './token';
 import type { Forms, Vocabulary } from './vocabulary';
 
 /** Makes one long phrase beat two short ones. */
@@ -29,7 +30,7 @@ const isNumeral = (senses: Senses) => senses.number ?? senses.multiplier ?? sens
 
 function digitSenses(digits: string): Senses {
   const sense = plainSense(Number(digits));
-  return /^\d+$/.test(digits) ? { digits: sense, number: sense } : { digits: sense };
+  return sensesOf({ digits: sense, number: /^\d+$/.test(digits) ? sense : undefined });
 }
 
 function tokensUpTo(last: Step | undefined): Token[] {
@@ -42,14 +43,16 @@ function tokensUpTo(last: Step | undefined): Token[] {
 export function scan(text: PlainText, { phrases, hasTails, language }: Vocabulary): Scan {
   const { plain, edges } = text;
   const best = new Array<Step | undefined>((plain.length + 1) * STATE_COUNT);
-  let previous: Step = { start: 0, end: 0, senses: UNEXPLAINED, score: 0, previous: undefined };
+  let previous: Step = { start: 0, end: 0, senses: NO_SENSES, score: 0, previous: undefined };
   let start = 0;
   let state = STATES.newWord;
   best[0] = previous;
 
+  const slotAfter = (end: number, stateInWord: number) =>
+    (plain[end] === ' ' ? end + 1 : end) * STATE_COUNT + (edges[end] ? STATES.newWord : stateInWord);
+
   function reach(end: number, stateInWord: number, senses: Senses, gain: number) {
-    const next = plain[end] === ' ' ? end + 1 : end;
-    const slot = next * STATE_COUNT + (edges[end] ? STATES.newWord : stateInWord);
+    const slot = slotAfter(end, stateInWord);
     const score = previous.score + gain - (edges[end] ? 0 : JOINT_COST);
     const rival = best[slot];
     if (!rival || score > rival.score) best[slot] = { start, end, senses, score, previous };
@@ -76,11 +79,11 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
   function takeUnlistedWord() {
     const end = wordEnd(text, start);
     if (isDigit(plain.charCodeAt(start))) return reach(end, state, digitSenses(plain.slice(start, end)), 0);
-    reach(end, state, UNEXPLAINED, 0);
-    if (!hasTails) return;
-    const head = { start, senses: UNEXPLAINED, score: previous.score, previous };
+    reach(end, state, NO_SENSES, 0);
+    const unknown = best[slotAfter(end, state)];
+    if (!hasTails || !unknown || !isUnexplained(unknown)) return;
     for (start += LEAST_STEM_WEIGHT; start < end; start++) {
-      previous = { ...head, end: start };
+      previous = { ...unknown, end: start };
       phrases.match(text, start, takeTail);
     }
   }

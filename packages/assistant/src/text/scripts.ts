@@ -14,16 +14,19 @@ const RANGES: [script: Script, first: number, last: number][] = [
 ];
 const FIRST_OTHER_LETTER = 0x370;
 
-export type ScriptCounts = Map<Script | 'other', number>;
+export type ScriptCounts = ReadonlyMap<Script | 'other', number>;
+const NO_LETTERS: ScriptCounts = new Map();
+const LATIN_ONLY: ScriptCounts = new Map([['latin', 1]]);
 
 function scriptOf(code: number): Script | 'other' | undefined {
   for (const range of RANGES) if (code >= range[1] && code <= range[2]) return range[0];
   return code >= FIRST_OTHER_LETTER ? 'other' : undefined;
 }
 
-/** How many letters of each script the text holds. */
+/** How many letters of each script the text holds. Of Latin ones, only whether it holds any matters. */
 export function countScripts({ plain, typed, origins }: PlainText): ScriptCounts {
-  const counts: ScriptCounts = new Map();
+  if (/^[ -~]*$/.test(plain)) return /[a-z]/.test(plain) ? LATIN_ONLY : NO_LETTERS;
+  const counts = new Map<Script | 'other', number>();
   const count = (script: Script | 'other') => counts.set(script, (counts.get(script) ?? 0) + 1);
   for (let index = 0; index < plain.length; index++) {
     const script = scriptOf(plain.charCodeAt(index));

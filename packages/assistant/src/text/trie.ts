@@ -1,4 +1,4 @@
-import { type PlainText, weightOf, wordEnd } from './normalise';
+import { type PlainText, SPACE, weightOf, wordEnd } from './normalise';
 import { ANY_ENDING } from './notation';
 
 const CODES = 0x10000;
@@ -43,7 +43,7 @@ export class Trie<Value> {
       if (position === text.plain.length) return;
       const code = text.plain.charCodeAt(position);
       node = this.branches.get(node * CODES + code);
-      if (text.plain[position] !== ' ') weight += weightOf(code);
+      if (code !== SPACE) weight += weightOf(code);
     }
   }
 

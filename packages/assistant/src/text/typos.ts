@@ -1,4 +1,4 @@
-import type { Senses } from './token';
+import type { Senses } from './senses';
 
 const SHORTEST = 5;
 const LONGEST = 24;

@@ -3,7 +3,8 @@ import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
 import { ANY_ENDING, type Entry, entriesOf, type Form } from './notation';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
-import { BARE_AFFIX, type Kind, namesTime, type Senses } from './token';
+import { type Kind, NO_SENSES, namesTime, type Senses, sensesOf } from './senses';
+import { SPENT } from './token';
 import { Trie } from './trie';
 import { Typos } from './typos';
 
@@ -57,12 +58,20 @@ function variantsOf(entry: Entry): Entry[] {
   return entry.form === 'tail' ? closed.flatMap((tail) => [tail, { ...tail, form: 'stem' as const }]) : closed;
 }
 
+/** Words with the same senses share one object, which keeps a lexicon small. */
+const widened = new Map<Senses, Map<string, Senses>>();
+
 /** The first list of a kind to hold a phrase gives its meaning. A later one can only add a side. */
-function withSense(known: Senses | undefined, [kind, , name]: List, { form, number = 0, weak, trails }: Entry): Senses {
-  if (kind === 'filler' && (!known || known === BARE_AFFIX) && (form === 'prefix' || form === 'suffix'))
-    return BARE_AFFIX;
-  const sense = known?.[kind] ?? { name, number, weak, leads: false, trails: false };
-  return { ...known, [kind]: { ...sense, [trails ? 'trails' : 'leads']: true } };
+function withSense(known: Senses, [kind, , name]: List, { form, number = 0, weak, trails }: Entry): Senses {
+  const isAffix = form === 'prefix' || form === 'suffix';
+  if (kind === 'filler' && isAffix && (known === NO_SENSES || known === SPENT)) return SPENT;
+
+  const results = widened.get(known) ?? new Map<string, Senses>();
+  const key = `${kind} ${name} ${number} ${weak} ${trails}`;
+  const sense = known[kind] ?? { name, number, weak, leads: false, trails: false };
+  const senses = results.get(key) ?? sensesOf({ ...known, [kind]: { ...sense, [trails ? 'trails' : 'leads']: true } });
+  widened.set(known, results.set(key, senses));
+  return senses;
 }
 
 /** A short word with other uses is one slip away from too many words that are no slips. */
@@ -77,7 +86,7 @@ function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {
   for (let length = word.length - 1; length > 1; length--) {
     const subject = words.get(word.slice(0, length) + ANY_ENDING)?.stem?.subject;
     if (!subject) continue;
-    forms.stem = { ...stem, subject };
+    forms.stem = sensesOf({ ...stem, subject });
     return;
   }
 }
@@ -93,7 +102,7 @@ function compile(language: AssistantLanguage): Vocabulary {
         suffix: undefined,
         tail: undefined,
       }));
-      forms[entry.form] = withSense(forms[entry.form], list, entry);
+      forms[entry.form] = withSense(forms[entry.form] ?? NO_SENSES, list, entry);
       if (!entry.plain.includes(' ')) words.set(entry.plain, forms);
     }
   }

@@ -1,7 +1,7 @@
 import type { PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
-import { isStrong } from '../../text/token';
-import type { Word } from './words';
+import { isStrong } from '../../text/senses';
+import { isOpen, type Word } from './words';
 
 /** Words that might be a place's name. */
 export interface Candidate {
@@ -27,7 +27,6 @@ export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Can
 }
 
 export const isUnknown = ({ standing }: Word) => standing === 'unexplained';
-export const isOpen = ({ standing }: Word) => standing === 'unexplained' || standing === 'pieced';
 
 /** Everyday words are a place only with more to show for it: "in Nice", "Buenos Aires", "in Sun City", 成都. */
 function leastPopulationAmongKnownWords({ words, cue }: Candidate): number | undefined {

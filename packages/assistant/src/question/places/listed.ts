@@ -1,11 +1,9 @@
 import type { PlaceFinder, PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { typedBetween } from '../../text/normalise';
-import { type Candidate, candidateOf, isCredible, isOpen, isWellKnown, leastPopulation } from './candidate';
-import type { Word } from './words';
+import { type Candidate, candidateOf, isCredible, isWellKnown, leastPopulation } from './candidate';
+import { isOpen, longestNameAt, type Word } from './words';
 
-const MOST_WORDS = 5;
-const MOST_CHARACTERS = 10;
 const MOST_AREA_WORDS = 3;
 
 /** A stretch of the text that names a place. With no matches, the place is not where the text says it is. */
@@ -20,13 +18,6 @@ interface Name extends Found {
 
 const isArea = ({ matches }: Found) => matches.some(({ kind }) => kind !== 'town');
 
-/** A name can start only where some word near it is unknown, or something points to it. */
-const mayStartName = (ahead: Word[]) =>
-  ahead[0]?.cueBefore ||
-  ahead[0]?.isCapitalised ||
-  ahead[0]?.isUnspaced ||
-  ahead.some((word) => isOpen(word) || word.cueAfter);
-
 /** Finds every listed place in a question, the longest names first. */
 export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFinder): Found[] {
   const { text, vocabulary } = tokenised;
@@ -38,7 +29,7 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
     const { start, end, cue } = candidate;
     let rare: Name | undefined;
     for (const spelling of spellingsOf(candidate.name)) {
-      if (!spelling) return { start, end, cue, matches: [], spelling, length: candidate.words.length };
+      if (!spelling) return { start, end, cue: 'strong', matches: [], spelling, length: candidate.words.length };
       // With nothing pointing to a name, undoing an ending must not reach some village.
       const isGuess = !cue && spelling !== candidate.name;
       const matches = finder
@@ -53,10 +44,8 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
   }
 
   function nameAt(index: number): Name | undefined {
-    const ahead = words.slice(index, index + (words[index]?.isUnspaced ? MOST_CHARACTERS : MOST_WORDS));
-    if (!mayStartName(ahead)) return undefined;
-    for (let length = ahead.length; length > 0; length--) {
-      const name = lookUp(candidateOf(ahead.slice(0, length), tokenised));
+    for (let length = longestNameAt(words, index); length > 0; length--) {
+      const name = lookUp(candidateOf(words.slice(index, index + length), tokenised));
       if (name) return name;
     }
     return undefined;
@@ -64,7 +53,11 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
 
   /** "Portland, Maine". A small word ("or", "in", "me") is a state only in capitals or at the very end. */
   function narrowedByArea(name: Name, index: number): Name | undefined {
-    for (let length = Math.min(MOST_AREA_WORDS, words.length - index); length > 0; length--) {
+    for (
+      let length = Math.min(MOST_AREA_WORDS, longestNameAt(words, index) || Number(words[index]?.standing === 'minor'));
+      length > 0;
+      length--
+    ) {
       const area = candidateOf(words.slice(index, index + length), tokenised);
       const isTelling =
         area.words.some(isOpen) ||

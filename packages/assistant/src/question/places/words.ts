@@ -1,6 +1,7 @@
 import type { Tokenised } from '../../text/detect';
 import { isUnspaced, wordEnd } from '../../text/normalise';
-import { isUnexplained, namesTime, type Sense, type Token } from '../../text/token';
+import { isStrong, namesTime, type Sense } from '../../text/senses';
+import { isUnexplained, type Token } from '../../text/token';
 
 /**
  * How well the lexicon accounts for a word: not at all, only by piecing it together, as a small word,
@@ -20,6 +21,8 @@ export interface Word {
   cueAfter: Sense<'placeCue'> | undefined;
 }
 
+export const isOpen = ({ standing }: Word) => standing === 'unexplained' || standing === 'pieced';
+
 function standingOf(covering: Token[]): Standing {
   if (covering.some(isUnexplained)) return 'unexplained';
   const [first] = covering;
@@ -30,10 +33,10 @@ function standingOf(covering: Token[]): Standing {
 
 const SENTENCE_START = /(^|[.!?¿¡])[\s"'“]*$/;
 
-/** Capitals tell nothing in a text that has them on most words. */
+/** Capitals tell nothing in a text that has them on every word. */
 function capitalTest({ text: { typed, origins }, vocabulary }: Tokenised) {
-  const capitals = typed.match(/(^|\s)\p{Lu}/gu)?.length ?? 0;
-  const areTelling = !vocabulary.language.lexicon.capitalisesNouns && capitals > 0 && /(^|\s)\p{Ll}/u.test(typed);
+  const areTelling =
+    !vocabulary.language.lexicon.capitalisesNouns && typed !== typed.toLowerCase() && /(^|\s)\p{Ll}/u.test(typed);
   return (start: number) => {
     if (!areTelling) return false;
     const origin = origins[start] as number;
@@ -68,4 +71,26 @@ export function wordsOf(tokenised: Tokenised): Word[] {
     start = text.plain[end] === ' ' ? end + 1 : end;
   }
   return words;
+}
+
+const MOST_WORDS = 5;
+const MOST_CHARACTERS = 10;
+/** "Mar del Plata", 大同: so many known words may run together in a name. */
+const MOST_KNOWN_IN_A_ROW = 3;
+
+/** How many words from there could be one name. This keeps look-ups few. */
+export function longestNameAt(words: Word[], index: number): number {
+  const [first, second] = [words[index], words[index + 1]];
+  if (!first) return 0;
+  const isPointedTo = first.cueBefore ?? first.cueAfter ?? second?.cueAfter;
+  const leadsUnknown = second && isOpen(second) && !isStrong(second.cueBefore);
+  if (!(isOpen(first) || leadsUnknown || isPointedTo || first.isCapitalised || first.isUnspaced)) return 0;
+
+  let length = 0;
+  for (let known = 0; length < (first.isUnspaced ? MOST_CHARACTERS : MOST_WORDS); length++) {
+    const word = words[index + length];
+    known = word && isOpen(word) ? 0 : known + 1;
+    if (!word || known > MOST_KNOWN_IN_A_ROW || (word.standing === 'time' && !word.isCapitalised)) break;
+  }
+  return length;
 }

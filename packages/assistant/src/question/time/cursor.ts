@@ -1,5 +1,6 @@
 import type { Lexicon } from '@weather/languages/assistant/lexicon';
-import type { Kind, Sense, Senses, Token } from '../../text/token';
+import type { Kind, Sense, Senses } from '../../text/senses';
+import { sensesAt, type Token } from '../../text/token';
 
 const MOST_SKIPPED = 2;
 
@@ -19,7 +20,7 @@ export class Cursor {
 
   /** The senses of the token that is `offset` from the next one. */
   peek(offset = 0): Senses {
-    return this.tokens[this.position + offset]?.senses ?? {};
+    return sensesAt(this.tokens, this.position + offset);
   }
 
   /** The text of the token last taken. */
@@ -29,7 +30,7 @@ export class Cursor {
   }
 
   take<K extends Kind>(kind: K, test?: Test<K>): Sense<K> | undefined {
-    const sense = this.tokens[this.position]?.senses[kind];
+    const sense: Sense<K> | undefined = this.peek()[kind];
     if (!sense || (test && !test(sense))) return undefined;
     this.position++;
     return sense;

@@ -1,4 +1,4 @@
-import { isStrong } from '../../text/token';
+import { isStrong } from '../../text/senses';
 import { type Cursor, leads, trails } from './cursor';
 import { type CalendarDate, OUT_OF_RANGE, type When } from './when';
 

@@ -1,4 +1,5 @@
-import { isStrong, plainSense, type Token } from '../../text/token';
+import { isStrong, plainSense, sensesOf } from '../../text/senses';
+import type { Token } from '../../text/token';
 import type { Cursor } from './cursor';
 
 const YEAR_DIGITS = 4;
@@ -31,7 +32,7 @@ function readYearByDigits(cursor: Cursor): Token['senses'] | undefined {
     if (!digit) return undefined;
     year = year * 10 + digit.number;
   }
-  return { number: plainSense(year) };
+  return sensesOf({ number: plainSense(year) });
 }
 
 function readSpokenNumber(cursor: Cursor): Token['senses'] | undefined {
@@ -56,23 +57,24 @@ function readSpokenNumber(cursor: Cursor): Token['senses'] | undefined {
     isOrdinal ||= term.isOrdinal;
   }
   if (cursor.position === start + 1 && !cursor.peek(-1).multiplier) return undefined;
-  return isOrdinal ? { ordinal: plainSense(total) } : { number: plainSense(total) };
+  return sensesOf(isOrdinal ? { ordinal: plainSense(total) } : { number: plainSense(total) });
 }
 
 /** "3-5" is "3 to 5". */
 function splitRange({ start, end }: Token, plain: string): Token[] | undefined {
   const [, from, to] = RANGE.exec(plain.slice(start, end)) ?? [];
   if (!from || !to) return undefined;
-  const sensesOf = (digits: string) => ({
-    digits: plainSense(),
-    number: digits.includes(':') ? undefined : plainSense(Number(digits)),
-  });
+  const figures = (digits: string) =>
+    sensesOf({
+      digits: plainSense(),
+      number: digits.includes(':') ? undefined : plainSense(Number(digits)),
+    });
   const dash = start + from.length;
   return [
-    { start, end: start, senses: { from: plainSense() } },
-    { start, end: dash, senses: sensesOf(from) },
-    { start: dash, end: dash + 1, senses: { until: plainSense() } },
-    { start: dash + 1, end, senses: sensesOf(to) },
+    { start, end: start, senses: sensesOf({ from: plainSense() }) },
+    { start, end: dash, senses: figures(from) },
+    { start: dash, end: dash + 1, senses: sensesOf({ until: plainSense() }) },
+    { start: dash + 1, end, senses: figures(to) },
   ];
 }
 

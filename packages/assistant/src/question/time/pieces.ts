@@ -1,4 +1,5 @@
-import type { Sense, Senses } from '../../text/token';
+import { isStrong, type Sense, type Senses } from '../../text/senses';
+import { holds, sensesAt, type Token } from '../../text/token';
 import { readClock } from './clocks';
 import type { Cursor } from './cursor';
 import { readDateInFigures, readDayFirst, readHoliday, readMonthFirst } from './dates';
@@ -12,7 +13,7 @@ export interface Piece {
   start: number;
   end: number;
   /** A number that is an hour only if its neighbours say so. */
-  isBare?: boolean;
+  isBare: boolean;
 }
 
 /** A piece with what the words around it make of it. */
@@ -38,14 +39,13 @@ function readPiece(cursor: Cursor): Piece | undefined {
   const start = cursor.position;
   for (const read of READERS) {
     const when = cursor.attempt(read);
-    if (when) return { when, start, end: cursor.position };
+    if (when) return { when, start, end: cursor.position, isBare: false };
   }
   const reading = cursor.attempt(readClock);
   return reading && { when: { clock: reading.clock }, start, end: cursor.position, isBare: !reading.isMarked };
 }
 
-/** Every piece holds one of these within a few tokens of its start. */
-const isAnchor = (senses: Senses) =>
+const isTimeWord = (senses: Senses) =>
   senses.day ??
   senses.weekday ??
   senses.part ??
@@ -56,50 +56,58 @@ const isAnchor = (senses: Senses) =>
   senses.ordinal ??
   senses.month ??
   senses.holiday ??
-  senses.namedHour;
+  senses.namedHour ??
+  senses.clockShift;
 
+/** A piece starts at a word of time, or at the link just before one. */
 function readPieces(cursor: Cursor): Piece[] {
   const pieces: Piece[] = [];
-  const anchors = cursor.tokens.map(({ senses }) => isAnchor(senses) !== undefined);
   while (cursor.position < cursor.tokens.length) {
-    const { position } = cursor;
-    const piece = anchors[position] || anchors[position + 1] || anchors[position + 2] ? readPiece(cursor) : undefined;
+    const piece = (isTimeWord(cursor.peek()) ?? isTimeWord(cursor.peek(1))) && readPiece(cursor);
     if (piece) pieces.push(piece);
     else cursor.position++;
   }
   return pieces;
 }
 
-/** The nearest few of these tokens, up to the first that is more than filler. */
-function within(reach: Senses[]): Senses[] {
-  const near = reach.slice(0, LINK_REACH);
-  const stop = near.findIndex((senses) => !senses.filler);
-  return stop < 0 ? near : near.slice(0, stop + 1);
+type Link = 'from' | 'until' | 'between';
+
+/** The link that governs a piece, over at most a filler word and never over another piece. */
+function linkOf(tokens: readonly Token[], pieces: Piece[], index: number, kind: Link): Sense | undefined {
+  const piece = index < 0 ? undefined : pieces[index];
+  if (!piece) return undefined;
+  const earliest = Math.max(piece.start - LINK_REACH, index > 0 ? (pieces[index - 1] as Piece).end : 0);
+  for (let at = piece.start - 1; at >= earliest; at--) {
+    const senses = sensesAt(tokens, at);
+    if (senses[kind]?.leads) return senses[kind];
+    if (!senses.filler) break;
+  }
+  const end = Math.min(piece.end + LINK_REACH, pieces[index + 1]?.start ?? tokens.length);
+  for (let at = piece.end; at < end; at++) {
+    const senses = sensesAt(tokens, at);
+    if (senses[kind]?.trails) return senses[kind];
+    if (!senses.filler) break;
+  }
+  return undefined;
+}
+
+function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClose: boolean): LinkedPiece['role'] {
+  const { start, end } = pieces[index] as Piece;
+  const link = (offset: number, kind: Link) => linkOf(tokens, pieces, index + offset, kind);
+  if (pieces.length > 1 && (sensesAt(tokens, start - 1).not?.leads || sensesAt(tokens, end).not?.trails)) return 'not';
+  if (isClose && (link(-1, 'between')?.leads || link(0, 'between')?.trails)) return 'until';
+  // "a las" both starts a clock time and means "to".
+  const until = link(0, 'until') ?? (link(-1, 'from') && sensesAt(tokens, start).until);
+  if (until && (!until.weak || isClose)) return 'until';
+  return isStrong(link(0, 'from')) ? 'from' : undefined;
 }
 
 /** Finds the pieces of time in a question, and how each is linked to the one before. */
 export function linkedPieces(cursor: Cursor): LinkedPiece[] {
-  const pieces = readPieces(cursor);
-  const sensesBetween = (from = 0, to?: number) => cursor.tokens.slice(from, to).map(({ senses }) => senses);
-  const gapBefore = (index: number) => sensesBetween(pieces[index - 1]?.end, pieces[index]?.start);
-
-  function linkOf(index: number, kind: 'from' | 'until' | 'between'): Sense | undefined {
-    if (index < 0) return undefined;
-    const before = within(gapBefore(index).reverse()).find((senses) => senses[kind]?.leads);
-    return (before ?? within(gapBefore(index + 1)).find((senses) => senses[kind]?.trails))?.[kind];
-  }
-
-  return pieces.map((piece, index) => {
-    const gap = gapBefore(index);
-    const isClose = index > 0 && gap.length <= LINK_REACH;
-    const isAnother = index > 0 && gap.some((senses) => senses.and);
-    const isRuledOut = gap.at(-1)?.not?.leads || gapBefore(index + 1)[0]?.not?.trails;
-    if (isRuledOut && pieces.length > 1) return { ...piece, role: 'not', isAnother };
-    const isBetween = isClose && (linkOf(index - 1, 'between')?.leads || linkOf(index, 'between')?.trails);
-    // "a las" both starts a clock time and means "to".
-    const ownLink = linkOf(index - 1, 'from') && cursor.tokens[piece.start]?.senses.until;
-    const until = linkOf(index, 'until') ?? ownLink;
-    if (isBetween || (until && (!until.weak || isClose))) return { ...piece, role: 'until', isAnother: false };
-    return { ...piece, role: linkOf(index, 'from')?.weak === false ? 'from' : undefined, isAnother };
+  const { tokens } = cursor;
+  return readPieces(cursor).map(({ when, start, end, isBare }, index, pieces) => {
+    const gap = index > 0 ? tokens.slice(pieces[index - 1]?.end, start) : undefined;
+    const role = roleOf(tokens, pieces, index, !!gap && gap.length <= LINK_REACH);
+    return { when, start, end, isBare, role, isAnother: !!gap && role !== 'until' && holds(gap, 'and') };
   });
 }

@@ -7,22 +7,22 @@ import { type Days, OUT_OF_RANGE, type When } from './when';
 const MOST_TIMES = 4;
 
 /** Keeps a bare number where a neighbour makes it an hour ("7 tonight", "after 5") or a date ("3 to 5 March"). */
-function settle(piece: LinkedPiece, index: number, pieces: LinkedPiece[]): LinkedPiece[] {
-  if (piece.role === 'not') return [];
-  if (!piece.isBare) return [piece];
+function settle(piece: LinkedPiece, index: number, pieces: LinkedPiece[]): LinkedPiece | undefined {
+  if (piece.role === 'not') return undefined;
+  if (!piece.isBare) return piece;
   const previous = pieces[index - 1];
   const next = pieces[index + 1];
   const partner = next && (next.role === 'until' || next.isAnother) && next.start - piece.end <= 1 ? next : undefined;
   if (partner?.when.days?.kind === 'date') {
     const day = (piece.when.clock?.minutes ?? 0) / 60;
-    return [{ ...piece, when: { days: { ...partner.when.days, day } } }];
+    return { ...piece, when: { days: { ...partner.when.days, day } } };
   }
   const besidePart =
     (previous?.when.part && previous.end === piece.start) || (next?.when.part && next.start - piece.end <= 2);
   const besideClock =
     (partner?.when.clock && (partner.role || !partner.isBare)) ||
     (piece.isAnother && previous?.when.clock && !previous.isBare);
-  return piece.role || besidePart || besideClock ? [piece] : [];
+  return piece.role || besidePart || besideClock ? piece : undefined;
 }
 
 /** Two ways of naming days that together name one: "Tuesday next week", "Monday the 5th", "the 5th of next month". */
@@ -66,7 +66,7 @@ function group(pieces: LinkedPiece[]): When[] {
 
 /** In "at 7:30 and 17:30 tomorrow", both are tomorrow and both are on the 24-hour clock. */
 function share(when: When, index: number, whens: When[]): When {
-  if (!when.part && !when.clock) return when;
+  if (whens.length === 1 || (!when.part && !when.clock)) return when;
   const neighbours = [...whens.slice(0, index).reverse(), ...whens.slice(index + 1)];
   const days = when.days ?? (when.until?.days ? undefined : neighbours.find((other) => other.days)?.days);
   const isWholeDay =
@@ -87,6 +87,8 @@ function inTense(whens: When[], tokens: readonly Token[]): When[] {
 
 /** The times that a question names. Its numbers must be joined already. */
 export function readTimes(tokens: readonly Token[], plain: string, lexicon: Lexicon): When[] {
-  const pieces = linkedPieces(new Cursor(tokens, plain, lexicon)).flatMap(settle);
+  const pieces = linkedPieces(new Cursor(tokens, plain, lexicon))
+    .map(settle)
+    .filter((piece) => piece !== undefined);
   return inTense(group(pieces).slice(0, MOST_TIMES).map(share), tokens);
 }
