@@ -1,4 +1,4 @@
-import { addDays, DAY, HOUR } from '@weather/core';
+import { addDays, DAY, MINUTE } from '@weather/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFakePushSender } from '../apps/server/dev/fake-push-sender';
 import { realAdapters } from '../apps/server/src/adapters';
@@ -20,10 +20,8 @@ test("New York's summary opens with its recorded heat warning", async () => {
   onTestFinished(() => Promise.all([app.close(), replay.close()]));
   const { subscribedGuest, tickAt } = summariesOn(app);
 
-  // The recording moves by whole days, so the schedule is set by the warning's own start.
-  const [warning] = (await app.request('GET', '/warnings?lat=40.71&lon=-74.01')).json().warnings;
-  const dueAt = Date.parse(warning.startsAt);
-  app.clock.set(dueAt - HOUR);
+  app.clock.set(Date.now());
+  const dueAt = app.clock.now() + MINUTE;
   const localTime = timeIn('America/New_York', dueAt).slice(11, 16);
   const guest = await subscribedGuest({ placeId: TOWN_IDS.newYork, localTime });
   await tickAt(dueAt);

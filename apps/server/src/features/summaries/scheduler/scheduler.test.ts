@@ -287,6 +287,13 @@ describe('devices', () => {
     await tickAt(app.clock.now() + DAY);
     expect(readers.map((reader) => reader.pushes().length)).toEqual([4, 4]);
   });
+
+  test('tidying gets through more devices than one statement takes', async () => {
+    await app.pool.query("insert into devices (signed_in_at) select '2020-01-01' from generate_series(1, 10010)");
+    const { deviceId } = await createGuest(app);
+    await app.runJobs(TIDY);
+    expect((await app.pool.query('select id from devices')).rows).toEqual([{ id: deviceId }]);
+  });
 });
 
 test.each([
