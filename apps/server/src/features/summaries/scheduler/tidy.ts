@@ -8,18 +8,18 @@ const SLICE_ROWS = 10_000;
 const KEYS = { deliveries: 'schedule_id', devices: 'id' };
 
 /** Walks a table along its key, so that no statement grows with the table. */
-async function deleteInSlices(db: Database, name: keyof typeof KEYS, condition: RawBuilder<unknown>): Promise<void> {
+function deleteInSlices(db: Database, name: keyof typeof KEYS, condition: RawBuilder<unknown>) {
   const [table, key] = [sql.table(name), sql.ref(KEYS[name])];
-  let rest: RawBuilder<unknown> | undefined = sql`true`;
-  while (rest) {
-    const { rows }: { rows: { key: string }[] } = await sql<{ key: string }>`
+  async function deleteAmong(rest: RawBuilder<unknown>): Promise<void> {
+    const { rows } = await sql<{ key: string }>`
       select ${key} as key from ${table} where ${rest} order by ${key} offset ${SLICE_ROWS} limit 1
     `.execute(db);
     const [last] = rows;
     const slice = last ? sql`${rest} and ${key} <= ${last.key}` : rest;
     await sql`delete from ${table} where ${slice} and (${condition})`.execute(db);
-    rest = last && sql`${key} > ${last.key}`;
+    if (last) await deleteAmong(sql`${key} > ${last.key}`);
   }
+  return deleteAmong(sql`true`);
 }
 
 /** Each schedule keeps its last sent day, which is where `lastSentAt` comes from. */
