@@ -2,6 +2,7 @@ import type { Lang } from '@weather/core';
 import { signInMail as ar } from './ar/mail/sign-in';
 import { signInMail as en, type SignInMailPhrases } from './en/mail/sign-in';
 import { signInMail as es } from './es/mail/sign-in';
+import { signInMail as pl } from './pl/mail/sign-in';
 import { signInMail as zh } from './zh/mail/sign-in';
 
-export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, zh, es, ar };
+export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, pl, zh, es, ar };

@@ -2,7 +2,8 @@ import type { Lang, Terms } from '@weather/core';
 import { terms as ar } from './ar/terms';
 import { terms as en } from './en/terms';
 import { terms as es } from './es/terms';
+import { terms as pl } from './pl/terms';
 import { terms as zh } from './zh/terms';
 
 /** For the server. The app imports one language's terms at a time. */
-export const allTerms: Record<Lang, Terms> = { en, zh, es, ar };
+export const allTerms: Record<Lang, Terms> = { en, pl, zh, es, ar };

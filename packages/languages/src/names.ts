@@ -1,4 +1,10 @@
 import type { Lang } from '@weather/core';
 
 /** Each language in its own words, so that a reader finds theirs whatever the app is set to. */
-export const LANGUAGE_NAMES: Record<Lang, string> = { en: 'English', zh: '简体中文', es: 'Español', ar: 'العربية' };
+export const LANGUAGE_NAMES: Record<Lang, string> = {
+  en: 'English',
+  zh: '简体中文',
+  es: 'Español',
+  ar: 'العربية',
+  pl: 'Polski',
+};

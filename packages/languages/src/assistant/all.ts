@@ -3,10 +3,11 @@ import { allTerms } from '../all-terms';
 import { words as ar } from '../ar/assistant';
 import { words as en } from '../en/assistant';
 import { words as es } from '../es/assistant';
+import { words as pl } from '../pl/assistant';
 import { words as zh } from '../zh/assistant';
 import type { AssistantLanguage, AssistantWords } from './language';
 
-const allWords: Record<Lang, AssistantWords> = { en, zh, es, ar };
+const allWords: Record<Lang, AssistantWords> = { en, pl, zh, es, ar };
 
 /** For the server. */
 export const assistantLanguages = Object.fromEntries(

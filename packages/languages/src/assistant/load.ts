@@ -6,6 +6,7 @@ const LOADERS: Record<Lang, () => Promise<{ words: AssistantWords }>> = {
   zh: () => import('../zh/assistant'),
   es: () => import('../es/assistant'),
   ar: () => import('../ar/assistant'),
+  pl: () => import('../pl/assistant'),
 };
 
 /** For the app, which loads only the languages in use. Their terms come with the interface. */

@@ -1,0 +1,131 @@
+import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
+import { maybe } from '../../assistant/wording';
+
+const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
+  umbrella: { yes: 'Weź parasol.', maybe: 'Weź parasol na wszelki wypadek.', no: 'Parasol nie będzie potrzebny.' },
+  raincoat: {
+    yes: 'Załóż coś nieprzemakalnego.',
+    maybe: 'Weź ze sobą coś od deszczu.',
+    no: 'Nie potrzebujesz niczego od deszczu.',
+  },
+  coat: {
+    yes: 'Załóż ciepłą kurtkę lub płaszcz.',
+    maybe: 'Wystarczy lekka kurtka albo sweter.',
+    no: 'Kurtka nie będzie potrzebna.',
+  },
+  gloves: {
+    yes: 'Ubierz się ciepło, weź czapkę i rękawiczki.',
+    maybe: 'Czapka i rękawiczki mogą się przydać.',
+    no: 'Zimowe rzeczy nie będą potrzebne.',
+  },
+  shorts: {
+    yes: 'Możesz ubrać się na letnio.',
+    maybe: 'Letni strój wystarczy, ale weź coś na wierzch.',
+    no: 'Na letni strój jest za chłodno.',
+  },
+  sunscreen: {
+    yes: 'Użyj kremu z filtrem.',
+    maybe: 'Jeśli wychodzisz na dłużej, użyj kremu z filtrem.',
+    no: 'Krem z filtrem nie będzie potrzebny.',
+  },
+  sunglasses: {
+    yes: 'Weź okulary przeciwsłoneczne.',
+    maybe: 'Okulary przeciwsłoneczne mogą się przydać.',
+    no: 'Okulary przeciwsłoneczne nie będą potrzebne.',
+  },
+  watering: {
+    yes: 'Podlej rośliny, jeśli ziemia jest sucha.',
+    maybe: 'Wystarczy lekko podlać.',
+    no: 'Podlewanie zostaw deszczowi.',
+  },
+  windows: {
+    yes: 'Lepiej zamknij okna.',
+    maybe: 'Jeśli wychodzisz, zamknij okna.',
+    no: 'Okna możesz zostawić otwarte.',
+  },
+  windscreen: {
+    yes: 'Szykuj się na skrobanie szyb.',
+    maybe: 'Szyby w aucie mogą zamarznąć.',
+    no: 'Szyby w aucie nie powinny zamarznąć.',
+  },
+};
+
+const CLOTHES: Record<Feel, string> = {
+  freezing: 'Załóż zimową kurtkę, czapkę i rękawiczki.',
+  cold: 'Załóż sweter i ciepłą kurtkę.',
+  cool: 'Załóż kurtkę albo sweter.',
+  mild: 'Wystarczy długi rękaw albo lekka bluza.',
+  warm: 'Wystarczy koszulka.',
+  hot: 'Załóż coś lekkiego i przewiewnego, weź też wodę.',
+};
+
+/** In the accusative, to follow „na”. */
+const ACTIVITIES: Record<Activity, string> = {
+  outdoors: 'wyjście na dwór',
+  walking: 'spacer',
+  running: 'bieganie',
+  cycling: 'rower',
+  motorbike: 'motocykl',
+  hiking: 'wędrówkę',
+  sport: 'sport na dworze',
+  picnic: 'piknik',
+  barbecue: 'grilla',
+  camping: 'biwak',
+  beach: 'plażę',
+  swimming: 'kąpiel pod gołym niebem',
+  sailing: 'żagle',
+  watersports: 'kajak czy łódkę',
+  surfing: 'windsurfing i kitesurfing',
+  fishing: 'ryby',
+  skiing: 'narty',
+  kite: 'puszczanie latawca',
+  drone: 'lot dronem',
+  stargazing: 'oglądanie gwiazd',
+  driving: 'jazdę samochodem',
+  gardening: 'prace w ogrodzie',
+  laundry: 'suszenie prania na dworze',
+  carWash: 'mycie samochodu',
+};
+
+const OBSTACLES: Record<Obstacle, string> = {
+  warning: 'obowiązuje oficjalne ostrzeżenie',
+  thunder: 'możliwe są burze',
+  ice: 'może być ślisko',
+  fog: 'przeszkodzi mgła',
+  heat: 'za gorąco',
+  cold: 'za zimno',
+  calm: 'za słaby wiatr',
+  cloud: 'za dużo chmur',
+  dark: 'będzie ciemno',
+  light: 'będzie za jasno',
+};
+
+const QUALITIES: Record<Quality, [more: string, most: string]> = {
+  warm: ['cieplej', 'najcieplej'],
+  cold: ['chłodniej', 'najzimniej'],
+  wet: ['więcej opadów', 'najwięcej opadów'],
+  dry: ['mniej opadów', 'najmniej opadów'],
+  windy: ['silniejszy wiatr', 'najsilniejszy wiatr'],
+  calm: ['słabszy wiatr', 'najsłabszy wiatr'],
+  sunny: ['więcej słońca', 'najwięcej słońca'],
+  cloudy: ['więcej chmur', 'najwięcej chmur'],
+  fine: ['ładniej', 'najładniej'],
+};
+
+const RATINGS = { good: 'To dobra', fair: 'To nie najlepsza', poor: 'To nie jest' };
+
+const more = ({ quality, gap }: Comparison) => (quality ? `${maybe`o ${gap} `}${QUALITIES[quality][0]}` : 'podobnie');
+
+export const adviceSentences: AdviceSentences = {
+  gear: ({ what, need }) => GEAR[what][need],
+  clothes: ({ feel }) => CLOTHES[feel],
+  activity: ({ activity, rating, obstacle }) =>
+    `${RATINGS[rating]} pogoda na ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `Pogoda na ${ACTIVITIES[activity]} dopisze, ale tylko ${hours}.`,
+  bestTime: ({ activity, when }) => `Najlepsza pora na ${ACTIVITIES[activity]} wypada ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality][1]} będzie ${best}: ${figure}.`,
+  compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, a ${sides.other} ${sides.otherFigure}.`,
+  comparePlaces: (sides) =>
+    `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. Dla porównania ${sides.other}: ${sides.otherFigure}.`,
+};

@@ -1,0 +1,62 @@
+import type { OtherWords } from '../../assistant/lexicon';
+import { FALLS } from './weather-words';
+
+export const otherWords: OtherWords = {
+  scripts: ['latin'],
+  letters: 'ąćęłńóśźż',
+  placeCues:
+    'w?, we?, na?, dla?, do?, pod?, nad?, koło?, pogoda?, w (okolicy|okolicach|pobliżu|mieście)?, w miejscowości, dla (miasta|miejscowości)',
+  placeForms: `-ie>a, -ie>, -iu>, -u>, -u>e, -u>o, -ie>o, -ach>e, -ach>y, -ach>i, -i>ia, -i>, -i>a, -y>a, -y>, -cie>t, -cie>ta, -dzie>d, -dzie>da, -dze>ga, -ce>ka,
+    -rze>ra, -rze>r, -e>a, -cu>iec, -cu>ec, -ku>ek, -ej>a, -iej>a, -em>e, -ym>y, -im>i, -im>ie, -ego>e, -ego>y, -a>, -ia>, -a>e, -em>, -iem>, -ami>e, -ek>ki, ->e, ->y`,
+  placeNicknames: `(wawa|wwa|warszawka|stolica)>warsaw, krk>krakow, (wrocek|wro)>wroclaw, (trójmiasto|trójmieście|trójmiasta)>gdansk, biał(ymstoku|egostoku)>bialystok,
+    zakopc(u|a)>zakopane, (niemczech|niemiec)>germany, (włoszech|włoch)>italy, (węgrzech|węgier)>hungary, czechach>czechia, stan(y|ach|ów)>united states,
+    (tatry|bieszczady|karkonosze|beskidy|sudety|mazury|kaszuby|podhale|bałtyk|alpy|europa|azja|afryka|skandynawia|arktyka|antarktyda)>`,
+  here: `tu, tutaj, u (mnie|nas), w domu, lokaln*, na miejscu, gdzie (jestem|mieszkam), (moj(ej|ego|a|e)|moim|nasz(ej|ym|ego)|tej|tym|obecnej|bieżącej|aktualnej) (okolic|mie(ś|js)c|miast|lokalizacj|region|rejon)*`,
+  courtesies: {
+    greeting:
+      'cześć, hej(|ka), siema*, witaj(|cie), witam, dzień dobry, dobry wieczór, elo, halo, jak się masz, co (słychać|tam)',
+    thanks: 'dzięk*, dziena, wielkie dzięki',
+    farewell:
+      'pa, papa, nara, na razie, do (widzenia|zobaczenia|usłyszenia), dobranoc, miłego dnia, to wszystko, żegnaj, trzymaj się',
+    agreement:
+      'tak, nie, no, dobra, dobrze, okej, oki, jasne, super, świetnie, fajnie, spoko, rozumiem, aha, szkoda, ekstra, nieważne, w porządku',
+    complaint:
+      'mylisz się, kłamiesz, nieprawda, bzdur*, głupi*, źle, do (bani|niczego|kitu), beznadziej*, bezużyteczn*, idiot*',
+    source: `źródł*, skąd (masz|bierzesz|wiesz|są|pochodzą|pochodzi)(| te| ta| tę)(| dane| prognoz(a|ę)| informacje), wiarygodn*, sprawdzalnoś*, dokładnoś*, jak dokładn(a|e), (|za)ufać, aktualizowan*`,
+    help: 'pomoc(|y), pomóż, co (|jeszcze )(potrafisz|umiesz|możesz), (kim|czym) jesteś, jak (się nazywasz|masz na imię|to działa), o co mogę (|cię )(|za)pytać, jakie (|znasz )języki',
+  },
+  offTopic: `włącz*, wyłącz*, przełącz*, zgaś, zapal, puść, odtw(órz|arzaj|orzyć|arzanie), graj, zagraj*, (|po)słuchać, zaśpiewaj, piosen*, muzyk*, utw(ór|oru|ory), album*, playlist*, podcast*, radi(o|a|u), audiobook*, książk*?,
+    film*, serial*, kin(o|ie|a)?, odcin(ek|ka), zespoł*?, wiersz*, bajk*, żart*, dowcip*, kawał, gr(a|ę|y)?, stacj*?, jazz*, rock*, wznów,
+    budzik*, alarm*, obudź, minutnik*, przypom*, kalendarz*, spotkani*?, wydarze*?, harmonogram*, zaplan*?, plan(|y|ach)?, list(a|ę|y)?, liście?, notatk*, powiadom*?, wizyt*?,
+    doda(j|ć), usu(ń|nąć), skasuj, wyczyść, (s|u)twórz, anuluj, odwołaj, zapisz, (u|na)staw*, zmień?, zrób?, zwiększ, zmniejsz, podkręć, przykręć, obniż, podnieś, (ś|wy|przy)cisz, przyciemnij, rozjaśnij, głośn*, ciszej, dźwięk*,
+    światł*?, świateł, oświetleni*, lamp*, żarówk*, gniazdk*, wtyczk*, odkurz*, termostat*, klimatyzac*?, klim(a|ę)?, ogrzewani*?, grzejnik*?, kaloryfer*?, wentylator*?, wiatrak*, piekarnik*, lodówk*, lodówce, zamrażar*, czajnik*, piec(|a|u), bojler*,
+    (pokoj|salon|sypialn|kuchn|łazien|mieszkani)*?, kolor*?, (|e|e )mail*?, mejl*, wiadomoś*?, sms*, wyślij, wysłać, napisz?, odpisz, odpowiedz?, zadzwoń, (|za)tweet*, twitt*, facebook*, post(|a|y), opublikuj, skarg*, reklamacj*, kontakt*, telefon*?, numer*?, adres*?, skrzyn*,
+    zamów*, kup(|ić)?, zakup*?, dostaw*, na wynos, cen(a|ę|y)?, kosztuj*, akcj(e|i|ach), kurs(|y|u|ie), dolar*, euro, złot(y|ego|ych), walut*, giełd*, inflacj*, gospodar*, sprzedaż*, bank*?, kont(o|a|cie)?,
+    bilet*, (|za)rezerw*, pociąg*?, lot(|u|y)?, taksówk*, autobus*?, kor(ek|ki|ków|kach), ruch(|u)?, tras(a|ę)?, dojechać?, hotel*?, restauracj*?,
+    nagłówk*, news*, mecz*?, wynik*?, horoskop*, wybor(y|ów|ach|cza|cze), prezydent*, ludnoś*, kto?, kim?, gdzie (jest|leży|znajduje)?, odległoś*, histori*?, ile (|ma )lat,
+    przepis*, (|u)gotow*, ugotuj, (|u)piecz*, upiec, (|u)smaż*, przyrządz*, zaparz*, kaw(a|ę|y)?, herbat*?, pizz*, zup(a|ę|y)?, kurczak*, mięs*, ciast*, lody?, kalori*, wrzeni*, wrze, topnieni*,
+    temperatur(a|ę|y) (ciała|procesora|silnika|u dziecka), gorączk*, ciśnieni(e|a) (krwi|w oponach), przezięb*, królewn(a|ę|ie) śnież*, globaln(e|ego|ym) ociepleni(e|a|u), zmian(|a|y|ach) klimat*,
+    (układ|układzie|układu|panele|energia|bateri(a|e)) słoneczn*, w chmurze, burz(a|ę|y) mózgów, na (marsie|wenus|księżycu),
+    która (|jest |jest teraz |teraz )godzina, dat(a|ę|y)?, dzień tygodnia?, stref(a|ie|ę|y) czasow*, jaki (|jest )(dziś|dzisiaj) (|jest |mamy )dzień, czas?, wypada?, imienin*,
+    przetłumacz, definicj*, zdefiniuj, znaczenie?, słow(o|a)?, przeliteruj, jak się pisze, oblicz, policz, razy?, podziel*, dzieje?, opisz?, przeczytaj?`,
+  filler: `-(a|e|i|o|u|y|em|om|ów|ie|ach|ami|ej|ego|ym|im|ych|ich), ${FALLS},
+    ja, mi, mnie, mną, my, nam, nas, ty, ci, cię, ciebie, on, ona, ono, oni, go, mu, jej, jego, ich, się, sobie, siebie, sobą, mój, moj(a|e|ej|ego), moi(m|ch), swój, swoj*, nasz, twój, twoim,
+    to, te, tych, tam, tak, taki, cał(y|a|e|ej|ym|ego), każd*, wszystk*, inn(y|a|e|ym), jak, jaka, jaki, jaki(e|ej|m|ch|ego), jak(iś|aś|ieś|iegoś|ichś), jakikolwiek, co, coś, czego, czegoś, czym, czy, czyli, gdzie, skąd, któr*,
+    nie, no, że, żeby, aby, by, bo, ale, więc, jeśli, jeżeli, gdy, gdyby, zanim, wtedy, tylko, też, także, również, nawet, już, jeszcze, nadal, wciąż, dalej, ciągle, znowu, znów, wreszcie, w końcu, w ogóle, może, chyba, raczej, naprawdę, prawda, przypadkiem, czasem,
+    bardzo, mocn*, siln*, słab*, dość, dosyć, trochę, dużo, duż(y|a|e), mało, prawie, mniej więcej, dokładn*, zwykle, zawsze, wcześnie, późn(o|ym), wczesnym, raz,
+    w, we, na, z, ze, u, o, od, do, po, za, dla, przy, nad, pod, bez, przez, podczas, według, (|w )ciągu, w (czasie|trakcie), por(a|ę|ze), chwil*, okres*, począt*, temat, dotycząc*, odnośnie, chodzi,
+    proszę, poproszę, prosiłbym, pls, (|po)słuchaj, aleksa, asystencie, stary, kurde, kurwa, cholera,
+    (|o|pod)powie(dz|dzieć|sz), poka(ż|zać|żesz|zuje), poda(j|ć|sz), daj, dać, znać, wyświetl*, sprawd(ź|zić|zisz), zobacz*, zerknij, znajdź, (wy|po)szukaj, otwórz, potwierdź, wie(dzieć|sz|m), wiadomo, dowiedzieć, poznać, mówi(|ą), zapytaj,
+    chc(ę|emy|esz), chciał*, cieka*, interesuj*, zastanawiam, myślisz, sądzisz, uważasz, możesz, m(ógł|ogła)byś, mogą, nadziej*, (|do|po)radz(isz|ić), doradź, polecasz, martwić, obawiać, liczyć, przygotować, szykuje,
+    jest(|em|eśmy), są, będ(zie|ą|ę|ziemy|ziesz), być, był(|a|o)by, ma, mam(|y), masz, mają, mieć, miał*, (|z)robi(|ć), zostan*, zostać, zostawić, pozostan*, utrzyma*, trwa(|ć), zmieni(|a|ła), zmian(a|y), wynosi*, wyniesie, osiągnie, wystąpi*, pojawi*, wróci,
+    wygląda*, zapowia*, zapowiedzi, przewid*, prognozowan*, prognozuj*, spodziew*, oczek*, czeka(|ją), zanosi, grozi*, planuj*, zamierza*, szans*, prawdopodob*, możliw*, ryzyk*, zagrożeni*, oznak*,
+    iść, id(ę|zie|ziemy), pój(ść|dę|ściem), wyj(ść|dę|dzie|ście|ściem), wychodz*, chodzić, (|po|wy)jechać, jad(ę|ąc), jedziemy, (|po)jeździć, jazd(a|ę|y), wybra(ć), wybieram*, wyjeżdżam*, lec(ę|imy), spad(nie|ną|ać), wzrośnie, świeci(|ć|ło), leży, złapie, zdążę,
+    potrzeb*, trzeba, musz(ę|ą), musi*, powin*, należy, przyda*, konieczn*, wziąć, wziąść, brać, weź*, wezmę, zab(rać|ierać), przynieść, uży(ć|wać), (|po|na)smarować, nałożyć, nakładać, zam(knąć|ykać), otw(orzyć|ierać), (wy|po|roz)wiesić, rozpalić, zorganizować,
+    informacj*, info, dane, raport*, podsumowani*, szczegół*, sytuacj*, stan(|u), poziom*, indeks*, wskaźnik*, stężeni*, prędkoś*, kierun*, sił(a|ę|y), sile, skal(a|i|ę), stron(y|ę), znaczy, oznacza, aplikacj*, statysty*,
+    średni*, ogóln*, pełn(a|ą|y), normaln*, wysok*, nisk*, lekk*, grub*, cienk*, zł(a|y|e), ładn*, brzydk*, piękn*, cudown*, fajn*, okropn*, paskudn*, kiepsk*, przelotn*, intensywn*, gęst*, najnowsz*,
+    zimow*, letni*, jesienn*, wiosenn*, wełnian*, otwart*, zamknięt*, dodatkow*, krem, kapelusz*, rzeczy, plus, wod(a|ę|y),
+    miast*, mieście, miejscowoś*, okolic*, region*, rejon*, województw*, powiat*, powiecie, gmin*, dzielnic*, kraj(|u), centrum, miejsc(e|u|a), teren*, pobliżu, wsi, wieś, działk*, działce, ogr(ód|odzie|ódku|ódek), ulic*, dom(|u|em),
+    prac(a|y|ę), pracować, robot(y|cie), biur(a|ze|o), szko(ły|le|ła), przedszkol*, uczelni*, sklep*, park(|u), las(|u), lesie, gór(y|ach), morz(e|em|a|u), jezior*, rzek(a|ę), wybrzeż*, basen*, stadion*, lotnisk*, balkon*, taras*, sznur*,
+    drog(a|ę|i|ach), drodze, podróż*, wyjazd*, wyjeździe, urlop*, ślub*, wesel*, randk*, imprez*, koncert*, urodzin*, samoch*, aut(o|a|em), aucie, kwiat*, roślin*, pomidor*, trawnik*,
+    północn*, południow*, zachodni*, wschodni*, na (południu|północy|wschodzie|zachodzie), dzieck*, dzieci*, dziećmi, syn(|a|owi), córk*, ps(a|em), rodzin*, znajom*`,
+};

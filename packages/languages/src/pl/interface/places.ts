@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'Pogoda tam, gdzie jesteś',
+  whyLocation: 'Zezwól na dokładną lokalizację, aby zobaczyć swoją prognozę i najbliższą kamerę.',
+  locationPrivacy:
+    'Zanim Twoja lokalizacja opuści urządzenie, jest zaokrąglana do około kilometra. Nigdy nie łączymy jej z Tobą.',
+  choose: 'Wybierz miejsce',
+  title: 'Miejsca',
+  search: 'Szukaj miejsca',
+  clear: 'Wyczyść wyszukiwanie',
+  searchFailed: 'Wyszukiwanie nie powiodło się',
+  notFound: 'Nie znaleziono miejsca',
+  notFoundHint: 'Sprawdź pisownię lub wpisz większą miejscowość w pobliżu.',
+  useMyLocation: 'Użyj mojej lokalizacji',
+  locating: 'Ustalanie lokalizacji…',
+  near: (name) => `${name} i okolice`,
+  approximate: 'Lokalizacja jest przybliżona, więc prognoza i dobór kamery mogą być mniej dokładne.',
+  locationProblems: {
+    denied: 'Dostęp do lokalizacji jest wyłączony. Włącz go w ustawieniach lub wyszukaj miejsce.',
+    unasked: 'Zezwól na lokalizację, aby widzieć pogodę tam, gdzie teraz jesteś.',
+    lost: 'Nie udało się ustalić lokalizacji. Sprawdź, czy jest włączona, lub wyszukaj miejsce.',
+  },
+  saved: 'Zapisane',
+  recent: 'Ostatnie',
+  noneSaved: 'Nie masz jeszcze zapisanych miejsc',
+  noneSavedHint: 'Dotknij gwiazdki obok miejsca, aby mieć tu jego pogodę, także offline.',
+  listFull: 'Lista jest pełna. Usuń jedno miejsce, aby zapisać kolejne.',
+  edit: 'Edytuj',
+  done: 'Gotowe',
+  save: (name) => `Zapisz: ${name}`,
+  remove: (name) => `Usuń: ${name}`,
+  moveUp: (name) => `Przenieś wyżej: ${name}`,
+  moveDown: (name) => `Przenieś niżej: ${name}`,
+  share: (name) => `Udostępnij: ${name}`,
+  removed: (name) => `Usunięto: ${name}`,
+  linkCopied: 'Skopiowano link',
+};
