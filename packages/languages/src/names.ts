@@ -6,5 +6,6 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   zh: '简体中文',
   es: 'Español',
   ar: 'العربية',
+  ru: 'Русский',
   pl: 'Polski',
 };

@@ -1,0 +1,128 @@
+import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
+import { maybe } from '../../assistant/wording';
+
+const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
+  umbrella: { yes: 'Возьмите зонт.', maybe: 'Возьмите зонт на всякий случай.', no: 'Зонт не понадобится.' },
+  raincoat: {
+    yes: 'Наденьте что-нибудь непромокаемое.',
+    maybe: 'Захватите что-нибудь непромокаемое.',
+    no: 'Защита от дождя не понадобится.',
+  },
+  coat: {
+    yes: 'Наденьте тёплую куртку или пальто.',
+    maybe: 'Хватит лёгкой куртки или свитера.',
+    no: 'Верхняя одежда не понадобится.',
+  },
+  gloves: {
+    yes: 'Оденьтесь потеплее, не забудьте шапку и перчатки.',
+    maybe: 'Шапка и перчатки не помешают.',
+    no: 'Зимние вещи не понадобятся.',
+  },
+  shorts: {
+    yes: 'Можно одеться по-летнему.',
+    maybe: 'Можно одеться по-летнему, но захватите кофту.',
+    no: 'Для летней одежды слишком прохладно.',
+  },
+  sunscreen: {
+    yes: 'Нанесите солнцезащитный крем.',
+    maybe: 'Если выходите надолго, нанесите солнцезащитный крем.',
+    no: 'Солнцезащитный крем не понадобится.',
+  },
+  sunglasses: {
+    yes: 'Возьмите солнечные очки.',
+    maybe: 'Солнечные очки могут пригодиться.',
+    no: 'Солнечные очки не понадобятся.',
+  },
+  watering: {
+    yes: 'Полейте растения, если земля сухая.',
+    maybe: 'Хватит лёгкого полива.',
+    no: 'Можно не поливать: это сделает дождь.',
+  },
+  windows: { yes: 'Окна лучше закрыть.', maybe: 'Если уходите, закройте окна.', no: 'Окна можно оставить открытыми.' },
+  windscreen: {
+    yes: 'Лобовое стекло, скорее всего, придётся чистить ото льда.',
+    maybe: 'Лобовое стекло может обледенеть.',
+    no: 'Лобовое стекло обледенеть не должно.',
+  },
+};
+
+const CLOTHES: Record<Feel, string> = {
+  freezing: 'Наденьте зимнюю куртку, шапку и перчатки.',
+  cold: 'Наденьте свитер и тёплую куртку.',
+  cool: 'Наденьте куртку или свитер.',
+  mild: 'Хватит лёгкой кофты или ветровки.',
+  warm: 'Можно идти в футболке.',
+  hot: 'Наденьте что-нибудь лёгкое и свободное и возьмите воду.',
+};
+
+/** In the genitive, to follow «для». */
+const ACTIVITIES: Record<Activity, string> = {
+  outdoors: 'отдыха на улице',
+  walking: 'прогулки',
+  running: 'пробежки',
+  cycling: 'поездки на велосипеде',
+  motorbike: 'поездки на мотоцикле',
+  hiking: 'похода',
+  sport: 'спорта на улице',
+  picnic: 'пикника',
+  barbecue: 'шашлыков',
+  camping: 'отдыха с палаткой',
+  beach: 'пляжа',
+  swimming: 'купания',
+  sailing: 'выхода под парусом',
+  watersports: 'выхода на воду',
+  surfing: 'виндсёрфинга и кайта',
+  fishing: 'рыбалки',
+  skiing: 'катания на лыжах',
+  kite: 'запуска воздушного змея',
+  drone: 'запуска дрона',
+  stargazing: 'наблюдения за звёздами',
+  driving: 'поездки на машине',
+  gardening: 'работы на участке',
+  laundry: 'сушки белья на улице',
+  carWash: 'мойки машины',
+};
+
+const OBSTACLES: Record<Obstacle, string> = {
+  warning: 'действует официальное предупреждение',
+  thunder: 'возможна гроза',
+  ice: 'может быть скользко',
+  fog: 'мешает туман',
+  heat: 'слишком жарко',
+  cold: 'слишком холодно',
+  calm: 'слишком слабый ветер',
+  cloud: 'слишком облачно',
+  dark: 'будет темно',
+  light: 'будет слишком светло',
+};
+
+const QUALITIES: Record<Quality, [more: string, most: string]> = {
+  warm: ['теплее', 'теплее всего'],
+  cold: ['холоднее', 'холоднее всего'],
+  wet: ['больше осадков', 'больше всего осадков'],
+  dry: ['суше', 'меньше всего осадков'],
+  windy: ['ветер сильнее', 'самый сильный ветер'],
+  calm: ['ветер слабее', 'самый слабый ветер'],
+  sunny: ['больше солнца', 'больше всего солнца'],
+  cloudy: ['больше облаков', 'больше всего облаков'],
+  fine: ['погода лучше', 'самая хорошая погода'],
+};
+
+const RATINGS = { good: 'хорошая', fair: 'не самая удачная', poor: 'неподходящая' };
+
+const more = ({ quality, gap }: Comparison) =>
+  quality ? `${maybe`на ${gap} `}${QUALITIES[quality][0]}` : 'примерно так же';
+
+export const adviceSentences: AdviceSentences = {
+  gear: ({ what, need }) => GEAR[what][need],
+  clothes: ({ feel }) => CLOTHES[feel],
+  activity: ({ activity, rating, obstacle }) =>
+    `Для ${ACTIVITIES[activity]} погода ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `Для ${ACTIVITIES[activity]} погода подходит, но только ${hours}.`,
+  bestTime: ({ activity, when }) => `Лучшее время для ${ACTIVITIES[activity]} — ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality][1]} будет ${best}: ${figure}.`,
+  compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, а ${sides.other} ${sides.otherFigure}.`,
+  comparePlaces: (sides) =>
+    `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. Для сравнения, ${sides.other}: ${sides.otherFigure}.`,
+};

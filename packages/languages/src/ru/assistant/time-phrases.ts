@@ -1,0 +1,58 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith, lower } from '../../assistant/wording';
+import { counted, genitive, masculine } from '../grammar';
+
+const PARTS: Record<DayPart, string> = {
+  earlyHours: 'под утро',
+  morning: 'утром',
+  midday: 'около полудня',
+  afternoon: 'после полудня',
+  evening: 'вечером',
+  night: 'вечером и ночью',
+  daytime: 'днём',
+};
+
+const FROM_DAY = [
+  'с понедельника',
+  'со вторника',
+  'со среды',
+  'с четверга',
+  'с пятницы',
+  'с субботы',
+  'с воскресенья',
+] as const;
+const THROUGH_DAY = ['понедельник', 'вторник', 'среду', 'четверг', 'пятницу', 'субботу', 'воскресенье'] as const;
+
+/** A spoken span names its unit once, at the end: «от 2 до 5 градусов». */
+const withoutUnit = (figure: string) => figure.replace(/ градус.*/, '');
+
+export const time: TimePhrases = {
+  now: 'сейчас',
+  today: 'сегодня',
+  restOfToday: 'до конца дня',
+  tomorrow: 'завтра',
+  weekdays: ['в понедельник', 'во вторник', 'в среду', 'в четверг', 'в пятницу', 'в субботу', 'в воскресенье'],
+  weekend: 'в выходные',
+  sameTime: '',
+  part: ({ part, day }) => `${day} ${PARTS[part]}`,
+  at: (clock) => `в ${clock}`,
+  between: (from, to) => `с ${genitive(from)} до ${genitive(to)}`,
+  dayAndHours: (day, hours) => `${day} ${hours}`,
+  dayRange: (first, last) => `${FROM_DAY[first]} по ${THROUGH_DAY[last]}`,
+  inMinutes: { one: 'примерно через # минуту', many: 'примерно через # минут', other: 'примерно через # минуты' },
+  nextHours: { one: 'в течение # часа', many: 'в ближайшие # часов', other: 'в ближайшие # часа' },
+  nextDays: { one: 'в течение # дня', many: 'в ближайшие # дней', other: 'в ближайшие # дня' },
+  hours: masculine('час'),
+  minutes: counted('минута', 'минуты', 'минут'),
+};
+
+export const join: Joiners = {
+  space: ' ',
+  list: listWith(', ', ' и '),
+  range: (from, to) => `от ${withoutUnit(from)} до ${genitive(to)}`,
+  brief: (sky, temperature) => `${lower(sky)} и ${temperature}`,
+  aside: (text, remark) => `${text} (${remark})`,
+  label: (name, text) => `${name}. ${text}`,
+  place: (town, area) => `${town}, ${area}`,
+};

@@ -1,0 +1,8 @@
+import type { SystemPhrases } from '../../en/interface/system';
+
+export const system: SystemPhrases = {
+  appName: 'Погода',
+  location: 'Геопозиция нужна, чтобы найти прогноз и ближайшую веб-камеру. Она никогда не связывается с вами.',
+  microphone: 'Микрофон нужен, чтобы спрашивать о погоде голосом.',
+  speechRecognition: 'Распознавание речи превращает ваш вопрос в текст.',
+};
