@@ -4,6 +4,7 @@ import { signInMail as en, type SignInMailPhrases } from './en/mail/sign-in';
 import { signInMail as es } from './es/mail/sign-in';
 import { signInMail as pl } from './pl/mail/sign-in';
 import { signInMail as ru } from './ru/mail/sign-in';
+import { signInMail as tr } from './tr/mail/sign-in';
 import { signInMail as zh } from './zh/mail/sign-in';
 
-export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, ru, pl, zh, es, ar };
+export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, tr, ru, pl, zh, es, ar };

@@ -4,6 +4,7 @@ import { summaryMail as en, type SummaryMailPhrases } from './en/mail/summary';
 import { summaryMail as es } from './es/mail/summary';
 import { summaryMail as pl } from './pl/mail/summary';
 import { summaryMail as ru } from './ru/mail/summary';
+import { summaryMail as tr } from './tr/mail/summary';
 import { summaryMail as zh } from './zh/mail/summary';
 
-export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, ru, pl, zh, es, ar };
+export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, tr, ru, pl, zh, es, ar };

@@ -4,7 +4,8 @@ import { terms as en } from './en/terms';
 import { terms as es } from './es/terms';
 import { terms as pl } from './pl/terms';
 import { terms as ru } from './ru/terms';
+import { terms as tr } from './tr/terms';
 import { terms as zh } from './zh/terms';
 
 /** For the server. The app imports one language's terms at a time. */
-export const allTerms: Record<Lang, Terms> = { en, ru, pl, zh, es, ar };
+export const allTerms: Record<Lang, Terms> = { en, tr, ru, pl, zh, es, ar };

@@ -7,5 +7,6 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   es: 'Español',
   ar: 'العربية',
   ru: 'Русский',
+  tr: 'Türkçe',
   pl: 'Polski',
 };

@@ -5,10 +5,11 @@ import { words as en } from '../en/assistant';
 import { words as es } from '../es/assistant';
 import { words as pl } from '../pl/assistant';
 import { words as ru } from '../ru/assistant';
+import { words as tr } from '../tr/assistant';
 import { words as zh } from '../zh/assistant';
 import type { AssistantLanguage, AssistantWords } from './language';
 
-const allWords: Record<Lang, AssistantWords> = { en, ru, pl, zh, es, ar };
+const allWords: Record<Lang, AssistantWords> = { en, tr, ru, pl, zh, es, ar };
 
 /** For the server. */
 export const assistantLanguages = Object.fromEntries(

@@ -1,0 +1,133 @@
+import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
+import { maybe } from '../../assistant/wording';
+
+const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
+  umbrella: { yes: 'Şemsiyenizi alın.', maybe: 'Ne olur ne olmaz, şemsiyenizi alın.', no: 'Şemsiyeye gerek yok.' },
+  raincoat: {
+    yes: 'Su geçirmez bir şey giyin.',
+    maybe: 'Yanınıza su geçirmez bir şey alın.',
+    no: 'Yağmurluğa gerek yok.',
+  },
+  coat: {
+    yes: 'Kalın bir mont giyin.',
+    maybe: 'İnce bir ceket ya da kazak yeter.',
+    no: 'Monta ya da cekete gerek yok.',
+  },
+  gloves: {
+    yes: 'Sıkı giyinin, bere ve eldiven takın.',
+    maybe: 'Bere ve eldiven işinize yarar.',
+    no: 'Kışlıklara gerek yok.',
+  },
+  shorts: {
+    yes: 'Hava yazlık giyinecek kadar sıcak.',
+    maybe: 'Yazlık giyinebilirsiniz ama yanınıza bir hırka alın.',
+    no: 'Hava yazlık giysiler için fazla serin.',
+  },
+  sunscreen: {
+    yes: 'Güneş kremi sürün.',
+    maybe: 'Dışarıda uzun kalacaksanız güneş kremi sürün.',
+    no: 'Güneş kremine gerek yok.',
+  },
+  sunglasses: {
+    yes: 'Güneş gözlüğünüzü alın.',
+    maybe: 'Güneş gözlüğü işinize yarayabilir.',
+    no: 'Güneş gözlüğüne gerek yok.',
+  },
+  watering: {
+    yes: 'Toprak kuruysa bitkileri sulayın.',
+    maybe: 'Hafif bir sulama yeter.',
+    no: 'Sulamayı yağmura bırakın.',
+  },
+  windows: {
+    yes: 'Pencereleri kapalı tutsanız iyi olur.',
+    maybe: 'Çıkacaksanız pencereleri kapatın.',
+    no: 'Pencereleri açık bırakabilirsiniz.',
+  },
+  windscreen: {
+    yes: 'Arabanın camını kazımaya hazır olun.',
+    maybe: 'Arabanın camı buz tutabilir.',
+    no: 'Arabanın camının buz tutması beklenmiyor.',
+  },
+};
+
+const CLOTHES: Record<Feel, string> = {
+  freezing: 'Kışlık mont giyin, bere ve eldiven takın.',
+  cold: 'Kazağın üstüne kalın bir mont giyin.',
+  cool: 'Ceket ya da kazak giyin.',
+  mild: 'Uzun kollu bir üst ya da ince bir hırka yeter.',
+  warm: 'Tişört yeter.',
+  hot: 'İnce ve bol giyinin, yanınıza su alın.',
+};
+
+/** Each stands before "için". */
+const ACTIVITIES: Record<Activity, string> = {
+  outdoors: 'dışarı çıkmak',
+  walking: 'yürüyüş',
+  running: 'koşu',
+  cycling: 'bisiklet',
+  motorbike: 'motosiklet',
+  hiking: 'doğa yürüyüşü',
+  sport: 'dışarıda spor',
+  picnic: 'piknik',
+  barbecue: 'mangal',
+  camping: 'kamp',
+  beach: 'plaj',
+  swimming: 'yüzmek',
+  sailing: 'yelken',
+  watersports: 'tekne ya da kano',
+  surfing: 'rüzgâr sporları',
+  fishing: 'balık tutmak',
+  skiing: 'kayak',
+  kite: 'uçurtma uçurmak',
+  drone: 'dron uçurmak',
+  stargazing: 'yıldızları izlemek',
+  driving: 'araba kullanmak',
+  gardening: 'bahçe işleri',
+  laundry: 'dışarıda çamaşır kurutmak',
+  carWash: 'araba yıkamak',
+};
+
+const OBSTACLES: Record<Obstacle, string> = {
+  warning: 'resmî bir uyarı var',
+  thunder: 'yıldırım tehlikesi var',
+  ice: 'buzlanma olabilir',
+  fog: 'sis var',
+  heat: 'fazla sıcak',
+  cold: 'fazla soğuk',
+  calm: 'rüzgâr yetersiz',
+  cloud: 'fazla bulutlu',
+  dark: 'karanlık olacak',
+  light: 'yeterince karanlık olmayacak',
+};
+
+const QUALITIES: Record<Quality, string> = {
+  warm: 'sıcak',
+  cold: 'soğuk',
+  wet: 'yağışlı',
+  dry: 'az yağışlı',
+  windy: 'rüzgârlı',
+  calm: 'sakin',
+  sunny: 'güneşli',
+  cloudy: 'bulutlu',
+  fine: 'güzel',
+};
+
+const RATINGS = { good: 'uygun görünüyor', fair: 'pek ideal değil', poor: 'uygun değil' };
+
+const more = ({ quality, gap }: Comparison) =>
+  quality ? `${maybe`${gap} `}daha ${QUALITIES[quality]}` : 'hemen hemen aynı';
+
+export const adviceSentences: AdviceSentences = {
+  gear: ({ what, need }) => GEAR[what][need],
+  clothes: ({ feel }) => CLOTHES[feel],
+  activity: ({ activity, rating, obstacle }) =>
+    `Hava ${ACTIVITIES[activity]} için ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `Hava ${ACTIVITIES[activity]} için yalnızca ${hours} uygun.`,
+  bestTime: ({ activity, when }) => `${ACTIVITIES[activity]} için en iyi zaman ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when} en ${QUALITIES[quality]} hava ${best} bekleniyor: ${figure}.`,
+  compareTimes: (sides) =>
+    `${sides.when} hava ${more(sides)}: ${sides.figure}, ${sides.other} ise ${sides.otherFigure}.`,
+  comparePlaces: (sides) =>
+    `${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}, ${sides.other} ise ${sides.otherFigure}.`,
+};

@@ -1,0 +1,5 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  'Hava nasıl?': 'weather now',
+};

@@ -1,0 +1,57 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith } from '../../assistant/wording';
+import { atTime, lower } from '../grammar';
+
+const PARTS: Record<DayPart, [today: string, tomorrow: string, afterWeekday: string]> = {
+  earlyHours: ['bugün sabaha karşı', 'yarın sabaha karşı', 'sabaha karşı'],
+  morning: ['bu sabah', 'yarın sabah', 'sabahı'],
+  midday: ['bugün öğle saatlerinde', 'yarın öğle saatlerinde', 'öğle saatlerinde'],
+  afternoon: ['bugün öğleden sonra', 'yarın öğleden sonra', 'öğleden sonra'],
+  evening: ['bu akşam', 'yarın akşam', 'akşamı'],
+  night: ['bu gece', 'yarın gece', 'gecesi'],
+  daytime: ['bugün gündüz', 'yarın gündüz', 'gündüz'],
+};
+
+const FROM_DAY = [
+  'pazartesiden',
+  'salıdan',
+  'çarşambadan',
+  'perşembeden',
+  'cumadan',
+  'cumartesiden',
+  'pazardan',
+] as const;
+const TO_DAY = ['pazartesiye', 'salıya', 'çarşambaya', 'perşembeye', 'cumaya', 'cumartesiye', 'pazara'] as const;
+
+export const time: TimePhrases = {
+  now: 'şu anda',
+  today: 'bugün',
+  restOfToday: 'günün geri kalanında',
+  tomorrow: 'yarın',
+  weekdays: ['pazartesi', 'salı', 'çarşamba', 'perşembe', 'cuma', 'cumartesi', 'pazar'],
+  weekend: 'hafta sonu',
+  sameTime: '',
+  part: ({ part, day, daysAhead }) =>
+    daysAhead === 0 || daysAhead === 1 ? PARTS[part][daysAhead] : `${day} ${PARTS[part][2]}`,
+  at: (clock) => `saat ${atTime(clock)}`,
+  between: (from, to) => `saat ${from} ile ${to} arasında`,
+  dayAndHours: (day, hours) => `${day} ${hours}`,
+  dayRange: (first, last) => `${FROM_DAY[first]} ${TO_DAY[last]} kadar`,
+  inMinutes: { other: 'yaklaşık # dakika sonra' },
+  nextHours: { other: 'önümüzdeki # saatte' },
+  nextDays: { other: 'önümüzdeki # günde' },
+  hours: { other: '# saat' },
+  minutes: { other: '# dakika' },
+};
+
+export const join: Joiners = {
+  space: ' ',
+  list: listWith(', ', ' ve '),
+  // A spoken span names its unit once: "2 ile 5 derece arasında".
+  range: (from, to) => `${from.replace(/ (\S+t )?derece$/, '')} ile ${to} arasında`,
+  brief: (sky, temperature) => `${lower(sky)} ve ${temperature}`,
+  aside: (text, remark) => `${text} (${remark})`,
+  label: (name, text) => `${name}: ${text}`,
+  place: (town, area) => `${town}, ${area}`,
+};

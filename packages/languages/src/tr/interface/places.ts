@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'Bulunduğunuz yerin havası',
+  whyLocation: 'Tahmininizi ve en yakın kamerayı görmek için tam konuma izin verin.',
+  locationPrivacy:
+    'Konumunuz bu cihazdan çıkmadan önce yaklaşık bir kilometreye yuvarlanır ve hiçbir zaman sizinle ilişkilendirilmez.',
+  choose: 'Yer seç',
+  title: 'Yerler',
+  search: 'Yer ara',
+  clear: 'Aramayı temizle',
+  searchFailed: 'Arama yapılamadı',
+  notFound: 'Yer bulunamadı',
+  notFoundHint: 'Yazımı kontrol edin veya yakındaki daha büyük bir yeri deneyin.',
+  useMyLocation: 'Konumumu kullan',
+  locating: 'Konumunuz bulunuyor…',
+  near: (name) => `${name} yakınları`,
+  approximate: 'Konumunuz yaklaşık olduğu için tahmin ve kamera daha az isabetli olabilir.',
+  locationProblems: {
+    denied: 'Konum erişimi kapalı. Ayarlardan izin verin veya bir yer arayın.',
+    unasked: 'Şu an bulunduğunuz yerin havasını görmek için konuma izin verin.',
+    lost: 'Konumunuz bulunamadı. Konumun açık olduğundan emin olun veya bir yer arayın.',
+  },
+  saved: 'Kayıtlı',
+  recent: 'Son bakılanlar',
+  noneSaved: 'Henüz kayıtlı yer yok',
+  noneSavedHint: 'Bir yerin yanındaki yıldıza dokunun; havası çevrimdışıyken bile burada kalsın.',
+  listFull: 'Listeniz dolu. Yenisini kaydetmek için bir yeri kaldırın.',
+  edit: 'Düzenle',
+  done: 'Bitti',
+  save: (name) => `Kaydet: ${name}`,
+  remove: (name) => `Kaldır: ${name}`,
+  moveUp: (name) => `Yukarı taşı: ${name}`,
+  moveDown: (name) => `Aşağı taşı: ${name}`,
+  share: (name) => `Paylaş: ${name}`,
+  removed: (name) => `${name} kaldırıldı`,
+  linkCopied: 'Bağlantı kopyalandı',
+};
