@@ -76,10 +76,13 @@ const russian = languageOf('ru', {
 });
 
 const turkish = languageOf('tr', {
-  topics: { snow: 'kar' },
+  topics: { snow: 'kar', rain: 'yağacak' },
+  numbers: '7 yedi, 8 sekize, 10 on, 30 otuz',
+  timeUnits: { week: 'haftaya' },
+  links: { clock: '-(de|da)', minutesTo: '<kala', next: 'haftaya' },
   days: '1 yarın',
   placeCues: '-(de|da)',
-  filler: '-lı, -mı, var',
+  filler: '-lı, -mı, var, yağacak',
 });
 
 const japanese = languageOf('ja', {
@@ -140,6 +143,7 @@ describe('words', () => {
   test('with two meanings are settled by their neighbours', () => {
     expect(whenOf('Regen morgen', german)).toEqual({ days: TOMORROW });
     expect(whenOf('Regen heute Morgen', german)).toMatchObject({ days: { first: 0 }, part: 'morning' });
+    expect(read('kar yağacak', turkish).question.subjects).toEqual(['snow']);
     expect(whenOf('कल बारिश होगी', hindi).days).toEqual(TOMORROW);
     expect(whenOf('कल बारिश हुई', hindi).days).toEqual({ kind: 'outOfRange' });
   });
@@ -182,6 +186,8 @@ describe('times', () => {
     expect(minutesOf('Regen um fünf vor halb acht', german)).toBe(7 * 60 + 25);
     expect(minutesOf('Regen um 7.10 Uhr', german)).toBe(7 * 60 + 10);
     expect(minutesOf('météo à sept heures moins le quart', french)).toBe(6 * 60 + 45);
+    expect(minutesOf('yedi otuzda kar', turkish)).toBe(7 * 60 + 30);
+    expect(minutesOf('sekize on kala kar', turkish)).toBe(7 * 60 + 50);
     expect(minutesOf('météo 15h30', french)).toBe(15 * 60 + 30);
     expect(minutesOf('дождь в половине восьмого', russian)).toBe(7 * 60 + 30);
     expect(minutesOf('дождь без десяти восемь', russian)).toBe(7 * 60 + 50);
@@ -196,6 +202,7 @@ describe('times', () => {
     expect(whenOf('météo dans trois heures', french).ahead).toEqual({ from: 180, to: 180 });
     expect(whenOf('météo les trois prochains jours', french).days).toEqual({ kind: 'ahead', first: 0, count: 3 });
     expect(whenOf('дождь через час', russian).ahead).toEqual({ from: 60, to: 60 });
+    expect(whenOf('haftaya kar', turkish).days).toEqual({ kind: 'week', week: 1 });
     expect(whenOf('三日後の天気', japanese).days).toEqual({ kind: 'ahead', first: 3, count: 1 });
   });
 

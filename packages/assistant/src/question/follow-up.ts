@@ -34,6 +34,7 @@ function timesOf(question: Question, matter: Matter, earlier: Question, isEllipt
     );
   }
   const needsEarlier = (when: When) => isElliptical || !when.days;
+  if (!question.whens.some(needsEarlier)) return question.whens;
   return question.whens.flatMap((when) => (needsEarlier(when) ? completeTime(when, earlier.whens) : when));
 }
 
@@ -53,18 +54,22 @@ function matterOf(question: Question, earlier: Question, isFollowUp: boolean): M
 
 /** Fills what a question leaves unsaid from the one before it. */
 export function completeFrom(earlier: Question, question: Question, isFollowUp: boolean): Question {
-  const { subjects, ask, isReversed, byDay, quantity } = matterOf(question, earlier, isFollowUp);
-  const matter = { subjects, ask, isReversed, byDay, quantity };
+  const matter = matterOf(question, earlier, isFollowUp);
+  const { subjects, ask, isReversed, byDay, quantity } = matter;
   const isElliptical = isFollowUp || question.subjects.length === 0;
   // A whole new question moves on from a comparison, or from a place that could not be found.
   const movesOn = !isElliptical && question.whens.length > 0;
   const isSettled = earlier.places.length <= 1 && earlier.places[0]?.kind !== 'unknown';
   const earlierPlaces: Mention[] = movesOn && !isSettled ? [{ kind: 'here' }] : earlier.places;
   return {
-    ...matter,
+    subjects,
+    ask,
+    isReversed,
+    byDay,
+    quantity,
     whens: timesOf(question, matter, earlier, isElliptical),
     places: question.places.length > 0 ? question.places : earlierPlaces,
     measures: { ...earlier.measures, ...question.measures },
-    wantsReason: question.wantsReason && question.subjects.length === 0,
+    wantsReason: question.wantsReason,
   };
 }

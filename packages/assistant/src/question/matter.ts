@@ -57,6 +57,9 @@ function subjectsOf(tokens: readonly Token[]): Subject[] {
   const said = new Set<Subject>();
   for (const { senses } of tokens) if (senses.subject) said.add(senses.subject.name);
   if (said.size <= 1) return [...said];
+  // Some languages have one verb for all that falls: "pada śnieg".
+  const namesRain = tokens.some(({ senses }) => senses.subject?.name === 'rain' && !senses.filler);
+  if (!namesRain && (said.has('snow') || said.has('thunder'))) said.delete('rain');
   if (said.has('hot') && said.has('cold')) {
     said.delete('hot');
     said.delete('cold');

@@ -7,10 +7,11 @@ import { decide, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
 import { matterOf } from './matter';
 import { measuresOf, takeQuantity } from './quantities';
-import type { Mention, Question } from './question';
+import type { Matter, Mention, Question } from './question';
 import { Cursor } from './time/cursor';
 import { joinNumbers } from './time/numbers';
 import { readTimes } from './time/read-times';
+import type { When } from './time/when';
 
 export type Remark = Courtesy | 'source';
 
@@ -23,7 +24,7 @@ export type Reading = { language: AssistantLanguage } & (
 
 /** Of several, the one that most needs an answer. */
 const COURTESIES: Remark[] = ['source', 'complaint', 'help', 'farewell', 'thanks', 'greeting', 'agreement'];
-const MINUS_SIGN = /[-−]$/;
+const MINUS_SIGNS: (string | undefined)[] = ['-', '−'];
 /** With no subject, more than this cannot be just a place's name. */
 const MOST_TOKENS_IN_A_NAME = 8;
 
@@ -51,6 +52,35 @@ function withoutOrigins(places: Mention[], tokens: readonly Token[]): Mention[] 
   return kept.length > 0 && !holds(tokens, 'more') ? kept : places;
 }
 
+/** "When will it stop raining?" and "the next sunny day" look on from now, and name no time. */
+function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater }: When): boolean {
+  return (
+    (ask === 'when' || ask === 'stops') && !days && (moment === 'now' || moment === 'soon' || (!!daysLater && byDay))
+  );
+}
+
+function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: Tokenised): Question {
+  const { quantity, rest } = takeQuantity(tokens, ({ start }) =>
+    MINUS_SIGNS.includes(text.typed[(text.origins[start] ?? 0) - 1]),
+  );
+  const matter = matterOf(tokens, quantity);
+  const whens = readTimes(rest, text.plain, vocabulary.language.lexicon).filter((when) => !isOutlook(matter, when));
+  // "Will it get warmer this week?" has nothing to compare with but its own days.
+  const isWithinWeek = whens.length === 1 && whens[0]?.days?.kind === 'week' && whens[0].days.week === 0;
+  const { subjects, ask, isReversed, byDay } = matter;
+  return {
+    subjects,
+    ask: ask === 'more' && isWithinWeek && places.length < 2 ? 'most' : ask,
+    isReversed,
+    byDay,
+    quantity,
+    whens,
+    places: withHere(withoutOrigins(places, tokens), tokens),
+    measures: measuresOf(tokens),
+    wantsReason: holds(tokens, 'why') && subjects.length === 0,
+  };
+}
+
 export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   const { language } = tokenised.vocabulary;
   const { plain } = tokenised.text;
@@ -59,28 +89,7 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
 
   const explained = explainPlaces(tokenised, mended, finder);
   const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));
-  const { typed, origins } = tokenised.text;
-  const { quantity, rest: timeTokens } = takeQuantity(tokens, ({ start }) =>
-    MINUS_SIGN.test(typed.slice(0, origins[start])),
-  );
-  const matter = matterOf(tokens, quantity);
-  // "When will it stop raining?" looks on from now.
-  const looksAhead = matter.ask === 'when' || matter.ask === 'stops';
-  const whens = readTimes(timeTokens, plain, language.lexicon).filter(
-    ({ moment, days, daysLater }) =>
-      days || !looksAhead || !(moment === 'now' || moment === 'soon' || (daysLater && matter.byDay)),
-  );
-  // "Will it get warmer this week?" has nothing to compare with but its own days.
-  const isWithinWeek = whens.length === 1 && whens[0]?.days?.kind === 'week' && whens[0].days.week === 0;
-  const question: Question = {
-    ...matter,
-    ask: matter.ask === 'more' && isWithinWeek && explained.places.length < 2 ? 'most' : matter.ask,
-    whens,
-    places: withHere(withoutOrigins(explained.places, tokens), tokens),
-    measures: measuresOf(tokens),
-    wantsReason: holds(tokens, 'why'),
-  };
-
+  const question = questionOf(tokens, explained.places, tokenised);
   const standing = decide(tokens, plain, question);
   if (standing === 'other') return { language, standing };
   if (standing === 'courtesy') {

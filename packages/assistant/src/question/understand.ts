@@ -30,7 +30,7 @@ function questionIn(reading: Reading, earlier: Question | undefined): Question |
   const { question } = reading;
   if (earlier) return completeFrom(earlier, question, reading.isFollowUp);
   if (reading.standing === 'fragment') return undefined;
-  return { ...question, subjects: question.subjects.length > 0 ? question.subjects : ['weather'], wantsReason: false };
+  return question.subjects.length > 0 ? question : { ...question, subjects: ['weather'] };
 }
 
 /** Reads a message in the light of those before it. */

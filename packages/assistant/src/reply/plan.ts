@@ -104,5 +104,5 @@ export function plan(asked: WeatherQuestion, scenes: [Scene, ...Scene[]], measur
   const body = comparison(question, sides, measures) ?? answers(question, sides, measures, room);
   const kind = body.passages.every(({ facts }) => lacksData(facts[0])) ? 'no_data' : 'answer';
   const said = question.wantsReason && kind === 'answer' ? reasonsFor(body, side) : body.passages;
-  return { ...body, kind, sides, passages: [...warnings, ...said, ...closing] };
+  return { kind, sides, chart: body.chart, passages: [...warnings, ...said, ...closing] };
 }

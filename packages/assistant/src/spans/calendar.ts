@@ -62,5 +62,8 @@ export const localTimeAt = ({ hourly }: Calendar, instant: number) => placeTime(
 export function instantAt(calendar: Calendar, date: LocalDate, minutes: number): number {
   const wallClock = Date.parse(date) + minutes * MINUTE;
   const offsetAt = (instant: number) => offsetMinutesOf(localTimeAt(calendar, instant)) * MINUTE;
-  return wallClock - offsetAt(wallClock - offsetAt(wallClock));
+  const [first, last] = [calendar.hourly[0], calendar.hourly.at(-1)].map((row) =>
+    row ? offsetMinutesOf(row.time) * MINUTE : 0,
+  );
+  return wallClock - (first === last ? (first ?? 0) : offsetAt(wallClock - offsetAt(wallClock)));
 }

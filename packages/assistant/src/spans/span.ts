@@ -82,9 +82,10 @@ export function hoursSpan(calendar: Calendar, start: number, to: number, name: T
 
 /** Its figures are those of the day's column on screen. */
 export function daySpan(calendar: Calendar, day: Day): Span {
-  const { date, partial, sunrise, sunset, polar, ...shown } = day;
+  const { date, partial } = day;
   const rows = rowsAhead(rowsOn(calendar.hourly, date), calendar.now);
-  const known = Object.entries(shown).filter(([, value]) => value !== null);
+  const figures: Record<string, unknown> = summarise(rows);
+  for (const key in figures) figures[key] = day[key as keyof Day] ?? figures[key];
   return {
     shape: 'day',
     name: partial ? { as: 'restOfToday' } : onDays(date),
@@ -92,7 +93,7 @@ export function daySpan(calendar: Calendar, day: Day): Span {
     to: instantAt(calendar, addDays(date, 1), 0),
     dates: [date],
     rows,
-    figures: { ...summarise(rows), ...Object.fromEntries(known) },
+    figures: figures as Summary,
   };
 }
 

@@ -83,7 +83,13 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
     const unknown = best[slotAfter(end, state)];
     if (!hasTails || !unknown || !isUnexplained(unknown)) return;
     for (start += LEAST_STEM_WEIGHT; start < end; start++) {
-      previous = { ...unknown, end: start };
+      previous = {
+        start: unknown.start,
+        end: start,
+        senses: NO_SENSES,
+        score: unknown.score,
+        previous: unknown.previous,
+      };
       phrases.match(text, start, takeTail);
     }
   }

@@ -117,10 +117,10 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
     }
   }
 
-  function say({ say: sentence, ...values }: Fact): string {
+  function say(fact: Fact): string {
     const worded: Record<string, unknown> = {};
-    for (const [key, value] of Object.entries(values)) worded[key] = typeof value === 'object' ? word(value) : value;
-    return capitalised(tidied(sentences[sentence](worded as never)));
+    for (const [key, value] of Object.entries(fact)) worded[key] = typeof value === 'object' ? word(value) : value;
+    return capitalised(tidied(sentences[fact.say](worded as never)));
   }
 
   return { format, word, say, name, list };

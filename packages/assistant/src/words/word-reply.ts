@@ -1,4 +1,4 @@
-import { type ChatReply, type ChatRequest, completeMeasures, todayAt } from '@weather/core';
+import { type ChatReply, type ChatRequest, completeMeasures, type Medium, todayAt } from '@weather/core';
 import type { Understanding } from '../question/understand';
 import { linesOf } from '../reply/lines';
 import type { Plan } from '../reply/plan';
@@ -15,19 +15,19 @@ export function wordReply(
   const asked = understood.kind === 'weather' ? understood : undefined;
   const wanted = asked?.question.measures ?? {};
   const scene = passages.find((passage) => passage.scene)?.scene;
-  const audience = {
-    language,
-    measures: { ...completeMeasures(request), ...wanted },
-    today: scene?.calendar.today ?? todayAt(request.forecast.hourly, now),
-    namesScale: wanted.units !== undefined,
-  };
+  const measures = Object.assign(completeMeasures(request), wanted);
+  const today = scene?.calendar.today ?? todayAt(request.forecast.hourly, now);
   // A word that we could not explain may have been a place, so the reply then says which one it is about.
   const namesPlaces = !!asked && (asked.question.places.length > 0 || !asked.isWhole);
   const lines = linesOf(passages, { namesPlaces, dropsTimes: language.replies.time.sameTime !== undefined });
   const suggestions = asked && sides[0] ? followUps(asked.question, sides[0]) : FRESH_STARTS;
+  const render = (medium: Medium) =>
+    compose(lines, { language, measures, medium, today, namesScale: wanted.units !== undefined }, request.place);
+  const { text, lead } = render('written');
   return {
-    ...compose(lines, { ...audience, medium: 'written' }, request.place),
-    speech: compose(lines, { ...audience, medium: 'spoken' }, request.place).text,
+    text,
+    lead,
+    speech: render('spoken').text,
     lang: language.terms.lang,
     kind,
     topics: asked?.question.subjects ?? [],

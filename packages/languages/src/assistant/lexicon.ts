@@ -21,7 +21,10 @@ import type { Activity, Courtesy, DayPart, Gear, Topic } from './concepts';
 export type Words = string;
 
 export interface WeatherWords {
-  /** A strong word makes a question ours. A weak one does when nearly all the rest is explained too. */
+  /**
+   * A strong word makes a question ours. A weak one does when nearly all the rest is explained too.
+   * A verb for all that falls ("padać") goes under both `rain` and `filler`, and then gives way to snow.
+   */
   topics: Record<Topic, Words>;
   gear: Record<Gear | 'clothes', Words>;
   /** Always weak: they also need a time, `asks.suitable`, `asks.best` or a topic. */
@@ -136,7 +139,7 @@ export type TimeLink =
   | 'minutesPast'
   // Ten "to" seven, "без" десяти семь; siete "<menos" diez.
   | 'minutesTo'
-  // Makes a number a day of the month: "el", "<th".
+  // Makes a number a day of the month: "el", "<th". So does being listed here for an ordinal: "<пятого".
   | 'date'
   // Rules out the time or place beside it: "not" today, "instead of" Rome.
   | 'not'

@@ -15,11 +15,15 @@ const isMinutes = ({ number, weak }: { number: number; weak: boolean }) => numbe
 const isMinuteUnit = ({ name }: { name: string }) => name === 'minute';
 
 function readMinutes(cursor: Cursor): number | undefined {
+  // 三点五点 is two hours, but "yedi otuzda" is one time.
+  const isAfterClockWord = cursor.peek(-1).clock?.trails;
   cursor.take('number', ({ number }) => number === 0 && cursor.peek(1).number !== undefined);
   const minutes = cursor.take('number', isMinutes)?.number;
   if (minutes !== undefined && cursor.take('timeUnit', isMinuteUnit)) return minutes;
   const { timeUnit, month, clock, date } = cursor.peek();
-  return timeUnit || month || date?.trails || (clock?.trails && !clock.weak) ? undefined : minutes;
+  return timeUnit || month || date?.trails || (isStrong(clock) && clock?.trails && isAfterClockWord)
+    ? undefined
+    : minutes;
 }
 
 /** "ten past", "20 minutes to", "без десяти". "5 to 8" is a span of hours unless a clock word leads it. */
@@ -34,7 +38,7 @@ function readMinutesBefore(cursor: Cursor): number | undefined {
   return cursor.take('minutesTo', (sense) => sense.leads && (isLed || !sense.weak)) ? -minutes : undefined;
 }
 
-/** "thirty", "y media", "menos diez", "二十分". "7 y 9" is two hours. */
+/** "thirty", "y media", "menos diez", "二十分", "on kala". "7 y 9" is two hours. */
 function readMinutesAfter(cursor: Cursor): number | undefined {
   const shift = cursor.take('clockShift', trails);
   if (shift) return shift.number;
@@ -42,7 +46,8 @@ function readMinutesAfter(cursor: Cursor): number | undefined {
   const added = cursor.take('minutesPast', trails);
   const minutes = readMinutes(cursor);
   if (minutes === undefined || (added && minutes % 5 !== 0)) return undefined;
-  return lacking ? -minutes : minutes;
+  if (!lacking && !added) cursor.take('minutesPast', (sense) => sense.trails && !cursor.peek().and);
+  return (lacking ?? cursor.take('minutesTo', trails)) ? -minutes : minutes;
 }
 
 function readHour(cursor: Cursor) {
@@ -70,6 +75,11 @@ export function readClock(cursor: Cursor): ClockReading | undefined {
   if (!hour) return undefined;
   const wordAfter = cursor.take('clock', trails);
   const minutesAfter = cursor.attempt(readMinutesAfter);
+  const { clockShift, minutesPast, minutesTo } = cursor.peek(-1);
+  const closing =
+    minutesAfter === undefined
+      ? undefined
+      : (cursor.take('clock', trails) ?? minutesPast ?? minutesTo ?? (cursor.peek().timeUnit ? undefined : clockShift));
   const { unit, month, timeUnit, date } = cursor.peek();
   if (
     !wordAfter &&
@@ -80,7 +90,7 @@ export function readClock(cursor: Cursor): ClockReading | undefined {
     return undefined;
   const half = halfBefore ?? readHalf(cursor, trails);
 
-  const isSure = hour.isMarked || [half, wordAfter, minutesBefore, shift].some((mark) => mark !== undefined);
+  const isSure = hour.isMarked || [half, wordAfter, closing, minutesBefore, shift].some((mark) => mark !== undefined);
   const isMarked = isSure || (hour.isWeak ? false : isStrong(wordBefore));
   if (hour.isWeak && !isSure) return undefined;
   const minutes = hour.minutes + (minutesBefore ?? 0) + (shift ?? 0) + (minutesAfter ?? 0);

@@ -21,10 +21,14 @@ function readDay(cursor: Cursor) {
   const ordinal = cursor.take('ordinal', isDayOfMonth);
   const number = ordinal ?? cursor.take('number', isDayOfMonth);
   if (!number) return undefined;
+  const { date: ownForm } = cursor.peek(-1);
   const after = cursor.take('date', trails);
   const { timeUnit, unit, am, pm, clock } = cursor.peek();
   if (!after && (timeUnit || unit || am || pm || clock?.trails)) return undefined;
-  const isMarked = after !== undefined || (!number.weak && (isStrong(before) || (before && ordinal) !== undefined));
+  const isMarked =
+    after !== undefined ||
+    !!ownForm?.trails ||
+    (!number.weak && (isStrong(before) || (before && ordinal) !== undefined));
   return { day: number.number, isMarked };
 }
 

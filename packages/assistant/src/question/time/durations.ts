@@ -37,19 +37,20 @@ function readCount(cursor: Cursor) {
   return cursor.take('number') ?? cursor.take('digits', ({ number }) => number > 0);
 }
 
-/** "in three hours", "the next 5 days", "3 prochains jours", "الأيام السبعة القادمة", "next week". */
+/** "in three hours", "the next 5 days", "3 prochains jours", "الأيام السبعة القادمة", "haftaya". */
 export function readDuration(cursor: Cursor): When | undefined {
-  const leading = LINKS.find((link) => cursor.take(link, leads));
+  const leading = cursor.peek().timeUnit ? undefined : LINKS.find((link) => cursor.take(link, leads));
   const countBefore = readCount(cursor);
   const inner = countBefore && (['next', 'last'] as const).find((link) => cursor.take(link));
   const unit = cursor.take('timeUnit');
   if (!unit) return undefined;
-  const { clock, date } = cursor.peek(-1);
+  const own = cursor.peek(-1);
+  const { clock, date } = own;
   const isCountAfter = !countBefore && unit.weak && cursor.peek(1).next;
   const count = countBefore ?? (isCountAfter ? cursor.take('number') : undefined);
   const half = cursor.take('clockShift', ({ number, trails }) => trails && number === 30) ? 0.5 : 0;
   const trailing = LINKS.find((link) => cursor.seek(link, cursor.closesTime));
-  const link = trailing ?? inner ?? leading;
+  const link = trailing ?? inner ?? leading ?? (count ? undefined : LINKS.find((fused) => own[fused]));
 
   // Unlinked, "3 heures" is an hour, "3日" a date, and "a day" or "days" no time at all.
   if (!link && (clock || date || count?.weak || (!count && unit.weak)) && unit.name !== 'week') return undefined;

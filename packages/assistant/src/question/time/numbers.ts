@@ -57,7 +57,9 @@ function readSpokenNumber(cursor: Cursor): Token['senses'] | undefined {
     isOrdinal ||= term.isOrdinal;
   }
   if (cursor.position === start + 1 && !cursor.peek(-1).multiplier) return undefined;
-  return sensesOf(isOrdinal ? { ordinal: plainSense(total) } : { number: plainSense(total) });
+  return sensesOf(
+    isOrdinal ? { ordinal: plainSense(total), date: cursor.peek(-1).date } : { number: plainSense(total) },
+  );
 }
 
 /** "3-5" is "3 to 5". */
