@@ -1,5 +1,6 @@
 import type { Lang } from '@weather/core';
 import { summaryMail as ar } from './ar/mail/summary';
+import { summaryMail as de } from './de/mail/summary';
 import { summaryMail as en, type SummaryMailPhrases } from './en/mail/summary';
 import { summaryMail as es } from './es/mail/summary';
 import { summaryMail as pl } from './pl/mail/summary';
@@ -7,4 +8,4 @@ import { summaryMail as ru } from './ru/mail/summary';
 import { summaryMail as tr } from './tr/mail/summary';
 import { summaryMail as zh } from './zh/mail/summary';
 
-export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, tr, ru, pl, zh, es, ar };
+export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, de, tr, ru, pl, zh, es, ar };

@@ -6,6 +6,7 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   zh: '简体中文',
   es: 'Español',
   ar: 'العربية',
+  de: 'Deutsch',
   ru: 'Русский',
   tr: 'Türkçe',
   pl: 'Polski',

@@ -1,0 +1,27 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  'Wie ist das Wetter?': 'weather now',
+  'Regnet es morgen?': 'rain Tue',
+  'Regnet es heute Morgen?': 'rain Mon 09:20-12:00',
+  'Guten Morgen, wie ist das Wetter?': 'weather now',
+  'Wie windig wird es morgen früh?': 'wind Tue 06:00-12:00',
+  'Gibt es am Freitagmorgen Nebel?': 'fog Fri 06:00-12:00',
+  'Regnet es morgen um halb acht?': 'rain Tue 07:30',
+  'Wetter morgen um fünf vor halb acht': 'weather Tue 07:25',
+  'Wetter heute Abend um dreiviertel acht': 'weather Mon 19:45',
+  'Regenwahrscheinlichkeit übermorgen zwischen 14 und 17 Uhr': 'rain Wed 14:00-17:00',
+  'Wetter am 13.5.': 'weather Thu',
+  'wetter am vierzehnten mai in muenchen': 'weather Fri @Munich',
+  'Wird es morgen wärmer als heute?': 'hot:more Tue, Mon',
+  'An welchem Tag ist es am kältesten?': 'cold:most Mon-Sun',
+  'Wann hört es auf zu regnen?': 'rain:stops Mon-Sun',
+  'Kann ich am Samstag grillen?': 'barbecue Sat',
+  'Was ziehe ich morgen an?': 'clothes Tue',
+  'Regnet es morgen? > Und in Hamburg?': 'rain Tue @Hamburg',
+  'Was bedeutet Windstärke 7?': 'force 7',
+  'Wetter in Kleinkleckersdorf': 'unknown_place',
+  'Hat es gestern geregnet?': 'out_of_range',
+  'Danke schön': 'small_talk',
+  'Stell die Heizung auf 20 Grad': 'declined',
+};

@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'Das Wetter, wo du bist',
+  whyLocation: 'Erlaube den genauen Standort für deine Vorhersage und die nächste Webcam.',
+  locationPrivacy:
+    'Dein Standort wird auf etwa einen Kilometer gerundet, bevor er das Gerät verlässt, und nie mit dir verknüpft.',
+  choose: 'Ort wählen',
+  title: 'Orte',
+  search: 'Ort suchen',
+  clear: 'Suche leeren',
+  searchFailed: 'Suche nicht möglich',
+  notFound: 'Kein Ort gefunden',
+  notFoundHint: 'Prüfe die Schreibweise oder such einen größeren Ort in der Nähe.',
+  useMyLocation: 'Meinen Standort nutzen',
+  locating: 'Standort wird ermittelt …',
+  near: (name) => `Bei ${name}`,
+  approximate: 'Dein Standort ist nur ungefähr bekannt. Vorhersage und Webcam passen daher vielleicht weniger genau.',
+  locationProblems: {
+    denied: 'Der Zugriff auf den Standort ist aus. Erlaube ihn in den Einstellungen oder such einen Ort.',
+    unasked: 'Gib deinen Standort frei, um das Wetter bei dir zu sehen.',
+    lost: 'Dein Standort wurde nicht gefunden. Prüfe, ob die Ortung an ist, oder such einen Ort.',
+  },
+  saved: 'Gespeichert',
+  recent: 'Zuletzt',
+  noneSaved: 'Noch keine Orte gespeichert',
+  noneSavedHint: 'Tippe auf den Stern neben einem Ort. Sein Wetter bleibt dann hier, auch offline.',
+  listFull: 'Deine Liste ist voll. Entferne einen Ort, um einen neuen zu speichern.',
+  edit: 'Ändern',
+  done: 'Fertig',
+  save: (name) => `${name} speichern`,
+  remove: (name) => `${name} entfernen`,
+  moveUp: (name) => `${name} nach oben verschieben`,
+  moveDown: (name) => `${name} nach unten verschieben`,
+  share: (name) => `${name} teilen`,
+  removed: (name) => `${name} entfernt`,
+  linkCopied: 'Link kopiert',
+};
