@@ -24,11 +24,8 @@ export function ChatFooter() {
   const toggle = () => setChoosingLanguage(!isChoosingLanguage);
   return (
     <>
-      {isChoosingLanguage ? (
-        <ListeningLanguages onChosen={toggle} />
-      ) : (
-        <VoiceNotice otherwise={<FollowUps at="composer" />} />
-      )}
+      <VoiceNotice otherwise={!isChoosingLanguage && <FollowUps at="composer" />} />
+      {isChoosingLanguage && <ListeningLanguages onChosen={toggle} />}
       <Composer besideMicrophone={<BesideMicrophone isOpen={isChoosingLanguage} onPress={toggle} />} />
     </>
   );

@@ -23,6 +23,18 @@ const SCALES: Record<ChatChart['measure'], Scale> = {
   uvIndex: { range: (_, most) => [0, Math.max(most, 8)], write: (format, index) => format.number(Math.round(index)) },
 };
 
+function DayNames({ names }: { names: string[] }) {
+  return (
+    <View aria-hidden style={styles.days}>
+      {names.map((name) => (
+        <Text key={name} size="caption" color="muted" align="center" numberOfLines={1} style={styles.day}>
+          {name}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** Its labels are in the interface's language and direction, like the charts on Main. */
 export function ReplyChart({ measure, step, points }: ChatChart) {
   const format = useFormatter();
@@ -43,22 +55,23 @@ export function ReplyChart({ measure, step, points }: ChatChart) {
     value === null ? [] : `${nameOf(time)} ${write(format, value)}`,
   );
   const isEachNamed = step === 'day' && !hasLargeText;
-  const middle =
-    hasLargeText || points.length < FEWEST_WITH_A_MIDDLE ? undefined : points[Math.floor(points.length / 2)];
-  const ticked = isEachNamed ? points : [points[0], middle, points.at(-1)];
+  const names = points.map(({ time }) => nameOf(time));
+  const middle = hasLargeText || names.length < FEWEST_WITH_A_MIDDLE ? 0 : Math.floor(names.length / 2);
+  const ticks = names.filter((_, index) => [0, middle, names.length - 1].includes(index));
 
   return (
     <View style={styles.chart}>
       <Text size="caption" color="muted">
         {dotted(chat.measures[measure], chat.upTo(write(format, most)))}
       </Text>
-      <BarChart
-        label={figures.join(', ')}
-        bars={bars}
-        ticks={ticked.flatMap((point) => (point ? nameOf(point.time) : []))}
-      />
+      <BarChart label={figures.join(', ')} bars={bars} ticks={isEachNamed ? [] : ticks} />
+      {isEachNamed && <DayNames names={names} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: space.xs } });
+const styles = StyleSheet.create({
+  chart: { gap: space.xs },
+  days: { flexDirection: 'row', marginTop: -space.xs },
+  day: { flex: 1 },
+});

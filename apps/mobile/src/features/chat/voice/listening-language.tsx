@@ -1,15 +1,14 @@
 import { LANGS, type Lang } from '@weather/core';
 import { LANGUAGE_NAMES } from '@weather/languages/names';
 import Mic from 'lucide-react-native/icons/mic';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { useLang, usePhrases } from '../../../state/language';
 import { voiceChanged, voiceSettingsEdited } from '../../../state/voice';
 import { Chip } from '../../../ui/chip';
 import { Text } from '../../../ui/text';
-import { radius, TOUCH_SIZE } from '../../../ui/theme';
+import { radius, space, TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import { ChipRow } from '../chip-row';
 import { selectHasTranscriber, selectListeningLang } from './choose-listener';
 
 /** Shown only for the device's recogniser: our own transcriber detects the language. */
@@ -45,7 +44,13 @@ export function ListeningLanguages({ onChosen }: { onChosen(): void }) {
   }
 
   return (
-    <ChipRow label={voice.listensIn(LANGUAGE_NAMES[chosen])}>
+    <ScrollView
+      role="group"
+      aria-label={voice.listensIn(LANGUAGE_NAMES[chosen])}
+      keyboardShouldPersistTaps="handled"
+      style={styles.chooser}
+      contentContainerStyle={styles.languages}
+    >
       {[...new Set([chosen, interfaceLang, ...LANGS])].map((lang) => (
         <Chip
           key={lang}
@@ -55,10 +60,13 @@ export function ListeningLanguages({ onChosen }: { onChosen(): void }) {
           onPress={() => choose(lang)}
         />
       ))}
-    </ChipRow>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', minWidth: TOUCH_SIZE, borderRadius: radius.pill },
+  // Half a row shows that there are more.
+  chooser: { flexGrow: 0, maxHeight: 3.5 * (TOUCH_SIZE + space.sm) },
+  languages: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });
