@@ -39,7 +39,7 @@ const german = languageOf('de', {
   compounds: true,
   capitalisesNouns: true,
   unitsFirst: true,
-  topics: { weather: '*wetter', rain: 'regen' },
+  topics: { weather: '*wetter', rain: 'regen', sun: 'sonne', sunset: 'sonne … unter' },
   gear: { umbrella: 'schirm' },
   numbers: '1 ein, 5 fünf, 8 acht, 20 zwanzig',
   ordinals: '20 zwanzigsten',
@@ -131,11 +131,15 @@ describe('words', () => {
     expect(read('비밀번호', korean).kind).toBe('otherTopic');
   });
 
-  test('may be compounded and elided', () => {
+  test('may be compounded, split and elided', () => {
     expect(read('Regenschirm', german).question.subjects).toEqual(['umbrella']);
     expect(read('Regenwahrscheinlichkeit morgenabend', german).question.whens).toMatchObject([
       { days: TOMORROW, part: 'evening' },
     ]);
+    expect(read('Sonne morgen unter', german).question).toMatchObject({
+      subjects: ['sunset'],
+      whens: [{ days: TOMORROW }],
+    });
     expect(read('Grillwetter', german).question.subjects).toEqual(['weather']);
     expect(whenOf('météo l’après-midi', french).part).toBe('afternoon');
   });

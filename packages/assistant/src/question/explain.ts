@@ -11,6 +11,7 @@ import type { Mention } from './question';
 
 const PLACE = sensesOf({ place: plainSense() });
 const DOUBTFUL_PLACE = sensesOf({ place: plainSense(0, true) });
+const SHORTEST_POSTCODE = 5;
 const MOST_PLACES = 3;
 const LONGEST_QUOTED_NAME = 60;
 
@@ -49,6 +50,10 @@ function inOrder(listed: Found[], unlisted: Found[]): Found[] {
 /** An exact name beats a guessed word, and a guessed word beats an unknown name. */
 function findPlaces(words: Word[], tokenised: Tokenised, mended: Token[], finder: PlaceFinder): Found[] {
   const listed = findListed(words, tokenised, finder);
+  const postcode =
+    listed.length === 0 &&
+    mended.find(({ start, end, senses }) => senses.digits && senses.number && end - start >= SHORTEST_POSTCODE);
+  if (postcode) return [{ start: postcode.start, end: postcode.end, cue: 'weak', matches: [] }];
   const isFree = (stretch: Token | Word) => !listed.some((place) => overlaps(stretch, place));
   const leftOver = mended.filter((token) => isUnexplained(token) && isFree(token));
   if (leftOver.length === 0) return listed;

@@ -61,6 +61,9 @@ export function completeFrom(earlier: Question, question: Question, isFollowUp: 
   const movesOn = !isElliptical && question.whens.length > 0;
   const isSettled = earlier.places.length <= 1 && earlier.places[0]?.kind !== 'unknown';
   const earlierPlaces: Mention[] = movesOn && !isSettled ? [{ kind: 'here' }] : earlier.places;
+  // "Is it warmer in Paris?" sets Paris against the place last spoken of.
+  const needsRival = question.ask === 'more' && question.places.length === 1 && question.whens.length === 0;
+  const rival: Mention[] = needsRival ? [(isSettled && earlier.places[0]) || { kind: 'here' }] : [];
   return {
     subjects,
     ask,
@@ -68,8 +71,8 @@ export function completeFrom(earlier: Question, question: Question, isFollowUp: 
     byDay,
     quantity,
     whens: timesOf(question, matter, earlier, isElliptical),
-    places: question.places.length > 0 ? question.places : earlierPlaces,
-    measures: { ...earlier.measures, ...question.measures },
+    places: question.places.length > 0 ? [...question.places, ...rival] : earlierPlaces,
+    measures: isElliptical ? { ...earlier.measures, ...question.measures } : question.measures,
     wantsReason: question.wantsReason,
   };
 }

@@ -1,9 +1,10 @@
 import type { Measures } from '@weather/core';
 import { isStrong } from '../text/senses';
 import { SPENT, sensesAt, type Token } from '../text/token';
-import type { Quantity } from './question';
+import type { Matter, Quantity } from './question';
 
 const STRONGEST_FORCE = 12;
+const HOTTEST_CELSIUS = 55;
 /** "above" may stand so many tokens from its number: "more than minus 5", "30 度 以上". */
 const REACH = [1, 2, 3];
 
@@ -66,8 +67,10 @@ export function takeQuantity(tokens: Token[], hasMinusSign: (token: Token) => bo
   return { quantity: undefined, rest: tokens };
 }
 
-export function measuresOf(tokens: readonly Token[]): Partial<Measures> {
-  const measures: Partial<Measures> = {};
+export function measuresOf(tokens: readonly Token[], { quantity, subjects }: Matter): Partial<Measures> {
+  const isFahrenheit =
+    quantity && quantity.value > HOTTEST_CELSIUS && ['temperature', 'hot', 'high'].includes(subjects[0] ?? '');
+  const measures: Partial<Measures> = isFahrenheit ? { units: 'imperial' } : {};
   for (const { senses } of tokens) {
     const unit = senses.unit?.name;
     if (unit === 'metric' || unit === 'imperial') measures.units = unit;

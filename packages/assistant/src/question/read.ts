@@ -76,7 +76,7 @@ function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: To
     quantity,
     whens,
     places: withHere(withoutOrigins(places, tokens), tokens),
-    measures: measuresOf(tokens),
+    measures: measuresOf(tokens, matter),
     wantsReason: holds(tokens, 'why') && subjects.length === 0,
   };
 }

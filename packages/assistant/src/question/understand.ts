@@ -1,4 +1,4 @@
-import { CHAT_LIMITS, type ChatRequest, matchLang } from '@weather/core';
+import { CHAT_LIMITS, type ChatRequest, type Lang, matchLang, type Turn } from '@weather/core';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import { tokenise } from '../text/detect';
@@ -25,45 +25,67 @@ export type Understanding = { language: AssistantLanguage } & (
 
 export type Conversation = Pick<ChatRequest, 'text' | 'history' | 'lang'>;
 
-function questionIn(reading: Reading, earlier: Question | undefined): Question | undefined {
-  if (reading.standing !== 'weather' && reading.standing !== 'fragment') return undefined;
-  const { question } = reading;
-  if (earlier) return completeFrom(earlier, question, reading.isFollowUp);
-  if (reading.standing === 'fragment') return undefined;
+type Asking = Extract<Reading, { question: Question }>;
+
+function completed({ question, standing, isFollowUp }: Asking, earlier: Question | undefined): Question | undefined {
+  if (earlier) return completeFrom(earlier, question, isFollowUp);
+  if (standing === 'fragment') return undefined;
   return question.subjects.length > 0 ? question : { ...question, subjects: ['weather'] };
 }
 
-/** Reads a message in the light of those before it. */
+/** "What is force 5?" leaves the conversation where it was. */
+const isAside = ({ quantity }: Question) => quantity !== undefined && quantity.kind !== 'threshold';
+
+/** Whether these messages, the oldest first, leave nothing to take from any before them. */
+function standAlone(askings: Asking[]): boolean {
+  const [oldest] = askings;
+  if (oldest?.standing !== 'weather' || oldest.isFollowUp || oldest.question.subjects.length === 0) return false;
+  const setsTime = ({ question: { whens, subjects }, isFollowUp }: Asking) =>
+    !isFollowUp &&
+    subjects.length > 0 &&
+    whens.length > 0 &&
+    whens.every(({ days, moment, ahead }) => days ?? moment ?? ahead);
+  return askings.some(setsTime) && askings.some(({ question }) => question.places.length > 0);
+}
+
+function inContext(latest: Asking, history: Turn[], readTurn: (turn: Turn) => Reading): Question | undefined {
+  const askings = [latest];
+  const unread = history.filter(({ role }) => role === 'user');
+  for (let turn = unread.pop(); turn && !standAlone(askings); turn = unread.pop()) {
+    const reading = readTurn(turn);
+    if ('question' in reading && !isAside(reading.question)) askings.unshift(reading);
+  }
+  return askings.reduce<Question | undefined>((earlier, asking) => completed(asking, earlier), undefined);
+}
+
+const tokensOf = (typed: string, languages: readonly AssistantLanguage[], expected: AssistantLanguage) =>
+  tokenise(normalise(typed.slice(0, CHAT_LIMITS.characters)), languages, expected);
+
+/** That of the last reply, else of the questions before, else of the interface. A question's own tag may be a guess. */
+function languageSoFar(history: Turn[], lang: Lang, languages: readonly AssistantLanguage[]): AssistantLanguage {
+  const last = history.at(-1);
+  const wanted = last ? last.role === 'assistant' && last.lang && matchLang(last.lang) : lang;
+  if (wanted) return languages.find(({ terms }) => terms.lang === wanted) ?? (languages[0] as AssistantLanguage);
+  const before = languageSoFar(history.slice(0, -1), lang, languages);
+  return last?.role === 'user' ? tokensOf(last.text, languages, before).vocabulary.language : before;
+}
+
+/** Reads a message in the light of as many of those before it as it needs. */
 export function understand(
   { text, history, lang }: Conversation,
   languages: readonly AssistantLanguage[],
   finder: PlaceFinder,
 ): Understanding {
-  const languageOf = (wanted: string | undefined) => languages.find(({ terms }) => terms.lang === wanted);
-  let language = languageOf(lang) ?? (languages[0] as AssistantLanguage);
-  let earlier: Question | undefined;
-  for (const turn of history) {
-    if (turn.role === 'user') {
-      const reading = read(
-        tokenise(normalise(turn.text.slice(0, CHAT_LIMITS.characters)), languages, language),
-        finder,
-      );
-      const question = questionIn(reading, earlier);
-      // "What is force 5?" is an aside, and the conversation stays where it was.
-      if (question && (question.quantity?.kind ?? 'threshold') === 'threshold') earlier = question;
-      language = reading.language;
-    } else language = languageOf(turn.lang && matchLang(turn.lang)) ?? language;
-  }
-
-  const tokenised = tokenise(normalise(text.slice(0, CHAT_LIMITS.characters)), languages, language);
+  const expected = languageSoFar(history, lang, languages);
+  const tokenised = tokensOf(text, languages, expected);
   const reading = read(tokenised, finder);
-  const question = questionIn(reading, earlier);
-  language = reading.language;
-  if (question && 'question' in reading) {
-    const isTimeAssumed =
-      reading.question.whens.length === 0 && reading.question.subjects.length > 0 && !reading.isFollowUp;
-    return { language, kind: 'weather', question, isTimeAssumed, isWhole: reading.isWhole };
-  }
+  const { language } = reading;
   if (reading.standing === 'courtesy') return { language, kind: 'courtesy', courtesy: reading.courtesy };
-  return { language, kind: seemsForeign(tokenised, languages) ? 'otherLanguage' : 'otherTopic' };
+
+  const readTurn = (turn: Turn) => read(tokensOf(turn.text, languages, expected), finder);
+  const question = reading.standing !== 'other' && inContext(reading, history, readTurn);
+  if (!question) return { language, kind: seemsForeign(tokenised, languages) ? 'otherLanguage' : 'otherTopic' };
+  const isTimeAssumed =
+    reading.question.whens.length === 0 && reading.question.subjects.length > 0 && !reading.isFollowUp;
+  return { language, kind: 'weather', question, isTimeAssumed, isWhole: reading.isWhole };
 }

@@ -1,4 +1,5 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
+import { bridgeGaps } from './gaps';
 import type { PlainText } from './normalise';
 import { scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
@@ -72,5 +73,5 @@ export function tokenise(
     spelling = rivalSpelling;
     score = rival.score + spelling;
   }
-  return { text, vocabulary, tokens };
+  return { text, vocabulary, tokens: bridgeGaps(tokens, text.plain, vocabulary.gapped) };
 }

@@ -2,6 +2,7 @@ import type { Words } from '@weather/languages/assistant/lexicon';
 import { normalise } from './normalise';
 
 export const ANY_ENDING = '*';
+export const GAP = ' … ';
 
 /** A `tail` may end a word whose start is unknown. */
 export type Form = 'stem' | 'prefix' | 'suffix' | 'tail';
@@ -51,7 +52,7 @@ export function entriesOf(words: Words): Entry[] {
       trails: !!trails || form === 'suffix',
     };
     return alternativesOf(pattern)
-      .map(plainPhrase)
+      .map((phrase) => phrase.split(GAP).map(plainPhrase).join(GAP))
       .filter(Boolean)
       .map((plain) => ({ plain, ...marks }));
   });

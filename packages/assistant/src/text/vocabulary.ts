@@ -1,7 +1,8 @@
 import { commonWords } from '@weather/languages/assistant/common-words';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
-import { ANY_ENDING, type Entry, entriesOf, type Form } from './notation';
+import type { GappedPhrase } from './gaps';
+import { ANY_ENDING, type Entry, entriesOf, type Form, GAP } from './notation';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
 import { type Kind, NO_SENSES, namesTime, type Senses, sensesOf } from './senses';
 import { SPENT } from './token';
@@ -15,6 +16,7 @@ export interface Vocabulary {
   language: AssistantLanguage;
   phrases: Trie<Forms>;
   hasTails: boolean;
+  gapped: GappedPhrase[];
   typos: Typos;
   placeSpelling: PlaceSpelling;
 }
@@ -94,8 +96,11 @@ function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {
 function compile(language: AssistantLanguage): Vocabulary {
   const phrases = new Trie<Forms>();
   const words = new Map<string, Forms>();
+  const gapped: GappedPhrase[] = [];
   for (const list of listsOf(language.lexicon)) {
     for (const entry of entriesOf(list[1]).flatMap(variantsOf)) {
+      const [opening = '', closing] = entry.plain.split(GAP);
+      if (closing) gapped.push({ opening, closing, senses: withSense(NO_SENSES, list, entry) });
       const forms = phrases.ensure(entry.plain, () => ({
         stem: undefined,
         prefix: undefined,
@@ -112,7 +117,7 @@ function compile(language: AssistantLanguage): Vocabulary {
     if (forms.stem && !word.endsWith(ANY_ENDING) && isWorthGuessing(word, forms.stem)) typos.add(word, forms.stem);
   }
   const hasTails = [...words.values()].some(({ tail }) => tail);
-  return { language, phrases, hasTails, typos, placeSpelling: placeSpellingOf(language.lexicon) };
+  return { language, phrases, hasTails, gapped, typos, placeSpelling: placeSpellingOf(language.lexicon) };
 }
 
 const compiled = new WeakMap<Lexicon, Vocabulary>();

@@ -9,6 +9,7 @@ import type { Activity, Courtesy, DayPart, Gear, Topic } from './concepts';
  * | `rain(|s|ing)`        | Each alternative. Brackets may nest.                                                 |
  * | `дожд*`, `*wetter`    | With any ending; at the end of any word. Keep such stems long.                       |
  * | `-de`, `l-`           | A suffix or prefix of any known word. It may also stand detached.                    |
+ * | `sonne … unter`       | With other words between, where the last one ends the clause.                        |
  * | `hot?`                | Weak: it has other uses, so it counts only where its neighbours bear it out.         |
  * | `<まで`               | It follows what it governs. Suffixes always do. List a word twice if it does both.   |
  * | `2 day after tomorrow`| In the lists marked "numbered", the value comes first.                               |

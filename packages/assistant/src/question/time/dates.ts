@@ -24,7 +24,8 @@ function readDay(cursor: Cursor) {
   const { date: ownForm } = cursor.peek(-1);
   const after = cursor.take('date', trails);
   const { timeUnit, unit, am, pm, clock } = cursor.peek();
-  if (!after && (timeUnit || unit || am || pm || clock?.trails)) return undefined;
+  const leadsAnHour = clock?.leads && cursor.peek(1).number;
+  if (!after && !leadsAnHour && (timeUnit || unit || am || pm || clock?.trails)) return undefined;
   const isMarked =
     after !== undefined ||
     !!ownForm?.trails ||

@@ -53,7 +53,7 @@ export function readDuration(cursor: Cursor): When | undefined {
   const link = trailing ?? inner ?? leading ?? (count ? undefined : LINKS.find((fused) => own[fused]));
 
   // Unlinked, "3 heures" is an hour, "3日" a date, and "a day" or "days" no time at all.
-  if (!link && (clock || date || count?.weak || (!count && unit.weak)) && unit.name !== 'week') return undefined;
+  if (!link && (clock || date || (count ? count.weak && unit.name !== 'week' : unit.weak))) return undefined;
   const number = count?.number ?? unit.number;
   if (!link && count && unit.name === 'year') return undefined;
   return count || number ? lengthOfTime(number + half, unit.name, link) : uncounted(unit.name, link);

@@ -17,9 +17,11 @@ function whichOne(cursor: Cursor, modifier: Modifier | undefined) {
 export function readWeekdays(cursor: Cursor): When | undefined {
   const before = takeModifier(cursor, leads);
   const weekday = cursor.take('weekday', ({ weak }) => !weak || before !== undefined);
+  const { part } = cursor.peek(-1);
   const kind = weekday ? undefined : cursor.take('period')?.name;
   const which = whichOne(cursor, takeModifier(cursor, cursor.closesTime) ?? before);
-  if (weekday) return { days: { kind: 'weekday', weekday: weekday.number - 1, ...which } };
+  if (weekday)
+    return { days: { kind: 'weekday', weekday: weekday.number - 1, ...which }, ...(part && { part: part.name }) };
   return kind === 'weekend' || kind === 'workweek' ? { days: { kind, ...which } } : undefined;
 }
 

@@ -6,7 +6,7 @@ export const otherWords: OtherWords = {
   placeCues: `in, and in, same in, near, (city|town|village|state) of, (trip|travelling|traveling|flying|heading) to, visiting?, at?, and at?,
     for?, and for?, same for?, of?, around?, over?, (what|how) about?, weather?, <weather?, forecast?, <forecast?`,
   placeForms: '-s>',
-  placeNicknames: `philly>philadelphia, vegas>las vegas, (san fran|frisco|sfo)>san francisco, chi town>chicago, atl>atlanta, lax>los angeles,
+  placeNicknames: `philly>philadelphia, vegas>las vegas, (san fran|frisco|sfo)>san francisco, chi town>chicago, atl>atlanta, lax>los angeles, (heathrow|gatwick)>london,
     sd>san diego, kl>kuala lumpur, (ny|big apple)>new york, nola>new orleans, rio>rio de janeiro, (britain|uk)>united kingdom,
     ak>alaska, az>arizona, ca>california, co>colorado, ct>connecticut, fl>florida, ga>atlanta, ia>iowa, il>illinois, ks>kansas,
     ky>kentucky, ma>massachusetts, md>maryland, mi>michigan, mn>minnesota, nc>north carolina, nd>north dakota, nh>new hampshire,
@@ -16,7 +16,8 @@ export const otherWords: OtherWords = {
   here: `here, home, home(| )town, local(|ly), nearby, (near|around) me, where i (am|live), close by,
     (my|our|this|current|my current|the current|my present) (area|city|town|location|place|position|spot|region|neighbo(|u)rhood)`,
   courtesies: {
-    greeting: 'hi, hello, hey, hiya, howdy, yo, greetings, good (morning|afternoon|evening), how are you, whats up',
+    greeting:
+      'hi, hello, hey, hiya, howdy, yo, greetings, good (morning|afternoon|evening), how are you(| today| doing), whats up',
     thanks: 'thank(|s), thank you, thx, ty, cheers, appreciate(|d), helpful',
     farewell:
       'bye, good(| )bye, good(| )night, see (you|ya)(| later| tomorrow), (thats|that is|that will be|thatll be) (all|it), have a (good|nice|great) day',
@@ -42,7 +43,7 @@ export const otherWords: OtherWords = {
     translate, how do (you|i) say, spell, defin(e|ition), synonym, calculate, who?, capital?, population, president, how (far|old|tall|big|high is)?, how (do i|to)?,
     what causes, why (is the sky|does it|do)?, horoscope, cloud (storage|computing), wind (turbine|farm|energy), (on|of) (mars|venus|the moon|the sun),
     travel (alert|warning|advisory|advisories), (sales|revenue|traffic) forecast, wake me, rate?, saga, cinema?, theat(er|re)?, showing?, tv?, picture?,
-    (sound|i)(| )cloud, dress code, store?, where (is|can|are)?, i had?, my life?, jon snow, weather (girl|presenter|channel|vane), day ever, write?, describe?, meaning of?, device?, speak?, spen(d|t)?, transaction?, visa?, gas?, (in|on) (the world|earth)?, world?, why (is|was) it?, audio?, mute?, money?, pay?`,
+    (sound|i)(| )cloud, dress code, store?, where (is|can|are)?, i had?, my life?, jon snow, what is (a|an)?, how (does|do) … (work|form), what does (the word|a|an) … mean, weather (girl|presenter|channel|vane), day ever, write?, describe?, meaning of?, device?, speak?, spen(d|t)?, transaction?, visa?, gas?, (in|on) (the world|earth)?, world?, why (is|was) it?, audio?, mute?, money?, pay?`,
   filler: `-s, a, an, the, this, that, these, those, some, any, anything, all, each, every, both, either, other, another, such, same, no, not, none,
     i, im, id, ill, ive, me, my, we, were, our, us, you, your, u, it, its, itll, there, they, them, he, she, kid, children, baby, dog, family, friend, one,
     is, isnt, are, arent, am, be, been, being, was, will, wont, would, should, shall, can, cant, could, may, might, must, do, dont, does, doesnt, did, doing,

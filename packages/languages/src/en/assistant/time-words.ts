@@ -45,7 +45,7 @@ export const timeWords: TimeWords = {
     weekend: 'week(| )end, end of (the|this) week',
     workweek: '(work|working|school)(| )week, weekdays',
     dayAfter: '(|the )day after(| that), following day',
-    past: 'yesterday, day before yesterday, the other day, earlier, recently, historical(|ly)',
+    past: 'yesterday, day before yesterday, the other day, earlier, recently, lately, historical(|ly)',
     beyond: `(in|this|next|for|during|over)(| the) (spring|summer|autumn|fall|winter), easter, thanksgiving, ramadan, diwali, hanukkah,
       (labor|memorial|mothers|fathers) day, next season`,
   },

@@ -28,7 +28,8 @@ export const weatherWords: WeatherWords = {
     thunder: 'thunder(|y|ing|storm|shower), (thunder|electrical|lightning|t) storm, lightning, hail?, hail(ing|storm)',
     storm: 'storm(|y|ing), (a|tropical) depression?, squall',
     fog: 'fog(|gy), mist(|y), haze?, hazy',
-    frost: 'frost(|y), (is it|it be) freezing, freez(e|ing)?, (below|above|under) (freezing|zero), sub(| )zero',
+    frost:
+      'frost(|y), (cover|protect|bring in) (my|the|our) plant, (is it|it be) freezing, freez(e|ing)?, (below|above|under) (freezing|zero), sub(| )zero',
     ice: 'ice?, icy, black ice, slippery, freezing rain, ice storm',
     sun: `sun?, sunny, sunni(er|est), sun(| )shine, sunlight?, (clear|blue) sk(y|ies), (be|it|stay) (clear|bright)?, sk(y|ies)?,
       sun (out|shining), clearer?, clearest?`,
@@ -120,7 +121,7 @@ export const weatherWords: WeatherWords = {
     less: 'less, lower, weaker, worse',
     than: 'than, compar(e|ed|ison)(| to| with), versus, vs, difference',
     suitable: `(can|could|should|shall|may) (i|we|you|the kids), (i|we) (can|could|should), good, ok, okay, alright, fine, safe, suitable, nice,
-      decent, perfect, great, enough, too, worth, wise, able to, recommend, good night for`,
+      decent, perfect, great, enough, too, worth, wise, able to, recommend, good night for, what is a good`,
     outside: 'outside, outdoor(|s), out?, out there',
     why: 'why, why not, how come, how so, what makes you, explain, are you sure',
     followUp: '(what|how) about, and (for|in|on|at), instead, same (for|in)',
