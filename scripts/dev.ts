@@ -40,7 +40,7 @@ await runEntry(async () => {
     DATABASE_URL: await ensureDatabase('weather_dev'),
     PUBLIC_URL: `http://localhost:${ports.APP_PORT}`,
     APP_SECRET: 'a secret that only the dev server uses',
-    HOST: values.lan ? '0.0.0.0' : 'localhost',
+    HOST: values.lan ? '0.0.0.0' : '127.0.0.1',
   };
   console.log(`
   App              ${serverSettings.PUBLIC_URL}

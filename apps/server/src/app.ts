@@ -14,8 +14,8 @@ import { createWarnings } from './features/warnings';
 import { createWebcams } from './features/webcams';
 import type { Database } from './platform/database';
 import { createApi } from './platform/http/api';
-import { notFound, sendError } from './platform/http/errors';
 import { createHttpServer } from './platform/http/server';
+import { refuseUnknownRoute } from './platform/http/unknown-route';
 import { serveWebApp } from './platform/http/web-app';
 import type { Jobs } from './platform/jobs';
 import type { Log } from './platform/log';
@@ -30,15 +30,18 @@ export interface Dependencies extends Adapters {
   log: Log;
   /** The folder of the web build. Left out where something else serves it. */
   webRoot?: string;
+  /** Aborted once the server has been asked to stop. */
+  stopping?: AbortSignal;
 }
 
 /** Builds each feature and passes it what it needs. Nothing listens or runs yet. */
-export async function buildApp({ settings, db, log, webRoot, now, ...adapters }: Dependencies) {
+export async function buildApp({ settings, db, log, webRoot, stopping, now, ...adapters }: Dependencies) {
   const { PUBLIC_URL: publicUrl, APP_SECRET: appSecret } = settings;
   const metrics = createMetrics();
   const server = createHttpServer({
     log,
     now,
+    publicUrl,
     trustedProxies: settings.TRUST_PROXY ?? [],
     addressLimitPerMinute: settings.ADDRESS_LIMIT_PER_MINUTE,
   });
@@ -71,16 +74,17 @@ export async function buildApp({ settings, db, log, webRoot, now, ...adapters }:
     mailer,
   });
 
-  createService(platform, {
+  const capabilities = {
     email: mailer !== undefined,
     transcription: adapters.transcriber !== undefined,
     webcams: webcams.available,
     push: pushSender.platforms,
     webPushKey: pushSender.webPushKey,
-  });
+  };
+  createService(platform, capabilities, stopping);
 
-  if (webRoot) await server.register(serveWebApp, { root: webRoot, publicUrl });
-  else server.setNotFoundHandler((_request, reply) => sendError(reply, notFound()));
+  if (webRoot) await server.register(serveWebApp, { root: webRoot });
+  else server.setNotFoundHandler(refuseUnknownRoute);
 
   const jobs: Jobs[] = [providers.jobs, warnings.jobs, accounts.jobs, sync.jobs, webcams.jobs, summaries.jobs];
   return { server, metrics, jobs, features: { places, providers, forecasts, air, nowcast, warnings } };

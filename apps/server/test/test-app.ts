@@ -1,9 +1,10 @@
-import { runMigrations, runOnce } from 'graphile-worker';
+import { runOnce } from 'graphile-worker';
 import { createStandIns } from '../dev/stand-ins';
 import { buildApp } from '../src/app';
-import { migrate, openDatabase } from '../src/platform/database';
+import { openDatabase } from '../src/platform/database';
 import { jobLogger } from '../src/platform/jobs';
 import { createLog } from '../src/platform/log';
+import { prepareDatabase } from '../src/platform/prepare-database';
 import { readSettings } from '../src/settings';
 import { createTestDatabase } from './database';
 
@@ -34,10 +35,9 @@ export async function startTestApp({ time, env, adapters, beside, webRoot } = {}
   });
   const logged = [];
   const log = createLog('debug', { write: (line) => logged.push(line) });
+  await prepareDatabase(database.url, log);
   const { db, pool } = openDatabase(database.url, log);
   const queue = { pgPool: pool, logger: jobLogger(log), noHandleSignals: true };
-  await runMigrations(queue);
-  await migrate(db);
 
   const replaced = typeof adapters === 'function' ? await adapters({ settings, log, now: clock.now }) : adapters;
   const handedIn = { ...createStandIns(clock.now), ...replaced };

@@ -17,22 +17,20 @@ export const CapabilitiesSchema = v.object({
 });
 export type Capabilities = v.InferOutput<typeof CapabilitiesSchema>;
 
-const StatusSchema = v.object({ status: v.literal('ok') });
-
 export const serviceRoutes = defineRoutes({
   health: {
     method: 'GET',
     path: '/health',
     summary: 'Whether the process is alive',
     access: 'anonymous',
-    response: StatusSchema,
+    response: v.object({ status: v.literal('ok') }),
   },
   ready: {
     method: 'GET',
     path: '/ready',
-    summary: 'Whether the server reaches its database',
+    summary: 'Whether to send this server requests. Without its database it is degraded, and still ready',
     access: 'anonymous',
-    response: StatusSchema,
+    response: v.object({ status: v.picklist(['ok', 'degraded']) }),
   },
   capabilities: {
     method: 'GET',
