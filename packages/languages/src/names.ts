@@ -9,5 +9,6 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   de: 'Deutsch',
   ru: 'Русский',
   tr: 'Türkçe',
+  id: 'Bahasa Indonesia',
   pl: 'Polski',
 };

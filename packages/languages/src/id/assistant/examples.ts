@@ -1,0 +1,28 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  'Bagaimana cuacanya?': 'weather now',
+  'bsk ujan gak ya': 'rain Tue',
+  'nanti malam dingin nggak?': 'cold Mon 18:00-06:00',
+  'anginnya besok pagi gimana': 'wind Tue 06:00-12:00',
+  'cuaca minggu ini': 'weather Mon-Sun',
+  'cuaca hari Minggu': 'weather Sun',
+  'Minggu pagi hujan tidak?': 'rain Sun 06:00-12:00',
+  'malam minggu hujan gak': 'rain Sat 18:00-06:00',
+  'besok jam setengah delapan hujan?': 'rain Tue 07:30',
+  'cuaca besok jam 8 kurang seperempat': 'weather Tue 07:45',
+  'lusa hujan dari jam 2 sampai jam 5 sore?': 'rain Wed 14:00-17:00',
+  'cuaca tiga jam lagi': 'weather Mon 12:20',
+  'prakiraan 3 hari ke depan': 'weather Mon-Wed',
+  'cuaca tanggal empat belas Mei di Jogja': 'weather Fri @Yogyakarta',
+  'apakah besok lebih panas daripada hari ini?': 'hot:more Tue, Mon',
+  'hari apa yang paling dingin?': 'cold:most Mon-Sun',
+  'kapan hujannya reda?': 'rain:stops Mon-Sun',
+  'Kamis bisa jemur baju?': 'laundry Thu',
+  'besok hujan? > kalau di Bandung?': 'rain Tue @Bandung',
+  'apa arti angin skala 7?': 'force 7',
+  'cuaca di Antahberantah': 'unknown_place',
+  'kemarin hujan gak?': 'out_of_range',
+  'makasih ya': 'small_talk',
+  'nyalakan kipas angin': 'declined',
+};

@@ -1,0 +1,71 @@
+import type { TimeWords } from '../../assistant/lexicon';
+
+const DAY = '(|hari |hr )';
+const NIGHT = '(malam|malem|mlm)';
+
+export const timeWords: TimeWords = {
+  numbers: `0 (nol|kosong), 1 satu, 2 dua, 3 tiga, 3 (beberapa|bbrp), 4 empat, 5 lima, 6 enam, 7 tujuh, 8 (delapan|lapan), 9 sembilan, 10 sepuluh, 11 sebelas,
+    12 dua(| )belas, 13 tiga(| )belas, 14 empat(| )belas, 15 lima(| )belas, 16 enam(| )belas, 17 tujuh(| )belas, 18 delapan(| )belas, 19 sembilan(| )belas,
+    100 seratus, 1000 seribu`,
+  multipliers: '10 puluh, 100 ratus, 1000 ribu',
+  ordinals: '1 pertama?',
+  days: `0 ((hari|hr|har)(| )(ini|ni)|sisa hari ini), 1 (besok|bsk|bsok|esok|esok hari|besuk), 2 (|besok |esok )lusa, 3 tulat`,
+  // A night is named for the day that follows it: "malam Minggu" is Saturday's.
+  weekdays: `1 (${DAY}(senin|senen)|malam selasa), 2 (${DAY}selasa|malam rabu), 3 (${DAY}(rabu|rebo)|malam kamis), 4 (${DAY}(kamis|kemis)|malam jumat),
+    5 (${DAY}jumat|malam sabtu), 6 (${DAY}(sabtu|saptu)|${NIGHT} minggu|malming), 7 (${DAY}(minggu|ahad)|malam senin)`,
+  months: `1 (januari|jan), 2 (februari|pebruari|feb), 3 maret, 4 (april|apr), 5 mei, 6 juni, 7 juli, 8 (agustus|agu|agt),
+    9 (september|sep|sept), 10 (oktober|okt), 11 (november|nopember|nov), 12 desember, 12 des?`,
+  holidays: `101 tahun baru, 214 valentine, 421 hari kartini, 817 (hari kemerdekaan|tujuh belasan|agustusan), 1031 halloween, 1224 malam natal, 1225 (|hari )natal,
+    1231 (malam tahun baru|akhir tahun)`,
+  dateOrder: 'dayFirst',
+  parts: {
+    earlyHours: 'dini(| )hari, subuh, sahur',
+    morning: 'pagi, pagi (hari|pagi), pg, sarapan, berangkat (kerja|sekolah|kantor)',
+    midday: 'siang, siang hari, tengah hari, makan siang, (zuhur|dzuhur|duhur), jumatan',
+    afternoon: 'sore, sore hari, petang, (asar|ashar), pulang (kerja|sekolah|kantor)',
+    evening: 'makan malam, (habis|abis|setelah|selepas) (magrib|maghrib), isya',
+    night: `${NIGHT}, malam hari, semalaman, malam (senin|selasa|rabu|kamis|jumat|sabtu), ${NIGHT} minggu, malming`,
+    daytime: 'sepanjang siang',
+  },
+  namedHours: '24 tengah malam',
+  clockShifts: '-30 (setengah|stengah|stgh), 15 <(lewat|lebih) seperempat, -15 <kurang seperempat',
+  timeUnits: {
+    second: 'detik',
+    minute: 'menit, mnt, 15 seperempat jam, 30 setengah jam, 90 satu setengah jam',
+    hour: 'jam, 1 sejam',
+    day: 'hari, hr, 1 sehari, 7 (seminggu|sepekan|mingguan)',
+    // With no count or link, "minggu" is Sunday.
+    week: 'pekan, (minggu|mgg)?',
+    month: 'bulan, 1 (sebulan|bulanan)',
+    year: 'tahun, 1 setahun',
+  },
+  periods: {
+    now: 'sekarang, skrg, skrng, skr, saat ini, kini, detik ini, terkini?, sedang?, masih?',
+    soon: '(sebentar|bentar) lagi, segera, waktu dekat',
+    later: 'nanti, ntar, entar, nnti',
+    weekend: 'akhir (pekan|minggu), weekend, wiken',
+    workweek: 'hari (kerja|sekolah), minggu (kerja|sekolah)',
+    dayAfter: 'besoknya, keesokan(| hari)(|nya), (|se)hari (setelah|sesudah)nya',
+    past: 'kemar(in|en), kmrn, kemarin (lusa|dulu), semalam, tadi malam, tempo hari',
+    beyond: `musim (hujan|kemarau|panas|semi|gugur), kemarau, pancaroba, lebaran, idul (fitri|adha), ramad(|h)an, bulan puasa, imlek, nyepi, waisak, paskah`,
+  },
+  links: {
+    this: '<ini, <ni, (nanti|ntar|entar|nnti), <(nanti|ntar)',
+    next: '<(depan|dpn), <ke(| )depan(|nya), <mendatang, <(berikut|selanjut)nya, <yang akan datang',
+    last: '<(|yang )lalu, <(kemarin|kemaren), <terakhir',
+    hence: '<lagi, <lg, <kemudian, <dari (sekarang|hari ini)',
+    ago: '<silam',
+    from: 'dari, dr, mulai, sejak, setelah, sesudah, habis, abis',
+    until: 'sampai, sampe, smp, hingga, s d, sebelum',
+    between: 'antara',
+    and: 'dan, atau, ato, serta, sama, ama, vs, daripada, dibanding(|kan), dan di',
+    clock: 'jam, pukul, pkl, jm, <(wib|wita|wit)',
+    am: '',
+    pm: '',
+    minutesPast: '<lewat',
+    minutesTo: '<kurang',
+    date: 'tanggal, tgl',
+    not: 'bukan',
+    pastTense: 'tadi, barusan',
+  },
+};

@@ -1,0 +1,8 @@
+import type { AirPhrases } from '../../en/interface/air';
+
+export const air: AirPhrases = {
+  title: 'Kualitas udara',
+  scales: { european: 'Indeks Eropa', us: 'Indeks AS' },
+  pollen: 'Serbuk sari 24 jam ke depan',
+  missing: 'Kualitas udara sedang tidak tersedia.',
+};

@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'Cuaca di tempat Anda',
+  whyLocation: 'Izinkan lokasi akurat untuk melihat prakiraan dan webcam terdekat.',
+  locationPrivacy:
+    'Posisi Anda dibulatkan hingga sekitar satu kilometer sebelum dikirim dari perangkat ini, dan tidak pernah dikaitkan dengan Anda.',
+  choose: 'Pilih tempat',
+  title: 'Tempat',
+  search: 'Cari tempat',
+  clear: 'Hapus pencarian',
+  searchFailed: 'Pencarian gagal',
+  notFound: 'Tempat tidak ditemukan',
+  notFoundHint: 'Periksa ejaannya, atau coba kota yang lebih besar di dekatnya.',
+  useMyLocation: 'Gunakan lokasi saya',
+  locating: 'Mencari lokasi Anda…',
+  near: (name) => `Dekat ${name}`,
+  approximate: 'Lokasi Anda hanya perkiraan, jadi prakiraan dan webcam mungkin kurang tepat.',
+  locationProblems: {
+    denied: 'Akses lokasi nonaktif. Izinkan di pengaturan, atau cari tempat.',
+    unasked: 'Izinkan lokasi untuk melihat cuaca di tempat Anda sekarang.',
+    lost: 'Lokasi Anda tidak ditemukan. Pastikan lokasi aktif, atau cari tempat.',
+  },
+  saved: 'Tersimpan',
+  recent: 'Terakhir',
+  noneSaved: 'Belum ada tempat tersimpan',
+  noneSavedHint: 'Ketuk bintang di samping tempat agar cuacanya tersimpan di sini, juga saat offline.',
+  listFull: 'Daftar Anda penuh. Hapus satu tempat untuk menyimpan yang lain.',
+  edit: 'Ubah',
+  done: 'Selesai',
+  save: (name) => `Simpan ${name}`,
+  remove: (name) => `Hapus ${name}`,
+  moveUp: (name) => `Pindahkan ${name} ke atas`,
+  moveDown: (name) => `Pindahkan ${name} ke bawah`,
+  share: (name) => `Bagikan ${name}`,
+  removed: (name) => `${name} dihapus`,
+  linkCopied: 'Tautan disalin',
+};
