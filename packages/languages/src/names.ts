@@ -10,5 +10,6 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   ru: 'Русский',
   tr: 'Türkçe',
   id: 'Bahasa Indonesia',
+  nl: 'Nederlands',
   pl: 'Polski',
 };

@@ -1,0 +1,26 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  'Wat voor weer is het?': 'weather now',
+  'Gaat het morgen weer regenen?': 'rain Tue',
+  'Regent het vanmorgen?': 'rain Mon 09:20-12:00',
+  'Hoe hard waait het morgenochtend?': 'wind Tue 06:00-12:00',
+  'Welk weer wordt het vrijdag in de namiddag?': 'weather Fri 12:00-18:00',
+  'Regent het morgen om half acht?': 'rain Tue 07:30',
+  'het weer morgen om tien voor half acht': 'weather Tue 07:20',
+  'het weer vanavond om kwart over acht': 'weather Mon 20:15',
+  'neerslagkans overmorgen tussen 14 en 17 uur': 'rain Wed 14:00-17:00',
+  'Regent het over drie uur?': 'rain Mon 12:20',
+  'het weer op veertien mei in Gent': 'weather Fri @Gent',
+  'Wordt het morgen warmer dan vandaag?': 'hot:more Tue, Mon',
+  'Welke dag is het koudst?': 'cold:most Mon-Sun',
+  'Wanneer houdt het op met regenen?': 'rain:stops Mon-Sun',
+  'Kan de was donderdag buiten?': 'laundry Thu',
+  'Is het zaterdag fietsweer?': 'cycling Sat',
+  'Regent het morgen? > En in Parijs?': 'rain Tue @Paris',
+  'Wat is windkracht 7?': 'force 7',
+  'het weer in Lutjeknollendam': 'unknown_place',
+  'Heeft het gisteren geregend?': 'out_of_range',
+  'Dank je wel': 'small_talk',
+  'Zet de verwarming weer op 20 graden': 'declined',
+};

@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'Het weer waar je bent',
+  whyLocation: 'Sta je exacte locatie toe voor je verwachting en de dichtstbijzijnde webcam.',
+  locationPrivacy:
+    'Je locatie wordt afgerond op ongeveer een kilometer voordat ze dit apparaat verlaat, en wordt nooit aan jou gekoppeld.',
+  choose: 'Kies een plaats',
+  title: 'Plaatsen',
+  search: 'Zoek een plaats',
+  clear: 'Zoekopdracht wissen',
+  searchFailed: 'Zoeken is niet gelukt',
+  notFound: 'Geen plaats gevonden',
+  notFoundHint: 'Controleer de spelling of probeer een grotere plaats in de buurt.',
+  useMyLocation: 'Gebruik mijn locatie',
+  locating: 'Je locatie bepalen…',
+  near: (name) => `Bij ${name}`,
+  approximate: 'Je locatie is bij benadering bekend, dus de verwachting en webcam kunnen minder precies zijn.',
+  locationProblems: {
+    denied: 'Toegang tot je locatie staat uit. Zet die aan in de instellingen of zoek een plaats.',
+    unasked: 'Sta je locatie toe om het weer te zien waar je nu bent.',
+    lost: 'Je locatie is niet gevonden. Controleer of locatie aanstaat of zoek een plaats.',
+  },
+  saved: 'Bewaard',
+  recent: 'Recent',
+  noneSaved: 'Nog geen plaatsen bewaard',
+  noneSavedHint: 'Tik op de ster naast een plaats om het weer ervan hier te bewaren, ook offline.',
+  listFull: 'Je lijst is vol. Verwijder een plaats om een andere te bewaren.',
+  edit: 'Wijzig',
+  done: 'Klaar',
+  save: (name) => `${name} bewaren`,
+  remove: (name) => `${name} verwijderen`,
+  moveUp: (name) => `${name} omhoog verplaatsen`,
+  moveDown: (name) => `${name} omlaag verplaatsen`,
+  share: (name) => `${name} delen`,
+  removed: (name) => `${name} verwijderd`,
+  linkCopied: 'Link gekopieerd',
+};
