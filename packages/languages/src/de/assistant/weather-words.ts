@@ -38,9 +38,9 @@ export const weatherWords: WeatherWords = {
     calm: 'windstill, flaute?',
     humidity: 'luftfeucht(e|igkeit), feuchtigkeit?, feucht?, schw(ü|ue)l?, drückend?',
     uv: 'ultraviolett, uv (strahlung|belastung|wert), (stark|intensiv) ist die sonne, sonnen(|ein)strahlung',
-    sunrise: 'sonnenaufgang, sonne (auf|aufgeht|aufgehen|aufgegangen), morgen(dämmerung|grauen), tagesanbruch, hell?',
+    sunrise: 'sonnenaufgang, sonne … (auf|aufgeht|aufgehen|aufgegangen), morgen(dämmerung|grauen), tagesanbruch, hell?',
     sunset:
-      'sonnenuntergang, sonne (unter|untergeht|untergehen|untergegangen), (|abend)dämmerung, dämmert, dunkel?, (goldene|blaue) stunde',
+      'sonnenuntergang, sonne … (unter|untergeht|untergehen|untergegangen), (|abend)dämmerung, dämmert, dunkel?, (goldene|blaue) stunde',
     daylight:
       'tageslicht?, tageslänge, wie lang(|e) (ist der tag|(ist|bleibt) es hell), mitternachtssonne, polar(nacht|tag)',
     air: 'luft(qualit(ä|ae)t|güte|verschmutzung|belastung|werte), luft?, feinstaub, smog, ozon',

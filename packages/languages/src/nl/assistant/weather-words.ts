@@ -33,8 +33,8 @@ export const weatherWords: WeatherWords = {
     calm: 'windstil(|te)',
     humidity: 'luchtvochtigheid, vochtigheid?, vochtig?, benauwd?, klam?, broeierig, drukkend?, zwoel?, doef?',
     uv: 'zon(|ne)kracht, uv (straling|index), ultraviolet, (sterk|fel) is de zon',
-    sunrise: 'zon(|s)op(gang|komst), zon (op|opkomt|opkomen|opgaat), dageraad, wordt (het|t) licht',
-    sunset: 'zon(|s)ondergang, zon (onder|ondergaat|ondergaan), schemer(|ing|t), donker?, gouden uur(|tje)',
+    sunrise: 'zon(|s)op(gang|komst), zon … (op|opkomt|opkomen|opgaat), dageraad, wordt (het|t) licht',
+    sunset: 'zon(|s)ondergang, zon … (onder|ondergaat|ondergaan), schemer(|ing|t), donker?, gouden uur(|tje)',
     daylight:
       'daglicht?, daglengte, hoe(| )lang (is|blijft) het licht, hoe(| )lang duurt de dag, middernachtzon, pool(nacht|dag)',
     air: 'lucht(kwaliteit|vervuiling|verontreiniging), lucht?, fijn(| )stof, smog, ozon',
