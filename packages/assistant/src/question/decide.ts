@@ -71,7 +71,7 @@ function isAboutATopic({ subjects, hasTime, hasPlace, support, doubt, otherDomai
   const strong = topics.filter(isStrong);
   if (strong.some(({ name }) => name === 'weather'))
     return hasTime || hasPlace || otherDomains === 0 || otherDomains + doubt < 2;
-  if (otherDomains > 0 && (strong.length === 0 || !hasTime)) return false;
+  if (otherDomains > 0 && (strong.length === 0 || (!hasTime && strong.length <= otherDomains))) return false;
   return (
     topics.length > 0 && doubt <= (strong.length > 0 ? MOST_UNEXPLAINED * (1 + 2 * support) - otherDomains : support)
   );
@@ -86,7 +86,7 @@ function asksWithoutTopic(
   const { ask, whens } = question;
   if (subjects.length > 0 && holds(tokens, 'suitable')) return doubt <= Number(hasTime);
   if (doubt > 0) return false;
-  if (question.quantity) return true;
+  if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
   if (subjects.length > 0 && (ask === 'best' || (hasTime && ask === 'more'))) return true;
   if (tokens.some(({ senses }) => isStrong(senses.outside))) return true;
   const isPointed =

@@ -1,8 +1,9 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import { bridgeGaps } from './gaps';
 import type { PlainText } from './normalise';
-import { scan } from './scan';
+import { type Scan, scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
+import { isStrong, namesTime } from './senses';
 import { isUnexplained, type Token } from './token';
 import { type Vocabulary, vocabularyOf } from './vocabulary';
 
@@ -14,6 +15,7 @@ export interface Tokenised {
 }
 
 const OWN_LETTER_WEIGHT = 1.5;
+const TELLING_WORD_WEIGHT = 2;
 /** What another language must explain beyond the conversation's, so that "no" or "ok" does not switch it. */
 const SWITCH_MARGIN = 0.45;
 
@@ -48,6 +50,15 @@ function mayExplainMore(rival: Vocabulary, text: PlainText, tokens: Token[]): bo
   );
 }
 
+/** A word of weather or time shows the language better than small words do, which names are full of. */
+function weigh(text: PlainText, vocabulary: Vocabulary): Scan {
+  const { tokens, score } = scan(text, vocabulary);
+  return { tokens, score: score + (tokens.some(isTelling) ? TELLING_WORD_WEIGHT : 0) };
+}
+
+const isTelling = ({ start, end, senses }: Token) =>
+  end - start >= SHORTEST_TELLING_STEM && (isStrong(senses.subject) || namesTime(senses));
+
 /** Reads the text in the language that explains the most of it. `expected` wins where none stands out. */
 export function tokenise(
   text: PlainText,
@@ -59,14 +70,14 @@ export function tokenise(
   const isWritten = ({ lexicon }: AssistantLanguage) => lexicon.scripts.some((script) => scripts.has(script));
 
   let vocabulary = vocabularyOf(expected);
-  let { tokens, score } = scan(text, vocabulary);
+  let { tokens, score } = weigh(text, vocabulary);
   let spelling = spellingScore(expected, scripts, unusual);
   score += spelling + SWITCH_MARGIN;
   for (const language of languages) {
     if (language === expected || !isWritten(language)) continue;
     const rivalSpelling = spellingScore(language, scripts, unusual);
     if (rivalSpelling <= spelling && !mayExplainMore(vocabularyOf(language), text, tokens)) continue;
-    const rival = scan(text, vocabularyOf(language));
+    const rival = weigh(text, vocabularyOf(language));
     if (rival.score + rivalSpelling <= score) continue;
     vocabulary = vocabularyOf(language);
     tokens = rival.tokens;

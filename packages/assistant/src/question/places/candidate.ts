@@ -63,3 +63,10 @@ export function isCredible({ words, cue, name }: Candidate, least: number, { pop
 
 export const isWellKnown = ({ population }: PlaceMatch) => population >= CITY;
 export const isCity = (match: PlaceMatch) => match.kind === 'town' && isWellKnown(match);
+
+/** A region's many towns together do not outweigh one city of the same name. */
+const KIND_WEIGHTS = { town: 1, country: 1, region: 0.1 };
+const ALIAS_WEIGHT = 0.02;
+
+export const prominenceOf = ({ kind, population, alias }: PlaceMatch) =>
+  population * KIND_WEIGHTS[kind] * (alias ? ALIAS_WEIGHT : 1);

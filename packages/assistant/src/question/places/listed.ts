@@ -1,10 +1,12 @@
 import type { PlaceFinder, PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { typedBetween } from '../../text/normalise';
-import { type Candidate, candidateOf, isCredible, isWellKnown, leastPopulation } from './candidate';
+import { type Candidate, candidateOf, isCredible, isWellKnown, leastPopulation, prominenceOf } from './candidate';
 import { isOpen, longestNameAt, type Word } from './words';
 
 const MOST_AREA_WORDS = 3;
+/** A name with its ending undone wins only over one this many times smaller: "w Opolu" is Opole, not Opol. */
+const AS_TYPED_WEIGHT = 20;
 
 /** A stretch of the text that names a place. With no matches, the place is not where the text says it is. */
 export interface Found extends Pick<Candidate, 'start' | 'end' | 'cue'> {
@@ -27,20 +29,27 @@ export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFin
     const least = leastPopulation(candidate);
     if (least === undefined) return undefined;
     const { start, end, cue } = candidate;
-    let rare: Name | undefined;
-    for (const spelling of spellingsOf(candidate.name)) {
-      if (!spelling) return { start, end, cue: 'strong', matches: [], spelling, length: candidate.words.length };
+    const { length } = candidate.words;
+    const spellings = spellingsOf(candidate.name);
+    if (spellings.includes('')) return { start, end, cue: 'strong', matches: [], spelling: '', length };
+
+    // In "Van'da" the apostrophe shows that there is an ending to undo.
+    const asTypedWeight =
+      spellings.length > 1 && /['’](?!s\b)\p{L}{1,4}\P{L}*$/u.test(typedBetween(text, start, end))
+        ? 1 / AS_TYPED_WEIGHT
+        : AS_TYPED_WEIGHT;
+    let best: Name | undefined;
+    let bestWeight = -1;
+    for (const spelling of spellings) {
+      const isAsTyped = spelling === candidate.name;
       // With nothing pointing to a name, undoing an ending must not reach some village.
-      const isGuess = !cue && spelling !== candidate.name;
       const matches = finder
         .named(spelling)
-        .filter((match) => isCredible(candidate, least, match) && (!isGuess || isWellKnown(match)));
-      if (matches.length === 0) continue;
-      const name = { start, end, cue, matches, spelling, length: candidate.words.length };
-      if (matches.some(({ alias }) => !alias)) return name;
-      rare ??= name;
+        .filter((match) => isCredible(candidate, least, match) && (isAsTyped || cue || isWellKnown(match)));
+      const weight = Math.max(...matches.map(prominenceOf)) * (isAsTyped ? asTypedWeight : 1);
+      if (weight > bestWeight) [best, bestWeight] = [{ start, end, cue, matches, spelling, length }, weight];
     }
-    return rare;
+    return best;
   }
 
   function nameAt(index: number): Name | undefined {

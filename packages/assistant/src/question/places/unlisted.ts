@@ -44,8 +44,9 @@ export function findUnlisted(
   const runs = spellsOf(words, isLeft)
     .filter((run) => run.some(isUnknown))
     .map((run) => candidateOf(run, tokenised));
+  const endsInCue = ({ name }: Candidate) => !!tokenised.vocabulary.placeSpelling.cueIn(name)?.trails;
   return runs
-    .filter((run) => looksLikeName(run, runs.length === 1 && closesPhrase(run, words), listed))
+    .filter((run) => looksLikeName(run, runs.length === 1 && (closesPhrase(run, words) || endsInCue(run)), listed))
     .map(({ start, end, name, cue }) => {
       const mayBeMisspelt = name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
       return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };

@@ -76,19 +76,22 @@ type Link = 'from' | 'until' | 'between';
 function linkOf(tokens: readonly Token[], pieces: Piece[], index: number, kind: Link): Sense | undefined {
   const piece = index < 0 ? undefined : pieces[index];
   if (!piece) return undefined;
+  const links: Sense[] = [];
   const earliest = Math.max(piece.start - LINK_REACH, index > 0 ? (pieces[index - 1] as Piece).end : 0);
   for (let at = piece.start - 1; at >= earliest; at--) {
     const senses = sensesAt(tokens, at);
-    if (senses[kind]?.leads) return senses[kind];
-    if (!senses.filler) break;
+    const link = senses[kind];
+    if (link?.leads) links.push(link);
+    else if (!senses.filler) break;
   }
   const end = Math.min(piece.end + LINK_REACH, pieces[index + 1]?.start ?? tokens.length);
   for (let at = piece.end; at < end; at++) {
     const senses = sensesAt(tokens, at);
-    if (senses[kind]?.trails) return senses[kind];
-    if (!senses.filler) break;
+    const link = senses[kind];
+    if (link?.trails) links.push(link);
+    else if (!senses.filler) break;
   }
-  return undefined;
+  return links.find(isStrong) ?? links[0];
 }
 
 function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClose: boolean): LinkedPiece['role'] {

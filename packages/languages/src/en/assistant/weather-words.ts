@@ -9,7 +9,7 @@ const COOLING = 'cool(|ing) (down|off)';
 export const weatherWords: WeatherWords = {
   topics: {
     weather: `*weather, weather news, weather(man|forecast|report|wise), (the|hows) whether, wether, forecast(|ed|ing), (how is|hows) it (out|outside), climate?, conditions?, outlook?, meteorolog*, wx,
-      (it|day) like?, (it|day) looking like?, (hows|how is) it (going to|gonna) be?, how will it be?, its pleasant?, it (going to|gonna) be like?, it be like?, it looking?, shaping up?, look(|ing) like?, looking?, like out(|side|doors),
+      (it|day) like?, (it|day) looking like?, (hows|how is) it (going to|gonna) be?, how will it be?, its pleasant?, it (going to|gonna) be like?, it be like?, it looking?, shaping up?, (hows|how is|how does) … (look|looking)?, what does … like?, like out(|side|doors),
       (nice|lovely|pleasant|bad|fine|beautiful|nasty|miserable) (out|outside|outdoors), (it|be|stay) (nice|pleasant|fine)?,
       (nice|lovely|pleasant|beautiful) day?, nicer?, nicest day?, (best|better|worst) day?`,
     temperature: 'temperature?, temp?, degrees?, thermometer?, how many degrees?, mercury?',
@@ -25,7 +25,8 @@ export const weatherWords: WeatherWords = {
       wet?, wetter, wettest, soaked?, drenched?, sprinkl(e|ing)?, monsoon, (chuck|bucket|tip|piss)(|ing|ping) (it |)down`,
     dry: 'dry?, drier?, driest, rain free, without rain',
     snow: 'snow(|y|ing|ed|ier|iest|fall|storm|flake), snow (storm|shower), flurries, blizzard, sleet(|ing), slush(|y), shovel?, snow(| )plow?',
-    thunder: 'thunder(|y|ing|storm|shower), (thunder|electrical|lightning|t) storm, lightning, hail?, hail(ing|storm)',
+    thunder:
+      'thunder(|y|ing|storm|shower), (thunder|electrical|lightning|t) storm, lightning, hail?, (it|to) hail, hail(ing|storm)',
     storm: 'storm(|y|ing), (a|tropical) depression?, squall',
     fog: 'fog(|gy), mist(|y), haze?, hazy',
     frost:
@@ -54,7 +55,7 @@ export const weatherWords: WeatherWords = {
     lacking: `tide?, (|the )(high|low) tide, radar?, (rain|weather) (radar|map), satellite (image|picture|view)?, air pressure?, (atmospheric|barometric) pressure,
       pressure?, barometer, dew(| )point, visibility?, waves?, wave height, swell?, surf (report|forecast), moon(| )(phase|rise|set), (full|new) moon,
       (sea|water|ocean|lake) temp(|erature), (warm|cold) is the (sea|water|ocean|lake), snow depth, deep is the snow, aurora (borealis|forecast),
-      northern lights, rainbow?, record (high|low|heat), (normal|typical|usual|average) for, time of (|the )year, avalanche?, (sand|dust)(| )storm`,
+      northern lights, rainbow?, record (high|low|heat), (normal|typical|usual|average) for, for (this|the) time of (|the )year, avalanche?, (sand|dust)(| )storm`,
   },
   gear: {
     umbrella: 'umbrella, brolly',
@@ -75,7 +76,7 @@ export const weatherWords: WeatherWords = {
   activities: {
     outdoors: `(go|going|get|be|being|head|day) (out|outside|outdoors), (sit|eat|play|stay|time) (outside|outdoors),
       outdoor (activity|activities|event|party|wedding),
-      outing, playground, zoo, photograph(y|s), photo(| )shoot, sightseeing, (to|at|in) the park`,
+      outing, playground, zoo, photography, photo(| )shoot, sightseeing, (to|at|in) the park`,
     walking: 'walk(|ing), stroll, walk (the|my) dog',
     running: 'run(|ning), jog(|ging), marathon, (exercise|work out|train) (outside|outdoors)',
     cycling: 'cycl(e|ing), bik(e|ing), bicycle, bike ride, (a|to) ride',

@@ -1,0 +1,38 @@
+import type { Turn } from '@weather/core';
+import { completeFrom } from './follow-up';
+import type { Question } from './question';
+import type { Reading } from './read';
+
+type Asking = Extract<Reading, { question: Question }>;
+
+function completed({ question, standing, isFollowUp }: Asking, earlier: Question | undefined): Question | undefined {
+  if (earlier) return completeFrom(earlier, question, isFollowUp);
+  if (standing === 'fragment') return undefined;
+  return question.subjects.length > 0 ? question : { ...question, subjects: ['weather'] };
+}
+
+/** "What is force 5?" leaves the conversation where it was. */
+const isAside = ({ quantity }: Question) => quantity !== undefined && quantity.kind !== 'threshold';
+
+/** Whether these messages, the oldest first, leave nothing to take from any before them. */
+function standAlone(askings: Asking[]): boolean {
+  const [oldest] = askings;
+  if (oldest?.standing !== 'weather' || oldest.isFollowUp || oldest.question.subjects.length === 0) return false;
+  const setsTime = ({ question: { whens, subjects }, isFollowUp }: Asking) =>
+    !isFollowUp &&
+    subjects.length > 0 &&
+    whens.length > 0 &&
+    whens.every(({ days, moment, ahead }) => days ?? moment ?? ahead);
+  return askings.some(setsTime) && askings.some(({ question }) => question.places.length > 0);
+}
+
+/** The latest question, completed from as many earlier ones as it needs. `undefined` for a fragment that follows none. */
+export function inContext(latest: Asking, history: Turn[], readTurn: (turn: Turn) => Reading): Question | undefined {
+  const askings = [latest];
+  const unread = history.filter(({ role }) => role === 'user');
+  for (let turn = unread.pop(); turn && !standAlone(askings); turn = unread.pop()) {
+    const reading = readTurn(turn);
+    if ('question' in reading && !isAside(reading.question)) askings.unshift(reading);
+  }
+  return askings.reduce<Question | undefined>((earlier, asking) => completed(asking, earlier), undefined);
+}
