@@ -8,6 +8,7 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   ar: 'العربية',
   de: 'Deutsch',
   ru: 'Русский',
+  ja: '日本語',
   tr: 'Türkçe',
   id: 'Bahasa Indonesia',
   nl: 'Nederlands',
