@@ -5,10 +5,11 @@ import { signInMail as en, type SignInMailPhrases } from './en/mail/sign-in';
 import { signInMail as es } from './es/mail/sign-in';
 import { signInMail as id } from './id/mail/sign-in';
 import { signInMail as ja } from './ja/mail/sign-in';
+import { signInMail as ko } from './ko/mail/sign-in';
 import { signInMail as nl } from './nl/mail/sign-in';
 import { signInMail as pl } from './pl/mail/sign-in';
 import { signInMail as ru } from './ru/mail/sign-in';
 import { signInMail as tr } from './tr/mail/sign-in';
 import { signInMail as zh } from './zh/mail/sign-in';
 
-export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };

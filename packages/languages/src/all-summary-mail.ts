@@ -5,10 +5,11 @@ import { summaryMail as en, type SummaryMailPhrases } from './en/mail/summary';
 import { summaryMail as es } from './es/mail/summary';
 import { summaryMail as id } from './id/mail/summary';
 import { summaryMail as ja } from './ja/mail/summary';
+import { summaryMail as ko } from './ko/mail/summary';
 import { summaryMail as nl } from './nl/mail/summary';
 import { summaryMail as pl } from './pl/mail/summary';
 import { summaryMail as ru } from './ru/mail/summary';
 import { summaryMail as tr } from './tr/mail/summary';
 import { summaryMail as zh } from './zh/mail/summary';
 
-export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };

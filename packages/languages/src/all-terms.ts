@@ -5,6 +5,7 @@ import { terms as en } from './en/terms';
 import { terms as es } from './es/terms';
 import { terms as id } from './id/terms';
 import { terms as ja } from './ja/terms';
+import { terms as ko } from './ko/terms';
 import { terms as nl } from './nl/terms';
 import { terms as pl } from './pl/terms';
 import { terms as ru } from './ru/terms';
@@ -12,4 +13,4 @@ import { terms as tr } from './tr/terms';
 import { terms as zh } from './zh/terms';
 
 /** For the server. The app imports one language's terms at a time. */
-export const allTerms: Record<Lang, Terms> = { en, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allTerms: Record<Lang, Terms> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };

@@ -9,6 +9,7 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   de: 'Deutsch',
   ru: 'Русский',
   ja: '日本語',
+  ko: '한국어',
   tr: 'Türkçe',
   id: 'Bahasa Indonesia',
   nl: 'Nederlands',

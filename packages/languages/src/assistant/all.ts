@@ -6,6 +6,7 @@ import { words as en } from '../en/assistant';
 import { words as es } from '../es/assistant';
 import { words as id } from '../id/assistant';
 import { words as ja } from '../ja/assistant';
+import { words as ko } from '../ko/assistant';
 import { words as nl } from '../nl/assistant';
 import { words as pl } from '../pl/assistant';
 import { words as ru } from '../ru/assistant';
@@ -13,7 +14,7 @@ import { words as tr } from '../tr/assistant';
 import { words as zh } from '../zh/assistant';
 import type { AssistantLanguage, AssistantWords } from './language';
 
-const allWords: Record<Lang, AssistantWords> = { en, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+const allWords: Record<Lang, AssistantWords> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
 
 /** For the server. */
 export const assistantLanguages = Object.fromEntries(
