@@ -11,5 +11,20 @@ import { signInMail as pl } from './pl/mail/sign-in';
 import { signInMail as ru } from './ru/mail/sign-in';
 import { signInMail as tr } from './tr/mail/sign-in';
 import { signInMail as zh } from './zh/mail/sign-in';
+import { signInMail as zhHant } from './zh-Hant/mail/sign-in';
 
-export const allSignInMail: Record<Lang, SignInMailPhrases> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allSignInMail: Record<Lang, SignInMailPhrases> = {
+  en,
+  'zh-Hant': zhHant,
+  ko,
+  ja,
+  nl,
+  id,
+  de,
+  tr,
+  ru,
+  pl,
+  zh,
+  es,
+  ar,
+};

@@ -11,5 +11,20 @@ import { summaryMail as pl } from './pl/mail/summary';
 import { summaryMail as ru } from './ru/mail/summary';
 import { summaryMail as tr } from './tr/mail/summary';
 import { summaryMail as zh } from './zh/mail/summary';
+import { summaryMail as zhHant } from './zh-Hant/mail/summary';
 
-export const allSummaryMail: Record<Lang, SummaryMailPhrases> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allSummaryMail: Record<Lang, SummaryMailPhrases> = {
+  en,
+  'zh-Hant': zhHant,
+  ko,
+  ja,
+  nl,
+  id,
+  de,
+  tr,
+  ru,
+  pl,
+  zh,
+  es,
+  ar,
+};

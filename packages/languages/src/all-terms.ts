@@ -11,6 +11,7 @@ import { terms as pl } from './pl/terms';
 import { terms as ru } from './ru/terms';
 import { terms as tr } from './tr/terms';
 import { terms as zh } from './zh/terms';
+import { terms as zhHant } from './zh-Hant/terms';
 
 /** For the server. The app imports one language's terms at a time. */
-export const allTerms: Record<Lang, Terms> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allTerms: Record<Lang, Terms> = { en, 'zh-Hant': zhHant, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };

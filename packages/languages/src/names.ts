@@ -4,6 +4,7 @@ import type { Lang } from '@weather/core';
 export const LANGUAGE_NAMES: Record<Lang, string> = {
   en: 'English',
   zh: '简体中文',
+  'zh-Hant': '繁體中文',
   es: 'Español',
   ar: 'العربية',
   de: 'Deutsch',

@@ -12,9 +12,10 @@ import { words as pl } from '../pl/assistant';
 import { words as ru } from '../ru/assistant';
 import { words as tr } from '../tr/assistant';
 import { words as zh } from '../zh/assistant';
+import { words as zhHant } from '../zh-Hant/assistant';
 import type { AssistantLanguage, AssistantWords } from './language';
 
-const allWords: Record<Lang, AssistantWords> = { en, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+const allWords: Record<Lang, AssistantWords> = { en, 'zh-Hant': zhHant, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
 
 /** For the server. */
 export const assistantLanguages = Object.fromEntries(

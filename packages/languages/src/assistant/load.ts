@@ -6,6 +6,7 @@ const LOADERS: Record<Lang, () => Promise<{ words: AssistantWords }>> = {
   zh: () => import('../zh/assistant'),
   es: () => import('../es/assistant'),
   ar: () => import('../ar/assistant'),
+  'zh-Hant': () => import('../zh-Hant/assistant'),
   ko: () => import('../ko/assistant'),
   ja: () => import('../ja/assistant'),
   nl: () => import('../nl/assistant'),

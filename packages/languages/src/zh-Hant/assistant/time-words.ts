@@ -1,0 +1,35 @@
+import type { TimeWords } from '../../assistant/lexicon';
+import { timeWords as shared } from '../../zh/assistant/time-words';
+import { addedTo } from './added-to';
+
+export const timeWords: TimeWords = {
+  ...shared,
+  numbers: `20 廿, 30 卅, ${shared.numbers}`,
+  days: `0 今(朝|朝早|仔日), 1 聽(日|朝|朝早|晚), 1 明仔載, 2 後日, 3 大後日, ${shared.days}`,
+  holidays: `228 (二二八|和平紀念日), 404 兒童節, 928 教師節, 1010 雙十(|節|國慶), 1010 國慶(|日|節), 1031 萬聖節, 1224 (耶|聖)誕夜, 1225 耶誕(|節), ${shared.holidays}`,
+  parts: addedTo(shared.parts, {
+    morning: '朝早, 上晝, (今|聽)朝(|早), 一大早, 早餐, 上班(時間|時段)',
+    midday: '晏晝, 午休',
+    afternoon: '下晝, 放學(|後)',
+    evening: '晚餐(|後|時間), 放工, 收工, 挨晚, 下班(時間|時段)',
+    night: '聽晚, 晚黑, 入夜(|後), 整(晚|夜)',
+    daytime: '日頭, 日間',
+  }),
+  timeUnits: addedTo(shared.timeUnits, { minute: '30 半個鐘', hour: '個鐘' }),
+  periods: addedTo(shared.periods, {
+    now: '而家, 依家, 宜家, 家陣, 現時, 即時, 此時, 當下, 落緊(雨|雪)?',
+    soon: '等等, 一陣(|間), 陣間, 等陣, 就快',
+    later: '遲(啲|些), 晏啲',
+    weekend: '假日, 週休(|二日)',
+    workweek: '平日, 週間, 上班日',
+    past: '(琴|尋|噚)(日|晚), 前日, 舊年',
+    beyond: '出年, 農曆(新年|年), 元宵(|節), 重陽(|節), 復活節, (春|夏|秋|冬)季',
+  }),
+  links: addedTo(shared.links, {
+    this: '今個, 呢個, 呢',
+    next: '嚟緊, 之後(的|這), 往後, 呢幾',
+    and: '同, 同埋, 定, 定係, 或是, 以及',
+    from: '<過後, 由',
+    not: '唔係',
+  }),
+};

@@ -1,0 +1,75 @@
+import type { WeatherWords } from '../../assistant/lexicon';
+import { weatherWords as shared } from '../../zh/assistant/weather-words';
+import { addedTo } from './added-to';
+
+const WARMER = '回溫, 轉(暖|熱), (熱|暖)啲';
+const COOLER = '轉(涼|冷|凍), 變涼, (凍|涼)啲';
+
+export const weatherWords: WeatherWords = {
+  topics: addedTo(shared.topics, {
+    weather: '氣象(預報|報告|署|局), 天文台?, 天色?, 好天',
+    temperature: '幾多度',
+    hot: `酷熱, 熱浪, 秋老虎, 熱唔熱, ${WARMER}`,
+    cold: `冷氣團, (濕|乾)冷, 涼意, 凍唔凍, ${COOLER}`,
+    rain: '(豪|豪大|梅|驟|西北|飄|微|細)雨, 雨勢, 落(緊|大|唔落)雨, 落水?',
+    dry: '(冇|唔落)雨',
+    snow: '落(|緊)雪',
+    thunder: '行雷, 雷擊, 落雹',
+    fog: '(起|濃|大)霧',
+    frost: '冰點, 寒害',
+    sun: '(大|好)太陽, 好曬',
+    cloud: '密雲, 天陰, 陰陰',
+    wind: '(|東北|西南)季風, 季候風, 風勢, 焚風, 落山風, 颳(|大)風, 大唔大風',
+    humidity: '(濕|溼)(度|氣|熱), 潮溼, 回南天, 反潮, 焗?',
+    sunrise: '天光',
+    sunset: '日沒, 夕陽',
+    daylight: '永(晝|夜)',
+    air: '空(品|汙), (|空氣)汙染, (|細)懸浮微粒, 紫爆, 空氣質素',
+    warnings:
+      '警特報, 警告?, 警戒?, 颱風假, 打風, (掛|風)波?, (|一號|三號|八號|十號|8號)風球, (黃|紅|黑)(雨|色暴雨), 淹水?, 水浸?',
+    lacking: '(滿|乾)潮, 浪況, 長浪, 海溫, 雷達回波, 鋒面',
+  }),
+  gear: addedTo(shared.gear, {
+    umbrella: '(帶|擔|把|雨)遮, 折(|疊)傘',
+    raincoat: '雨褸, 水(鞋|靴)',
+    coat: '羽絨(|衣|外套)?, 發熱衣, (|大|風)褸?, 冷衫?, 帽t?, (加|著多件)衫',
+    gloves: '毛帽?, 暖暖包, 頸巾?, 手襪?, 雪靴',
+    shorts: '拖鞋?, 背心?, 吊嘎?',
+    clothes: '衫?, 著(咩|乜)(|衫), 洋裝?, 長褲?, 衣著?, 服裝?',
+    sunscreen: '陽傘, 太陽油',
+    watering: '淋花',
+    windows: '閂窗',
+  }),
+  activities: addedTo(shared.activities, {
+    outdoors: '出街, 行街, 踏青, 逛夜市',
+    walking: '放狗, 健走, 走路',
+    running: '路跑',
+    cycling: '(踩|騎)單車, 鐵馬, (u|you)bike',
+    motorbike: '騎車, 電單車, 重機, 跑山',
+    hiking: '健行, 行山',
+    sport: '(打|踢)波, 棒球',
+    barbecue: 'bbq, 燒嘢食',
+    beach: '海水浴場, 玩水',
+    swimming: '游水',
+    watersports: '獨木舟, 立槳, sup, 泛舟, 船河',
+    surfing: '風(浪板|帆)',
+    kite: '(|放)紙鳶',
+    drone: '(|飛)空拍(|機)',
+    stargazing: '睇星',
+    driving: '揸車',
+    laundry: '(晾|曬|洗)(衫|棉被)',
+  }),
+  asks: addedTo(shared.asks, {
+    when: '甚麼時候, 咩時(候|間)',
+    whichDay: '邊(|一)日, 哪(|一)日',
+    stops: '幾耐, 到幾時, 趨緩',
+    byHour: '逐時, 每個鐘',
+    howMuch: '幾(大|多雨|公分|毫米), 累積',
+    more: `${WARMER}, ${COOLER}, 好啲, 邊(個|度), 較`,
+    suitable: '啱, 得唔得, 可唔可以, 適唔適合, 好唔好',
+    outside: '出(面|邊), 街外',
+    why: '點解, 為甚麼',
+    followUp: '咁, 噉',
+  }),
+  units: addedTo(shared.units, { ms: '公尺(|每秒)', millimetres: '公(分|釐)', inches: '(|英)吋', mph: '英哩' }),
+};

@@ -1,0 +1,77 @@
+import type { AccountPhrases } from '../../en/interface/account';
+
+export const account: AccountPhrases = {
+  title: '帳號',
+  signIn: '登入',
+  signedIn: '已登入',
+  signOut: '登出',
+  signedOut: '已登出',
+  bounced: '寄到這個信箱的郵件遭到退回',
+  notSynced: '連上伺服器後，就會同步你的變更。',
+
+  invitation: {
+    title: '每部裝置都有你的天氣',
+    message: '同步地點、設定和每日摘要，還能用電子郵件接收摘要。不需要密碼。',
+  },
+  confirmIdentity: { title: '請驗證身分', message: '請再登入一次，以完成這項變更。' },
+  continueWithPasskey: '使用通行密鑰繼續',
+  email: '電子郵件地址',
+  sendCode: '寄驗證碼給我',
+  checkMail: '請查看信箱',
+  codeSentTo: (email) => `驗證碼已寄到 ${email}，10 分鐘內有效。`,
+  code: '6 位數驗證碼',
+  resend: '重寄驗證碼',
+  resendIn: (countdown) => `${countdown} 後可重寄`,
+  otherWay: '改用其他信箱或通行密鑰',
+  unavailable: '目前無法登入，請再試一次',
+  tryAgainAt: (time) => `嘗試次數過多，請於 ${time} 再試。`,
+
+  passkeys: '通行密鑰',
+  passkey: '通行密鑰',
+  passkeyOffer: { title: '下次不必輸入驗證碼', message: '有了通行密鑰，用臉孔、指紋或螢幕鎖定就能登入。' },
+  addPasskey: '新增通行密鑰',
+  notNow: '稍後再說',
+  passkeyAdded: '已新增通行密鑰',
+  addedOn: (date, year, time) => `${year}年${date} ${time} 新增`,
+  remove: '移除',
+  removeNamed: (provider) => `移除 ${provider}`,
+  removeQuestion: '之後將無法用這個通行密鑰登入。',
+  passkeyRemoved: '已移除通行密鑰。用它登入的裝置仍維持登入狀態。',
+  signOutOthers: '登出其他裝置',
+  othersSignedOut: '已登出其他裝置',
+
+  deleteAccount: '刪除帳號',
+  cannotBeUndone: '這項操作無法復原',
+  whatIsDeleted: (email) => `帳號 ${email} 將立即清除，包含通行密鑰、收藏的地點、設定和每日摘要。`,
+  typeToConfirm: (word) => `輸入 ${word} 以確認`,
+  deleted: '帳號已刪除',
+
+  problems: {
+    badAddress: '請輸入 name@example.com 格式的地址。',
+    addressRefused: '郵件無法寄到這個地址，請檢查是否拼錯。',
+    wrongCode: '驗證碼不正確，請再試一次。',
+    codeLocked: '已輸錯五次，這組驗證碼已鎖定。請重新索取。',
+    codeExpired: '驗證碼已過期，請重新索取。',
+    noPasskey: '找不到可用的通行密鑰，請用郵件驗證碼登入。',
+    otherAccount: '這個通行密鑰屬於其他帳號。',
+    passkeyFailed: '這部裝置目前無法使用通行密鑰，你可以用郵件驗證碼登入。',
+    passkeyExists: '這部裝置已有你帳號的通行密鑰。',
+    tooManyPasskeys: '請先移除一個通行密鑰再新增。',
+    lastMethod: '這是你唯一的登入方式，無法移除。',
+  },
+
+  privacy: '隱私權',
+  privacyTopics: {
+    tracking: { title: '不追蹤', text: '沒有廣告，不蒐集分析或診斷資料，也不需要帳號。' },
+    location: { title: '你的位置', text: '位置在傳出這部裝置前會先模糊到約一公里，且絕不會與你的身分連結。' },
+    questions: { title: '你的提問', text: '我們只負責回答，不保留文字或錄音。語音提問可能會交由裝置的語音服務處理。' },
+    summaries: {
+      title: '每日摘要',
+      text: '為了傳送摘要，我們會保留它的地點、時間、語言、單位，以及這部裝置的推播位址。',
+    },
+    account: {
+      title: '你的帳號',
+      text: '帳號存有電子郵件地址、通行密鑰、設定、收藏的地點和每日摘要。刪除帳號會立即清除這些資料。',
+    },
+  },
+};
