@@ -43,6 +43,7 @@ async function openChatAt(placeId) {
 
 test("the chat answers about New York's recorded week with the screen's figures, and gives its heat warning", async () => {
   const { page, days } = await openChatAt(NEW_YORK);
+  await expect(await ask(page, 'any warnings?')).toContainText(/heat.*National Weather Service/is);
   for (let ahead = 1; ahead < days.length; ahead++) {
     const [high, low] = days[ahead].match(/-?\d+°/g);
     const [force] = days[ahead].match(/\d+\s*$/);
@@ -50,7 +51,6 @@ test("the chat answers about New York's recorded week with the screen's figures,
     await expect(temperature.locator('[lang]')).toContainText(new RegExp(`(?=.*\\b${high})(?=.*\\b${low})`));
     await expect(await ask(page, 'And the wind?')).toContainText(new RegExp(`force ${force.trim()}\\b`, 'i'));
   }
-  await expect(await ask(page, 'any warnings?')).toContainText(/heat.*National Weather Service/is);
 });
 
 test('London is not told that it has no warnings', async () => {

@@ -1,5 +1,5 @@
 import { type ChatChart, dateOf, type Formatter, type LocalTime } from '@weather/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter, usePhrases } from '../../state/language';
 import { BarChart } from '../../ui/bar-chart';
 import { dotted } from '../../ui/dotted';
@@ -7,6 +7,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useHasLargeText } from '../../ui/use-layout';
 
+const WIDTH_FOR_SEVEN_NAMES = 375;
 const FEWEST_WITH_A_MIDDLE = 7;
 
 interface Scale {
@@ -39,6 +40,7 @@ function DayNames({ names }: { names: string[] }) {
 export function ReplyChart({ measure, step, points }: ChatChart) {
   const format = useFormatter();
   const { chat } = usePhrases();
+  const { width } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
   const { range, write } = SCALES[measure];
   const nameOf = (time: LocalTime) => (step === 'day' ? format.shortWeekday(dateOf(time)) : format.time(time));
@@ -54,7 +56,7 @@ export function ReplyChart({ measure, step, points }: ChatChart) {
   const figures = points.flatMap(({ time, value }) =>
     value === null ? [] : `${nameOf(time)} ${write(format, value)}`,
   );
-  const isEachNamed = step === 'day' && !hasLargeText;
+  const isEachNamed = step === 'day' && !hasLargeText && width >= WIDTH_FOR_SEVEN_NAMES;
   const names = points.map(({ time }) => nameOf(time));
   const middle = hasLargeText || names.length < FEWEST_WITH_A_MIDDLE ? 0 : Math.floor(names.length / 2);
   const ticks = names.filter((_, index) => [0, middle, names.length - 1].includes(index));
