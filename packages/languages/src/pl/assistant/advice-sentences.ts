@@ -127,5 +127,7 @@ export const adviceSentences: AdviceSentences = {
   extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality][1]} będzie ${best}: ${figure}.`,
   compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, a ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. Dla porównania ${sides.other}: ${sides.otherFigure}.`,
+    sides.quality
+      ? `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. Dla porównania ${sides.other}: ${sides.otherFigure}.`
+      : `${sides.when} prawie nie ma różnicy: ${sides.place} – ${sides.figure}, ${sides.other} – ${sides.otherFigure}.`,
 };

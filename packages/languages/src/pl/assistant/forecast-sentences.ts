@@ -49,12 +49,12 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when} ${lower(sky)}${isDry ? ', bez opadów' : ''}, ${temperature}${withWind(breeze, force)}.`
       : `Temperatura ${when} ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${when} w dzień ${highs}, a w najchłodniejszą noc ${low}.`,
+  days: ({ when, highs, low }) => `${when} temperatura maksymalna ${highs}, a w najchłodniejszą noc ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} ${itIs(isNow)} ${FEELS[feel]}: ${temperature}${maybe`, odczuwalna ${feelsLike}`}.`,
-  high: ({ when, temperature }) => `Temperatura maksymalna ${when} to ${temperature}.`,
-  highLow: ({ when, high, low }) => `Temperatura maksymalna ${when} to ${high}, a minimalna ${low}.`,
-  low: ({ when, temperature }) => `Temperatura minimalna ${when} to ${temperature}.`,
+  high: ({ when, temperature }) => `${when} temperatura maksymalna to ${temperature}.`,
+  highLow: ({ when, high, low }) => `${when} maksymalnie ${high}, minimalnie ${low}.`,
+  low: ({ when, temperature }) => `${when} temperatura minimalna to ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} temperatura odczuwalna ${isNow ? 'wynosi' : 'wyniesie'} ${feelsLike}, a rzeczywista ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
@@ -63,8 +63,9 @@ export const forecastSentences: ForecastSentences = {
     chance ? `${when} ${FALL[what]} jest mało prawdopodobny (${chance}).` : `${when} nie powinno być ${OF_FALL[what]}.`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when} ${FALL[what]} jest ${[maybe`prawdopodobny ${likely}`, maybe`możliwy ${possible}`].filter(Boolean).join(', a ')}.`,
-  fallNow: ({ what, isFalling }) => `Teraz ${isFalling ? '' : 'nie '}pada ${FALL[what]}.`,
-  amount: ({ what, when, amount }) => `Suma opadów ${OF_FALL[what]} ${when} to mniej więcej ${amount}.`,
+  fallNow: ({ what, isFalling }) =>
+    `W tej chwili ${isFalling ? `pada ${FALL[what]}` : `nie ma opadów ${OF_FALL[what]}`}.`,
+  amount: ({ what, when, amount }) => `${when} prognoza przewiduje mniej więcej ${amount} ${OF_FALL[what]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć padać ${when}${maybe` i ustać ${stops}`}.`,
   stops: ({ what, when, starts }) =>
@@ -91,7 +92,7 @@ export const forecastSentences: ForecastSentences = {
   uv: ({ when, isPeak, index, band }) =>
     `${when} indeks UV ${isPeak ? 'osiągnie' : 'wynosi'} ${index} (${lower(band)}).`,
   sun: ({ what, when, at }) => `${when} słońce ${what === 'sunrise' ? 'wschodzi' : 'zachodzi'} ${at}.`,
-  daylight: ({ when, length }) => `Długość dnia ${when} to ${length}.`,
+  daylight: ({ when, length }) => `${when} długość dnia to ${length}.`,
   polar: ({ when, isDay }) =>
     `${when} słońce nie ${isDay ? 'zachodzi: trwa dzień polarny' : 'wschodzi: trwa noc polarna'}.`,
   air: ({ when, band, index }) => `Jakość powietrza ${when}: ${lower(band)} (indeks ${index}).`,

@@ -8,7 +8,7 @@ const ordinalsIn = (endings: string) => ORDINAL_STEMS.map((stem, index) => `${in
 export const timeWords: TimeWords = {
   // Hours are feminine ordinals („o siódmej”), which are listed as numbers so that they are never read as dates.
   numbers: `0 zero, 1 (jeden|jedna|jednego|jednej), 2 (dwa|dwie|dwóch|dwu), 3 (trzy|trzech|kilka|kilku|parę|paru), 4 czter(y|ech), 5 pię(ć|ciu),
-    6 sześ(ć|ciu), 7 sied(em|miu), 8 (osiem|ośmiu), 9 dziewię(ć|ciu), 10 dziesię(ć|ciu), 11 jedena(ście|stu), 12 dwuna(stu), 12 dwanaście,
+    6 sześ(ć|ciu), 7 sied(em|miu), 8 (osiem|ośmiu), 9 dziewię(ć|ciu), 10 dziesię(ć|ciu), 11 jedena(ście|stu), 12 dwunastu, 12 dwanaście,
     13 trzyna(ście|stu), 14 czterna(ście|stu), 15 piętna(ście|stu), 16 szesna(ście|stu), 17 siedemna(ście|stu), 18 osiemna(ście|stu),
     19 dziewiętna(ście|stu), 20 dwudziestu, 20 dwadzieścia, 30 trzydzie(ści|stu), 40 czterdzie(ści|stu), 50 pięćdziesi(ąt|ęciu),
     60 sześćdziesi(ąt|ęciu), 70 siedemdziesi(ąt|ęciu), 80 osiemdziesi(ąt|ęciu), 90 dziewięćdziesi(ąt|ęciu), 2 druga, ${ordinalsIn('(a|ej)')}`,

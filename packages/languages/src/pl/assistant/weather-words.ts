@@ -11,15 +11,15 @@ const CLEARING = 'przejaśni, rozpogodzi, wypogodzi, rozchmurzy';
 export const weatherWords: WeatherWords = {
   topics: {
     weather: `pogod(a|ę|y|ą|zie|ka|kę), pogodow*, pogodynk*, niepogod*, prognoz(|a|ę|y|ie|ą|ach), meteo*, aur(a|ę|y)?, klimat*?, warunki?, warunki atmosferyczne,
-      ładnie?, brzydko?, przyjemnie?, (ładny|przyjemny|piękny)?, ładniej?, najładniej*?, jak (będzie|się zapowiada|zapowiada się)?`,
+      ładnie?, brzydko?, przyjemnie?, (ładny|przyjemny|piękny)?, ładniej?, najładniej*?, jak (będzie|jest|się zapowiada|zapowiada się)?`,
     temperature:
       'temperatur*?, temperatur(a|ę|y)?, temperatur(a|ę|y) powietrza, temp?, stopni(|e|a|ach)?, ile stopni?, termometr*?',
     high: '(maksymaln|najwyższ)(a|ą|ej) temperatur(a|ę|y), temperatura maksymalna, maksymaln(a|ie)?, maksimum?, maks?',
     low: '(minimaln|najniższ)(a|ą|ej) temperatur(a|ę|y), temperatura minimalna, minimaln(a|ie)?, minimum?',
     feelsLike: 'odczuwaln*, odczuwa(|ć) się?',
-    hot: `gorąco, gorąc(y|a|e|ej)?, ciepło?, ciepł*?, cieplutko, (będzie|jest) ciepło, upał(|y|u|ów|em), upaln*, skwar*, żar?, ${WARMER}, ${WARMEST}`,
+    hot: `gorąco, gorąc(y|a|e|ej)?, ciepło?, ciepł*?, cieplutko, (będzie|jest) ciepło, upał(|y|u|ów|em), upaln*, skwar*, żar z nieba, ${WARMER}, ${WARMEST}`,
     cold: `zimno, zimn(y|a|e|ej)?, chłodno, chłodn(y|a|e)?, chł(ód|odu)?, ziąb, zimnic(a|y), pizga, piździ, rześko, (|z)marzn(ę|iemy|ąć)?, ${COLDER}, ${COLDEST}`,
-    rain: `deszcz*, deszcz(|u|owo), ${FALLS}, rozpada, opad(|y|u|ów|ach|ami|om), ulew*, mżawk*, mży(|ć), leje?, lać?, lunie, kropi(|ć)?, pokropi, siąpi*, (z|prze)mokn*?, mokro?, oberwanie chmury`,
+    rain: `deszcz*, deszcz(|u|owo), ${FALLS}, rozpada, opad(|y|u|ów|ach|ami|om), ulew*, mżawk*, mży(|ć), leje?, lać?, lało?, lunie, kropi(|ć)?, pokropi, siąpi*, (z|prze)mokn*?, mokro?, oberwanie chmury`,
     dry: 'sucho?, such(y|a|e)?, bez (deszczu|opadów), bezdeszczow*',
     snow: `śnieg*, śnieg(|u), śnież*, opad(|y|ów|ach|ami) śniegu, deszcz ze śniegiem, zamie(ć|cie|ci), zawiej*, zadymk*, odśnież*, (|po)sypie?, sypać?, (|po)prószy(|ć), plucha, biało?`,
     thunder:
@@ -58,7 +58,7 @@ export const weatherWords: WeatherWords = {
       'szort*?, (krótkie|krótkich) (spoden*|spodni*)?, spodenk*?, sandał*?, klapk*?, koszulk*?, t(| )shirt*?, sukienk*?, spódnic*?, krótki(|m) rękaw*?',
     clothes:
       'ubra(ć|nie|nia|ń)?, ubiera*?, ubi(ór|orę)?, (za|w)łożyć?, zakładać?, nosić?, ciuch*?, str(ój|oju)?, spodni*?, dżins*?, but(y|ów)?, adidas*?, spakować?',
-    sunscreen: `(krem|kremu|kremem|balsam|olejek|olejku|mleczk(o|a)) (z filtrem|do opalania|przeciwsłoneczn*|na słońce|od słońca|uv), filtr(|a|u|em)?, spf, (spalę|spiekę|poparzę) się?, się (spalę|spiekę)?`,
+    sunscreen: `(krem|kremu|kremem|balsam|olejek|olejku|mleczk(o|a)) (z filtrem|do opalania|przeciwsłoneczn*|na słońce|od słońca|uv), filtr(|a|u|em)?, spf, kapelusz*?, (spalę|spiekę|poparzę) się?, się (spalę|spiekę)?`,
     sunglasses: 'okular(y|ów|ach) (przeciwsłoneczn|słoneczn)*, okulary?',
     watering: 'podl(ać|ewać|ewanie|ewania)(| ogród| ogródek| trawnik| kwiaty| rośliny)?, zraszacz*?',
     windows: 'okn(o|a)?, okien?, (|wy|prze)wietrzyć?',
@@ -86,7 +86,7 @@ export const weatherWords: WeatherWords = {
     kite: '(|puszczać |puścić |puszczanie )lataw(iec|ca|ce)',
     drone: '(|latać |polatać )dron(|a|em)',
     stargazing:
-      '(oglądać|zobaczyć|widać|obserwować|oglądanie|obserwacj(a|i|ę)) gwiazd(|y), gwiazdy, perseid*, teleskop*',
+      '(oglądać|zobaczyć|zobaczę|widać|obserwować|oglądanie|obserwacj(a|i|ę)) gwiazd(|y), gwiazdy, perseid*, teleskop*',
     driving: '(jechać|jazd(a|ę|y)) (samochodem|autem), prowadzić, na drogach, warunki drogowe',
     gardening:
       '(prac(a|e|ę|ować|y)|popracować) w (ogrodzie|ogródku), (|s)kosić(| trawę| trawnik), koszeni*, (|po)sadzić, (|po)malować płot',
@@ -103,13 +103,13 @@ export const weatherWords: WeatherWords = {
     below: 'poniżej, spadnie do, <lub mniej',
     minus: 'minus, <mrozu, <poniżej zera',
     howMuch: 'ile, jak dużo, iloś(ć|ci), sum(a|ę)',
-    best: 'najlep(iej|sz*), najlepszy dzień, najładniej*, idealn*, optymaln*',
+    best: '(kiedy|o której) lepiej, najlep(iej|sz*), najlepszy dzień, najładniej*, idealn*, optymaln*',
     most: `najbardziej, najwięcej, najmocniej*, najsilniej*, najwyższ*, największ*, najgor(zej|sz*), najsłoneczniej*, najwietrzniej*, ${WARMEST}, ${COLDEST}`,
     least: 'najmniej*, najsłab*, najniższ*, najgor(zej|sz*)',
     more: `bardziej, więcej, lepiej, lepsz(y|a|e), ładniej, gorzej, gorsz(y|a|e), mocniej*, silniej*, wyższ(a|y|e), słoneczniej, wietrzniej, poprawi, pogorszy, ${WARMER}, ${COLDER}`,
     less: 'mniej, słabiej, słabsz*, niższ(a|y|e), gorzej, gorsz(y|a|e), pogorszy',
     than: 'niż, porówn*, różnic*',
-    suitable: `mogę, możemy, można, da (się|radę), dam radę, uda się, warto, opłaca, nadaje, dobr(y|a|e|ze), odpowiedni*, bezpieczn*, zbyt, wystarcz*, sprzyja*, pozwoli, sens, ok`,
+    suitable: `mogę, możemy, można, da (się|radę), dam radę, uda się, warto, opłaca, nadaje, dobr(y|a|e|ze), odpowiedni*, bezpieczn*, zbyt, wystarcz*, sprzyja*, pozwoli, sens, ok, (widać|zobaczę) gwiazdy`,
     outside: 'na (dworze|dworzu|dwór|polu|zewnątrz|podwórku), za oknem',
     why: 'dlaczego, czemu, po co, jak to, wyjaśnij, na pewno',
     followUp: 'a (co|jak) (z|ze), a jeśli',

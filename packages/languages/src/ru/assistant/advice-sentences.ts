@@ -124,5 +124,7 @@ export const adviceSentences: AdviceSentences = {
   extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality][1]} будет ${best}: ${figure}.`,
   compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, а ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. Для сравнения, ${sides.other}: ${sides.otherFigure}.`,
+    sides.quality
+      ? `${sides.place}: ${sides.when} там ${more(sides)}, ${sides.figure}. Для сравнения, ${sides.other}: ${sides.otherFigure}.`
+      : `${sides.when} разницы почти нет: ${sides.place} — ${sides.figure}, ${sides.other} — ${sides.otherFigure}.`,
 };

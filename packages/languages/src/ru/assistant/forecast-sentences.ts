@@ -41,6 +41,7 @@ const BREEZES: Record<Breeze, string> = {
 
 const POINTS: Record<string, string> = { 1: 'балл', 2: 'балла', 3: 'балла', 4: 'балла' };
 const points = (force: string) => `${force} ${POINTS[force] ?? 'баллов'}`;
+const upTo = (force: string) => `до ${force} ${force === '1' ? 'балла' : 'баллов'}`;
 const withWind = (breeze?: Breeze, force?: string) => maybe`, ${breeze && BREEZES[breeze]} (${force && points(force)})`;
 export const windOf = (force: string) => `ветер ${points(force)}`;
 
@@ -52,7 +53,7 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when} ${lower(sky)}${isDry ? ', без осадков' : ''}, ${temperature}${withWind(breeze, force)}.`
       : `Температура ${when} ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${when} днём ${highs}, ночной минимум — ${low}.`,
+  days: ({ when, highs, low }) => `${when} дневная температура ${highs}, ночной минимум — ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} ${isNow ? '' : 'будет '}${FEELS[feel]}: ${temperature}${maybe`, по ощущениям ${feelsLike}`}.`,
   high: ({ when, temperature }) => `Максимальная температура ${when} — ${temperature}.`,
@@ -85,8 +86,8 @@ export const forecastSentences: ForecastSentences = {
     return `${when} ${isMet ? '' : 'не '}ожидается ${past} чем ${limit}: ${utmost} ${figure}.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} ветер${maybe` ${direction},`} ${isPeak ? 'максимум ' : ''}${points(force)} (${lower(name)}): ${speed}${maybe`, в порывах ${gusts}`}.`,
-  windDrops: ({ when, force }) => `Ветер должен ослабнуть ${when}: будет ${points(force)}.`,
+    `${when} ветер${maybe` ${direction},`} ${isPeak ? upTo(force) : points(force)} (${lower(name)}): ${speed}${maybe`, в порывах ${gusts}`}.`,
+  windDrops: ({ when, force }) => `${when} ветер должен ослабнуть ${upTo(force)}.`,
   gusts: ({ when, speed }) => `Самые сильные порывы ${when} — ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>
     `${when} влажность ${HUMIDITY[level]}: ${isNow ? '' : 'примерно '}${percent}.`,

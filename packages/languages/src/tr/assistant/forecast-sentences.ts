@@ -51,7 +51,7 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} hissedilen sıcaklık ${feelsLike}, hava sıcaklığı ise ${temperature}${willBe(isNow)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when} ${maybe`özellikle ${hours} `}${FALL[what]} ${isLikely ? 'bekleniyor' : 'yağabilir'}${maybe` (olasılık ${chance})`}${maybe`, yaklaşık ${amount}`}.`,
+    `${when} ${FALL[what]} ${isLikely ? 'bekleniyor' : 'yağabilir'}${maybe` (olasılık ${chance})`}${maybe`, özellikle ${hours}`}${maybe`, yaklaşık ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     `${when} ${FALL[what]} ${chance ? `olasılığı düşük (${chance})` : 'beklenmiyor'}.`,
   fallDays: ({ what, when, likely, possible }) =>

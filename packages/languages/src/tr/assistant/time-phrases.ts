@@ -1,6 +1,5 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
-import { listWith } from '../../assistant/wording';
 import { atTime, lower } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, tomorrow: string, afterWeekday: string]> = {
@@ -24,16 +23,27 @@ const FROM_DAY = [
 ] as const;
 const TO_DAY = ['pazartesiye', 'salıya', 'çarşambaya', 'perşembeye', 'cumaya', 'cumartesiye', 'pazara'] as const;
 
+/** "Günü" falls away before a part of the day, and is said once in a list: "salı sabahı", "salı ve cuma günü". */
+const bare = (day: string) => day.replace(/ günü$/, '');
+
 export const time: TimePhrases = {
   now: 'şu anda',
   today: 'bugün',
   restOfToday: 'günün geri kalanında',
   tomorrow: 'yarın',
-  weekdays: ['pazartesi', 'salı', 'çarşamba', 'perşembe', 'cuma', 'cumartesi', 'pazar'],
+  weekdays: [
+    'pazartesi günü',
+    'salı günü',
+    'çarşamba günü',
+    'perşembe günü',
+    'cuma günü',
+    'cumartesi günü',
+    'pazar günü',
+  ],
   weekend: 'hafta sonu',
   sameTime: '',
   part: ({ part, day, daysAhead }) =>
-    daysAhead === 0 || daysAhead === 1 ? PARTS[part][daysAhead] : `${day} ${PARTS[part][2]}`,
+    daysAhead === 0 || daysAhead === 1 ? PARTS[part][daysAhead] : `${bare(day)} ${PARTS[part][2]}`,
   at: (clock) => `saat ${atTime(clock)}`,
   between: (from, to) => `saat ${from} ile ${to} arasında`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
@@ -47,7 +57,7 @@ export const time: TimePhrases = {
 
 export const join: Joiners = {
   space: ' ',
-  list: listWith(', ', ' ve '),
+  list: (items) => `${items.slice(0, -1).map(bare).join(', ')} ve ${items.at(-1)}`,
   // A spoken span names its unit once: "2 ile 5 derece arasında".
   range: (from, to) => `${from.replace(/ (\S+t )?derece$/, '')} ile ${to} arasında`,
   brief: (sky, temperature) => `${lower(sky)} ve ${temperature}`,

@@ -34,7 +34,7 @@ export const timeWords: TimeWords = {
     year: 'yıl, sene',
   },
   periods: {
-    now: 'şimdi, şu(| )an, şu(| )an(da|ki), anlık, şu sıra(|lar), mevcut?, güncel?, h(a|â)len?, (yağıyor|yağıyo|esiyor)?',
+    now: 'şimdi, şu(| )an, şu(| )an(da|ki), anlık, şu sıra(|lar), mevcut?, güncel?, hâlen?, (yağıyor|yağıyo|esiyor)?',
     soon: 'birazdan, yakında, (az|biraz) sonra, yakın zamanda, <üzere',
     later: 'daha sonra, ilerleyen saatler, sonradan',
     weekend: 'hafta(| )sonu, h sonu',
@@ -49,7 +49,7 @@ export const timeWords: TimeWords = {
     last: 'geçen, geçtiğimiz, son, önceki',
     hence: '<sonra, <sonrası',
     ago: '<önce, <evvel',
-    from: '<sonra, <sonrası, <itibaren',
+    from: '<sonra, <sonrası, <itibaren, -(den|dan|ten|tan) (sonra|itibaren), -(den|dan|ten|tan)?',
     until: '<kadar, <dek, <değin, <önce',
     between: '<arası, <arasında',
     and: 've, veya, ya da, yoksa, ile, ila, hem',

@@ -9,14 +9,14 @@ const BEST_DAY = 'en (iyi|güzel|uygun) gün';
 
 /** "Can we …?" is an ending of the verb, so these are both an activity and `asks.suitable`. */
 const CAN = '(abilir|ebilir|yebilir|yabilir|ulur|ılır|nür|nır)';
-const CAN_DO = `(koş|yürü|yüz|kurut|yıka|yap|gid|çık|bin|gir|oyna|as|sür|uçur|tut|gör|biç|otur|gez|ed|yak)${CAN}`;
+const CAN_DO = `(koş|yürü|yüz|kurut|yıka|yıkat|yap|gid|çık|bin|gir|oyna|as|sür|uçur|tut|gör|biç|otur|gez|ed|yak)${CAN}`;
 
 export const weatherWords: WeatherWords = {
   topics: {
     weather: `hava, hava(| )durumu, hava (durum|tahmin|rapor|şart|koşul)*, hava(| durumu) haberleri, meteoroloji*, tahmin?, iklim?, (güzel|nasıl) olacak?, ${BEST_DAY}?`,
     temperature: 'sıcaklı(k|ğ)?, hava sıcaklı(ğı|kları), derece?, kaç derece?, ısı?, termometre?',
-    high: '(en yüksek|maksimum|azami) (|hava )sıcaklı(k|ğı), en yüksek?, maksimum?, en (fazla|çok) kaç derece',
-    low: '(en düşük|minimum|asgari) (|hava )sıcaklı(k|ğı), en düşük?, minimum?, en az kaç derece, kaç dereceye (düş|in)*',
+    high: '(en yüksek|maksimum|azami) (|hava )sıcaklı(k|ğı), en yüksek kaç?, en yüksek ve?, maksimum?, en (fazla|çok) kaç derece',
+    low: '(en düşük|minimum|asgari) (|hava )sıcaklı(k|ğı), en düşük kaç?, en düşük ve?, minimum?, en az kaç derece, kaç dereceye (düş|in)*',
     feelsLike: 'hissedilen, hissedil*?, hissettir*?',
     hot: `sıcak?, sıcağ?, sıcak (mı|olacak), sıcaklar, ılık?, ılıman?, kavurucu?, sıcak (|hava )dalgası, ${WARMING}?`,
     cold: `soğu(k|ğ)?, soğuk (mu|olacak), soğuklar, serin?, üşü(r|yecek|yeceğ|t|yor)*?, buz gibi?, dondurucu?, ${COOLING}`,
@@ -32,10 +32,10 @@ export const weatherWords: WeatherWords = {
     ice: 'buzlan*, buz?, buzlu?, gizli buz, kaygan?, buz tut*?, donan yağmur',
     sun: 'güneşli, güneş?, güneş (açacak|açar|çıkacak|çıkar|var|olacak), hava açık, açık (olacak|mı olacak)?, gök(| )yüzü?, bulutsuz',
     cloud: `bulutlu, bulut?, bulutluluk, hava kapalı, kapalı (olacak|mı olacak)?, kasvetli?, ${CLEARING}`,
-    wind: 'rüzgâr, rüzgârlı, esinti, es(iyor|ecek|er)?, lodos, poyraz, karayel, meltem?, imbat',
+    wind: 'rüzgâr, rüzgârlı, esinti, es(iyor|ecek)?, lodos, poyraz, karayel, meltem?, imbat',
     gusts: 'hamle?, rüzgâr hamle*, ani rüzgâr',
     calm: 'rüzgârsız, sakin?, durgun?',
-    humidity: 'nem, nemli, rutubet?, bunaltıcı?, boğucu?, yapış yapış?',
+    humidity: 'nem, nemli, nem oran*, rutubet?, bunaltıcı?, boğucu?, yapış yapış?',
     uv: 'ultraviyole, mor(| )ötesi, güneş (ışın|yak)*',
     sunrise:
       'gün(| )doğ(umu|uşu), güneş(|in) doğ*, doğ(acak|uyor|ar)?, şafak?, (hava|gün) (aydınlan|ağar)*, aydınlan(acak|ır|ıyor)?',
@@ -65,7 +65,7 @@ export const weatherWords: WeatherWords = {
   },
   activities: {
     outdoors:
-      'dışarı(|ya) çık(mak|maya|sam|ayım|alım), dışarıda (otur|oyna|vakit)*, açık hava*, parka, hayvanat bahçesi, gezmek, gezmeye, gezebilir, fotoğraf çekimi',
+      'dışarı(|ya) çık(mak|maya|sam|ayım|alım), dışarıda (otur|oyna|vakit)*, açık hava*, parka, hayvanat bahçesi, gezmek, gezmeye, fotoğraf çekimi',
     walking: `yürüyüş, yürü(mek|meye|sem|yerek), yürü${CAN}, köpe(ği|ğimi|k) gezdir*, gezinti`,
     running: `koşu, koş(mak|maya|sam|ayım), koş${CAN}, maraton`,
     cycling: 'bisiklet, pedal, scooter, paten',
@@ -88,7 +88,8 @@ export const weatherWords: WeatherWords = {
     driving: '(araba|araç) (kullan|sür)*, arabayla, sürüş, yola',
     gardening: 'bahçe iş*, bahçede çalış*, çim(|leri) biç*, biçebilir, fidan, boya yap*',
     laundry: 'çamaşır, kurutabilir',
-    carWash: '(araba|arabayı|arabamı|aracı|aracımı|oto) yıka*, yıka(t|)(sam|ayım|yayım|malı)',
+    carWash:
+      '(araba|arabayı|arabamı|aracı|aracımı|oto) yıka(ma|mak|tmak), yıka(t|)(sam|ayım|yayım|malı), yıka(nır|yabilir|tabilir)',
   },
   asks: {
     when: 'ne(| )zaman, (|saat )kaçta, hangi saat*, saat kaç gibi, ne vakit, kaç saat sonra',
@@ -106,7 +107,7 @@ export const weatherWords: WeatherWords = {
     more: `daha, daha (iyi|güzel|fazla|çok|kötü), art(acak|ar), düzel(ecek|ir), ${WARMING}, ${COOLING}`,
     less: 'daha (az|hafif|düşük|kötü), azal(acak|ır)',
     than: 'kıyasla*, karşılaştır*, nazaran, oranla, fark, bugünden, bugüne göre',
-    suitable: `uygun, müsait, elverişli, iyi, güzel, güvenli, mümkün, olur mu, yeterli, yeterince, fazla, mantıklı, değer mi, ${CAN_DO}`,
+    suitable: `uygun, doğru (gün|zaman), müsait, elverişli, iyi, güzel, güvenli, mümkün, olur mu, yeterli, yeterince, fazla, mantıklı, değer mi, ${CAN_DO}`,
     outside: 'dışar(ı|da|ıda|ısı|sı|daki)',
     why: 'neden, niye, niçin, nasıl yani, emin misin, sebebi',
     followUp: 'peki, peki ya, ya',
