@@ -9,6 +9,7 @@ import { gather, placesOf } from './reply/gather';
 import { type Plan, plan } from './reply/plan';
 import { calendarOf } from './spans/calendar';
 import { dailySummary, type SummaryRequest } from './summary';
+import { vocabularyOf } from './text/vocabulary';
 import { wordReply } from './words/word-reply';
 
 export interface AssistantOptions<Asker> extends WeatherLookUps<Asker> {
@@ -76,6 +77,9 @@ export function createAssistant<Asker = void>({ languages, findPlaces, offline, 
   }
 
   return {
+    /** Compiles a lexicon now, and not on the first question that needs it. */
+    prepare: (language: AssistantLanguage) => void vocabularyOf(language),
+
     /** The first two steps of `reply`, for measuring and testing them apart. */
     understand: (conversation: Conversation) => understand(conversation, languages, findPlaces),
     plan: planReply,

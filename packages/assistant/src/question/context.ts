@@ -11,8 +11,9 @@ function completed({ question, standing, isFollowUp }: Asking, earlier: Question
   return question.subjects.length > 0 ? question : { ...question, subjects: ['weather'] };
 }
 
-/** "What is force 5?" leaves the conversation where it was. */
-const isAside = ({ quantity }: Question) => quantity !== undefined && quantity.kind !== 'threshold';
+/** "What is force 5?" leaves the conversation where it was, and so does a lone word that may have been no place. */
+const isAside = ({ question: { quantity }, isLoneWord }: Asking) =>
+  isLoneWord || (quantity !== undefined && quantity.kind !== 'threshold');
 
 /** Whether these messages, the oldest first, leave nothing to take from any before them. */
 function standAlone(askings: Asking[]): boolean {
@@ -32,7 +33,7 @@ export function inContext(latest: Asking, history: Turn[], readTurn: (turn: Turn
   const unread = history.filter(({ role }) => role === 'user');
   for (let turn = unread.pop(); turn && !standAlone(askings); turn = unread.pop()) {
     const reading = readTurn(turn);
-    if ('question' in reading && !isAside(reading.question)) askings.unshift(reading);
+    if ('question' in reading && !isAside(reading)) askings.unshift(reading);
   }
   return askings.reduce<Question | undefined>((earlier, asking) => completed(asking, earlier), undefined);
 }

@@ -27,6 +27,8 @@ function completeTime(when: When, earlier: When[]): When[] {
 
 function timesOf(question: Question, matter: Matter, earlier: Question, isElliptical: boolean): When[] {
   if (question.whens.length === 0) {
+    // An earlier question's day must not hide a warning that is in force now.
+    if (question.subjects.includes('warnings')) return [];
     const looksAhead = matter.ask === 'stops' || (matter.ask === 'when' && earlier.whens.every(isToday));
     const picksDay = matter.byDay || (!isElliptical && (matter.ask === 'best' || matter.ask === 'most'));
     return earlier.whens.filter(

@@ -17,7 +17,13 @@ export type Remark = Courtesy | 'source';
 
 /** One message, read without its conversation. */
 export type Reading = { language: AssistantLanguage } & (
-  | { standing: Extract<Standing, 'weather' | 'fragment'>; question: Question; isFollowUp: boolean; isWhole: boolean }
+  | {
+      standing: Extract<Standing, 'weather' | 'fragment'>;
+      question: Question;
+      isFollowUp: boolean;
+      isWhole: boolean;
+      isLoneWord: boolean;
+    }
   | { standing: 'courtesy'; courtesy: Remark }
   | { standing: 'other' }
 );
@@ -96,6 +102,7 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
     const courtesy = COURTESIES.find((name) => tokens.some(({ senses }) => senses.courtesy?.name === name));
     return { language, standing, courtesy: courtesy ?? 'help' };
   }
+  const isLoneWord = tokens.length === 1 && !!tokens[0]?.senses.place?.weak;
   const isFollowUp = holds(tokens, 'followUp') || tokens[0]?.senses.and !== undefined;
-  return { language, standing, question, isFollowUp, isWhole: !tokens.some(isUnexplained) };
+  return { language, standing, question, isFollowUp, isWhole: !tokens.some(isUnexplained), isLoneWord };
 }

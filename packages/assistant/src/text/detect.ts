@@ -1,6 +1,7 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
+import type { Script } from '@weather/languages/assistant/lexicon';
 import { bridgeGaps } from './gaps';
-import type { PlainText } from './normalise';
+import { isUnspaced, type PlainText } from './normalise';
 import { type Scan, scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
 import { isStrong, namesTime } from './senses';
@@ -15,6 +16,8 @@ export interface Tokenised {
 }
 
 const OWN_LETTER_WEIGHT = 1.5;
+/** Folding hides how a Han character was written, so among those languages the spelling outweighs the words. */
+const DECISIVE = 20;
 const TELLING_WORD_WEIGHT = 2;
 /** What another language must explain beyond the conversation's, so that "no" or "ok" does not switch it. */
 const SWITCH_MARGIN = 0.45;
@@ -23,11 +26,15 @@ const SWITCH_MARGIN = 0.45;
 const FEWEST_TELLING_WORDS = 3;
 const SHORTEST_TELLING_STEM = 4;
 
-/** Latin letters count for nothing here: names and brands are written in them in every language. */
+/** What a letter of each script counts for. Names and brands are written in Latin letters in every language. */
+const SCRIPT_WEIGHTS: Partial<Record<Script, number>> = { latin: 0, traditional: DECISIVE, kana: DECISIVE };
+const SCRIPT_WEIGHT = 2;
+
 function spellingScore({ lexicon }: AssistantLanguage, scripts: ScriptCounts, unusual: string[]): number {
   let score = 0;
-  for (const script of lexicon.scripts) if (script !== 'latin') score += (scripts.get(script) ?? 0) * 2;
-  for (const letter of unusual) if (lexicon.letters.includes(letter)) score += OWN_LETTER_WEIGHT;
+  for (const script of lexicon.scripts) score += (scripts.get(script) ?? 0) * (SCRIPT_WEIGHTS[script] ?? SCRIPT_WEIGHT);
+  for (const letter of unusual)
+    if (lexicon.letters.includes(letter)) score += isUnspaced(letter.charCodeAt(0)) ? DECISIVE : OWN_LETTER_WEIGHT;
   return score;
 }
 
@@ -76,7 +83,8 @@ export function tokenise(
   for (const language of languages) {
     if (language === expected || !isWritten(language)) continue;
     const rivalSpelling = spellingScore(language, scripts, unusual);
-    if (rivalSpelling <= spelling && !mayExplainMore(vocabularyOf(language), text, tokens)) continue;
+    const looksAlike = spelling > 0 && scripts.has('han') && !scripts.has('traditional');
+    if (rivalSpelling <= spelling && (looksAlike || !mayExplainMore(vocabularyOf(language), text, tokens))) continue;
     const rival = weigh(text, vocabularyOf(language));
     if (rival.score + rivalSpelling <= score) continue;
     vocabulary = vocabularyOf(language);

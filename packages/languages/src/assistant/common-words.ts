@@ -10,7 +10,7 @@ export const commonWords = {
     ms: 'm/s',
   },
   courtesies: { agreement: 'ok, okay' },
-  offTopic: `spotify, youtube, netflix, facebook, twitter, instagram, whatsapp, tiktok, uber, amazon, wikipedia, bitcoin,
+  offTopic: `spotify, youtube, netflix, facebook, twitter, instagram, whatsapp, tiktok, amazon, wikipedia, bitcoin,
     podcast, playlist, wifi, bluetooth, wemo, roomba`,
   filler: 'alexa, siri, olly, cortana, bixby, google, (ok|okay|hey|hi) (google|siri|olly|alexa)',
 };

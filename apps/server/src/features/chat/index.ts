@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createAssistant, type LookUp } from '@weather/assistant';
 import {
   type AirReport,
@@ -35,13 +36,20 @@ const lookUpIn =
     within(isAsked ? ASKED_WAIT_MS : EXTRAS_WAIT_MS, reports.at(place, asker));
 
 export function createChat({ api, now }: Platform, { places, forecasts, warnings, air, nowcast }: ChatNeeds) {
+  const languages = Object.values(assistantLanguages);
   const assistant = createAssistant({
-    languages: Object.values(assistantLanguages),
+    languages,
     findPlaces: places,
     weatherAt: lookUpIn(forecasts),
     warningsAt: lookUpIn(warnings),
     airAt: lookUpIn(air),
     nowcastAt: lookUpIn(nowcast),
+  });
+  api.server.addHook('onListen', async () => {
+    for (const language of languages) {
+      assistant.prepare(language);
+      await setImmediate();
+    }
   });
   const questions = createLimiter({ uses: CHAT_LIMITS.questionsPerHour, windowMs: HOUR, now });
 

@@ -6,6 +6,7 @@ import type { Found } from './listed';
 import type { Word } from './words';
 
 const SHORTEST_MISSPELT_NAME = 5;
+const MOST_WORDS_ALONE = 2;
 const LONGEST_NAME = 40;
 
 const touches = (a: { start: number; end: number }, b: { start: number; end: number }) =>
@@ -20,6 +21,12 @@ function closesPhrase({ words: run }: Candidate, words: Word[]): boolean {
     next.length <= 1 ||
     next.some(({ standing }) => standing === 'time' || (last.isUnspaced && standing === 'subject'))
   );
+}
+
+/** "Calistoga, please": its capital might be only the sentence's, but there is little else that it could be. */
+function isWholeMessage({ start, words: run }: Candidate, words: Word[]): boolean {
+  const rest = words.slice(run.length).filter(({ standing }) => standing !== 'time');
+  return start === 0 && run.length <= MOST_WORDS_ALONE && rest.length <= 1 && rest[0]?.standing !== 'subject';
 }
 
 function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[]): boolean {
@@ -45,8 +52,13 @@ export function findUnlisted(
     .filter((run) => run.some(isUnknown))
     .map((run) => candidateOf(run, tokenised));
   const endsInCue = ({ name }: Candidate) => !!tokenised.vocabulary.placeSpelling.cueIn(name)?.trails;
+  const isCapitalised = /^\p{Lu}\p{Ll}/u.test(tokenised.text.typed);
   return runs
-    .filter((run) => looksLikeName(run, runs.length === 1 && (closesPhrase(run, words) || endsInCue(run)), listed))
+    .filter(
+      (run) =>
+        (isCapitalised && isWholeMessage(run, words)) ||
+        looksLikeName(run, runs.length === 1 && (closesPhrase(run, words) || endsInCue(run)), listed),
+    )
     .map(({ start, end, name, cue }) => {
       const mayBeMisspelt = name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
       return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };

@@ -22,7 +22,7 @@ export const weatherWords: WeatherWords = {
     cold: `${IT_IS} cold, cold?, chilly, chill?, (be|it|stay|get|how|too) cool?, nippy, frigid, brisk?, cold (snap|spell|wave|front), colder?,
       cooler?, chillier, coldest, coolest?, chilliest, ${COOLING}?`,
     rain: `rain(|y|ing|ed|ier|iest|fall|storm|drop), shower(|y)?, drizzl(e|y|ing), downpour, pour(|ing)?, precip(|itation),
-      wet?, wetter, wettest, soaked?, drenched?, sprinkl(e|ing)?, monsoon, (chuck|bucket|tip|piss)(|ing|ping) (it |)down`,
+      wet?, wetter?, wettest, soaked?, drenched?, sprinkl(e|ing)?, monsoon, (chuck|bucket|tip|piss)(|ing|ping) (it |)down`,
     dry: 'dry?, drier?, driest, rain free, without rain',
     snow: 'snow(|y|ing|ed|ier|iest|fall|storm|flake), snow (storm|shower), flurries, blizzard, sleet(|ing), slush(|y), shovel?, snow(| )plow?',
     thunder:
