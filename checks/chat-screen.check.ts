@@ -43,7 +43,7 @@ async function openChatAt(placeId) {
 
 test("the chat answers about New York's recorded week with the screen's figures, and gives its heat warning", async () => {
   const { page, days } = await openChatAt(NEW_YORK);
-  await expect(await ask(page, 'any warnings?')).toContainText(/heat.*National Weather Service/is);
+  await expect(await ask(page, 'any warnings?')).toContainText(/heat warning.*NWS Upton NY/i);
   for (let ahead = 1; ahead < days.length; ahead++) {
     const [high, low] = days[ahead].match(/-?\d+°/g);
     const [force] = days[ahead].match(/\d+\s*$/);
