@@ -128,7 +128,7 @@ export const adviceSentences: AdviceSentences = {
     `${PURPOSES[activity]} ist das Wetter ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
   goodHours: ({ activity, hours }) => `${PURPOSES[activity]} passt das Wetter nur ${hours}.`,
   bestTime: ({ activity, when }) => `Die beste Zeit ${PURPOSES[activity]} ist ${when}.`,
-  extreme: ({ quality, when, best, figure }) => `${QUALITIES[quality][1]} wird es ${when} ${best}: ${figure}.`,
+  extreme: ({ quality, when, best, figure }) => `${clause(when, 'wird')} ${best} ${QUALITIES[quality][1]}: ${figure}.`,
   compareTimes: (sides) =>
     `${clause(sides.when, 'ist')} ${more(sides)}: ${sides.figure}, ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>

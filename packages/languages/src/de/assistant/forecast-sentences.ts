@@ -63,10 +63,10 @@ export const forecastSentences: ForecastSentences = {
     chance
       ? `${clause(when, 'ist', FALLS[what].noun)} unwahrscheinlich (${chance}).`
       : `${when || 'es'} ist kein ${FALLS[what].noun} zu erwarten.`,
-  fallDays: ({ what, when, likely, possible }) => {
-    const days = [maybe`${likely} wahrscheinlich`, maybe`${possible} möglich`];
-    return `${clause(when, 'ist', FALLS[what].noun)} ${days.filter(Boolean).join(', ')}.`;
-  },
+  fallDays: ({ what, when, likely, possible }) =>
+    likely
+      ? `${clause(when, FALLS[what].verb)} wahrscheinlich ${likely}${maybe`, vielleicht auch ${possible}`}.`
+      : `${clause(when, 'kann')} ${possible} ${FALLS[what].infinitive}.`,
   fallNow: ({ what, isFalling }) => `Es ${FALLS[what].verb} gerade${isFalling ? '' : ' nicht'}.`,
   amount: ({ what, when, amount }) => `${when} voraussichtlich etwa ${amount} ${FALLS[what].noun}.`,
   starts: ({ what, isLikely, when, stops }) =>

@@ -15,7 +15,7 @@ const PARTS: Record<DayPart, [apart: string, onWeekday: string]> = {
 };
 
 export const time: TimePhrases = {
-  now: 'gerade',
+  now: 'zurzeit',
   today: 'heute',
   restOfToday: 'für den Rest des Tages',
   tomorrow: 'morgen',

@@ -21,7 +21,7 @@ export const timeWords: TimeWords = {
     9 (september|sep|sept), 10 (oktober|okt), 11 (november|nov), 12 (dezember|dez)`,
   holidays: `101 neujahr(|stag), 106 (dreikönig(|stag)|heilige drei könige), 214 valentinstag, 501 (maifeiertag|tag der arbeit), 1003 tag der (|deutschen )einheit,
     1031 (halloween|reformationstag), 1101 allerheiligen, 1111 (martinstag|sankt martin), 1206 nikolaus(|tag), 1224 heilig(|en )abend,
-    1225 weihnacht(en|stag|sfeiertag), 1226 zweite(n|r) weihnachts(|feier)tag, 1231 s(i|y)lvester`,
+    1225 (weihnacht(en|stag|sfeiertag)|weiße weihnacht(|en)), 1226 zweite(n|r) weihnachts(|feier)tag, 1231 s(i|y)lvester`,
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'frühen morgenstunden, frühstunden, zweite(|n) nachthälfte',

@@ -67,7 +67,7 @@ const ACTIVITIES: Record<Activity, string> = {
   picnic: 'piknik',
   barbecue: 'barbeku',
   camping: 'berkemah',
-  beach: 'ke pantai',
+  beach: 'pergi ke pantai',
   swimming: 'berenang di luar',
   sailing: 'berlayar',
   watersports: 'berperahu',

@@ -13,6 +13,7 @@ export const examples: Examples = {
   'cuaca besok jam 8 kurang seperempat': 'weather Tue 07:45',
   'lusa hujan dari jam 2 sampai jam 5 sore?': 'rain Wed 14:00-17:00',
   'cuaca tiga jam lagi': 'weather Mon 12:20',
+  '2 jam lagi hujan gak?': 'rain Mon 11:20',
   'prakiraan 3 hari ke depan': 'weather Mon-Wed',
   'cuaca tanggal empat belas Mei di Jogja': 'weather Fri @Yogyakarta',
   'apakah besok lebih panas daripada hari ini?': 'hot:more Tue, Mon',

@@ -6,15 +6,15 @@ const CLOTHING = '(baju|pakaian|cucian|kasur)';
 export const weatherWords: WeatherWords = {
   topics: {
     weather:
-      'cuaca, cuaca*, (berita|kabar|daftar) cuaca, prakiraan, perkiraan?, ramalan?, iklim?, bmkg, meteorologi, hawa?, (kondisi|keadaan) langit',
+      '(|bagaimana |gimana )cuaca, cuaca*, (berita|kabar|daftar) cuaca, prakiraan, perkiraan?, ramalan?, iklim?, bmkg, meteorologi, hawa?, (kondisi|keadaan) langit',
     temperature: 'suhu?, suhu udara, temperatur?, derajat?, (berapa|brp) derajat, termometer?',
-    high: '(suhu|temperatur) (tertinggi|maksimum|maksimal|maks), maksimum?',
-    low: '(suhu|temperatur) (terendah|minimum|minimal), minimum?',
+    high: '(suhu|temperatur) (tertinggi|maksimum|maksimal|maks), dan tertinggi, maksimum?',
+    low: '(suhu|temperatur) (terendah|minimum|minimal), dan terendah, minimum?',
     feelsLike: '(terasa|berasa|kerasa|rasanya) (seperti|kayak|berapa)?, suhu (|yang )(terasa|dirasakan), indeks panas',
     hot: 'panas?, hangat?, anget?, terik, gerah, sumuk, kepanasan, menyengat?, menghangat, gelombang panas, (udara|hawa)(|nya) panas, terpanas?, terhangat?',
     cold: 'dingin?, sejuk, adem?, kedinginan, mendingin, bediding, (udara|hawa)(|nya) dingin, terdingin, tersejuk',
-    rain: 'hujan, ujan, hjn, ke(|h)ujanan, gerimis, grimis, rintik, curah hujan, presipitasi, (di|meng)guyur, basah?, terbasah, deras?, deres?',
-    dry: 'kering?, terkering, (tanpa|bebas) hujan',
+    rain: 'hujan, ujan, musim hujan, hjn, ke(|h)ujanan, gerimis, grimis, rintik, curah hujan, presipitasi, (di|meng)guyur, basah?, terbasah, deras?, deres?',
+    dry: 'kering?, terkering, (|musim )kemarau, (tanpa|bebas) hujan, (yang|yg|kapan) (tidak|gak|ga|nggak) (hujan|ujan)',
     snow: 'salju, bersalju, (hujan|badai) salju',
     thunder: 'petir, (hujan|badai) petir, guntur?, g(|e)ledek, guruh?, halilintar?, kilat?, hujan es',
     storm: 'badai, angin ribut',
@@ -36,7 +36,7 @@ export const weatherWords: WeatherWords = {
     warnings: `peringatan?, peringatan (dini|cuaca|badai|banjir), cuaca ekstr(e|i)m, waspada?, siaga?, banjir?, puting beliung, tornado?, topan?, siklon`,
     beaufort: 'skala?, skala (angin|beaufort)',
     lacking: `pasang surut, (air|laut) (pasang|surut), (|banjir )rob, gelombang?, ombak, tinggi gelombang, radar?, (radar|peta) (cuaca|hujan), citra satelit, tekanan udara, barometer,
-      titik embun, jarak pandang, fase bulan, (|bulan )purnama, gerhana, suhu (air |)laut, ketebalan salju, aurora?, pelangi?, gempa, tsunami, el nino, la nina, rekor suhu`,
+      titik embun, jarak pandang, fase bulan, (|bulan )purnama, gerhana, suhu (air |)laut, ketebalan salju, aurora?, pelangi?, gempa?, tsunami?, el nino, la nina, rekor suhu`,
   },
   gear: {
     umbrella: 'payung',
@@ -100,10 +100,11 @@ export const weatherWords: WeatherWords = {
     less: 'lebih (sedikit|rendah|buruk|jelek), berkurang',
     than: 'daripada, drpd, dibanding(|kan), bandingkan, perbandingan, ketimbang, beda, vs',
     suitable:
-      'bisa, bs, boleh, dapatkah, cocok, aman, bagus, baik, enak, pas, tepat, oke, cukup, mendukung, memungkinkan, sebaiknya, layak',
+      'bisa, bs, boleh, dapatkah, cocok, aman, bagus, baik, enak, pas, tepat, oke, cukup, mendukung, memungkinkan, sebaiknya, layak, (|di)angkat',
     outside: 'di(| )luar, luar (ruangan|rumah), luar?, keluar?',
     why: 'kenapa, mengapa, knp, kok (bisa|gitu|begitu), alasannya, yakin',
-    followUp: 'kalau, kalo, klo, (bagaimana|gimana|gmn) (dengan|dgn|kalau|kalo), terus kalau, dan di',
+    followUp:
+      'bagaimana, gimana, gmn, kalau, kalo, klo, (bagaimana|gimana|gmn) (dengan|dgn|kalau|kalo), terus kalau, dan di',
   },
   units: {
     metric: 'celcius, selsius, metrik, derajat c',

@@ -128,7 +128,7 @@ export const adviceSentences: AdviceSentences = {
   extreme: ({ quality, when, best, figure }) =>
     `${clause(when, 'is')} ${best} het ${QUALITIES[quality][1]}: ${figure}.`,
   compareTimes: (sides) =>
-    `${clause(sides.when, 'is')} ${more(sides)}: ${sides.figure}, tegen ${sides.otherFigure} ${sides.other}.`,
+    `${clause(sides.when, 'is')} ${more(sides)}: ${sides.figure}, en ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `In ${sides.place} is het ${sides.when} ${more(sides)}: ${sides.figure}, tegen ${sides.otherFigure} in ${sides.other}.`,
+    `In ${sides.place} is het ${sides.when} ${more(sides)}: ${sides.figure}, en in ${sides.other} ${sides.otherFigure}.`,
 };

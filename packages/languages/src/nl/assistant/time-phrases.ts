@@ -15,7 +15,7 @@ const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
 };
 
 export const time: TimePhrases = {
-  now: 'nu',
+  now: 'op dit moment',
   today: 'vandaag',
   restOfToday: 'de rest van de dag',
   tomorrow: 'morgen',

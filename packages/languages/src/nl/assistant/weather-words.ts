@@ -9,7 +9,7 @@ export const weatherWords: WeatherWords = {
   topics: {
     // Alone, "weer" is as often "again".
     weather: `(het|t|wat voor|welk|slecht|lekker|rustig) weer, weer?, *weer?, weer(tje|ke), weers*, weer(bericht|beeld|type|update|rapport|info|informatie|overzicht|praatje|voorspelling|verwachting|statistiek|lijst|nieuws),
-      weers(verwachting|voorspelling|omstandigheden), (honden|kut|rot|pokke|klote)weer, voorspelling?, verwachting?, vooruitzicht?, klimaat?, meteo*, (hoe|wat) wordt het?,
+      weers(verwachting|voorspelling|omstandigheden), (honden|kut|rot|pokke|klote)weer, voorspelling?, verwachting?, vooruitzicht?, klimaat?, meteo*, (hoe|wat) wordt het?, hoe is het?, weer nieuws,
       mooi?, mooier?, mooiste?, (beste|mooiste) dag?, aangenaam?, wisselvallig, guur`,
     temperature: 'temperatuur?, temperaturen, buitentemperatuur, temp?, graden?, hoeveel graden, thermometer?, kwik?',
     high: 'maxim(um|a|aal)?, max?, (hoogste|maximale|maximum) temperatuur, maximumtemperatuur, hoe (warm|heet) word(|t) (het|t)',
@@ -20,7 +20,7 @@ export const weatherWords: WeatherWords = {
     rain: `regen, regent, regenen, regend(|e), geregend, regen(achtig|val|bui|buien), (mot|stort|plens)(regen|bui), bui, buien, buitje, buiig, miezer*, neerslag,
       nat?, natte?, natter, natst(|e), plenst, plenzen, hoos(t|bui), giet het, wolkbreuk, druppel?, spetter?, drache(|n)`,
     dry: 'droog?, droge?, droger?, droogst(|e), zonder regen, blijft (het|t) droog',
-    snow: 'sneeuw, sneeuw(t|en|de|val|bui|buien|storm), sneeuw*?, gesneeuwd, natte sneeuw, winterse (bui|buien|neerslag), witte?',
+    snow: 'sneeuw, sneeuw(t|en|de|val|bui|buien|storm), sneeuw*?, gesneeuwd, natte sneeuw, witte kerst, winterse (bui|buien|neerslag)',
     thunder: 'onweer*, onweer(t|sbui|sbuien), onweren, onweders, bliksem(|en|t), donder(|en|t)?, hagel(|en|t|bui)',
     storm: 'storm(|en|t|achtig), noodweer',
     fog: 'mist?, mistig, mistbank, dichte mist, nevel(|ig), heiig',
@@ -33,10 +33,11 @@ export const weatherWords: WeatherWords = {
     calm: 'windstil(|te)',
     humidity: 'luchtvochtigheid, vochtigheid?, vochtig?, benauwd?, klam?, broeierig, drukkend?, zwoel?, doef?',
     uv: 'zon(|ne)kracht, uv (straling|index), ultraviolet, (sterk|fel) is de zon',
-    sunrise: 'zon(|s)op(gang|komst), zon … (op|opkomt|opkomen|opgaat), dageraad, wordt (het|t) licht',
-    sunset: 'zon(|s)ondergang, zon … (onder|ondergaat|ondergaan), schemer(|ing|t), donker?, gouden uur(|tje)',
+    sunrise: 'zon(|s)op(gang|komst), zon (|… )(op|opkomt|opkomen|opgaat), dageraad, word(|t) (het|t) (|… )licht',
+    sunset:
+      'zon(|s)ondergang, zon (|… )(onder|ondergaat|ondergaan), schemer(|ing|t), (word|wordt|wanneer is|laat is) (het|t) (|… )donker, gouden uur(|tje)',
     daylight:
-      'daglicht?, daglengte, hoe(| )lang (is|blijft) het licht, hoe(| )lang duurt de dag, middernachtzon, pool(nacht|dag)',
+      'daglicht?, daglengte, hoe(| )lang (is|blijft) het (|… )licht, hoe(| )lang duurt de dag, middernachtzon, pool(nacht|dag)',
     air: 'lucht(kwaliteit|vervuiling|verontreiniging), lucht?, fijn(| )stof, smog, ozon',
     pollen: 'pollen*, *pollen, hooikoorts, stuifmeel, allergie?',
     warnings: `waarschuwing?, (weer|weers|storm|hitte)(waarschuwing|alarm), code (geel|oranje|rood), weercode, hitteplan, (extreem|gevaarlijk|zwaar) weer,
@@ -47,7 +48,7 @@ export const weatherWords: WeatherWords = {
       noorderlicht, regenboog?, (hitte|warmte|kou)record, tijd van het jaar, lawine*, natuurijs, ijsdikte, saharazand`,
   },
   gear: {
-    umbrella: 'paraplu, plu, regenscherm',
+    umbrella: 'paraplu, (een|mijn) plu?, regenscherm',
     raincoat: 'regen(jas|jack|pak|broek|kleding|kledij|laarzen|cape|vest), poncho?, kaplaarzen, waterdicht?, k way',
     coat: 'jas?, jasje?, (winter|zomer|tussen)jas, jack?, mantel?, trui?, vest(|je)?, sweater?, hoodie?, fleece?, pull?, frak?, warm aankleden, warme (kleren|kleding)',
     gloves:
@@ -55,7 +56,7 @@ export const weatherWords: WeatherWords = {
     shorts:
       'korte (broek|mouwen)?, short?, sandalen?, slippers?, t(| )shirt?, (|zomer)jurk(|je)?, rokje?, rokjes(dag|weer), korte(| )broeken(| )weer',
     clothes:
-      'aan(trekken|doen)?, aan te (trekken|doen)?, trek ik?, wat moet ik aan, dragen?, draag?, kle(ren|ding|dij|den)?, kleed?, outfit?, broek?, inpakken?',
+      'aan(trekken|doen)?, aan te (trekken|doen)?, trek ik?, wat (moet|doe|zal|kan) ik (|… )aan, dragen?, draag?, kle(ren|ding|dij|den)?, kleed?, outfit?, broek?, inpakken?',
     sunscreen:
       'zonnebrand*, zonnebrandcrème, zonne(crème|melk|bescherming|hoed), (in|in te |)smeren?, verbrand(|en)?, spf',
     sunglasses: 'zonnebril?',
@@ -94,7 +95,7 @@ export const weatherWords: WeatherWords = {
   asks: {
     when: 'wanneer, hoe(| )laat, welk (uur|tijdstip|moment), welke tijd',
     whichDay: 'welke dag(|en), (beste|mooiste|slechtste) dag',
-    starts: 'begin(t|nen), op komst, onderweg, eraan, eindelijk, volgende keer',
+    starts: 'begin(t|nen), op komst, komt er, onderweg, eraan, eindelijk, volgende keer',
     stops: `stop(t|pen), ophoud(en|t), houdt, eindigt, voorbij, afnemen, neemt, liggen, tot (wanneer|hoe laat), hoe(| )lang, optrekken, wegtrekken, ${CLEARING}`,
     byHour: 'per uur, (|van )uur (tot|per|voor) uur, uurlijks, verloop',
     above: 'boven, bereik(t|en), <of (meer|hoger)',
@@ -108,10 +109,11 @@ export const weatherWords: WeatherWords = {
     less: 'minder, lager, zwakker, slechter',
     than: 'vergelijk(|en|ing), vergeleken, verschil, ten opzichte van, vs',
     suitable: `(kan|mag|moet|zal|zou) (ik|je|de), (kunnen|mogen|moeten|zullen) (we|wij|de), goed, goede, goeie, ok, oké, geschikt, veilig, verstandig, slim, genoeg, mogelijk,
-      lekker, lekker weer, mooi, prima, perfect, te doen, de moeite, aan te raden, *weer`,
+      lekker, lekker weer, mooi, prima, perfect, te doen, te zien, beter, de moeite, aan te raden, *weer`,
     outside: 'buiten, buitenshuis, buitenlucht',
     why: 'waarom, waarom niet, hoezo, hoe komt dat, weet je (het|dat) zeker',
-    followUp: 'hoe (zit|staat) het (met|in), wat (met|dacht je van), en (in|voor|op)',
+    followUp:
+      'hoe ziet (|het |de )… (eruit|uit), hoe (zit|staat) het (met|in), wat (met|dacht je van), en (in|voor|op)',
   },
   units: {
     metric: 'metrisch, graden c',
