@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildServiceWorker } from '../scripts/build-service-worker';
 import { openApp } from './support/app';
+import { ask } from './support/chat';
 import { test as base, expect, WEB_ROOT } from './support/fixtures';
 
 /** Serves a copy of the build, so that a flow can release over it. */
@@ -51,6 +52,8 @@ test('the installed app opens offline on the saved forecast, and on any other sc
   await expect(page.getByTestId('week')).toBeVisible();
   await page.goto('/settings');
   await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+  await page.goto('/chat');
+  await expect(await ask(page, '¿Lloverá mañana?')).toContainText('conexión');
   expect(context.serviceWorkers().map((worker) => new URL(worker.url()).search)).toEqual(['?lang=es']);
 });
 

@@ -53,6 +53,9 @@ test('in Arabic the week runs from the right, each point under its figure, and a
   await openApp(page, { lang: 'ar' });
   const points = page.getByTestId('week-lines').locator('circle');
   await expect(points).toHaveCount(14);
+  const highs = page.getByTestId('week-lines').locator('path[fill="none"]').first();
+  const passesThrough = (line, { x, y }) =>
+    line.isPointInStroke(new DOMPoint(x, y).matrixTransform(line.getScreenCTM().inverse()));
 
   for (const day of [0, 3, 6]) {
     const figure = await centreOf(
@@ -63,6 +66,7 @@ test('in Arabic the week runs from the right, each point under its figure, and a
     const point = await centreOf(points.nth(6 - day));
     expect(point.x).toBeCloseTo(figure.x, 0);
     expect(point.y - figure.y).toBeCloseTo(16, 0);
+    expect(await highs.evaluate(passesThrough, point)).toBe(true);
   }
 
   await daysOn(page).nth(1).tap();

@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
+import { LANGS } from '@weather/core';
 import { build } from 'esbuild';
 import { MOBILE } from './run';
 
 const NOT_FOR_THE_PAGE = /\.map$|^(metadata\.json|service-worker\.js)$/;
 const HASH_IN_NAME = /[0-9a-f]{32}/;
-const LANGUAGE_FOLDER = /packages\/languages\/src\/([^/]+)\//;
+const LANGUAGE_FOLDER = new RegExp(`packages/languages/src/(${LANGS.join('|')})/`);
 
 /** The language of a script that holds none of the app's code and one language's data. */
 async function languageOf(script: string): Promise<string | undefined> {

@@ -1,13 +1,19 @@
-import type { PropsWithChildren } from 'react';
-import { Toaster } from 'sonner';
+import { type ComponentType, type PropsWithChildren, useEffect, useState } from 'react';
+import type { ToasterProps } from 'sonner';
+import { awaitToaster } from './sonner.web';
 import { useFont } from './text-scale';
 import { radius, space, TOUCH_SIZE, useTheme } from './theme';
+import { TOAST_TOP } from './toast';
 import { useDirection } from './ui-context';
 
 export function PlatformRoot({ children }: PropsWithChildren) {
   const { fontFamily, fontSize } = useFont('body');
   const { colors } = useTheme();
   const direction = useDirection();
+  const [Toaster, setToaster] = useState<ComponentType<ToasterProps>>();
+  useEffect(() => awaitToaster((loaded) => setToaster(() => loaded)), []);
+
+  const offset = { top: TOAST_TOP };
   const toastOptions = {
     style: {
       // sonner misplaces a right-to-left toaster on narrow screens, so only the toasts are turned.
@@ -30,7 +36,16 @@ export function PlatformRoot({ children }: PropsWithChildren) {
   return (
     <>
       {children}
-      <Toaster position="top-center" theme="system" dir="ltr" toastOptions={toastOptions} />
+      {Toaster && (
+        <Toaster
+          position="top-center"
+          offset={offset}
+          mobileOffset={offset}
+          theme="system"
+          dir="ltr"
+          toastOptions={toastOptions}
+        />
+      )}
     </>
   );
 }

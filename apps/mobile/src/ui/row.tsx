@@ -5,6 +5,7 @@ import { Icon, type IconType } from './icon';
 import { Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-layout';
 
 interface ContentProps {
   title: string;
@@ -25,9 +26,11 @@ interface Props extends ContentProps {
 
 /** The layout that every kind of row shares. Children go at its end. */
 export function RowContent({ title, subtitle, value, icon, danger, lang, children }: PropsWithChildren<ContentProps>) {
+  // A long word needs the icon's room.
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.content}>
-      {icon && <Icon icon={icon} color={danger ? 'danger' : 'link'} />}
+      {icon && !hasLargeText && <Icon icon={icon} color={danger ? 'danger' : 'link'} />}
       <View style={styles.texts}>
         <View style={styles.shrinking}>
           <Text color={danger ? 'danger' : 'text'} lang={lang}>

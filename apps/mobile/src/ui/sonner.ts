@@ -1,1 +1,3 @@
-export { toast as sonner } from 'sonner-native';
+import { toast } from 'sonner-native';
+
+export const withSonner = (show: (sonner: typeof toast) => unknown): void => void show(toast);

@@ -18,6 +18,7 @@ import { Section } from '../../ui/section';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-layout';
 
 const SEGMENT_WIDTH = 84;
 const EXAMPLE_TIME = [14, 30] as const;
@@ -33,10 +34,11 @@ function MeasureRow<Name extends keyof Measures>({ name, icon, values, labelOf }
   const dispatch = useAppDispatch();
   const title = usePhrases().settings.measures[name];
   const { measures } = useFormatter();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       <View style={styles.title}>
-        <Icon icon={icon} color="link" />
+        {!hasLargeText && <Icon icon={icon} color="link" />}
         <Text style={styles.shrinking}>{title}</Text>
       </View>
       <View style={[styles.control, { flexBasis: values.length * SEGMENT_WIDTH }]}>

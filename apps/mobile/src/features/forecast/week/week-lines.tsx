@@ -2,7 +2,7 @@ import { spellsOf } from '@weather/core';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { DirectedView } from '../../../ui/directed-view';
 import { useTheme } from '../../../ui/theme';
 import { useDirection } from '../../../ui/ui-context';
@@ -18,8 +18,7 @@ interface Column {
 }
 
 /** The area between the two lines, broken where a day lacks a figure. */
-function bandBetween(columns: readonly Column[], spacing: number): string {
-  const placed = columns.map((column, index) => ({ ...column, x: (index + 0.5) * spacing }));
+function bandBetween(placed: readonly (Column & { x: number })[]): string {
   return spellsOf(placed, ({ highY, lowY }) => highY !== null && lowY !== null)
     .map((run) => {
       const highs = run.map(({ x, highY }) => ({ x, y: highY ?? 0 }));
@@ -45,7 +44,11 @@ export const WeekLines = memo(function WeekLines({ columns, top, width, height }
   const gradientId = useId();
   const fromLeft = useDirection() === 'rtl' ? [...columns].reverse() : columns;
   const spacing = width / columns.length;
+  const placed = fromLeft.map((column, index) => ({ ...column, x: (index + 0.5) * spacing }));
   const pointAt = (y: number | null) => ({ value: y === null ? undefined : height - y });
+  // The library's own dots carry touch handlers, which React reports as errors on the web.
+  const dotsAt = (line: keyof Column, fill: string) =>
+    placed.map(({ x, [line]: y }) => y !== null && <Circle key={x} cx={x} cy={y} r={LINE_WIDTH + 1} fill={fill} />);
   return (
     <DirectedView testID="week-lines" aria-hidden direction="ltr" style={[styles.lines, { top, height }]}>
       <Svg width={width} height={height}>
@@ -55,7 +58,9 @@ export const WeekLines = memo(function WeekLines({ columns, top, width, height }
             <Stop offset={1} stopColor={colors.low} />
           </LinearGradient>
         </Defs>
-        <Path d={bandBetween(fromLeft, spacing)} fill={`url(#${gradientId})`} opacity={BAND_OPACITY} />
+        <Path d={bandBetween(placed)} fill={`url(#${gradientId})`} opacity={BAND_OPACITY} />
+        {dotsAt('highY', colors.high)}
+        {dotsAt('lowY', colors.low)}
       </Svg>
       <View style={styles.chart}>
         <LineChart
@@ -63,9 +68,7 @@ export const WeekLines = memo(function WeekLines({ columns, top, width, height }
           data2={fromLeft.map(({ lowY }) => pointAt(lowY))}
           color1={colors.high}
           color2={colors.low}
-          dataPointsColor1={colors.high}
-          dataPointsColor2={colors.low}
-          dataPointsRadius={LINE_WIDTH + 1}
+          hideDataPoints
           thickness={LINE_WIDTH}
           curved
           curveType={CurveType.QUADRATIC}
