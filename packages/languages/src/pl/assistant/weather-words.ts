@@ -41,7 +41,7 @@ export const weatherWords: WeatherWords = {
     daylight: 'długoś(ć|ci) dnia, (ile trwa|ile potrwa|jak długi jest|jak długo trwa) dzień, (dzień|noc) polarn(y|a)',
     air: '(jakoś(ć|ci|cią)|stan|czystość|zanieczyszczeni(e|a)) powietrza, powietrz*?, smog*, zanieczyszcz*?, pył(|y|ów) zawieszon*, ozon?',
     pollen: 'pyłk*, pyleni*, pyl(i|ą), alergi*?, alergen*?, katar sienny',
-    warnings: `ostrzeże*?, alert*?, (ostrzeże(nie|nia|ń)|alert(|y|ów)) (pogodow*|meteo*|imgw|rcb|burzow*), imgw?, huragan*?, tornad*?, orkan*?, trąb(a|y|ę) powietrzn*, tajfun*?, cyklon*?, pow(ódź|odzi|odzie|odzią)?, podtopieni*?`,
+    warnings: `ostrzeże*?, alert(y|ów)?, (ostrzeże(nie|nia|ń)|alert(|y|ów)) (pogodow*|meteo*|imgw|rcb|burzow*), imgw?, huragan*?, tornad*?, orkan*?, trąb(a|y|ę) powietrzn*, tajfun*?, cyklon*?, pow(ódź|odzi|odzie|odzią)?, podtopieni*?`,
     beaufort: 'beaufort*, bofort*, w skali (beauforta|boforta), stopni(|e) (|w skali )beauforta',
     lacking: `ciśnieni*?, ciśnieni(e|a) atmosferyczn*, barometr*, biomet*, przypływ*?, odpływ*?, radar*?, (radar|map(a|ę)) (opadów|burz|burzow*|pogod*), punkt rosy, widocznoś*?, widzialnoś*?, fal(e|)?,
       faz(a|ę|y|ie) księżyca, pełni(a|ę)(| księżyca)?, zorz(a|ę|e|y)(| polarn*)?, tęcz(a|ę)?, lawin*?, temperatur(a|ę) (wody|morza|bałtyku), wod(a|y) w (morzu|jeziorze|bałtyku),
@@ -57,7 +57,7 @@ export const weatherWords: WeatherWords = {
     shorts:
       'szort*?, (krótkie|krótkich) (spoden*|spodni*)?, spodenk*?, sandał*?, klapk*?, koszulk*?, t(| )shirt*?, sukienk*?, spódnic*?, krótki(|m) rękaw*?',
     clothes:
-      'ubra(ć|nie|nia|ń)?, ubiera*?, ubi(ór|orę)?, (za|w)łożyć?, zakładać?, nosić?, ciuch*?, str(ój|oju)?, spodni*?, dżins*?, but(y|ów)?, adidas*?, spakować?',
+      'ubra(ć|nie|nia|ń)?, ubiera*?, ubi(ór|orę)?, (za|w)łożyć?, zakładać?, nosić?, ciuch*?, odzież(|y)?, str(ój|oju)?, spodni*?, dżins*?, but(y|ów)?, adidas*?, spakować?',
     sunscreen: `(krem|kremu|kremem|balsam|olejek|olejku|mleczk(o|a)) (z filtrem|do opalania|przeciwsłoneczn*|na słońce|od słońca|uv), filtr(|a|u|em)?, spf, kapelusz*?, (spalę|spiekę|poparzę) się?, się (spalę|spiekę)?`,
     sunglasses: 'okular(y|ów|ach) (przeciwsłoneczn|słoneczn)*, okulary?',
     watering: 'podl(ać|ewać|ewanie|ewania)(| ogród| ogródek| trawnik| kwiaty| rośliny)?, zraszacz*?',

@@ -15,10 +15,10 @@ export const weatherWords: WeatherWords = {
   topics: {
     weather: `hava, hava(| )durumu, hava (durum|tahmin|rapor|şart|koşul)*, hava(| durumu) haberleri, meteoroloji*, tahmin?, iklim?, (güzel|nasıl) olacak?, ${BEST_DAY}?`,
     temperature: 'sıcaklı(k|ğ)?, hava sıcaklı(ğı|kları), derece?, kaç derece?, ısı?, termometre?',
-    high: '(en yüksek|maksimum|azami) (|hava )sıcaklı(k|ğı), en yüksek kaç?, en yüksek ve?, maksimum?, en (fazla|çok) kaç derece',
-    low: '(en düşük|minimum|asgari) (|hava )sıcaklı(k|ğı), en düşük kaç?, en düşük ve?, minimum?, en az kaç derece, kaç dereceye (düş|in)*',
+    high: '(en yüksek|maksimum|azami) (|hava )sıcaklı(k|ğı), en yüksek kaç?, en yükseği?, en yüksek ve?, maksimum?, en (fazla|çok) kaç derece',
+    low: '(en düşük|minimum|asgari) (|hava )sıcaklı(k|ğı), en düşük kaç?, en düşüğü?, en düşük ve?, minimum?, en az kaç derece, kaç dereceye (düş|in)*',
     feelsLike: 'hissedilen, hissedil*?, hissettir*?',
-    hot: `sıcak?, sıcağ?, sıcak (mı|olacak), sıcaklar, ılık?, ılıman?, kavurucu?, sıcak (|hava )dalgası, ${WARMING}?`,
+    hot: `sıcak?, sıcağ?, sıcak (mı|olacak), sıcaklar, ılık?, ılıman?, kavurucu?, terle(r|yecek)?, sıcak (|hava )dalgası, ${WARMING}?`,
     cold: `soğu(k|ğ)?, soğuk (mu|olacak), soğuklar, serin?, üşü(r|yecek|yeceğ|t|yor)*?, buz gibi?, dondurucu?, ${COOLING}`,
     rain: `yağmur, yağmurlu, yamur, yağış, yağışlı, ${FALLS}, sağanak, sağanağ, sağnak, çise*, ahmak ıslatan, ıslan*?, ıslak?`,
     dry: 'kuru?, kurak?, yağışsız, yağmursuz',
@@ -34,7 +34,7 @@ export const weatherWords: WeatherWords = {
     cloud: `bulutlu, bulut?, bulutluluk, hava kapalı, kapalı (olacak|mı olacak)?, kasvetli?, ${CLEARING}`,
     wind: 'rüzgâr, rüzgârlı, esinti, es(iyor|ecek)?, lodos, poyraz, karayel, meltem?, imbat',
     gusts: 'hamle?, rüzgâr hamle*, ani rüzgâr',
-    calm: 'rüzgârsız, sakin?, durgun?',
+    calm: 'rüzgârsız, hava sakin, hava durgun',
     humidity: 'nem, nemli, nem oran*, rutubet?, bunaltıcı?, boğucu?, yapış yapış?',
     uv: 'ultraviyole, mor(| )ötesi, güneş (ışın|yak)*',
     sunrise:
@@ -53,7 +53,7 @@ export const weatherWords: WeatherWords = {
     umbrella: 'şemsiye, şemşiye',
     raincoat: 'yağmurlu(k|ğu|ğa), yağmur (çizme|bot|ceket|mont)*, su geçirmez?, galoş?, lastik çizme',
     coat: 'mont?, ceket?, palto?, kaban?, kaza(k|ğ)?, hırka?, polar?, sweat*?, pardösü?, trençkot?, rüzgârlık, (kalın|sıkı) giyin*',
-    gloves: 'eldiven?, bere?, atkı?, kaşkol?, bot?, çizme?, içlik?, termal?, kar (bot|ayakkabı)*',
+    gloves: 'eldiven?, şapka?, bere?, atkı?, kaşkol?, bot?, çizme?, içlik?, termal?, kar (bot|ayakkabı)*',
     shorts: 'şort?, sandalet?, tişört?, t(| )shirt?, kısa kol(|lu)?, terlik?, etek?, elbise?',
     clothes:
       'giy(|in)(meli|mem|mek|eyim|sem|sek|sin|elim|ebilir|ilir|ecek|eceğ|er)*?, giydir*?, giysi?, kıyafet?, pantolon?, ayakkabı?, uzun kol(|lu)?, eşofman?, (valize|bavula) ne?',
@@ -65,7 +65,7 @@ export const weatherWords: WeatherWords = {
   },
   activities: {
     outdoors:
-      'dışarı(|ya) çık(mak|maya|sam|ayım|alım), dışarıda (otur|oyna|vakit)*, açık hava*, parka, hayvanat bahçesi, gezmek, gezmeye, fotoğraf çekimi',
+      'dışarı(|ya) çık(mak|maya|sam|ayım|alım), dışarıda (otur|oyna|vakit)*, açık hava*, hayvanat bahçesi, gezmek, gezmeye, fotoğraf çekimi',
     walking: `yürüyüş, yürü(mek|meye|sem|yerek), yürü${CAN}, köpe(ği|ğimi|k) gezdir*, gezinti`,
     running: `koşu, koş(mak|maya|sam|ayım), koş${CAN}, maraton`,
     cycling: 'bisiklet, pedal, scooter, paten',
@@ -114,7 +114,7 @@ export const weatherWords: WeatherWords = {
   },
   units: {
     metric: 'santigra(t|d), selsiyus',
-    imperial: 'fahren(hayt|heit), fahrenayt',
+    imperial: 'fahren(hayt|heit), fahrenayt, f derece',
     kmh: 'km (sa|s|saat), kilometre(| saat)',
     mph: 'mil',
     ms: 'm sn, metre (|bölü )saniye',
