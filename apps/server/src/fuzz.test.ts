@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { EXAMPLES } from '../test/fuzz/examples';
 import { requestsFor } from '../test/fuzz/requests';
+import { newNetwork, TEST_NETWORKS } from '../test/networks';
 import { createGuest, signIn } from '../test/sign-in';
 import { startTestApp } from '../test/test-app';
 
@@ -12,15 +13,11 @@ const RUNS = Number(process.env.FUZZ_RUNS ?? 50);
 const SHARE_WITHOUT_INPUT = 0.2;
 
 let app;
-let callers = 0;
 
 beforeAll(async () => {
-  app = await startTestApp({ time: '2027-05-10T08:20:00Z', env: { TRUST_PROXY: 'fd00::/8' } });
+  app = await startTestApp({ time: '2027-05-10T08:20:00Z', env: { TRUST_PROXY: TEST_NETWORKS } });
 });
 afterAll(() => app.close());
-
-/** Each request comes from a network of its own, so that no limit hides the code behind it. */
-const nextNetwork = () => `fd00:0:${(++callers >> 16).toString(16)}:${(callers & 0xffff).toString(16)}::1`;
 
 function expectInContract(route, response) {
   expect(response.statusCode, app.logged.at(-1)).not.toBe(500);
@@ -35,7 +32,7 @@ test.each(Object.entries(routes))('%s answers any request within its contract', 
   const tokens = fc.constantFrom(account.token, account.token, account.token, guest.token, undefined);
 
   const answersInContract = fc.asyncProperty(requests, tokens, async ({ url, ...request }, token) =>
-    expectInContract(route, await app.request(route.method, url, { ...request, token, remoteAddress: nextNetwork() })),
+    expectInContract(route, await app.request(route.method, url, { ...request, token, remoteAddress: newNetwork() })),
   );
   const hasInput = route.params || route.query || route.body;
   await fc.assert(answersInContract, { numRuns: Math.ceil(hasInput ? RUNS : RUNS * SHARE_WITHOUT_INPUT) });

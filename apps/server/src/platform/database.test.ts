@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createStandIns } from '../../dev/stand-ins';
 import { createTestDatabase } from '../../test/database';
-import { startDatabaseRelay } from '../../test/database-relay';
+import { startDatabaseRelay } from '../../test/relay';
 import { outcomeOf } from '../../test/sign-in';
 import { startTestApp } from '../../test/test-app';
 import { buildApp } from '../app';

@@ -24,13 +24,14 @@ export function admitRequests(server: FastifyInstance, addressLimitPerMinute: nu
   const addresses = createLimiter({ uses: addressLimitPerMinute, windowMs: MINUTE, now });
   const line = createWaitingLine();
 
+  server.server.on('connection', line.noteConnection);
   server.decorateRequest('network', '');
   server.addHook('onRequest', (request, reply, proceed) => {
     if (isProbe(request.url)) return proceed();
     request.network = networkOf(request.ip ?? '');
     const waitSeconds = addresses.spend(request.network);
-    if (waitSeconds > 0) sendError(reply.header('retry-after', waitSeconds), TOO_OFTEN);
-    else if (line.isFull()) sendError(reply, OVERLOADED);
-    else line.join(() => request.socket.destroyed || proceed());
+    if (waitSeconds > 0) return void sendError(reply.header('retry-after', waitSeconds), TOO_OFTEN);
+    if (line.isFull()) return void sendError(reply, OVERLOADED);
+    line.join((isInTime) => (isInTime && !request.socket.destroyed ? proceed() : sendError(reply, OVERLOADED)));
   });
 }
