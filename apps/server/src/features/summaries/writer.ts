@@ -25,7 +25,7 @@ export interface Subject {
 export type Summary = DailySummary & Subject & { credit: Credit | null };
 
 const FORECAST_WAIT_MS = 15_000;
-const MOST_REMEMBERED = { places: 500, texts: 2000 };
+const MOST_REMEMBERED = { places: 100, texts: 2000 };
 
 export function subjectOf(
   row: Pick<ScheduleRow, 'place_id' | 'lang' | 'units' | 'wind_unit' | 'clock'>,
