@@ -1,9 +1,8 @@
 import { userInfo } from 'node:os';
 import { MINUTE } from '@weather/core';
-import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from './log';
-import { migrations } from './migrations';
 import { StartupError } from './startup';
 import type { Tables } from './tables';
 
@@ -55,13 +54,6 @@ export function explainConnectFailure(error: unknown, url: string): StartupError
       ? `${server} said: ${message}. Set DATABASE_URL to a role and database that it accepts.`
       : `${server} does not answer (${code ?? message}). Start it, or set DATABASE_URL to where it runs.`,
   );
-}
-
-/** Safe to run from several servers at once: Kysely holds a lock while it works. */
-export async function migrate(db: Database): Promise<void> {
-  const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
 }
 
 // Classes 08 (connection), 53 (out of resources) and 57 (shut down, overdue); a standby; an overdue transaction.

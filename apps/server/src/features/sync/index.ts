@@ -11,15 +11,16 @@ const REMOVAL_KEPT_MS = 90 * DAY;
 
 export function createSync({ api, db, now }: Platform) {
   api.handle(routes.sync, async ({ caller: { userId }, body }) => {
-    if (body.settings || body.places.length > 0) {
-      await db.transaction().execute(async (transaction) => {
-        await lockAccount(transaction, userId);
-        if (body.settings) await mergeSettings(transaction, userId, body.settings, now());
-        if (body.places.length > 0) await mergePlaces(transaction, userId, body.places, now());
-      });
+    if (!body.settings && body.places.length === 0) {
+      const [settings, places] = await Promise.all([readSettings(db, userId), readPlaces(db, userId)]);
+      return { settings, places };
     }
-    const [settings, places] = await Promise.all([readSettings(db, userId), readPlaces(db, userId)]);
-    return { settings, places };
+    return db.transaction().execute(async (transaction) => {
+      await lockAccount(transaction, userId);
+      if (body.settings) await mergeSettings(transaction, userId, body.settings, now());
+      const places = await mergePlaces(transaction, userId, body.places, now());
+      return { settings: await readSettings(transaction, userId), places };
+    });
   });
 
   async function forgetRemovals() {

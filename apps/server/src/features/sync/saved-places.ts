@@ -1,23 +1,34 @@
 import { MAX_PLACE_RECORDS, type PlaceRecord, winningEdit } from '@weather/core';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 
-/** In the list's order, removals included. */
+const inListOrder = (records: PlaceRecord[]) =>
+  records.toSorted((a, b) => a.rank - b.rank || (a.placeId < b.placeId ? -1 : 1));
+
+/** Removals included. PostgreSQL writes the JSON, since the driver takes far longer over rows and their dates. */
 export async function readPlaces(db: Database, userId: string): Promise<PlaceRecord[]> {
-  const rows = await db
-    .selectFrom('saved_places')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .orderBy('rank')
-    .orderBy('place_id')
-    .execute();
-  return rows.map(({ place_id, rank, removed, updated_at }) => ({
-    placeId: place_id,
-    rank,
-    removed,
-    updatedAt: updated_at.toISOString(),
-  }));
+  const { rows } = await sql<{ records: PlaceRecord[] | null }>`
+    select json_agg(record) as records from (
+      select place_id as "placeId", rank, removed,
+        to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
+      from saved_places where user_id = ${userId}
+    ) record
+  `.execute(db);
+  return inListOrder(rows[0]?.records ?? []);
 }
+
+const writePlaces = (db: Database, userId: string, records: PlaceRecord[]) =>
+  sql`
+    insert into saved_places (user_id, place_id, rank, removed, updated_at)
+    select ${userId}, * from json_to_recordset(${JSON.stringify(records)})
+      as record ("placeId" text, rank float8, removed boolean, "updatedAt" timestamptz)
+    on conflict (user_id, place_id)
+    do update set rank = excluded.rank, removed = excluded.removed, updated_at = excluded.updated_at
+  `.execute(db);
+
+const deletePlaces = (db: Database, userId: string, placeIds: string[]) =>
+  db.deleteFrom('saved_places').where('user_id', '=', userId).where('place_id', 'in', placeIds).execute();
 
 /** The oldest removals make room. A saved place is never dropped. */
 function withinLimit(records: PlaceRecord[]): PlaceRecord[] {
@@ -29,19 +40,20 @@ function withinLimit(records: PlaceRecord[]): PlaceRecord[] {
   return [...saved, ...removals].slice(0, MAX_PLACE_RECORDS);
 }
 
+/** Gives the records that now stand. */
 export async function mergePlaces(transaction: Database, userId: string, edits: PlaceRecord[], time: number) {
-  const standing = new Map((await readPlaces(transaction, userId)).map((record) => [record.placeId, record]));
+  const before = new Map((await readPlaces(transaction, userId)).map((record) => [record.placeId, record]));
+  const merged = new Map(before);
   for (const edit of edits) {
-    const winner = winningEdit(standing.get(edit.placeId), edit, time);
-    if (winner) standing.set(edit.placeId, winner);
+    const winner = winningEdit(merged.get(edit.placeId), edit, time);
+    if (winner) merged.set(edit.placeId, winner);
   }
-  const rows = withinLimit([...standing.values()]).map(({ placeId, rank, removed, updatedAt }) => ({
-    user_id: userId,
-    place_id: placeId,
-    rank,
-    removed,
-    updated_at: new Date(updatedAt),
-  }));
-  await transaction.deleteFrom('saved_places').where('user_id', '=', userId).execute();
-  await transaction.insertInto('saved_places').values(rows).execute();
+
+  const kept = withinLimit([...merged.values()]);
+  const keptIds = new Set(kept.map(({ placeId }) => placeId));
+  const droppedIds = [...before.keys()].filter((placeId) => !keptIds.has(placeId));
+  const changed = kept.filter((record) => record !== before.get(record.placeId));
+  if (droppedIds.length > 0) await deletePlaces(transaction, userId, droppedIds);
+  if (changed.length > 0) await writePlaces(transaction, userId, changed);
+  return inListOrder(kept);
 }
