@@ -55,7 +55,7 @@ export const forecastSentences: ForecastSentences = {
       ? `${asFor(when)}${FALLS[what]}の可能性は低いでしょう（降水確率${chance}）。`
       : `${asFor(when)}${FALLS[what]}の予報はありません。`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when && `${when}では、`}${maybe`${likely}は${FALLS[what]}になりそうです。`}${maybe`${possible}${likely ? 'も' : 'は'}${FALLS[what]}の可能性があります。`}`,
+    `${when && `${when}の予報では、`}${maybe`${likely}は${FALLS[what]}になりそうです。`}${maybe`${possible}${likely ? 'も' : 'は'}${FALLS[what]}の可能性があります。`}`,
   fallNow: ({ what, isFalling }) => `現在、${FALLS[what]}${isFalling ? 'が降っています' : 'は降っていません'}。`,
   amount: ({ what, when, amount }) => `${of(when)}${AMOUNTS[what]}は約${amount}の見込みです。`,
   starts: ({ what, isLikely, when, stops }) =>
@@ -94,6 +94,6 @@ export const forecastSentences: ForecastSentences = {
   conversion: ({ from, to }) => `${from}は${to}です。`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer}から${kind}が出ています（${starts ?? '現在'}から${maybe`${ends}まで`}）。`,
-  noWarnings: ({ when }) => `今のところ、${of(when)}警報・注意報は出ていません。`,
+  noWarnings: ({ when }) => `今のところ、${when && `${when}を対象とする`}警報・注意報は出ていません。`,
   hazard: ({ when, hazards }) => `予報では、${asFor(when)}${hazards}のおそれがあります（公式の警報ではありません）。`,
 };

@@ -43,7 +43,7 @@ export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `현재 날씨는 ${sky}, 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${when} ${maybe`날씨는 ${isDry ? '비 소식 없이 ' : ''}${sky}, `}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
+    `${when} ${maybe`날씨는 ${sky}, `}${isDry ? '비 소식은 없으며 ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
   days: ({ when, highs, low }) => `${when} 최고 기온은 ${highs}이고, 최저 기온은 ${low}까지 내려가겠습니다.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}로 ${FEELS[feel][isNow ? 'now' : 'ahead']}.`,
@@ -58,8 +58,13 @@ export const forecastSentences: ForecastSentences = {
     chance
       ? `${asFor(when)} ${FALLING[what]} 올 가능성이 낮습니다(강수확률 ${chance}).`
       : `${asFor(when)} ${FALLS[what]} 소식이 없습니다.`,
-  fallDays: ({ what, when, likely, possible }) =>
-    `${when} ${FALLS[what]} 소식이 있습니다.${maybe` ${likely && asFor(likely)} 올 가능성이 높습니다.`}${maybe` ${possible && asFor(possible)} 올 수도 있습니다.`}`,
+  fallDays: ({ what, when, likely, possible }) => {
+    const clauses = [
+      likely && `${asFor(likely)} ${FALLING[what]} 오겠`,
+      possible && `${asFor(possible)} ${FALLING[what]} 올 수 있`,
+    ];
+    return `${when && `${when} 예보를 보면 `}${clauses.filter(Boolean).join('고, ')}습니다.`;
+  },
   fallNow: ({ what, isFalling }) => `지금 ${FALLING[what]} ${isFalling ? '오고 있습니다' : '오지 않습니다'}.`,
   amount: ({ what, when, amount }) => `${when} 예상 ${AMOUNTS[what]}은 약 ${amount}입니다.`,
   starts: ({ what, isLikely, when, stops }) =>
@@ -98,6 +103,6 @@ export const forecastSentences: ForecastSentences = {
   conversion: ({ from, to }) => `${from}는 ${to}입니다.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer}에서 발표한 ${asSubject(kind)} ${maybe`${starts}부터 `}${maybe`${ends}까지 `}${starts ? '발효됩니다' : '발효 중입니다'}.`,
-  noWarnings: ({ when }) => `${asFor(when)} 발표된 기상 특보가 없습니다.`,
+  noWarnings: ({ when }) => `${at(when)} 적용되는 기상 특보는 발표되지 않았습니다.`,
   hazard: ({ when, hazards }) => `예보상 ${asFor(when)} ${asSubject(hazards)} 예상됩니다(공식 특보는 아닙니다).`,
 };

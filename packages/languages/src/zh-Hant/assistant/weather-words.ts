@@ -35,7 +35,7 @@ export const weatherWords: WeatherWords = {
     coat: '羽絨(|衣|外套)?, 發熱衣, (|大|風)褸?, 冷衫?, 帽t?, (加|著多件)衫',
     gloves: '毛帽?, 暖暖包, 頸巾?, 手襪?, 雪靴',
     shorts: '拖鞋?, 背心?, 吊嘎?',
-    clothes: '衫?, 著(咩|乜)(|衫), 洋裝?, 長褲?, 衣著?, 服裝?',
+    clothes: '衫?, 著(咩|乜)(|衫), 洋裝?, 長褲?, 衣(著|物)?, 服裝?',
     sunscreen: '陽傘, 太陽油',
     watering: '淋花',
     windows: '閂窗',
