@@ -168,6 +168,7 @@ describe('places', () => {
     expect(placesOf('明日の東京の天気は', japanese)).toEqual(['東京']);
     expect(placesOf('서울에 비가 와', korean)).toEqual(['서울']);
     expect(placesOf('서울날씨', korean)).toEqual(['서울']);
+    expect(placesOf('내일서울날씨', korean)).toEqual(['서울']);
     expect(placesOf('dilli mein barish', hindi)).toEqual(['Dilli']);
   });
 

@@ -27,7 +27,6 @@ const isTimeOrPlace = (senses: Senses) =>
   senses.weekday ??
   senses.part ??
   senses.period ??
-  senses.timeUnit ??
   senses.digits ??
   senses.month ??
   senses.followUp ??
@@ -88,13 +87,18 @@ function asksWithoutTopic(
   if (doubt > 0) return false;
   if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
   if (subjects.length > 0 && (ask === 'best' || (hasTime && ask === 'more'))) return true;
-  if (tokens.some(({ senses }) => isStrong(senses.outside))) return true;
+  if (
+    tokens.some(
+      ({ senses: { outside, unit } }) => isStrong(outside) || unit?.name === 'metric' || unit?.name === 'imperial',
+    )
+  )
+    return true;
   const isPointed =
     whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));
   return (
     isPointed &&
     question.places.length <= 1 + Number(holds(tokens, 'and')) &&
-    tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses))
+    tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses) ?? (hasTime && senses.timeUnit))
   );
 }
 

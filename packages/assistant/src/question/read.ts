@@ -42,7 +42,9 @@ function isPlainlyOther(tokens: readonly Token[]): boolean {
 
 /** "Here" beside a town ("here in Leeds") is that town, unless the two are compared. */
 function withHere(places: Mention[], tokens: readonly Token[]): Mention[] {
-  const isOwnPlace = holds(tokens, 'here') && (places.length === 0 || holds(tokens, 'than') || holds(tokens, 'more'));
+  const isOwnPlace =
+    holds(tokens, 'here') &&
+    (places.length === 0 || (places.length === 1 && (holds(tokens, 'than') || holds(tokens, 'more'))));
   return isOwnPlace ? [...places, { kind: 'here' }] : places;
 }
 
@@ -72,7 +74,9 @@ function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: To
   const matter = matterOf(tokens, quantity);
   const whens = readTimes(rest, text.plain, vocabulary.language.lexicon).filter((when) => !isOutlook(matter, when));
   // "Will it get warmer this week?" has nothing to compare with but its own days.
-  const isWithinWeek = whens.length === 1 && whens[0]?.days?.kind === 'week' && whens[0].days.week === 0;
+  const days = whens.length === 1 ? whens[0]?.days : undefined;
+  const isWithinWeek =
+    days?.kind === 'week' ? days.week === 0 : days?.kind === 'ahead' && days.first === 0 && days.count > 1;
   const { subjects, ask, isReversed, byDay } = matter;
   return {
     subjects,

@@ -17,7 +17,10 @@ export function placesOf({ places, ask, whens }: Question, active: Place, finder
     return !place || (place.id === active.id && !active.near) ? active : place;
   };
   const addsActive = places.length === 0 || (ask === 'more' && places.length === 1 && whens.length === 0);
-  return [...new Set([...places.map(placeOf), ...(addsActive ? [active] : [])])];
+  const all = [...places.map(placeOf), ...(addsActive ? [active] : [])];
+  return all.filter(
+    (place, index) => all.findIndex(({ id, near }) => id === place.id && near === place.near) === index,
+  );
 }
 
 const mayStartNow = ({ days, clock, daysLater }: When) =>

@@ -16,6 +16,17 @@ const PART_HOURS: Record<DayPart, [from: number, to: number]> = {
   daytime: [6, 18],
 };
 
+/** An hour said with a part of the day is the one nearest to this: 午後10時 is 22:00, and "2 at night" is past midnight. */
+const CENTRE_HOURS: Record<DayPart, number> = {
+  earlyHours: 3,
+  morning: 6.9,
+  midday: 13,
+  afternoon: 17.9,
+  evening: 20,
+  night: 22.5,
+  daytime: 12.5,
+};
+
 export const minutesOfPart = (part: DayPart) => PART_HOURS[part].map((hour) => hour * 60) as [from: number, to: number];
 
 /** What a clock time may mean, in minutes from the start of its day, the likeliest first. */
@@ -28,10 +39,9 @@ export function readingsOf({ clock, part, until }: When): number[] {
   const known = half && { day: clock.minutes, am: onDial, pm: onDial + DIAL_MINUTES }[half];
   const near = part ?? (endsLaterOnDial ? until.part : undefined);
   if (near) {
-    const [from, to] = minutesOfPart(near);
     const readings =
       known === undefined ? [onDial, onDial + DIAL_MINUTES, onDial + DAY_MINUTES] : [known, known + DAY_MINUTES];
-    const distance = (minutes: number) => Math.abs(minutes - (from + to) / 2);
+    const distance = (minutes: number) => Math.abs(minutes - CENTRE_HOURS[near] * 60);
     return readings.sort((a, b) => distance(a) - distance(b)).slice(0, 1);
   }
   if (known !== undefined) return [known];

@@ -47,10 +47,11 @@ function knowsWordAt(text: PlainText, start: number, { phrases }: Vocabulary): b
   return isKnown;
 }
 
-/** Another language can explain more only if it knows a word that is not listed whole in this one. */
+/** Another language can explain more only if it knows a word that this one lacks, pieces together or doubts. */
 function mayExplainMore(rival: Vocabulary, text: PlainText, tokens: Token[]): boolean {
   const isLoose = (token: Token) =>
-    text.edges[token.start] && (isUnexplained(token) || (text.plain[token.end] ?? ' ') !== ' ');
+    text.edges[token.start] &&
+    (isUnexplained(token) || token.senses.subject?.weak || (text.plain[token.end] ?? ' ') !== ' ');
   return (
     tokens.length < FEWEST_TELLING_WORDS ||
     tokens.some((token) => isLoose(token) && knowsWordAt(text, token.start, rival))

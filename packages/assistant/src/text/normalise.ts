@@ -31,7 +31,7 @@ const isNumeric = (code: number) => code >= 45 && code <= 58;
 
 /** Kana and Han characters, which are written without spaces. */
 export const isUnspaced = (code: number) => code >= 0x3005 && code <= 0x9fff;
-const isHangul = (code: number) => code >= 0xac00 && code <= 0xd7af;
+export const isHangul = (code: number) => code >= 0xac00 && code <= 0xd7af;
 
 /** How much a character says, counted in letters of an alphabet. */
 export const weightOf = (code: number) => (isUnspaced(code) || isHangul(code) ? 2.5 : 1);

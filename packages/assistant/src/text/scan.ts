@@ -1,5 +1,5 @@
-import { isDigit, type PlainText, wordEnd } from './normalise';
-import { NO_SENSES, plainSense, type Senses, sensesOf } from './senses';
+import { isDigit, isHangul, type PlainText, wordEnd } from './normalise';
+import { NO_SENSES, namesTime, plainSense, type Senses, sensesOf } from './senses';
 import { isUnexplained, type Token } from './token';
 import type { Forms, Vocabulary } from './vocabulary';
 
@@ -10,6 +10,7 @@ const JOINT_COST = 0.5;
 /** Shorter words would turn up inside any long one. */
 const LEAST_COMPOUND_WEIGHT = 3;
 const LEAST_STEM_WEIGHT = 2;
+const LONGEST_UNKNOWN_START = 16;
 
 /** What the last token leaves room for: a new word, or within one, what may follow each kind of part. */
 const STATES = { newWord: 0, afterPrefix: 1, afterStem: 2, afterShortStem: 3 };
@@ -42,12 +43,15 @@ function tokensUpTo(last: Step | undefined): Token[] {
 /** Cuts the text into the tokens that explain the most of it, by keeping the best way to reach each position. */
 export function scan(text: PlainText, { phrases, hasTails, language }: Vocabulary): Scan {
   const { plain, edges } = text;
+  const { compounds } = language.lexicon;
   const best = new Array<Step | undefined>((plain.length + 1) * STATE_COUNT);
   let previous: Step = { start: 0, end: 0, senses: NO_SENSES, score: 0, previous: undefined };
   let start = 0;
   let state = STATES.newWord;
   best[0] = previous;
 
+  /** Korean is often typed without its spaces. */
+  const runsOn = () => compounds && isHangul(plain.charCodeAt(start));
   const slotAfter = (end: number, stateInWord: number) =>
     (plain[end] === ' ' ? end + 1 : end) * STATE_COUNT + (edges[end] ? STATES.newWord : stateInWord);
 
@@ -63,35 +67,37 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
     const opensWord = state <= STATES.afterPrefix;
     const isWholeWord = state === STATES.newWord && edges[end];
     if (stem && (isWholeWord || weight >= LEAST_STEM_WEIGHT)) {
-      const compounds = language.lexicon.compounds && (weight >= LEAST_COMPOUND_WEIGHT || isNumeral(stem));
-      if (opensWord || (compounds && state === STATES.afterStem))
-        reach(end, compounds ? STATES.afterStem : STATES.afterShortStem, stem, gain);
+      const joins = compounds && (weight >= LEAST_COMPOUND_WEIGHT || isNumeral(stem));
+      if (opensWord || (joins && state === STATES.afterStem))
+        reach(end, joins ? STATES.afterStem : STATES.afterShortStem, stem, gain);
     }
     if (prefix && opensWord && (isWholeWord || !edges[end] || isDigit(plain.charCodeAt(end))))
       reach(end, STATES.afterPrefix, prefix, gain);
     if (suffix && (isWholeWord || !opensWord)) reach(end, state, suffix, gain);
   }
 
-  function takeTail({ tail }: Forms, end: number, weight: number) {
-    if (tail) reach(end, STATES.afterShortStem, tail, weight - TOKEN_COST - JOINT_COST);
+  function takeTail({ tail, stem }: Forms, end: number, weight: number) {
+    const senses =
+      tail ??
+      (runsOn() && weight >= LEAST_COMPOUND_WEIGHT && stem && (stem.subject || namesTime(stem)) ? stem : undefined);
+    if (senses)
+      reach(end, compounds ? STATES.afterStem : STATES.afterShortStem, senses, weight - TOKEN_COST - JOINT_COST);
+  }
+
+  /** An unknown stretch, with a listed word behind it: "Grillwetter", 서울날씨. */
+  function takeUnknownStart(end: number) {
+    const [from, before] = [start, previous];
+    for (start += LEAST_STEM_WEIGHT; start < Math.min(end, from + LONGEST_UNKNOWN_START); start++) {
+      previous = { start: from, end: start, senses: NO_SENSES, score: before.score, previous: before };
+      phrases.match(text, start, takeTail);
+    }
   }
 
   function takeUnlistedWord() {
     const end = wordEnd(text, start);
     if (isDigit(plain.charCodeAt(start))) return reach(end, state, digitSenses(plain.slice(start, end)), 0);
     reach(end, state, NO_SENSES, 0);
-    const unknown = best[slotAfter(end, state)];
-    if (!hasTails || !unknown || !isUnexplained(unknown)) return;
-    for (start += LEAST_STEM_WEIGHT; start < end; start++) {
-      previous = {
-        start: unknown.start,
-        end: start,
-        senses: NO_SENSES,
-        score: unknown.score,
-        previous: unknown.previous,
-      };
-      phrases.match(text, start, takeTail);
-    }
+    if (hasTails && best[slotAfter(end, state)]?.senses === NO_SENSES) takeUnknownStart(end);
   }
 
   for (let slot = 0; slot < plain.length * STATE_COUNT; slot++) {
@@ -102,6 +108,7 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
     state = slot % STATE_COUNT;
     phrases.match(text, start, takePhrase);
     if (state === STATES.newWord) takeUnlistedWord();
+    else if (state === STATES.afterStem && runsOn()) takeUnknownStart(wordEnd(text, start));
   }
   const last = best[plain.length * STATE_COUNT];
   return { tokens: tokensUpTo(last), score: last?.score ?? 0 };

@@ -15,6 +15,7 @@ export interface Candidate {
 const CITY = 100_000;
 const LARGE_CITY = 500_000;
 const TOWN = 30_000;
+const SMALL_TOWN = 10_000;
 const SHORTEST_UNCUED_NAME = 4;
 
 export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Candidate {
@@ -34,7 +35,8 @@ function leastPopulationAmongKnownWords({ words, cue }: Candidate): number | und
   if (words.every(({ standing }) => standing === 'time')) return undefined;
   if (words.every(({ isCapitalised }) => isCapitalised) && (cue || isLong)) return 0;
   if (words.some(({ standing }) => standing === 'time')) return undefined;
-  if (words[0]?.isUnspaced) return words.every(({ standing }) => standing === 'minor') ? LARGE_CITY : undefined;
+  if (words[0]?.isUnspaced)
+    return words[0].startsToken && words.every(({ standing }) => standing === 'minor') ? LARGE_CITY : undefined;
   return cue === 'strong' || (cue && isLong) ? CITY : undefined;
 }
 
@@ -44,8 +46,9 @@ export function leastPopulation(candidate: Candidate): number | undefined {
   if (name.length < 2) return undefined;
   if (!words.some(isOpen)) return leastPopulationAmongKnownWords(candidate);
   if (cue === 'strong' || words[0]?.isCapitalised) return 0;
+  if (!words.some(isUnknown) && words.at(-1)?.cueAfter) return SMALL_TOWN;
   if (!words.some(isUnknown)) return cue ? CITY : LARGE_CITY;
-  if (cue) return name.length >= SHORTEST_UNCUED_NAME || words[0]?.isUnspaced ? 0 : TOWN;
+  if (cue) return name.length >= SHORTEST_UNCUED_NAME || words[0]?.isDense ? 0 : TOWN;
   if (!/^[a-z]/.test(name)) return name.length >= SHORTEST_UNCUED_NAME ? TOWN : CITY;
   if (words.length > 1) return 0;
   return name.length >= SHORTEST_UNCUED_NAME ? CITY : LARGE_CITY;
@@ -64,8 +67,8 @@ export function isCredible({ words, cue, name }: Candidate, least: number, { pop
 export const isWellKnown = ({ population }: PlaceMatch) => population >= CITY;
 export const isCity = (match: PlaceMatch) => match.kind === 'town' && isWellKnown(match);
 
-/** A region's many towns together do not outweigh one city of the same name. */
-const KIND_WEIGHTS = { town: 1, country: 1, region: 0.1 };
+/** An area's many towns together do not outweigh one city of the same name. */
+const KIND_WEIGHTS = { town: 1, country: 0.3, region: 0.1 };
 const ALIAS_WEIGHT = 0.02;
 
 export const prominenceOf = ({ kind, population, alias }: PlaceMatch) =>

@@ -31,7 +31,7 @@ function isWholeMessage({ start, words: run }: Candidate, words: Word[]): boolea
 
 function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[]): boolean {
   const [first] = run.words;
-  if (run.name.length < (first?.isUnspaced || (first?.isCapitalised && run.cue) ? 2 : 3)) return false;
+  if (run.name.length < (first?.isDense || (first?.isCapitalised && run.cue) ? 2 : 3)) return false;
   const neighbour = listed.find((place) => touches(place, run));
   // "Kenwood, California" is not Los Angeles, but "downtown Chicago" is Chicago.
   if (neighbour && first?.isUnspaced) return !neighbour.matches.some(isWellKnown);

@@ -1,5 +1,5 @@
 import type { Tokenised } from '../../text/detect';
-import { isUnspaced, wordEnd } from '../../text/normalise';
+import { isUnspaced, weightOf, wordEnd } from '../../text/normalise';
 import { isStrong, namesTime, type Sense } from '../../text/senses';
 import { isUnexplained, type Token } from '../../text/token';
 
@@ -15,6 +15,9 @@ export interface Word {
   end: number;
   standing: Standing;
   isUnspaced: boolean;
+  /** Two of its characters are enough for a name. */
+  isDense: boolean;
+  startsToken: boolean;
   /** It has a capital that its place in the sentence does not explain. */
   isCapitalised: boolean;
   cueBefore: Sense<'placeCue'> | undefined;
@@ -53,9 +56,10 @@ export function wordsOf(tokenised: Tokenised): Word[] {
   for (let start = 0; start < text.plain.length;) {
     while ((tokens[first] as Token).end <= start) first++;
     const head = tokens[first] as Token;
-    const end = isUnexplained(head) ? head.end : wordEnd(text, start);
+    const limit = isUnexplained(head) ? head.end : wordEnd(text, start);
     let last = first;
-    while ((tokens[last] as Token).end < end) last++;
+    while ((tokens[last] as Token).end < limit && !isUnexplained(tokens[last + 1] as Token)) last++;
+    const end = Math.min(limit, (tokens[last] as Token).end);
 
     const before = head.start === start ? tokens[first - 1]?.senses.placeCue : undefined;
     const after = tokens[last + 1]?.senses.placeCue;
@@ -64,6 +68,8 @@ export function wordsOf(tokenised: Tokenised): Word[] {
       end,
       standing: standingOf(tokens.slice(first, last + 1)),
       isUnspaced: isUnspaced(text.plain.charCodeAt(start)),
+      isDense: weightOf(text.plain.charCodeAt(start)) > 1,
+      startsToken: head.start === start,
       isCapitalised: isCapitalised(start),
       cueBefore: before?.leads ? before : undefined,
       cueAfter: after?.trails ? after : undefined,

@@ -1,6 +1,7 @@
 import type { WeatherWords } from '../../assistant/lexicon';
 
 const IT_IS = '(is it|it be|it get|itll be|it (going to|gonna) (be|get))';
+const NEED = '(need|bring|wear|take|pack) (|a |my |a light |a heavy |a warm |a winter )';
 const WARMER = 'warmer, hotter, milder';
 const COLDER = 'colder, cooler, chillier';
 const WARMING = '(warm|heat)(|ing) up';
@@ -12,7 +13,7 @@ export const weatherWords: WeatherWords = {
       (it|day) like?, (it|day) looking like?, (hows|how is) it (going to|gonna) be?, how will it be?, its pleasant?, it (going to|gonna) be like?, it be like?, it looking?, shaping up?, (hows|how is|how does) … (look|looking)?, what does … like?, like out(|side|doors),
       (nice|lovely|pleasant|bad|fine|beautiful|nasty|miserable) (out|outside|outdoors), (it|be|stay) (nice|pleasant|fine)?,
       (nice|lovely|pleasant|beautiful) day?, nicer?, nicest day?, (best|better|worst) day?`,
-    temperature: 'temperature?, temp?, degrees?, thermometer?, how many degrees?, mercury?',
+    temperature: 'temperature?, temp?, degrees?, thermometer?, how many degrees?, ',
     high: 'high?, (|the )max(|imum)?, (highest|peak|top) temp(|erature), how (hot|warm) (will it|does it|is it going to) get',
     low: 'low?, minimum?, (lowest|min) temp(|erature), how (cold|low) (will it|does it|is it going to) (get|go|drop)',
     feelsLike:
@@ -49,19 +50,20 @@ export const weatherWords: WeatherWords = {
       'daylight?, day length, length of (|the )day, hours of (|day)light, how long is the day, midnight sun, polar (night|day)',
     air: 'air quality, quality of (|the )air, air?, (|air )pollution, polluted, smog(|gy), smoky?, ozone?, particulate*',
     pollen: 'pollen, hay(| )fever, allerg(y|ies|en)?, ragweed',
-    warnings: `warning?, alert?, advisor(y|ies)?, (weather|storm|heat|flood|wind|snow|tornado) (warning|alert|advisory|advisories|watch),
+    warnings: `warning?, alerts?, (an|any) alert?, advisor(y|ies)?, (weather|storm|heat|flood|wind|snow|tornado) (warning|alert|advisory|advisories|watch),
       (severe|extreme|dangerous) weather, hurricane?, tornado(|es)?, typhoon?, cyclone?, flood(|ing)?`,
     beaufort: 'force?, wind force',
     lacking: `tide?, (|the )(high|low) tide, radar?, (rain|weather) (radar|map), satellite (image|picture|view)?, air pressure?, (atmospheric|barometric) pressure,
       pressure?, barometer, dew(| )point, visibility?, waves?, wave height, swell?, surf (report|forecast), moon(| )(phase|rise|set), (full|new) moon,
       (sea|water|ocean|lake) temp(|erature), (warm|cold) is the (sea|water|ocean|lake), snow depth, deep is the snow, aurora (borealis|forecast),
-      northern lights, rainbow?, record (high|low|heat), (normal|typical|usual|average) for, for (this|the) time of (|the )year, avalanche?, (sand|dust)(| )storm`,
+      northern lights, rainbow?, record (high|low|heat), (normal|typical|usual|average) for, for (this|the) time of (|the )year, avalanche?, (sand|dust)(| )storm, wildfire?, rip current, fire danger`,
   },
   gear: {
     umbrella: 'umbrella, brolly',
     raincoat:
       'rain(| )(coat|jacket|gear|boot|wear), waterproof?, wellies, wellingtons, galoshes, slicker?, poncho?, anorak',
-    coat: 'coat?, overcoat, jacket?, sweater?, jumper?, hoodie?, fleece?, parka, cardigan?, sweat(| )shirt?, layer?, warm clothes, (wrap|bundle) up?, windbreaker',
+    coat: `${NEED}(coat|jacket|sweater|jumper|hoodie), coat?, overcoat, jacket?, sweater?, jumper?, hoodie?, fleece?, parka,
+      cardigan?, sweat(| )shirt?, layers?, warm clothes, (wrap|bundle) up?, windbreaker`,
     gloves: 'glove?, mitten?, scarf?, beanie?, hat?, thermals, boots?, (snow|winter) (boot|shoe)',
     shorts: 'shorts?, sandal?, t(| )shirt?, short sleeve?, flip flop?, sundress, skirt?, tank top?',
     clothes:
