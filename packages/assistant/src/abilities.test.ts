@@ -250,6 +250,10 @@ describe('the language', () => {
     expect(langs).toEqual(['pt', 'es', 'es', 'pt']);
   });
 
+  test('is not changed by how a name is written', () => {
+    expect([langOf('weather in 東京', zh, japanese), langOf('播放 rain on me', zh)]).toEqual(['en', 'zh']);
+  });
+
   test('may have two scripts', () => {
     expect([langOf('kal barish hogi', hindi), langOf('कल बारिश होगी', hindi)]).toEqual(['hi', 'hi']);
   });

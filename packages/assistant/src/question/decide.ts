@@ -11,6 +11,8 @@ export type Standing = 'weather' | 'fragment' | 'courtesy' | 'other';
 
 /** More unexplained words than this around a word such as "snow" make it a story about something else. */
 const MOST_UNEXPLAINED = 2;
+/** Each time, place or second topic beside it excuses so many more. */
+const DOUBT_PER_SUPPORT = 4;
 const SHORT_REMARK_TOKENS = 3;
 
 /** Two characters without spaces make about one word. A doubtful name explains nothing. */
@@ -65,16 +67,21 @@ function evidenceIn(tokens: readonly Token[], plain: string, question: Question)
 }
 type Evidence = ReturnType<typeof evidenceIn>;
 
+/** The stronger the topic's word, the more doubt it bears. */
 function isAboutATopic({ subjects, hasTime, hasPlace, support, doubt, otherDomains }: Evidence): boolean {
   const topics = subjects.filter(({ name }) => !isActivity(name));
   const strong = topics.filter(isStrong);
+  if (strong.length === 0) return topics.length > 0 && otherDomains === 0 && doubt <= support;
+
+  const leansElsewhere = otherDomains > 0 && !hasTime;
   if (strong.some(({ name }) => name === 'weather'))
-    return hasTime || hasPlace || otherDomains === 0 || otherDomains + doubt < 2;
-  if (otherDomains > 0 && (strong.length === 0 || (!hasTime && strong.length <= otherDomains))) return false;
-  return (
-    topics.length > 0 && doubt <= (strong.length > 0 ? MOST_UNEXPLAINED * (1 + 2 * support) - otherDomains : support)
-  );
+    return !leansElsewhere || hasPlace || otherDomains + doubt < MOST_UNEXPLAINED;
+  if (leansElsewhere && strong.length <= otherDomains) return false;
+  return doubt + otherDomains <= MOST_UNEXPLAINED + support * DOUBT_PER_SUPPORT;
 }
+
+const needsNoTopic = ({ senses: { outside, unit } }: Token) =>
+  isStrong(outside) || unit?.name === 'metric' || unit?.name === 'imperial';
 
 /** "Can I cycle tomorrow?", "how is it outside?", "what about Friday?", "Rome tomorrow". */
 function asksWithoutTopic(
@@ -87,12 +94,7 @@ function asksWithoutTopic(
   if (doubt > 0) return false;
   if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
   if (subjects.length > 0 && (ask === 'best' || (hasTime && ask === 'more'))) return true;
-  if (
-    tokens.some(
-      ({ senses: { outside, unit } }) => isStrong(outside) || unit?.name === 'metric' || unit?.name === 'imperial',
-    )
-  )
-    return true;
+  if (tokens.some(needsNoTopic)) return true;
   const isPointed =
     whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));
   return (

@@ -1,80 +1,13 @@
-import { addDays, type Day, dateOf, HOUR, hourOf, type LocalDate, MINUTE, minuteOf } from '@weather/core';
-import { onDay, type TimeName } from '../facts/fact';
+import type { Day } from '@weather/core';
+import type { TimeName } from '../facts/fact';
 import { dayAhead, type When } from '../question/time/when';
-import { type Calendar, instantAt, localTimeAt } from './calendar';
+import type { Calendar } from './calendar';
 import { type DayRun, runOf } from './dates';
-import { DAY_MINUTES, endAfter, minutesOfPart, readingsOf } from './hours';
-import { daySpan, daysSpan, hoursSpan, nowSpan, pointSpan, type Span } from './span';
-
-const SOON_HOURS = 2;
-const LATER_HOURS_AT_LEAST = 4;
-/** "At 9", asked at 9:20, is still this morning. */
-const GRACE_MINUTES = 30;
-/** Until then, "tonight" is the night that is running. */
-const NIGHT_ENDS_HOUR = 5;
-
-function minutesNow(calendar: Calendar): number {
-  const time = localTimeAt(calendar, calendar.now);
-  return hourOf(time) * 60 + minuteOf(time);
-}
-
-function aheadSpan(calendar: Calendar, ahead: { from: number; to: number }): Span | undefined {
-  const { now, days } = calendar;
-  const end = instantAt(calendar, days.at(-1)?.date ?? calendar.today, DAY_MINUTES);
-  const asked = now + ahead.to * MINUTE;
-  if (ahead.from > 0) return asked < end ? pointSpan(calendar, asked) : undefined;
-  const count = Math.max(1, Math.min(Math.ceil(ahead.to / 60), Math.floor((end - now) / HOUR)));
-  const to = now + count * HOUR;
-  const dates = days.map(({ date }) => date).filter((date) => date <= dateOf(localTimeAt(calendar, to - 1)));
-  return { ...hoursSpan(calendar, now, to, { as: 'nextHours', count }, dates), isClipped: asked > end };
-}
-
-function momentSpan(calendar: Calendar, moment: When['moment']): Span | undefined {
-  if (moment === 'now') return nowSpan(calendar);
-  const hours = moment === 'soon' ? SOON_HOURS : LATER_HOURS_AT_LEAST;
-  const midnight = instantAt(calendar, calendar.today, DAY_MINUTES);
-  if (moment === 'soon' || midnight - calendar.now < hours * HOUR)
-    return aheadSpan(calendar, { from: 0, to: hours * 60 });
-  return hoursSpan(calendar, calendar.now, midnight, { as: 'restOfToday' }, [calendar.today]);
-}
-
-/** The hours that a time names on one date. `undefined` if they are over. */
-function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span | undefined {
-  const { part, clock, until, onwards } = when;
-  const elapsed = date === calendar.today ? minutesNow(calendar) : 0;
-  const [partStart, partEnd] = part ? minutesOfPart(part) : [elapsed, DAY_MINUTES];
-  const readings = readingsOf(when);
-  const isLive = (minutes: number) =>
-    until ? endAfter(minutes, until, false) > elapsed : minutes + GRACE_MINUTES >= elapsed;
-  const start = readings.find(isLive) ?? readings.at(-1) ?? partStart;
-  const from = instantAt(calendar, date, start);
-  if (clock && !until && !onwards) return isLive(start) ? pointSpan(calendar, from) : undefined;
-
-  const end = until
-    ? endAfter(start, until, !part && !clock)
-    : Math.max(partEnd, onwards && !clock ? DAY_MINUTES : 0, start + 60);
-  const to = instantAt(calendar, date, end);
-  if (to <= calendar.now) return undefined;
-  const between: TimeName = {
-    as: 'between',
-    from: localTimeAt(calendar, Math.max(from, calendar.now)),
-    to: localTimeAt(calendar, to),
-  };
-  const isJustPart = part && start === partStart && end === partEnd;
-  return hoursSpan(calendar, from, to, isJustPart ? { as: 'part', date, part } : onDay(dateOf(between.from), between), [
-    date,
-  ]);
-}
+import { DAY_MINUTES, endAfter, readingsOf } from './hours';
+import { daySpan, daysSpan, type Span } from './span';
+import { aheadSpan, hoursOn, momentSpan, runningNight } from './within-a-day';
 
 const namesHours = (when: When | undefined) => (when?.part ?? when?.clock) !== undefined;
-
-/** In the small hours, the night that is meant began yesterday. */
-function runningNight(calendar: Calendar, when: When): Span | undefined {
-  if (when.part !== 'night' || when.clock || when.until || minutesNow(calendar) >= NIGHT_ENDS_HOUR * 60)
-    return undefined;
-  const span = hoursOn(calendar, addDays(calendar.today, -1), when);
-  return span && { ...span, name: { as: 'part', date: calendar.today, part: 'night' }, dates: [calendar.today] };
-}
 
 function daysAsked(when: When, calendar: Calendar): DayRun {
   const { days, until, daysLater = 0, onwards } = when;

@@ -1,7 +1,7 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Script } from '@weather/languages/assistant/lexicon';
 import { bridgeGaps } from './gaps';
-import { isUnspaced, type PlainText } from './normalise';
+import { isUnspaced, type PlainText, weightOf } from './normalise';
 import { type Scan, scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
 import { isStrong, namesTime } from './senses';
@@ -58,14 +58,11 @@ function mayExplainMore(rival: Vocabulary, text: PlainText, tokens: Token[]): bo
   );
 }
 
-/** A word of weather or time shows the language better than small words do, which names are full of. */
-function weigh(text: PlainText, vocabulary: Vocabulary): Scan {
-  const { tokens, score } = scan(text, vocabulary);
-  return { tokens, score: score + (tokens.some(isTelling) ? TELLING_WORD_WEIGHT : 0) };
+/** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
+function isTelling({ start, end, senses }: Token, { plain }: PlainText): boolean {
+  const isLong = (end - start) * weightOf(plain.charCodeAt(start)) >= SHORTEST_TELLING_STEM;
+  return isLong && (isStrong(senses.subject) || isStrong(senses.offTopic) || namesTime(senses));
 }
-
-const isTelling = ({ start, end, senses }: Token) =>
-  end - start >= SHORTEST_TELLING_STEM && (isStrong(senses.subject) || namesTime(senses));
 
 /** Reads the text in the language that explains the most of it. `expected` wins where none stands out. */
 export function tokenise(
@@ -75,23 +72,32 @@ export function tokenise(
 ): Tokenised {
   const scripts = countScripts(text);
   const unusual = text.typed.toLowerCase().match(/[^ -~]/g) ?? [];
-  const isWritten = ({ lexicon }: AssistantLanguage) => lexicon.scripts.some((script) => scripts.has(script));
+  // "Weather in 東京" is English, however its town is spelt.
+  const tellingWeight =
+    scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_WEIGHT;
 
-  let vocabulary = vocabularyOf(expected);
-  let { tokens, score } = weigh(text, vocabulary);
-  let spelling = spellingScore(expected, scripts, unusual);
-  score += spelling + SWITCH_MARGIN;
-  for (const language of languages) {
-    if (language === expected || !isWritten(language)) continue;
-    const rivalSpelling = spellingScore(language, scripts, unusual);
-    const looksAlike = spelling > 0 && scripts.has('han') && !scripts.has('traditional');
-    if (rivalSpelling <= spelling && (looksAlike || !mayExplainMore(vocabularyOf(language), text, tokens))) continue;
-    const rival = weigh(text, vocabularyOf(language));
-    if (rival.score + rivalSpelling <= score) continue;
-    vocabulary = vocabularyOf(language);
-    tokens = rival.tokens;
-    spelling = rivalSpelling;
-    score = rival.score + spelling;
+  function readIn(language: AssistantLanguage, spelling: number) {
+    const vocabulary = vocabularyOf(language);
+    const { tokens, score } = scan(text, vocabulary);
+    return {
+      vocabulary,
+      tokens,
+      spelling,
+      score: score + spelling + (tokens.some((token) => isTelling(token, text)) ? tellingWeight : 0),
+    };
   }
+
+  let best = readIn(expected, spellingScore(expected, scripts, unusual));
+  best.score += SWITCH_MARGIN;
+  const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
+  for (const language of languages) {
+    if (language === expected || !language.lexicon.scripts.some((script) => scripts.has(script))) continue;
+    const spelling = spellingScore(language, scripts, unusual);
+    if (looksAlikeInHan && spelling > 0 && spelling <= best.spelling) continue;
+    if (spelling <= best.spelling && !mayExplainMore(vocabularyOf(language), text, best.tokens)) continue;
+    const rival = readIn(language, spelling);
+    if (rival.score > best.score) best = rival;
+  }
+  const { vocabulary, tokens } = best;
   return { text, vocabulary, tokens: bridgeGaps(tokens, text.plain, vocabulary.gapped) };
 }

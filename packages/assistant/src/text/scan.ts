@@ -1,6 +1,6 @@
 import { isDigit, isHangul, type PlainText, wordEnd } from './normalise';
 import { NO_SENSES, namesTime, plainSense, type Senses, sensesOf } from './senses';
-import { isUnexplained, type Token } from './token';
+import type { Token } from './token';
 import type { Forms, Vocabulary } from './vocabulary';
 
 /** Makes one long phrase beat two short ones. */

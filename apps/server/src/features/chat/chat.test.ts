@@ -77,6 +77,8 @@ test('a warning leads any answer about its hours, and no other', async () => {
     /^Wind warning.*no weather for a run: there’s an official warning/,
   );
   expect((await ask('when can I go for a run?')).text).not.toContain('is today');
+  const history = [{ role: 'user', text: 'rain on Friday?' }];
+  expect((await ask('any warnings?', { history })).text).toMatch(/^Wind warning/);
   expect((await ask('rain on Friday?')).text).not.toContain('warning');
 });
 

@@ -2,7 +2,7 @@ import { spellsOf } from '@weather/core';
 import type { PlaceFinder } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown } from './candidate';
-import type { Found } from './listed';
+import type { Found } from './name';
 import type { Word } from './words';
 
 const SHORTEST_MISSPELT_NAME = 5;

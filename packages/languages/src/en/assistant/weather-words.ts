@@ -2,6 +2,8 @@ import type { WeatherWords } from '../../assistant/lexicon';
 
 const IT_IS = '(is it|it be|it get|itll be|it (going to|gonna) (be|get))';
 const NEED = '(need|bring|wear|take|pack) (|a |my |a light |a heavy |a warm |a winter )';
+/** Alone, "wetter" is German for weather. */
+const WETTER = '(be|is|it|get|getting|any) wetter, wetter than';
 const WARMER = 'warmer, hotter, milder';
 const COLDER = 'colder, cooler, chillier';
 const WARMING = '(warm|heat)(|ing) up';
@@ -23,7 +25,7 @@ export const weatherWords: WeatherWords = {
     cold: `${IT_IS} cold, cold?, chilly, chill?, (be|it|stay|get|how|too) cool?, nippy, frigid, brisk?, cold (snap|spell|wave|front), colder?,
       cooler?, chillier, coldest, coolest?, chilliest, ${COOLING}?`,
     rain: `rain(|y|ing|ed|ier|iest|fall|storm|drop), shower(|y)?, drizzl(e|y|ing), downpour, pour(|ing)?, precip(|itation),
-      wet?, wetter?, wettest, soaked?, drenched?, sprinkl(e|ing)?, monsoon, (chuck|bucket|tip|piss)(|ing|ping) (it |)down`,
+      wet?, ${WETTER}, wettest, soaked?, drenched?, sprinkl(e|ing)?, monsoon, (chuck|bucket|tip|piss)(|ing|ping) (it |)down`,
     dry: 'dry?, drier?, driest, rain free, without rain',
     snow: 'snow(|y|ing|ed|ier|iest|fall|storm|flake), snow (storm|shower), flurries, blizzard, sleet(|ing), slush(|y), shovel?, snow(| )plow?',
     thunder:
@@ -119,10 +121,10 @@ export const weatherWords: WeatherWords = {
     best: 'best, best day, nicest(| day), ideal, optimal',
     most: `most, (warm|hott|mild|cold|cool|chilli|wett|dri|raini|snowi|sunni|cloudi|clear|windi|calm|gusti|strong|high|heavi)est, peak, worst, worst day`,
     least: 'least, lowest, lightest, weakest, worst, worst day',
-    more: `more, ${WARMER}, ${COLDER}, ${WARMING}, ${COOLING}, (wett|dri|raini|sunni|cloudi|clear|bright|windi|breezi|calm|strong|high|nic|bett)er,
+    more: `more, ${WARMER}, ${COLDER}, ${WARMING}, ${COOLING}, ${WETTER}, (dri|raini|sunni|cloudi|clear|bright|windi|breezi|calm|strong|high|nic|bett)er,
       better day, improve, worse`,
     less: 'less, lower, weaker, worse',
-    than: 'than, compar(e|ed|ison)(| to| with), versus, vs, difference',
+    than: 'than, wetter than, compar(e|ed|ison)(| to| with), versus, vs, difference',
     suitable: `(can|could|should|shall|may) (i|we|you|the kids), (i|we) (can|could|should), good, ok, okay, alright, fine, safe, suitable, nice,
       decent, perfect, great, enough, too, worth, wise, able to, recommend, good night for, what is a good`,
     outside: 'outside, outdoor(|s), out?, out there',

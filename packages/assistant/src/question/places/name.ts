@@ -1,0 +1,47 @@
+import type { PlaceFinder, PlaceMatch } from '../../look-ups';
+import type { Tokenised } from '../../text/detect';
+import { typedBetween } from '../../text/normalise';
+import { type Candidate, isCredible, isWellKnown, leastPopulation, prominenceOf } from './candidate';
+
+/** A stretch of the text that names a place. With no matches, it is one that we do not have. */
+export interface Found extends Pick<Candidate, 'start' | 'end' | 'cue'> {
+  matches: PlaceMatch[];
+}
+
+export interface Name extends Found {
+  /** As the list has it. */
+  spelling: string;
+  /** In words. */
+  length: number;
+}
+
+/** A name with its ending undone wins only over one this many times smaller: "w Opolu" is Opole, not Opol. */
+const AS_TYPED_WEIGHT = 20;
+/** In "Van'da" the apostrophe shows that there is an ending to undo. */
+const MARKED_ENDING = /['’](?!s\b)\p{L}{1,4}\P{L}*$/u;
+
+/** The most prominent place that these words can credibly name, under any of their spellings. */
+export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, finder: PlaceFinder): Name | undefined {
+  const least = leastPopulation(candidate);
+  if (least === undefined) return undefined;
+  const { start, end, cue } = candidate;
+  const { length } = candidate.words;
+  const spellings = vocabulary.placeSpelling.spellingsOf(candidate.name);
+  if (spellings.includes('')) return { start, end, cue: 'strong', matches: [], spelling: '', length };
+
+  const hasEnding = spellings.length > 1 && MARKED_ENDING.test(typedBetween(text, start, end));
+  let best: Name | undefined;
+  let bestWeight = -1;
+  for (const spelling of spellings) {
+    const isAsTyped = spelling === candidate.name;
+    // With nothing pointing to a name, undoing an ending must not reach some village.
+    const matches = finder
+      .named(spelling)
+      .filter((match) => isCredible(candidate, least, match) && (isAsTyped || cue || isWellKnown(match)));
+    const weight = Math.max(...matches.map(prominenceOf)) * (isAsTyped === hasEnding ? 1 : AS_TYPED_WEIGHT);
+    if (weight <= bestWeight) continue;
+    best = { start, end, cue, matches, spelling, length };
+    bestWeight = weight;
+  }
+  return best;
+}

@@ -1,0 +1,73 @@
+import { addDays, dateOf, HOUR, hourOf, type LocalDate, MINUTE, minuteOf } from '@weather/core';
+import { onDay, type TimeName } from '../facts/fact';
+import type { When } from '../question/time/when';
+import { type Calendar, instantAt, localTimeAt } from './calendar';
+import { DAY_MINUTES, endAfter, minutesOfPart, readingsOf } from './hours';
+import { hoursSpan, nowSpan, pointSpan, type Span } from './span';
+
+const SOON_HOURS = 2;
+const LATER_HOURS_AT_LEAST = 4;
+/** "At 9", asked at 9:20, is still this morning. */
+const GRACE_MINUTES = 30;
+/** Until then, "tonight" is the night that is running. */
+const NIGHT_ENDS_HOUR = 5;
+
+function minutesNow(calendar: Calendar): number {
+  const time = localTimeAt(calendar, calendar.now);
+  return hourOf(time) * 60 + minuteOf(time);
+}
+
+export function aheadSpan(calendar: Calendar, ahead: { from: number; to: number }): Span | undefined {
+  const { now, days } = calendar;
+  const end = instantAt(calendar, days.at(-1)?.date ?? calendar.today, DAY_MINUTES);
+  const asked = now + ahead.to * MINUTE;
+  if (ahead.from > 0) return asked < end ? pointSpan(calendar, asked) : undefined;
+  const count = Math.max(1, Math.min(Math.ceil(ahead.to / 60), Math.floor((end - now) / HOUR)));
+  const to = now + count * HOUR;
+  const dates = days.map(({ date }) => date).filter((date) => date <= dateOf(localTimeAt(calendar, to - 1)));
+  return { ...hoursSpan(calendar, now, to, { as: 'nextHours', count }, dates), isClipped: asked > end };
+}
+
+export function momentSpan(calendar: Calendar, moment: When['moment']): Span | undefined {
+  if (moment === 'now') return nowSpan(calendar);
+  const hours = moment === 'soon' ? SOON_HOURS : LATER_HOURS_AT_LEAST;
+  const midnight = instantAt(calendar, calendar.today, DAY_MINUTES);
+  if (moment === 'soon' || midnight - calendar.now < hours * HOUR)
+    return aheadSpan(calendar, { from: 0, to: hours * 60 });
+  return hoursSpan(calendar, calendar.now, midnight, { as: 'restOfToday' }, [calendar.today]);
+}
+
+/** The hours that a time names on one date. `undefined` if they are over. */
+export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span | undefined {
+  const { part, clock, until, onwards } = when;
+  const elapsed = date === calendar.today ? minutesNow(calendar) : 0;
+  const [partStart, partEnd] = part ? minutesOfPart(part) : [elapsed, DAY_MINUTES];
+  const readings = readingsOf(when);
+  const isLive = (minutes: number) =>
+    until ? endAfter(minutes, until, false) > elapsed : minutes + GRACE_MINUTES >= elapsed;
+  const start = readings.find(isLive) ?? readings.at(-1) ?? partStart;
+  const from = instantAt(calendar, date, start);
+  if (clock && !until && !onwards) return isLive(start) ? pointSpan(calendar, from) : undefined;
+
+  const end = until
+    ? endAfter(start, until, !part && !clock)
+    : Math.max(partEnd, onwards && !clock ? DAY_MINUTES : 0, start + 60);
+  const to = instantAt(calendar, date, end);
+  if (to <= calendar.now) return undefined;
+  const between: TimeName = {
+    as: 'between',
+    from: localTimeAt(calendar, Math.max(from, calendar.now)),
+    to: localTimeAt(calendar, to),
+  };
+  const isJustPart = part && start === partStart && end === partEnd;
+  const name: TimeName = isJustPart ? { as: 'part', date, part } : onDay(dateOf(between.from), between);
+  return hoursSpan(calendar, from, to, name, [date]);
+}
+
+/** In the small hours, the night that is meant began yesterday. */
+export function runningNight(calendar: Calendar, when: When): Span | undefined {
+  if (when.part !== 'night' || when.until || minutesNow(calendar) >= NIGHT_ENDS_HOUR * 60) return undefined;
+  const span = hoursOn(calendar, addDays(calendar.today, -1), when);
+  if (when.clock) return span;
+  return span && { ...span, name: { as: 'part', date: calendar.today, part: 'night' }, dates: [calendar.today] };
+}
