@@ -10,12 +10,12 @@ const CLEARING = '(aufklaren|klart|aufreißen|reißt|auflockern|lockert|aufheite
 export const weatherWords: WeatherWords = {
   topics: {
     weather: `*wetter, wetter*, wetta, wetter(bericht|vorhersage|lage|prognose|aussichten|nachrichten|liste), witterung, vorhersage, voraussage?, prognose?,
-      aussichten?, klima?, meteorolog*, wie (wird es|wirds), wie (ist es|ists)?, wie (wird|werden) (das|der|die)?, sch(ö|oe)n?, schöne(r|n) tag?, sch(ö|oe)ner?, sch(ö|oe)nste(|n)?,
+      aussichten?, klima?, meteorolog*, wie (wird es|wirds), wie (ist es|ists) in?, wie (wird|werden) (das|der|die)?, sch(ö|oe)n?, schöne(r|n) tag?, sch(ö|oe)ner?, sch(ö|oe)nste(|n)?,
       beste(|r) tag?, angenehm?, ungemütlich?, wechselhaft`,
     temperature:
       'temperatur?, temperaturen, außentemperatur, lufttemperatur, temp?, grad?, gradzahl, wie(| )viel(|e) grad, thermometer?',
-    high: `höchst(temperatur|wert), tageshöchst*, höchst?, (höchste|maximale) temperatur, maximaltemperatur, maximum?, maximal?, wie (warm|heiß) (wird es|wirds)`,
-    low: `tiefst(temperatur|wert), tiefst?, (tiefste|niedrigste|minimale) temperatur, (minimal|mindest)temperatur, minimum?, wie kalt (wird es|wirds)`,
+    high: `höchst(temperatur|wert), tageshöchst*, höchst und?, (höchste|maximale) temperatur, maximaltemperatur, maximum?, maximal?, wie (warm|heiß) (wird es|wirds)`,
+    low: `tiefst(temperatur|wert), tiefst und?, (tiefste|niedrigste|minimale) temperatur, (minimal|mindest)temperatur, minimum?, wie kalt (wird es|wirds)`,
     feelsLike: 'gef(ü|ue)hlt?, gef(ü|ue)hlte temperatur, fühlt (es sich|sichs|sich)?, windchill, hitzeindex',
     hot: `${IT_IS} (warm|heiß), warm?, heiß?, hitze?, hitzewelle, mild?, sommerlich, tropennacht, ${WARMER}?, ${WARMEST}?`,
     cold: `${IT_IS} (kalt|kühl|frisch), kalt?, kälte?, k(ü|ue)hl?, frisch?, (eis|sau|arsch|bitter|schweine)kalt, eisig, kälte(welle|einbruch), kaltfront,

@@ -6,7 +6,7 @@ const CLOTHING = '(baju|pakaian|cucian|kasur)';
 export const weatherWords: WeatherWords = {
   topics: {
     weather:
-      '(|bagaimana |gimana )cuaca, cuaca*, (berita|kabar|daftar) cuaca, prakiraan, perkiraan?, ramalan?, iklim?, bmkg, meteorologi, hawa?, (kondisi|keadaan) langit',
+      '(|bagaimana |gimana )cuaca, cuaca*, (berita|kabar|daftar) cuaca, prakiraan, perkiraan?, prediksi?, ramalan?, hari yang indah?, iklim?, bmkg, meteorologi, hawa?, (kondisi|keadaan) langit',
     temperature: 'suhu?, suhu udara, temperatur?, derajat?, (berapa|brp) derajat, termometer?',
     high: '(suhu|temperatur) (tertinggi|maksimum|maksimal|maks), dan tertinggi, maksimum?',
     low: '(suhu|temperatur) (terendah|minimum|minimal), dan terendah, minimum?',
@@ -15,13 +15,13 @@ export const weatherWords: WeatherWords = {
     cold: 'dingin?, sejuk, adem?, kedinginan, mendingin, bediding, (udara|hawa)(|nya) dingin, terdingin, tersejuk',
     rain: 'hujan, ujan, musim hujan, hjn, ke(|h)ujanan, gerimis, grimis, rintik, curah hujan, presipitasi, (di|meng)guyur, basah?, terbasah, deras?, deres?',
     dry: 'kering?, terkering, (|musim )kemarau, (tanpa|bebas) hujan, (yang|yg|kapan) (tidak|gak|ga|nggak) (hujan|ujan)',
-    snow: 'salju, bersalju, (hujan|badai) salju',
+    snow: 'salju, bersalju, (hujan|badai) salju, (sekop|menyekop)?',
     thunder: 'petir, (hujan|badai) petir, guntur?, g(|e)ledek, guruh?, halilintar?, kilat?, hujan es',
     storm: 'badai, angin ribut',
     fog: 'kabut, berkabut, halimun',
     frost: 'embun (beku|es|upas), titik beku, beku?, membeku?, di bawah nol',
-    ice: 'licin?, (lapisan|berlapis) es, hujan beku',
-    sun: 'cerah, tercerah, matahari?, mentari?, sinar matahari, bersinar?, langit?, cerah berawan',
+    ice: 'licin?, (lapisan|berlapis) es, hujan beku, es di jalan',
+    sun: 'cerah?, (akan|bakal|langit|hari yang) cerah, tercerah, matahari?, mentari?, sinar matahari, bersinar?, langit?, cerah berawan',
     cloud: 'awan?, berawan, mendung, tutupan awan',
     wind: 'angin, berangin, (kecepatan|arah|kekuatan) angin, sepoi(| sepoi)',
     gusts: '(|h)embusan(| angin)',
@@ -35,7 +35,7 @@ export const weatherWords: WeatherWords = {
     pollen: 'serbuk sari, alergi?',
     warnings: `peringatan?, peringatan (dini|cuaca|badai|banjir), cuaca ekstr(e|i)m, waspada?, siaga?, banjir?, puting beliung, tornado?, topan?, siklon`,
     beaufort: 'skala?, skala (angin|beaufort)',
-    lacking: `pasang surut, (air|laut) (pasang|surut), (|banjir )rob, gelombang?, ombak, tinggi gelombang, radar?, (radar|peta) (cuaca|hujan), citra satelit, tekanan udara, barometer,
+    lacking: `pasang surut, (air|laut) (pasang|surut), (|banjir )rob, gelombang (laut|tinggi), ombak?, tinggi gelombang, radar?, (radar|peta) (cuaca|hujan), citra satelit, tekanan udara, barometer,
       titik embun, jarak pandang, fase bulan, (|bulan )purnama, gerhana, suhu (air |)laut, ketebalan salju, aurora?, pelangi?, gempa?, tsunami?, el nino, la nina, rekor suhu`,
   },
   gear: {
@@ -46,10 +46,10 @@ export const weatherWords: WeatherWords = {
       'sarung tangan?, syal?, kupluk?, topi?, (|sepatu )bot?, sepatu (|bot )salju, (pakaian|baju|sepatu|bot) musim dingin',
     shorts: 'celana pendek?, sandal?, sendal?, ka(u|o)s?, lengan pendek?, gaun?',
     clothes:
-      'baju?, pakaian?, berpakaian?, outfit?, kostum?, celana?, lengan panjang?, kenakan?, (pakai|pake|memakai) apa?, saya pakai?',
+      'baju?, pakaian?, berpakaian?, outfit?, kostum?, celana?, lengan panjang?, kenakan?, (pakai|pake|memakai) apa?, (saya |aku |ku)(pakai|kenakan)?',
     sunscreen:
       'tabir surya, sun(| )(screen|block)?, sanblok, (krim|losion|lotion) (|anti |pelindung )matahari, gosong?, terbakar matahari',
-    sunglasses: 'kaca(| )mata hitam?',
+    sunglasses: 'kaca(| )mata(| hitam)?',
     watering: '(siram|menyiram|nyiram|disiram|menyirami)?',
     windows: 'jendela?',
     windscreen: 'kaca (mobil|depan)?',

@@ -9,8 +9,8 @@ export const weatherWords: WeatherWords = {
   topics: {
     // Alone, "weer" is as often "again".
     weather: `(het|t|wat voor|welk|slecht|lekker|rustig) weer, weer?, *weer?, weer(tje|ke), weers*, weer(bericht|beeld|type|update|rapport|info|informatie|overzicht|praatje|voorspelling|verwachting|statistiek|lijst|nieuws),
-      weers(verwachting|voorspelling|omstandigheden), (honden|kut|rot|pokke|klote)weer, voorspelling?, verwachting?, vooruitzicht?, klimaat?, meteo*, (hoe|wat) wordt het?, hoe is het?, weer nieuws,
-      mooi?, mooier?, mooiste?, (beste|mooiste) dag?, aangenaam?, wisselvallig, guur`,
+      weers(verwachting|voorspelling|omstandigheden), (honden|kut|rot|pokke|klote)weer, voorspelling?, verwachting?, vooruitzicht?, klimaat?, meteo*, (hoe|wat) wordt het?, hoe is het in?, weer nieuws,
+      mooi?, mooier?, mooiste?, (beste|mooiste) dag?, (het|t) aangenaam?, wisselvallig, guur`,
     temperature: 'temperatuur?, temperaturen, buitentemperatuur, temp?, graden?, hoeveel graden, thermometer?, kwik?',
     high: 'maxim(um|a|aal)?, max?, (hoogste|maximale|maximum) temperatuur, maximumtemperatuur, hoe (warm|heet) word(|t) (het|t)',
     low: 'minim(um|a|aal)?, (laagste|minimale|minimum) temperatuur, minimumtemperatuur, hoe koud word(|t) (het|t)',
@@ -56,7 +56,7 @@ export const weatherWords: WeatherWords = {
     shorts:
       'korte (broek|mouwen)?, short?, sandalen?, slippers?, t(| )shirt?, (|zomer)jurk(|je)?, rokje?, rokjes(dag|weer), korte(| )broeken(| )weer',
     clothes:
-      'aan(trekken|doen)?, aan te (trekken|doen)?, trek ik?, wat (moet|doe|zal|kan) ik (|… )aan, dragen?, draag?, kle(ren|ding|dij|den)?, kleed?, outfit?, broek?, inpakken?',
+      'aan(trekken|doen)?, aan te (trekken|doen)?, trek ik (|… )aan?, wat (moet|doe|zal|kan) ik (|… )aan, dragen?, draag?, kle(ren|ding|dij|den)?, kleed?, outfit?, broek?, inpakken?',
     sunscreen:
       'zonnebrand*, zonnebrandcrème, zonne(crème|melk|bescherming|hoed), (in|in te |)smeren?, verbrand(|en)?, spf',
     sunglasses: 'zonnebril?',
@@ -113,7 +113,7 @@ export const weatherWords: WeatherWords = {
     outside: 'buiten, buitenshuis, buitenlucht',
     why: 'waarom, waarom niet, hoezo, hoe komt dat, weet je (het|dat) zeker',
     followUp:
-      'hoe ziet (|het |de )… (eruit|uit), hoe (zit|staat) het (met|in), wat (met|dacht je van), en (in|voor|op)',
+      'hoe ziet (het |de |)… (eruit|uit), hoe (zit|staat) het (met|in), wat (met|dacht je van), en (in|voor|op)',
   },
   units: {
     metric: 'metrisch, graden c',
