@@ -1,12 +1,14 @@
 import type { Lang, Terms } from '@weather/core';
 import type { AssistantLanguage, AssistantWords } from './language';
 
+const loadChinese = () => import('../zh-Hant/assistant/both-scripts');
+
 const LOADERS: Record<Lang, () => Promise<{ words: AssistantWords }>> = {
   en: () => import('../en/assistant'),
-  zh: () => import('../zh/assistant'),
+  zh: async () => ({ words: (await loadChinese()).simplified }),
   es: () => import('../es/assistant'),
   ar: () => import('../ar/assistant'),
-  'zh-Hant': () => import('../zh-Hant/assistant'),
+  'zh-Hant': async () => ({ words: (await loadChinese()).traditional }),
   ko: () => import('../ko/assistant'),
   ja: () => import('../ja/assistant'),
   nl: () => import('../nl/assistant'),
