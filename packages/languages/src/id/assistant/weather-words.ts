@@ -104,7 +104,7 @@ export const weatherWords: WeatherWords = {
     outside: 'di(| )luar, luar (ruangan|rumah), luar?, keluar?',
     why: 'kenapa, mengapa, knp, kok (bisa|gitu|begitu), alasannya, yakin',
     followUp:
-      'bagaimana, gimana, gmn, kalau, kalo, klo, (bagaimana|gimana|gmn) (dengan|dgn|kalau|kalo), terus kalau, dan di',
+      'seperti apa, bagaimana, gimana, gmn, kalau, kalo, klo, (bagaimana|gimana|gmn) (dengan|dgn|kalau|kalo), terus kalau, dan di',
   },
   units: {
     metric: 'celcius, selsius, metrik, derajat c',
