@@ -3,6 +3,7 @@ import { summaryMail as ar } from './ar/mail/summary';
 import { summaryMail as de } from './de/mail/summary';
 import { summaryMail as en, type SummaryMailPhrases } from './en/mail/summary';
 import { summaryMail as es } from './es/mail/summary';
+import { summaryMail as hi } from './hi/mail/summary';
 import { summaryMail as id } from './id/mail/summary';
 import { summaryMail as ja } from './ja/mail/summary';
 import { summaryMail as ko } from './ko/mail/summary';
@@ -15,6 +16,7 @@ import { summaryMail as zhHant } from './zh-Hant/mail/summary';
 
 export const allSummaryMail: Record<Lang, SummaryMailPhrases> = {
   en,
+  hi,
   'zh-Hant': zhHant,
   ko,
   ja,

@@ -11,6 +11,7 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   ru: 'Русский',
   ja: '日本語',
   ko: '한국어',
+  hi: 'हिन्दी',
   tr: 'Türkçe',
   id: 'Bahasa Indonesia',
   nl: 'Nederlands',

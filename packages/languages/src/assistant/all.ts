@@ -4,6 +4,7 @@ import { words as ar } from '../ar/assistant';
 import { words as de } from '../de/assistant';
 import { words as en } from '../en/assistant';
 import { words as es } from '../es/assistant';
+import { words as hi } from '../hi/assistant';
 import { words as id } from '../id/assistant';
 import { words as ja } from '../ja/assistant';
 import { words as ko } from '../ko/assistant';
@@ -15,7 +16,22 @@ import { words as zh } from '../zh/assistant';
 import { words as zhHant } from '../zh-Hant/assistant';
 import type { AssistantLanguage, AssistantWords } from './language';
 
-const allWords: Record<Lang, AssistantWords> = { en, 'zh-Hant': zhHant, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+const allWords: Record<Lang, AssistantWords> = {
+  en,
+  hi,
+  'zh-Hant': zhHant,
+  ko,
+  ja,
+  nl,
+  id,
+  de,
+  tr,
+  ru,
+  pl,
+  zh,
+  es,
+  ar,
+};
 
 /** For the server. */
 export const assistantLanguages = Object.fromEntries(

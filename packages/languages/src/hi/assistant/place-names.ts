@@ -1,0 +1,3 @@
+import type { Words } from '../../assistant/lexicon';
+
+export const placeNicknames: Words = `dilli>delhi`;
