@@ -22,7 +22,7 @@ export const examples: Examples = {
   '무슨 요일이 가장 추워?': 'cold:most Mon-Sun',
   '서울이랑 부산 중에 어디가 더 따뜻해?': 'hot:more now @Seoul, Busan',
   '빨래 널어도 돼?': 'laundry Mon',
-  '내일 해 언제 떠?': 'sunrise Tue',
+  '내일 해 언제 떠?': 'sunrise:when Tue',
   '금요일에 파리 가는데 뭐 입어야 해?': 'clothes Fri @Paris',
   '오산에 비 와?': 'rain Mon @Osan',
   '서울 강남구 날씨': 'weather now @Seoul',

@@ -69,8 +69,7 @@ export const forecastSentences: ForecastSentences = {
   amount: ({ what, when, amount }) => `${when} 예상 ${AMOUNTS[what]}은 약 ${amount}입니다.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${at(when)} ${FALLING[what]} ${isLikely ? '시작되겠' : '시작될 수 있'}${maybe`고, ${stops && at(stops)} 그치겠`}습니다.`,
-  stops: ({ what, when, starts }) =>
-    `${FALLING[what]} ${maybe`${starts && at(starts)} 시작되어 `}${at(when)} 그치겠습니다.`,
+  stops: ({ what, when, starts }) => `${at(when)} ${FALLING[what]} 그치겠습니다${maybe`(시작은 ${starts})`}.`,
   continues: ({ what, when }) => `${asFor(when)} ${FALLING[what]} 그치지 않고 이어지겠습니다.`,
   event: ({ what, when, mainly }) =>
     `${asFor(when)} ${maybe`주로 ${mainly && at(mainly)} `}${asSubject(EVENTS[what])} 예상됩니다.`,

@@ -55,7 +55,7 @@ export const forecastSentences: ForecastSentences = {
   amount: ({ what, when, amount }) => `預估${when}降${FALLS[what]}量約${amount}。`,
   starts: ({ what, isLikely, when, stops }) =>
     `${when}${isLikely ? '應該會' : '可能會'}開始下${FALLS[what]}${maybe`，預估${stops}會停`}。`,
-  stops: ({ what, when, starts }) => `${FALLS[what]}預估${maybe`${starts}開始下，`}${when}會停。`,
+  stops: ({ what, when, starts }) => `預估${when}${FALLS[what]}會停${maybe`（${starts}開始下）`}。`,
   continues: ({ what, when }) => `預估${when}${FALLS[what]}都不會停。`,
   event: ({ what, when, mainly }) => `${when}可能會${EVENTS[what]}${maybe`，主要在${mainly}`}。`,
   noEvent: ({ what, when }) => `${when}應該不會${EVENTS[what]}。`,

@@ -7,7 +7,7 @@ const COOLER = '轉(涼|冷|凍), 變涼, (凍|涼)啲';
 
 export const weatherWords: WeatherWords = {
   topics: addedTo(shared.topics, {
-    weather: '氣象(預報|報告|署|局), 天文台?, 天色?, 好天',
+    weather: '氣象(預報|報告|署|局), 天文台?, 天色?, 預測?, 好天',
     temperature: '幾多度',
     hot: `酷熱, 熱浪, 秋老虎, 熱唔熱, ${WARMER}`,
     cold: `冷氣團, (濕|乾)冷, 涼意, 凍唔凍, ${COOLER}`,
@@ -61,7 +61,7 @@ export const weatherWords: WeatherWords = {
   }),
   asks: addedTo(shared.asks, {
     when: '甚麼時候, 咩時(候|間)',
-    whichDay: '邊(|一)日, 哪(|一)日',
+    whichDay: '的日子, 邊(|一)日, 哪(|一)日',
     stops: '幾耐, 到幾時, 趨緩',
     byHour: '逐時, 每個鐘',
     howMuch: '幾(大|多雨|公分|毫米), 累積',
