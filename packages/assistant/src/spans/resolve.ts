@@ -1,7 +1,7 @@
 import type { Day } from '@weather/core';
 import type { TimeName } from '../facts/fact';
 import { dayAhead, type When } from '../question/time/when';
-import type { Calendar } from './calendar';
+import { type Calendar, localTimeAt } from './calendar';
 import { type DayRun, runOf } from './dates';
 import { DAY_MINUTES, endAfter, readingsOf } from './hours';
 import { daySpan, daysSpan, type Span } from './span';

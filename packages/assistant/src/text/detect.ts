@@ -1,12 +1,12 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Script } from '@weather/languages/assistant/lexicon';
 import { bridgeGaps } from './gaps';
-import { isUnspaced, type PlainText, weightOf } from './normalise';
-import { type Scan, scan } from './scan';
+import { isUnspaced, type PlainText, weightOf, wordEnd } from './normalise';
+import { scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
 import { isStrong, namesTime } from './senses';
 import { isUnexplained, type Token } from './token';
-import { type Vocabulary, vocabularyOf } from './vocabulary';
+import { type Forms, type Vocabulary, vocabularyOf } from './vocabulary';
 
 /** The text as one language reads it. */
 export interface Tokenised {
@@ -38,25 +38,29 @@ function spellingScore({ lexicon }: AssistantLanguage, scripts: ScriptCounts, un
   return score;
 }
 
-/** Whether the language has the word that starts there, or a good part of it. */
-function knowsWordAt(text: PlainText, start: number, { phrases }: Vocabulary): boolean {
-  let isKnown = false;
-  phrases.match(text, start, ({ prefix }, end, weight) => {
-    isKnown ||= !!text.edges[end] || weight >= SHORTEST_TELLING_STEM || prefix !== undefined;
-  });
-  return isKnown;
+/**
+ * Spares most scans. Another language can win only if the words that it knows, of those that this one lacks, pieces
+ * together or doubts, outweigh the words of this one that it lacks.
+ */
+function mayExplainMore({ phrases }: Vocabulary, text: PlainText, tokens: Token[]): boolean {
+  if (tokens.length < FEWEST_TELLING_WORDS) return true;
+  let lead = 0;
+  for (const token of tokens) {
+    if (isLoose(token, text) && phrases.holdsWordAt(text, token.start, isPrefix))
+      lead += wordEnd(text, token.start) - token.start + TELLING_WORD_WEIGHT;
+  }
+  for (const token of tokens) {
+    if (lead <= 0) break;
+    if (text.edges[token.start] && !isLoose(token, text) && !phrases.holdsWordAt(text, token.start, isPrefix))
+      lead -= wordEnd(text, token.start) - token.start - 1;
+  }
+  return lead > 0;
 }
 
-/** Another language can explain more only if it knows a word that this one lacks, pieces together or doubts. */
-function mayExplainMore(rival: Vocabulary, text: PlainText, tokens: Token[]): boolean {
-  const isLoose = (token: Token) =>
-    text.edges[token.start] &&
-    (isUnexplained(token) || token.senses.subject?.weak || (text.plain[token.end] ?? ' ') !== ' ');
-  return (
-    tokens.length < FEWEST_TELLING_WORDS ||
-    tokens.some((token) => isLoose(token) && knowsWordAt(text, token.start, rival))
-  );
-}
+const isPrefix = ({ prefix }: Forms) => prefix !== undefined;
+const isLoose = (token: Token, { edges, plain }: PlainText) =>
+  edges[token.start] &&
+  (isUnexplained(token) || token.senses.subject?.weak || (token.end < plain.length && plain[token.end] !== ' '));
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
 function isTelling({ start, end, senses }: Token, { plain }: PlainText): boolean {

@@ -1,7 +1,7 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Tokenised } from './detect';
 import { countScripts } from './scripts';
-import { isUnexplained } from './token';
+import { holds, isUnexplained } from './token';
 
 /** Letters of languages that share a script with ours: Nordic, Czech, Vietnamese, Ukrainian, Persian and others. */
 const TELLTALE_LETTERS = /[åæøðþřěůčšžőűășțđơưạảấếệờịіїєґўјљњپژٹڈڑںےی]/g;
@@ -10,6 +10,7 @@ const FEWEST_WORDS_TO_JUDGE = 3;
 
 /** Whether a text that was not understood looks like a language that we lack. */
 export function seemsForeign({ text, tokens }: Tokenised, languages: readonly AssistantLanguage[]): boolean {
+  if (holds(tokens, 'offTopic')) return false;
   const scripts = countScripts(text);
   const isOurs = (script: string) =>
     script === 'traditional' || languages.some(({ lexicon }) => (lexicon.scripts as string[]).includes(script));
@@ -20,10 +21,5 @@ export function seemsForeign({ text, tokens }: Tokenised, languages: readonly As
 
   const familiar = tokens.filter((token) => !isUnexplained(token) && token.end - token.start > 1);
   const isLatin = scripts.size === 1 && scripts.has('latin');
-  return (
-    isLatin &&
-    tokens.length >= FEWEST_WORDS_TO_JUDGE &&
-    familiar.length < tokens.length * LEAST_FAMILIAR_SHARE &&
-    !tokens.some(({ senses }) => senses.offTopic)
-  );
+  return isLatin && tokens.length >= FEWEST_WORDS_TO_JUDGE && familiar.length < tokens.length * LEAST_FAMILIAR_SHARE;
 }

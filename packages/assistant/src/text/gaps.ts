@@ -11,8 +11,8 @@ export interface GappedPhrase {
 /** Gives the opening of such a phrase its senses, where its closing word ends the clause. */
 export function bridgeGaps(tokens: Token[], plain: string, phrases: GappedPhrase[]): Token[] {
   for (const { opening, closing, senses } of phrases) {
-    const start = plain.indexOf(`${opening} `);
-    if (!tokens.some((token) => token.start === start)) continue;
+    const start = plain.indexOf(opening);
+    if (start < 0 || !tokens.some((token) => token.start === start) || plain[start + opening.length] !== ' ') continue;
     const end = start + opening.length;
     const last = tokens.find((token, index) => {
       const { and, placeCue, day } = sensesAt(tokens, index + 1);

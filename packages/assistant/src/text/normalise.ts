@@ -48,6 +48,7 @@ export function normalise(text: string): PlainText {
   const typed = text.normalize('NFC');
   const codes: number[] = [];
   const origins: number[] = [];
+  const edges: boolean[] = [];
   let index = 0;
   let last = SPACE;
   for (const character of typed) {
@@ -59,20 +60,24 @@ export function normalise(text: string): PlainText {
       if (code === SPACE && last === SPACE) continue;
       codes.push(code);
       origins.push(index);
+      edges.push(isEdge(last, code));
       last = code;
     }
     index += character.length;
   }
   if (last === SPACE) codes.pop();
-  else origins.push(index);
-
-  const edges = codes.map((code, at) => at === 0 || isEdge(codes[at - 1] as number, code));
+  origins.push(index);
   edges.push(true);
+
   return { typed, plain: String.fromCharCode(...codes), origins, edges };
 }
 
 /** Where the word that holds this position ends. */
-export const wordEnd = ({ edges }: PlainText, position: number) => edges.indexOf(true, position + 1);
+export function wordEnd({ edges }: PlainText, position: number): number {
+  let end = position + 1;
+  while (edges[end] === false) end++;
+  return end;
+}
 
 /** What was typed for a stretch of the plain text. */
 export const typedBetween = ({ typed, origins }: PlainText, start: number, end: number) =>

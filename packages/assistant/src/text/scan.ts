@@ -1,4 +1,4 @@
-import { isDigit, isHangul, type PlainText, wordEnd } from './normalise';
+import { isDigit, isHangul, type PlainText, SPACE, wordEnd } from './normalise';
 import { NO_SENSES, namesTime, plainSense, type Senses, sensesOf } from './senses';
 import type { Token } from './token';
 import type { Forms, Vocabulary } from './vocabulary';
@@ -41,9 +41,10 @@ function tokensUpTo(last: Step | undefined): Token[] {
 }
 
 /** Cuts the text into the tokens that explain the most of it, by keeping the best way to reach each position. */
-export function scan(text: PlainText, { phrases, hasTails, language }: Vocabulary): Scan {
+export function scan(text: PlainText, { phrases, tails, language }: Vocabulary): Scan {
   const { plain, edges } = text;
   const { compounds } = language.lexicon;
+  const hasTail = tails?.test(plain);
   const best = new Array<Step | undefined>((plain.length + 1) * STATE_COUNT);
   let previous: Step = { start: 0, end: 0, senses: NO_SENSES, score: 0, previous: undefined };
   let start = 0;
@@ -53,7 +54,8 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
   /** Korean is often typed without its spaces. */
   const runsOn = () => compounds && isHangul(plain.charCodeAt(start));
   const slotAfter = (end: number, stateInWord: number) =>
-    (plain[end] === ' ' ? end + 1 : end) * STATE_COUNT + (edges[end] ? STATES.newWord : stateInWord);
+    (end < plain.length && plain.charCodeAt(end) === SPACE ? end + 1 : end) * STATE_COUNT +
+    (edges[end] ? STATES.newWord : stateInWord);
 
   function reach(end: number, stateInWord: number, senses: Senses, gain: number) {
     const slot = slotAfter(end, stateInWord);
@@ -77,9 +79,8 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
   }
 
   function takeTail({ tail, stem }: Forms, end: number, weight: number) {
-    const senses =
-      tail ??
-      (runsOn() && weight >= LEAST_COMPOUND_WEIGHT && stem && (stem.subject || namesTime(stem)) ? stem : undefined);
+    const mayRunOn = runsOn() && weight >= LEAST_COMPOUND_WEIGHT && stem && (stem.subject || namesTime(stem));
+    const senses = tail ?? (mayRunOn && stem);
     if (senses)
       reach(end, compounds ? STATES.afterStem : STATES.afterShortStem, senses, weight - TOKEN_COST - JOINT_COST);
   }
@@ -97,7 +98,7 @@ export function scan(text: PlainText, { phrases, hasTails, language }: Vocabular
     const end = wordEnd(text, start);
     if (isDigit(plain.charCodeAt(start))) return reach(end, state, digitSenses(plain.slice(start, end)), 0);
     reach(end, state, NO_SENSES, 0);
-    if (hasTails && best[slotAfter(end, state)]?.senses === NO_SENSES) takeUnknownStart(end);
+    if ((hasTail || runsOn()) && best[slotAfter(end, state)]?.senses === NO_SENSES) takeUnknownStart(end);
   }
 
   for (let slot = 0; slot < plain.length * STATE_COUNT; slot++) {

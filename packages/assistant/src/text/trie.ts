@@ -3,6 +3,7 @@ import { ANY_ENDING } from './notation';
 
 const CODES = 0x10000;
 const ROOT = 0;
+const SHORTEST_STEM = 4;
 /** An ending that is merely allowed explains less than one that is listed. */
 const OPEN_ENDING_WEIGHT = 0.5;
 
@@ -45,6 +46,18 @@ export class Trie<Value> {
       node = this.branches.get(node * CODES + code);
       if (code !== SPACE) weight += weightOf(code);
     }
+  }
+
+  /** Whether the word that starts there is listed, or begins with a long enough phrase or with one that `opensAny`. */
+  holdsWordAt({ plain, edges }: PlainText, start: number, opensAny: (value: Value) => boolean): boolean {
+    let node: number | undefined = ROOT;
+    for (let position = start; position < plain.length; position++) {
+      node = this.branches.get(node * CODES + plain.charCodeAt(position));
+      if (node === undefined) return false;
+      const value = this.values[node];
+      if (value && (edges[position + 1] || position + 1 - start >= SHORTEST_STEM || opensAny(value))) return true;
+    }
+    return false;
   }
 
   private addNode(key: number): number {

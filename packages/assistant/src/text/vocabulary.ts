@@ -15,7 +15,8 @@ export type Forms = Record<Form, Senses | undefined>;
 export interface Vocabulary {
   language: AssistantLanguage;
   phrases: Trie<Forms>;
-  hasTails: boolean;
+  /** Finds the entries that may end an unknown word. */
+  tails: RegExp | undefined;
   gapped: GappedPhrase[];
   typos: Typos;
   placeSpelling: PlaceSpelling;
@@ -116,8 +117,9 @@ function compile(language: AssistantLanguage): Vocabulary {
     inheritSubject(word, forms, words);
     if (forms.stem && !word.endsWith(ANY_ENDING) && isWorthGuessing(word, forms.stem)) typos.add(word, forms.stem);
   }
-  const hasTails = [...words.values()].some(({ tail }) => tail);
-  return { language, phrases, hasTails, gapped, typos, placeSpelling: placeSpellingOf(language.lexicon) };
+  const endings = [...words].filter(([word, { tail }]) => tail && !word.endsWith(ANY_ENDING)).map(([word]) => word);
+  const tails = endings.length > 0 ? new RegExp(endings.join('|')) : undefined;
+  return { language, phrases, tails, gapped, typos, placeSpelling: placeSpellingOf(language.lexicon) };
 }
 
 const compiled = new WeakMap<Lexicon, Vocabulary>();

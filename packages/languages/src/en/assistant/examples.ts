@@ -34,6 +34,7 @@ export const examples: Examples = {
   'can we play tennis on Friday': 'sport Fri',
   'best day for a bike ride?': 'cycling:best Mon-Sun',
   'which day is the warmest': 'hot:most Mon-Sun',
+  'coldest night this week': 'cold:most Mon-Sun 18:00-06:00',
   'warmer tomorrow?': 'hot:more Tue, Mon',
   'will it be more than 20 degrees tomorrow': 'temperature:>20 Tue',
   'Saturday or Sunday, which is better for hiking?': 'hiking:more Sat, Sun',
