@@ -15,7 +15,7 @@ export interface Entry {
   trails: boolean;
 }
 
-const ENTRY = /^(?:(-?\d+) )?(<)?([-*])?(.+?)(-)?(\?)?$/;
+const ENTRY = /^(?:(-?\d+(?:\.5)?) )?(<)?([-*])?(.+?)(-)?(\?)?$/;
 const INNERMOST_BRACKETS = /\(([^()]*)\)/;
 
 export const itemsOf = (words: Words) =>

@@ -50,7 +50,9 @@ export function readDuration(cursor: Cursor): When | undefined {
   const count = countBefore ?? (isCountAfter ? cursor.take('number') : undefined);
   const half = cursor.take('clockShift', ({ number, trails }) => trails && number === 30) ? 0.5 : 0;
   const trailing = LINKS.find((link) => cursor.seek(link, cursor.closesTime));
-  const link = trailing ?? inner ?? leading ?? (count ? undefined : LINKS.find((fused) => own[fused]));
+  // "अगले 3 घंटे में" is the next three hours, although it ends in "in".
+  const outer = trailing === 'hence' ? (leading ?? trailing) : trailing;
+  const link = outer ?? inner ?? leading ?? (count ? undefined : LINKS.find((fused) => own[fused]));
 
   // Unlinked, "3 heures" is an hour, "3日" a date, and "a day" or "days" no time at all.
   if (!link && (clock || date || (count ? count.weak && unit.name !== 'week' : unit.weak))) return undefined;
