@@ -1,7 +1,7 @@
 import { HOUR } from '@weather/core';
 
-/** Leaves the network to the first screen. */
-const FIRST_INSTALL_DELAY_MS = 2000;
+/** Leaves the network to the first screen, whose requests would also keep an old worker from handing over. */
+const START_DELAY_MS = 2000;
 
 /** A restart loses nothing before the first touch, nor after the user has left the app on Main. */
 function watchIdleness(): () => boolean {
@@ -59,7 +59,7 @@ export function keepOfflineCopy(): void {
   const { switchIfIdle, lookForRelease } = createUpdater(workers);
 
   // The app sets the page's language at its first frame, and at each change.
-  const onLanguage = () => setTimeout(lookForRelease, workers.controller ? 0 : FIRST_INSTALL_DELAY_MS);
+  const onLanguage = () => setTimeout(lookForRelease, START_DELAY_MS);
   new MutationObserver(onLanguage).observe(document.documentElement, { attributeFilter: ['lang'] });
   document.addEventListener('visibilitychange', () => (document.hidden ? switchIfIdle() : lookForRelease()));
   addEventListener('online', lookForRelease);
