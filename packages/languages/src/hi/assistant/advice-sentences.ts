@@ -103,7 +103,7 @@ const RATINGS = { good: 'अच्छा है', fair: 'बहुत अच्�
 
 function more({ quality, gap, when }: Comparison): string {
   const { subject, state, present, future } = QUALITIES[quality ?? 'fine'];
-  const verdict = quality ? `${maybe`${gap} `}ज़्यादा ${state}` : 'लगभग वैसा ही';
+  const verdict = quality ? `${maybe`${gap} `}ज़्यादा ${state}` : 'लगभग एक जैसा';
   return `${subject} ${verdict} ${when === time.now ? present : future}`;
 }
 
@@ -119,7 +119,12 @@ export const adviceSentences: AdviceSentences = {
     const { subject, state, future } = QUALITIES[quality];
     return `${when} ${best} ${subject} सबसे ज़्यादा ${state} ${future}: ${figure}।`;
   },
-  compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, जबकि ${sides.other} ${sides.otherFigure}।`,
+  compareTimes: (sides) =>
+    sides.quality
+      ? `${sides.when} ${more(sides)}: ${sides.figure}, जबकि ${sides.other} ${sides.otherFigure}।`
+      : `${more(sides)}: ${sides.when} ${sides.figure} और ${sides.other} ${sides.otherFigure}।`,
   comparePlaces: (sides) =>
-    `${sides.when} ${sides.place} में ${more(sides)}: ${sides.figure}, जबकि ${sides.other} में ${sides.otherFigure}।`,
+    sides.quality
+      ? `${sides.when} ${sides.place} में ${more(sides)}: ${sides.figure}, जबकि ${sides.other} में ${sides.otherFigure}।`
+      : `${sides.when} दोनों जगह ${more(sides)}: ${sides.place} में ${sides.figure} और ${sides.other} में ${sides.otherFigure}।`,
 };

@@ -17,13 +17,13 @@ const EVENTS: Record<WeatherEvent, string> = {
 };
 const KINDS_OF_DAY: Record<KindOfDay, string> = { sunny: 'धूप खिलने', dry: 'मौसम शुष्क रहने', warm: 'मौसम गर्म रहने' };
 
-const FEELS: Record<Feel, [subject: string, future: string]> = {
-  freezing: ['कड़ाके की ठंड', 'रहेगी'],
-  cold: ['काफ़ी ठंड', 'रहेगी'],
-  cool: ['ठंडक', 'रहेगी'],
-  mild: ['मौसम न ठंडा, न गर्म', 'रहेगा'],
-  warm: ['हल्की गर्मी', 'रहेगी'],
-  hot: ['गर्मी', 'रहेगी'],
+const FEELS: Record<Feel, string> = {
+  freezing: 'कड़ाके की ठंड',
+  cold: 'काफ़ी ठंड',
+  cool: 'ठंडक',
+  mild: 'न ज़्यादा ठंड, न ज़्यादा गर्मी',
+  warm: 'हल्की गर्मी',
+  hot: 'गर्मी',
 };
 const BREEZES: Record<Breeze, string> = {
   calm: 'लगभग शांत',
@@ -67,8 +67,8 @@ export const forecastSentences: ForecastSentences = {
   days: ({ when, highs, low }) => `${when} अधिकतम तापमान ${highs} रहेगा और न्यूनतम ${low} तक जाएगा।`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     isNow
-      ? `${when} ${FEELS[feel][0]} है, तापमान ${temperature} है${maybe`, जो ${feelsLike} जैसा लग रहा है`}।`
-      : `${when} ${FEELS[feel].join(' ')}, तापमान ${temperature} होगा${maybe`, जो ${feelsLike} जैसा लगेगा`}।`,
+      ? `${when} ${FEELS[feel]} है, तापमान ${temperature} है${maybe`, जो ${feelsLike} जैसा लग रहा है`}।`
+      : `${when} ${FEELS[feel]} रहेगी, तापमान ${temperature} होगा${maybe`, जो ${feelsLike} जैसा लगेगा`}।`,
   high: ({ when, temperature }) => `${when} अधिकतम तापमान ${temperature} ${isExpected(when)}।`,
   highLow: ({ when, high, low }) => `${when} अधिकतम तापमान ${high} और न्यूनतम ${low} ${isExpected(when)}।`,
   low: ({ when, temperature }) => `${when} न्यूनतम तापमान ${temperature} ${isExpected(when)}।`,
@@ -82,7 +82,7 @@ export const forecastSentences: ForecastSentences = {
     chance ? `${when} ${FALLS[what]} की संभावना कम है (${chance})।` : `${when} ${FALLS[what]} के आसार नहीं हैं।`,
   fallDays: ({ what, when, likely, possible }) =>
     likely
-      ? `${when} ${likely} ${FALLS[what]} की काफ़ी संभावना है${maybe`, और ${possible} भी हो सकती है`}।`
+      ? `${when} ${likely} ${FALLS[what]} की काफ़ी संभावना है${maybe`, साथ ही ${possible} भी हो सकती है`}।`
       : `${when} ${possible} ${FALLS[what]} हो सकती है।`,
   fallNow: ({ what, isFalling }) => `अभी ${FALLS[what]} ${isFalling ? '' : 'नहीं '}हो रही है।`,
   amount: ({ what, when, amount }) => `${when} करीब ${amount} ${FALLS[what]} होने का अनुमान है।`,
@@ -104,7 +104,7 @@ export const forecastSentences: ForecastSentences = {
     return `${when} ${limit} से ${past} जाने के आसार ${isMet ? '' : 'नहीं '}हैं, ${utmost} ${figure} का अनुमान है।`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) => {
-    const blows = when === time.now ? 'चल रही है' : 'चलने का अनुमान है';
+    const blows = when === time.now ? 'चल रही है' : 'चलेगी';
     return `${when} हवा ${maybe`${direction} `}${speed} ${isPeak ? 'तक ' : ''}की रफ़्तार से ${blows}, यानी स्तर ${force} (${name})।${maybe` झोंके ${gusts} तक पहुँच सकते हैं।`}`;
   },
   windDrops: ({ when, force }) => `हवा ${when} धीमी होकर स्तर ${force} पर आ जानी चाहिए।`,

@@ -13,6 +13,8 @@ const PARTS: Record<DayPart, string> = {
   daytime: 'दिन में',
 };
 
+const bare = (day: string) => day.replace(/ को$/, '');
+
 export const time: TimePhrases = {
   now: 'अभी',
   today: 'आज',
@@ -21,7 +23,7 @@ export const time: TimePhrases = {
   weekdays: ['सोमवार को', 'मंगलवार को', 'बुधवार को', 'गुरुवार को', 'शुक्रवार को', 'शनिवार को', 'रविवार को'],
   weekend: 'इस वीकेंड',
   sameTime: '',
-  part: ({ part, day }) => `${day.replace(/ को$/, '')} ${PARTS[part]}`,
+  part: ({ part, day }) => `${bare(day)} ${PARTS[part]}`,
   at: atTime,
   between: (from, to) => `${from} से ${oClock(to)} तक`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
@@ -33,9 +35,15 @@ export const time: TimePhrases = {
   minutes: { other: '# मिनट' },
 };
 
+const isWeekday = (item = '') => time.weekdays.includes(item);
+
+/** Weekdays in a row share one postposition: "सोमवार और मंगलवार को". */
+const sharingPostposition = (items: string[]) =>
+  items.map((item, index) => (isWeekday(items[index + 1]) ? bare(item) : item));
+
 export const join: Joiners = {
   space: ' ',
-  list: listWith(', ', ' और '),
+  list: (items) => listWith(', ', ' और ')(sharingPostposition(items)),
   range: (from, to) => `${from} से ${to}`,
   brief: (sky, temperature) => `${sky} और ${temperature}`,
   aside: (text, remark) => `${text} (${remark})`,
