@@ -17,7 +17,7 @@ export const timeWords: TimeWords = {
   }),
   timeUnits: addedTo(shared.timeUnits, { minute: '30 半個鐘', hour: '個鐘' }),
   periods: addedTo(shared.periods, {
-    now: '而家, 依家, 宜家, 家陣, 現時, 即時, 此時, 當下, 落緊(雨|雪)?',
+    now: '而家, 依家, 宜家, 家陣, 現時, 即時, 此時, 當下, 落緊(雨|雪)?, 在下(雨|雪)?',
     soon: '等等, 一陣(|間), 陣間, 等陣, 就快',
     later: '遲(啲|些), 晏啲',
     weekend: '假日, 週休(|二日)',
