@@ -1,5 +1,21 @@
 /** BCP-47 tags of the languages that the product speaks. `zh` is in Simplified characters. */
-export const LANGS = ['en', 'zh', 'zh-Hant', 'es', 'ar', 'de', 'ru', 'ja', 'ko', 'hi', 'tr', 'id', 'nl', 'pl'] as const;
+export const LANGS = [
+  'en',
+  'zh',
+  'zh-Hant',
+  'es',
+  'ar',
+  'fr',
+  'de',
+  'ru',
+  'ja',
+  'ko',
+  'hi',
+  'tr',
+  'id',
+  'nl',
+  'pl',
+] as const;
 export type Lang = (typeof LANGS)[number];
 
 export const DEFAULT_LANG = 'en' satisfies Lang;

@@ -3,6 +3,7 @@ import { signInMail as ar } from './ar/mail/sign-in';
 import { signInMail as de } from './de/mail/sign-in';
 import { signInMail as en, type SignInMailPhrases } from './en/mail/sign-in';
 import { signInMail as es } from './es/mail/sign-in';
+import { signInMail as fr } from './fr/mail/sign-in';
 import { signInMail as hi } from './hi/mail/sign-in';
 import { signInMail as id } from './id/mail/sign-in';
 import { signInMail as ja } from './ja/mail/sign-in';
@@ -16,6 +17,7 @@ import { signInMail as zhHant } from './zh-Hant/mail/sign-in';
 
 export const allSignInMail: Record<Lang, SignInMailPhrases> = {
   en,
+  fr,
   hi,
   'zh-Hant': zhHant,
   ko,

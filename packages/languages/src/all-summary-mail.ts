@@ -3,6 +3,7 @@ import { summaryMail as ar } from './ar/mail/summary';
 import { summaryMail as de } from './de/mail/summary';
 import { summaryMail as en, type SummaryMailPhrases } from './en/mail/summary';
 import { summaryMail as es } from './es/mail/summary';
+import { summaryMail as fr } from './fr/mail/summary';
 import { summaryMail as hi } from './hi/mail/summary';
 import { summaryMail as id } from './id/mail/summary';
 import { summaryMail as ja } from './ja/mail/summary';
@@ -16,6 +17,7 @@ import { summaryMail as zhHant } from './zh-Hant/mail/summary';
 
 export const allSummaryMail: Record<Lang, SummaryMailPhrases> = {
   en,
+  fr,
   hi,
   'zh-Hant': zhHant,
   ko,

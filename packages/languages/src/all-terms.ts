@@ -3,6 +3,7 @@ import { terms as ar } from './ar/terms';
 import { terms as de } from './de/terms';
 import { terms as en } from './en/terms';
 import { terms as es } from './es/terms';
+import { terms as fr } from './fr/terms';
 import { terms as hi } from './hi/terms';
 import { terms as id } from './id/terms';
 import { terms as ja } from './ja/terms';
@@ -15,4 +16,20 @@ import { terms as zh } from './zh/terms';
 import { terms as zhHant } from './zh-Hant/terms';
 
 /** For the server. The app imports one language's terms at a time. */
-export const allTerms: Record<Lang, Terms> = { en, hi, 'zh-Hant': zhHant, ko, ja, nl, id, de, tr, ru, pl, zh, es, ar };
+export const allTerms: Record<Lang, Terms> = {
+  en,
+  fr,
+  hi,
+  'zh-Hant': zhHant,
+  ko,
+  ja,
+  nl,
+  id,
+  de,
+  tr,
+  ru,
+  pl,
+  zh,
+  es,
+  ar,
+};

@@ -7,6 +7,7 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   'zh-Hant': '繁體中文',
   es: 'Español',
   ar: 'العربية',
+  fr: 'Français',
   de: 'Deutsch',
   ru: 'Русский',
   ja: '日本語',

@@ -4,6 +4,7 @@ import { words as ar } from '../ar/assistant';
 import { words as de } from '../de/assistant';
 import { words as en } from '../en/assistant';
 import { words as es } from '../es/assistant';
+import { words as fr } from '../fr/assistant';
 import { words as hi } from '../hi/assistant';
 import { words as id } from '../id/assistant';
 import { words as ja } from '../ja/assistant';
@@ -18,6 +19,7 @@ import type { AssistantLanguage, AssistantWords } from './language';
 
 const allWords: Record<Lang, AssistantWords> = {
   en,
+  fr,
   hi,
   'zh-Hant': zhHant,
   ko,

@@ -1,0 +1,133 @@
+import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
+import type { AdviceSentences, Comparison } from '../../assistant/replies';
+import { maybe } from '../../assistant/wording';
+import { inTown } from '../grammar';
+
+const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
+  umbrella: { yes: 'Prenez un parapluie.', maybe: 'Prenez un parapluie, au cas où.', no: 'Pas besoin de parapluie.' },
+  raincoat: {
+    yes: 'Mettez un imperméable.',
+    maybe: 'Emportez un imperméable, au cas où.',
+    no: 'Pas besoin de vêtements de pluie.',
+  },
+  coat: {
+    yes: 'Mettez un manteau chaud.',
+    maybe: 'Une veste légère ou un pull suffira.',
+    no: 'Pas besoin de manteau.',
+  },
+  gloves: {
+    yes: 'Couvrez-vous bien, avec bonnet et gants.',
+    maybe: 'Un bonnet et des gants ne seront pas de trop.',
+    no: 'Pas besoin de tenue d’hiver.',
+  },
+  shorts: {
+    yes: 'Il fait assez chaud pour une tenue d’été.',
+    maybe: 'Une tenue d’été ira, avec une petite laine sous la main.',
+    no: 'Il fait trop frais pour une tenue d’été.',
+  },
+  sunscreen: {
+    yes: 'Mettez de la crème solaire.',
+    maybe: 'Mettez de la crème solaire si vous restez longtemps dehors.',
+    no: 'Pas besoin de crème solaire.',
+  },
+  sunglasses: {
+    yes: 'Prenez vos lunettes de soleil.',
+    maybe: 'Des lunettes de soleil pourraient servir.',
+    no: 'Pas besoin de lunettes de soleil.',
+  },
+  watering: {
+    yes: 'Arrosez si la terre est sèche.',
+    maybe: 'Un léger arrosage devrait suffire.',
+    no: 'Laissez la pluie arroser pour vous.',
+  },
+  windows: {
+    yes: 'Mieux vaut garder les fenêtres fermées.',
+    maybe: 'Fermez les fenêtres si vous vous absentez.',
+    no: 'Vous pouvez laisser les fenêtres ouvertes.',
+  },
+  windscreen: {
+    yes: 'Il faudra gratter le pare-brise.',
+    maybe: 'Le pare-brise pourrait givrer.',
+    no: 'Le pare-brise ne devrait pas givrer.',
+  },
+};
+
+const CLOTHES: Record<Feel, string> = {
+  freezing: 'Mettez un manteau d’hiver, un bonnet et des gants.',
+  cold: 'Mettez un pull et un manteau chaud.',
+  cool: 'Mettez une veste ou un pull.',
+  mild: 'Des manches longues ou un gilet suffiront.',
+  warm: 'Un tee-shirt suffira.',
+  hot: 'Portez des vêtements légers et amples, et emportez de l’eau.',
+};
+
+const ACTIVITIES: Record<Activity, string> = {
+  outdoors: 'sortir',
+  walking: 'se promener',
+  running: 'courir',
+  cycling: 'faire du vélo',
+  motorbike: 'rouler à moto',
+  hiking: 'randonner',
+  sport: 'faire du sport dehors',
+  picnic: 'pique-niquer',
+  barbecue: 'faire un barbecue',
+  camping: 'camper',
+  beach: 'aller à la plage',
+  swimming: 'se baigner',
+  sailing: 'faire de la voile',
+  watersports: 'sortir sur l’eau',
+  surfing: 'les sports de vent',
+  fishing: 'pêcher',
+  skiing: 'skier',
+  kite: 'faire du cerf-volant',
+  drone: 'faire voler un drone',
+  stargazing: 'observer les étoiles',
+  driving: 'prendre la route',
+  gardening: 'travailler dehors',
+  laundry: 'étendre le linge dehors',
+  carWash: 'laver la voiture',
+};
+
+const OBSTACLES: Record<Obstacle, string> = {
+  warning: 'il y a une alerte officielle',
+  thunder: 'il y a un risque de foudre',
+  ice: 'il y a un risque de verglas',
+  fog: 'il y a du brouillard',
+  heat: 'il fait trop chaud',
+  cold: 'il fait trop froid',
+  calm: 'il n’y a pas assez de vent',
+  cloud: 'il y a trop de nuages',
+  dark: 'il fera nuit',
+  light: 'il ne fera pas nuit',
+};
+
+const QUALITIES: Record<Quality, [more: string, most: string]> = {
+  warm: ['il fait plus chaud', 'il fait le plus chaud'],
+  cold: ['il fait plus froid', 'il fait le plus froid'],
+  wet: ['il pleut davantage', 'il pleut le plus'],
+  dry: ['il pleut moins', 'il fait le plus sec'],
+  windy: ['il y a davantage de vent', 'il y a le plus de vent'],
+  calm: ['il y a moins de vent', 'il y a le moins de vent'],
+  sunny: ['il y a davantage de soleil', 'il y a le plus de soleil'],
+  cloudy: ['il y a davantage de nuages', 'il y a le plus de nuages'],
+  fine: ['il fait plus beau', 'il fait le plus beau'],
+};
+
+const RATINGS = { good: 'Les conditions sont bonnes', fair: 'Ce n’est pas idéal', poor: 'Ce n’est pas un temps' };
+
+const more = ({ quality }: Comparison) => (quality ? QUALITIES[quality][0] : 'c’est à peu près pareil');
+const figures = ({ figure, otherFigure, gap }: Comparison, other: string) =>
+  `${figure} contre ${otherFigure} ${other}${maybe`, soit ${gap} d’écart`}`;
+
+export const adviceSentences: AdviceSentences = {
+  gear: ({ what, need }) => GEAR[what][need],
+  clothes: ({ feel }) => CLOTHES[feel],
+  activity: ({ activity, rating, obstacle }) =>
+    `${RATINGS[rating]} pour ${ACTIVITIES[activity]}${maybe`\u00a0: ${obstacle && OBSTACLES[obstacle]}`}.`,
+  goodHours: ({ activity, hours }) => `${RATINGS.good} pour ${ACTIVITIES[activity]}, mais seulement ${hours}.`,
+  bestTime: ({ activity, when }) => `Le meilleur moment pour ${ACTIVITIES[activity]} est ${when}.`,
+  extreme: ({ quality, when, best, figure }) => `${when}, c’est ${best} qu’${QUALITIES[quality][1]}\u00a0: ${figure}.`,
+  compareTimes: (sides) => `${sides.when}, ${more(sides)}\u00a0: ${figures(sides, sides.other)}.`,
+  comparePlaces: (sides) =>
+    `${sides.when}, ${more(sides)} ${inTown(sides.place)}\u00a0: ${figures(sides, inTown(sides.other))}.`,
+};

@@ -1,0 +1,25 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  'Quel temps fait-il ?': 'weather now',
+  'il pleut': 'rain now',
+  'pleuvra-t-il demain dans l’après-midi ?': 'rain Tue 12:00-18:00',
+  'est ce qu il va pleuvoir aujourd hui a 18h30': 'rain Mon 18:30',
+  'meteo apres demain': 'weather Wed',
+  'du vent demain à huit heures moins le quart ?': 'wind Tue 07:45',
+  'pluie mercredi de 14h à 17h': 'rain Wed 14:00-17:00',
+  'il va dracher ce soir ?': 'rain Mon 18:00-23:00',
+  'il va faire frette en fin de semaine ?': 'cold Sat-Sun',
+  'fera-t-il plus chaud demain qu’aujourd’hui ?': 'hot:more Tue, Mon',
+  'quel est le jour le plus froid ?': 'cold:most Mon-Sun',
+  'va-t-on dépasser 20 degrés cette semaine ?': 'temperature:>20 Mon-Sun',
+  'combien de temps va-t-il pleuvoir ?': 'rain:stops Mon-Sun',
+  'je peux étendre le linge jeudi ?': 'laundry Thu',
+  'la météo d’Oslo le quatorze mai': 'weather Fri @Oslo',
+  'va-t-il pleuvoir demain ? > et à Londres ?': 'rain Tue @London',
+  'météo à Trifouillis': 'unknown_place',
+  'a-t-il plu samedi ?': 'out_of_range',
+  'merci beaucoup': 'small_talk',
+  'combien de temps pour cuire un œuf': 'declined',
+  'mon emploi du temps de demain': 'declined',
+};

@@ -1,0 +1,43 @@
+import type { DayPart } from '../../assistant/concepts';
+import type { Joiners, TimePhrases } from '../../assistant/replies';
+import { listWith, lower } from '../../assistant/wording';
+
+const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
+  earlyHours: ['cette nuit avant l’aube', 'avant l’aube'],
+  morning: ['ce matin', 'matin'],
+  midday: ['ce midi', 'vers midi'],
+  afternoon: ['cet après-midi', 'après-midi'],
+  evening: ['ce soir', 'soir'],
+  night: ['cette nuit', 'soir et dans la nuit'],
+  daytime: ['aujourd’hui en journée', 'en journée'],
+};
+
+export const time: TimePhrases = {
+  now: 'en ce moment',
+  today: 'aujourd’hui',
+  restOfToday: 'd’ici la fin de la journée',
+  tomorrow: 'demain',
+  weekdays: ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'],
+  weekend: 'ce week-end',
+  sameTime: '',
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
+  at: (clock) => `à ${clock}`,
+  between: (from, to) => `entre ${from} et ${to}`,
+  dayAndHours: (day, hours) => `${day} ${hours}`,
+  dayRange: (first, last, labels) => lower(`de ${labels[first]} à ${labels[last]}`),
+  inMinutes: { one: 'dans environ une minute', other: 'dans environ # minutes' },
+  nextHours: { one: 'dans l’heure qui vient', other: 'dans les # prochaines heures' },
+  nextDays: { other: 'ces # prochains jours' },
+  hours: { one: '# heure', other: '# heures' },
+  minutes: { one: '# minute', other: '# minutes' },
+};
+
+export const join: Joiners = {
+  space: ' ',
+  list: listWith(', ', ' et '),
+  range: (from, to) => `${from} à ${to}`,
+  brief: (sky, temperature) => `${temperature} (${lower(sky)})`,
+  aside: (text, remark) => `${text} (${remark})`,
+  label: (name, text) => `${name}\u00a0: ${text}`,
+  place: (town, area) => `${town}, ${area}`,
+};
