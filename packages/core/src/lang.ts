@@ -7,6 +7,7 @@ export const LANGS = [
   'ar',
   'fr',
   'de',
+  'it',
   'ru',
   'ja',
   'ko',

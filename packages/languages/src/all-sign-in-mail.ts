@@ -6,6 +6,7 @@ import { signInMail as es } from './es/mail/sign-in';
 import { signInMail as fr } from './fr/mail/sign-in';
 import { signInMail as hi } from './hi/mail/sign-in';
 import { signInMail as id } from './id/mail/sign-in';
+import { signInMail as it } from './it/mail/sign-in';
 import { signInMail as ja } from './ja/mail/sign-in';
 import { signInMail as ko } from './ko/mail/sign-in';
 import { signInMail as nl } from './nl/mail/sign-in';
@@ -17,6 +18,7 @@ import { signInMail as zhHant } from './zh-Hant/mail/sign-in';
 
 export const allSignInMail: Record<Lang, SignInMailPhrases> = {
   en,
+  it,
   fr,
   hi,
   'zh-Hant': zhHant,

@@ -6,6 +6,7 @@ import { summaryMail as es } from './es/mail/summary';
 import { summaryMail as fr } from './fr/mail/summary';
 import { summaryMail as hi } from './hi/mail/summary';
 import { summaryMail as id } from './id/mail/summary';
+import { summaryMail as it } from './it/mail/summary';
 import { summaryMail as ja } from './ja/mail/summary';
 import { summaryMail as ko } from './ko/mail/summary';
 import { summaryMail as nl } from './nl/mail/summary';
@@ -17,6 +18,7 @@ import { summaryMail as zhHant } from './zh-Hant/mail/summary';
 
 export const allSummaryMail: Record<Lang, SummaryMailPhrases> = {
   en,
+  it,
   fr,
   hi,
   'zh-Hant': zhHant,

@@ -6,6 +6,7 @@ import { terms as es } from './es/terms';
 import { terms as fr } from './fr/terms';
 import { terms as hi } from './hi/terms';
 import { terms as id } from './id/terms';
+import { terms as it } from './it/terms';
 import { terms as ja } from './ja/terms';
 import { terms as ko } from './ko/terms';
 import { terms as nl } from './nl/terms';
@@ -18,6 +19,7 @@ import { terms as zhHant } from './zh-Hant/terms';
 /** For the server. The app imports one language's terms at a time. */
 export const allTerms: Record<Lang, Terms> = {
   en,
+  it,
   fr,
   hi,
   'zh-Hant': zhHant,

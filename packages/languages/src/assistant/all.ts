@@ -7,6 +7,7 @@ import { words as es } from '../es/assistant';
 import { words as fr } from '../fr/assistant';
 import { words as hi } from '../hi/assistant';
 import { words as id } from '../id/assistant';
+import { words as it } from '../it/assistant';
 import { words as ja } from '../ja/assistant';
 import { words as ko } from '../ko/assistant';
 import { words as nl } from '../nl/assistant';
@@ -19,6 +20,7 @@ import type { AssistantLanguage, AssistantWords } from './language';
 
 const allWords: Record<Lang, AssistantWords> = {
   en,
+  it,
   fr,
   hi,
   'zh-Hant': zhHant,
