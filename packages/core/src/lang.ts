@@ -7,6 +7,7 @@ export const LANGS = [
   'ar',
   'fr',
   'de',
+  'pt',
   'it',
   'ru',
   'ja',

@@ -11,6 +11,7 @@ import { signInMail as ja } from './ja/mail/sign-in';
 import { signInMail as ko } from './ko/mail/sign-in';
 import { signInMail as nl } from './nl/mail/sign-in';
 import { signInMail as pl } from './pl/mail/sign-in';
+import { signInMail as pt } from './pt/mail/sign-in';
 import { signInMail as ru } from './ru/mail/sign-in';
 import { signInMail as tr } from './tr/mail/sign-in';
 import { signInMail as zh } from './zh/mail/sign-in';
@@ -18,6 +19,7 @@ import { signInMail as zhHant } from './zh-Hant/mail/sign-in';
 
 export const allSignInMail: Record<Lang, SignInMailPhrases> = {
   en,
+  pt,
   it,
   fr,
   hi,

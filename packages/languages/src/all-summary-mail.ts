@@ -11,6 +11,7 @@ import { summaryMail as ja } from './ja/mail/summary';
 import { summaryMail as ko } from './ko/mail/summary';
 import { summaryMail as nl } from './nl/mail/summary';
 import { summaryMail as pl } from './pl/mail/summary';
+import { summaryMail as pt } from './pt/mail/summary';
 import { summaryMail as ru } from './ru/mail/summary';
 import { summaryMail as tr } from './tr/mail/summary';
 import { summaryMail as zh } from './zh/mail/summary';
@@ -18,6 +19,7 @@ import { summaryMail as zhHant } from './zh-Hant/mail/summary';
 
 export const allSummaryMail: Record<Lang, SummaryMailPhrases> = {
   en,
+  pt,
   it,
   fr,
   hi,

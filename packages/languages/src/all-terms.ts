@@ -11,6 +11,7 @@ import { terms as ja } from './ja/terms';
 import { terms as ko } from './ko/terms';
 import { terms as nl } from './nl/terms';
 import { terms as pl } from './pl/terms';
+import { terms as pt } from './pt/terms';
 import { terms as ru } from './ru/terms';
 import { terms as tr } from './tr/terms';
 import { terms as zh } from './zh/terms';
@@ -19,6 +20,7 @@ import { terms as zhHant } from './zh-Hant/terms';
 /** For the server. The app imports one language's terms at a time. */
 export const allTerms: Record<Lang, Terms> = {
   en,
+  pt,
   it,
   fr,
   hi,

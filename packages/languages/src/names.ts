@@ -9,6 +9,7 @@ export const LANGUAGE_NAMES: Record<Lang, string> = {
   ar: 'العربية',
   fr: 'Français',
   de: 'Deutsch',
+  pt: 'Português',
   it: 'Italiano',
   ru: 'Русский',
   ja: '日本語',

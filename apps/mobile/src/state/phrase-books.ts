@@ -7,6 +7,7 @@ const PHRASE_BOOKS: Record<Lang, () => Promise<{ phrases: InterfacePhrases }>> =
   zh: () => import('@weather/languages/zh/interface/index'),
   es: () => import('@weather/languages/es/interface/index'),
   ar: () => import('@weather/languages/ar/interface/index'),
+  pt: () => import('@weather/languages/pt/interface/index'),
   it: () => import('@weather/languages/it/interface/index'),
   fr: () => import('@weather/languages/fr/interface/index'),
   hi: () => import('@weather/languages/hi/interface/index'),

@@ -12,6 +12,7 @@ import { words as ja } from '../ja/assistant';
 import { words as ko } from '../ko/assistant';
 import { words as nl } from '../nl/assistant';
 import { words as pl } from '../pl/assistant';
+import { words as pt } from '../pt/assistant';
 import { words as ru } from '../ru/assistant';
 import { words as tr } from '../tr/assistant';
 import { words as zh } from '../zh/assistant';
@@ -20,6 +21,7 @@ import type { AssistantLanguage, AssistantWords } from './language';
 
 const allWords: Record<Lang, AssistantWords> = {
   en,
+  pt,
   it,
   fr,
   hi,

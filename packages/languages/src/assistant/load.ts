@@ -8,6 +8,7 @@ const LOADERS: Record<Lang, () => Promise<{ words: AssistantWords }>> = {
   zh: async () => ({ words: (await loadChinese()).simplified }),
   es: () => import('../es/assistant'),
   ar: () => import('../ar/assistant'),
+  pt: () => import('../pt/assistant'),
   it: () => import('../it/assistant'),
   fr: () => import('../fr/assistant'),
   hi: () => import('../hi/assistant'),

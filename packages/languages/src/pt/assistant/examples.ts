@@ -1,0 +1,25 @@
+import type { Examples } from '../../assistant/language';
+
+export const examples: Examples = {
+  'Como está o tempo?': 'weather now',
+  'ta chovendo': 'rain now',
+  'está a chover lá fora?': 'rain now',
+  'vai chover amanha a tarde': 'rain Tue 12:00-18:00',
+  'chove hoje às 18h30?': 'rain Mon 18:30',
+  'previsão pra depois de amanhã': 'weather Wed',
+  'vai chover às sete e meia da noite?': 'rain Mon 19:30',
+  'chuva na quarta-feira das 14h às 17h': 'rain Wed 14:00-17:00',
+  'tempo daqui a duas horas': 'weather Mon 11:20',
+  'vai dar praia no fds?': 'beach Sat-Sun',
+  'vai esfriar amanhã?': 'cold:more Tue, Mon',
+  'qual o dia mais quente?': 'hot:most Mon-Sun',
+  'vai passar de 20 graus essa semana?': 'temperature:>20 Mon-Sun',
+  'quando para de chover?': 'rain:stops Mon-Sun',
+  'dá pra lavar roupa na quinta?': 'laundry Thu',
+  'tempo em Lisboa no dia catorze de maio': 'weather Fri @Lisbon',
+  'vai chover amanhã? > e em Londres?': 'rain Tue @London',
+  'vai chover no Natal?': 'out_of_range',
+  'tempo em Cafundolândia': 'unknown_place',
+  'muito obrigada': 'small_talk',
+  'quanto tempo demora para cozinhar um ovo': 'declined',
+};

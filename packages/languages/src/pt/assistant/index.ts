@@ -1,0 +1,19 @@
+import type { AssistantWords } from '../../assistant/language';
+import { adviceSentences } from './advice-sentences';
+import { conversationSentences, suggestions } from './conversation';
+import { forecastSentences } from './forecast-sentences';
+import { otherWords } from './other-words';
+import { join, time } from './time-phrases';
+import { timeWords } from './time-words';
+import { weatherWords } from './weather-words';
+
+export const words: AssistantWords = {
+  lexicon: { ...weatherWords, ...timeWords, ...otherWords },
+  replies: {
+    time,
+    join,
+    sentences: { ...forecastSentences, ...adviceSentences, ...conversationSentences },
+    suggestions,
+    partLabels: { morning: 'Mañana', afternoon: 'Tarde', evening: 'Noche' },
+  },
+};

@@ -1,0 +1,38 @@
+import type { PlacesPhrases } from '../../en/interface/places';
+
+export const places: PlacesPhrases = {
+  welcome: 'O tempo onde você está',
+  whyLocation: 'Permita a localização precisa para ver sua previsão e a webcam mais próxima.',
+  locationPrivacy:
+    'Sua posição é arredondada para cerca de um quilômetro antes de sair deste aparelho e nunca é associada a você.',
+  choose: 'Escolha um local',
+  title: 'Locais',
+  search: 'Buscar um local',
+  clear: 'Limpar a busca',
+  searchFailed: 'Não foi possível buscar',
+  notFound: 'Nenhum local encontrado',
+  notFoundHint: 'Confira a grafia ou tente uma cidade maior por perto.',
+  useMyLocation: 'Usar minha localização',
+  locating: 'Buscando sua localização…',
+  near: (name) => `Perto de ${name}`,
+  approximate: 'Sua localização é aproximada, então a previsão e a webcam podem ser menos exatas.',
+  locationProblems: {
+    denied: 'O acesso à localização está desativado. Permita nas configurações ou busque um local.',
+    unasked: 'Permita a localização para ver o tempo onde você está agora.',
+    lost: 'Não encontramos sua localização. Verifique se ela está ativada ou busque um local.',
+  },
+  saved: 'Salvos',
+  recent: 'Recentes',
+  noneSaved: 'Nenhum local salvo ainda',
+  noneSavedHint: 'Toque na estrela de um local para ter a previsão dele aqui, mesmo sem conexão.',
+  listFull: 'Sua lista está cheia. Remova um local para salvar outro.',
+  edit: 'Editar',
+  done: 'Concluir',
+  save: (name) => `Salvar ${name}`,
+  remove: (name) => `Remover ${name}`,
+  moveUp: (name) => `Mover ${name} para cima`,
+  moveDown: (name) => `Mover ${name} para baixo`,
+  share: (name) => `Compartilhar ${name}`,
+  removed: (name) => `Local removido: ${name}`,
+  linkCopied: 'Link copiado',
+};
