@@ -15,6 +15,10 @@ const PLAINER: Record<string, string> = {
   ı: 'i',
   ə: 'e',
   ς: 'σ',
+  // Hindi's chandrabindu is typed as an anusvara, and the vowel of English loans as a plain long a.
+  '\u0901': '\u0902',
+  '\u0949': '\u093e',
+  ऑ: 'आ',
   ة: 'ه',
   ى: 'ي',
   ی: 'ي',
