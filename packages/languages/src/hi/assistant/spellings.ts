@@ -25,6 +25,6 @@ export const OUTSIDE = '(बाहर|b(a|aa)h(a|e|)r)';
 
 // A verb's common endings. `filler` lists these verbs in full, so a phrase that left the ending open would lose to it.
 export const ENDINGS = '(|ना|ने|ता|ती|ेगा|ेगी|ेंगे|ेंगी)';
-export const LATIN_ENDINGS = '(|na|ne|ta|ti|ega|egi|enge)';
+const LATIN_ENDINGS = '(|na|ne|ta|ti|ega|egi|enge)';
 export const FALLS = `((गिर|पड़)${ENDINGS}|(gir|pad)${LATIN_ENDINGS})`;
 export const BLOWS = `(चल${ENDINGS}|chal${LATIN_ENDINGS})`;
