@@ -7,6 +7,7 @@ export const examples: Examples = {
   這週哪天最熱: 'hot:most Mon-Sun',
   台北跟高雄哪裡比較熱: 'hot:more now @Taipei, Kaohsiung',
   嘉義明天會下雨嗎: 'rain Tue @Jiayi Shi',
+  明天有沒有雨: 'rain Tue',
   桃園天氣: 'weather now @Taoyuan City',
   週末適合烤肉嗎: 'barbecue Sat-Sun',
   今天可以曬棉被嗎: 'laundry Mon',
