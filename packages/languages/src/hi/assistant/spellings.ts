@@ -1,10 +1,10 @@
 // Words that several lists need, each in Devanagari and in the ways it is typed in Latin letters.
 
-export const WEATHER = '(मौसम|मोसम|वेदर|mausam|mosam|mousam|mausum|mosum|mausham|weather)';
+export const WEATHER = '(मौसम|मोसम|मौशम|वेदर|mausam|mosam|mousam|mausum|mosum|mausham|weather)';
 export const TEMPERATURE = '(तापमान|टे(ं|म्)प(|्)रेचर|t(a|aa)pm(a|aa)n|temperature|temp)';
 export const RAIN = '(बारिश|बारीश|बारिस|बरिश|बरसात|b(a|aa)r(i|ee)sh|b(a|aa)ris|bars(a|aa)t)';
 export const SNOW = '(बर्फ़|बरफ़|barf|baraf|barph)';
-export const WIND = '(हवा|हवाएं|हवाओं|ha(w|v)(a|aa|aye|ayen|ayein))';
+export const WIND = '(हवा|वायु|हवाएं|हवाओं|ha(w|v)(a|aa|aye|ayen|ayein))';
 export const SUN = '(सूरज|सूर्य|s(u|oo)raj)';
 export const SUNSHINE = '(धूप|धुप|dh(oo|u)p)';
 export const CLOTHES = '(कपड़े|कपड़ों|कपड़ा|kap(d|r|ad)(e|on))';

@@ -35,35 +35,36 @@ const SHALL_I = {
   dryClothes: `(|${CLOTHES} )(|बाहर |bahar )(सूखेंगे|सूख जाएंगे|सुखाऊं|सुखा दूं|s(u|oo)khenge|s(u|oo)kh jayenge|sukhau), ${CLOTHES} (धोऊं|dhou)`,
   seeStars: '(तारे|सितारे|t(a|aa)re) (दिखेंगे|dikhenge)',
 };
+const NEEDED = '(चाहिए|की ज़रूरत|की आवश्यकता|पहन(ना|नी|ने|ूं)|ले (जाऊं|जाना|जानी|जाने)|लूं|chahiye|p(e|a)hnu)';
 const COMPARED = 'के मुकाबले, की तुलना में, की अपेक्षा, ke mu(k|q)able';
 
 export const weatherWords: WeatherWords = {
   topics: {
     weather: `${WEATHER}, ${WEATHER} (समाचार|की खबर|न्यूज़|samachar|ki khabar|news), पूर्वानुमान, फ़ोरकास्ट, जलवायु?, वातावरण?, आबोहवा?, क्लाइमेट?,
-      कैसा (रहेगा|रहने वाला)?, दिन कैसा (है|होगा)?, सुहा(|व)ना?, सुखद?, (अच्छा|खराब) (रहेगा|रहने वाला)?,
+      कैसा (रहेगा|रहने वाला)?, दिन कैसा (है|होगा|दिख रहा|लग रहा)?, सुहा(|व)ना?, सुखद?, (अच्छा|खराब) (रहेगा|रहने वाला)?,
       बाहर (कैसा|का हाल), forecast, purvanuman, wether, kaisa rahega?, suhana?, bahar (kaisa|ka haal)`,
     temperature: `${TEMPERATURE}?, ताप?, पारा?, डिग्री?, तापक्रम?, degree?, digri?, temprature?, paara?`,
-    high: `(अधिकतम|उच्चतम|मैक्सिमम|adhiktam|maximum|max) ${TEMPERATURE}, (अधिकतम|उच्चतम|उच्च|मैक्सिमम|adhiktam|maximum|max|high)?`,
+    high: `(अधिकतम|उच्चतम|मैक्सिमम|adhiktam|maximum|max) ${TEMPERATURE}, (अधिकतम|उच्च|मैक्सिमम|adhiktam|maximum|max|high)?, उच्चतम (क्या|कितना)?`,
     low: `(न्यूनतम|निम्नतम|मिनिमम|nyuntam|minimum|min) ${TEMPERATURE}, (न्यूनतम|निम्नतम|मिनिमम|nyuntam|minimum)?`,
     feelsLike:
       '(महसूस|फ़ील) (हो|होगा|होगी|होता|होने)?, फ़ील्स लाइक, हीट इंडेक्स, (m(e|a)hs(oo|u)s|feel) (ho|hoga|hogi)?, feels like?, real feel, heat index',
     hot: `गर्मी, गरमी, ${WARM}?, ${WARMER}?, गर्माहट?, लू?, (लू|loo|lu) ${BLOWS}, तपिश, तपेगा, हीट(| )वेव, उष्ण लहर, पसीना?,
-      garmi, garami, garmee, warm?, hot?, loo?, heat(| )wave`,
+      garmi, garami, garmee, warm?, hot?, हॉट?, वार्म?, loo?, heat(| )wave`,
     cold: `ठंड, ठण्ड, ठन्ड, ठंढ, ठंडक, ${COOL}?, ठंडे?, ${COLDER}?, सर्दी?, सर्द?, जाड़ा, ठिठुरन, गलन?, शीत(| )लहर,
-      thand, thandak, thandh, thnd, thande?, sardi?, jaada?, sh(ee|i)t(| )l(a|e)har, cold?`,
+      thand, thandak, thandh, thnd, thande?, sardi?, कोल्ड?, chilly?, jaada?, sh(ee|i)t(| )l(a|e)har, cold?`,
     rain: `${RAIN}, वर्षा, बरस(े|न|ा)*, बरस रह(ा|ी|े), (पानी|बादल|मेघ) बरस*, (पानी|p(a|aa)ni) ${FALLS}, बूंदा(| )बा(ं|)दी, बूंदें?, बौछार*, फुहार*, रिमझिम?, छींटे?, झड़ी?, मानसून, रेन?, भीग*?, गील(ा|ी)?,
       varsha?, barse(ga|gi|nge), (pani|paani|badal) (bars|baras)*, b(oo|u)nda(| )b(a|aa)ndi, bauch(|h)ar, bh(ee|i)g(|unga|ungi|enge)?, m(o|a)ns(oo|u)n, rain, rainy, रेनी, raining, rainfall`,
     dry: 'शुष्क?, सूखा?, s(u|oo)kha?, shushk?, dry?',
-    snow: `${SNOW}?, ${SNOW} ${FALLS}, बर्फ़(| )(ब|व)ारी, हिमपात, बर्फ़ील(ा|े) तूफ़ान, स्नो(| )फ़ॉल, स्नो?, bar(|a)f(| )b(a|aa)ri, himp(a|aa)t, snow, snow(| )fall, snowing`,
+    snow: `फावड़(ा|े)?, ${SNOW}?, ${SNOW} ${FALLS}, बर्फ़(| )(ब|व)ारी, हिमपात, बर्फ़ील(ा|े) तूफ़ान, स्नो(| )फ़ॉल, स्नो?, bar(|a)f(| )b(a|aa)ri, himp(a|aa)t, snow, snow(| )fall, snowing`,
     thunder: `गरज*, बादल गरज*, मेघ(| )गर्जन, गड़गड़ाहट, वज्रपात, (आकाशीय|आसमानी) बिजली, (बिजली|bijli) ${FALLS}, बिजली (कड़क|चमक)${ENDINGS}, ओले, ओलावृष्टि, ठनका,
       garaj, garje(ga|nge), badal gar(j|aj)*, bijli (kadak|kadk|chamak|chamk)*, ole ${FALLS}, ole?, thunder(|storm), lightning`,
     storm: 'तूफ़ान, तूफ़ानी, तुफ़ान, आंधी, आन्धी, अंधड़, t(oo|u)(f|ph)(a|aa)n(|i), (a|aa)ndhi, storm',
     fog: 'कोहर(ा|े), कुहर(ा|े), कुहासा, धुंध, धुन्ध, फ़ॉग, k(o|u)hr(a|e), kohara, dhundh?, dhund?, fog',
-    frost: `पाल(ा|े)?, (पाला|p(a|aa)la) ${FALLS}, तुषार?, जमाव बिंदु, हिमांक, जमने?, paala?, frost`,
+    frost: `पाल(ा|े)?, (पाला|p(a|aa)la) ${FALLS}, तुषार?, जमाव बिंदु, हिमांक, जमने?, जमेगा?, जम जाएगा?, paala?, frost`,
     ice: `${SNOW} (जम|jam)*, फिसलन?, बर्फ़ीली?, (f|ph)islan?`,
-    sun: `${SUNSHINE}, ${SUN}?, धूपदार, सनी?, सनी डे, मौसम खुला, चमकीला?, (आसमान|आकाश|मौसम) साफ़, साफ़ (आसमान|मौसम), आसमान?, आकाश?, (a|aa)sm(a|aa)n?, (aasman|asman|aasmaan|mausam|mosam) (saaf|saf), sunny?`,
-    cloud: `बादल, बादलों, बदली?, मेघ?, घटाएं?, क्लाउडी, ${WHEN} (साफ़|खुलेगा|saaf|saf|khulega)?, baadal, badal?, badlo(|n)?, cloudy, cloud(|s)?`,
-    wind: `${WIND}?, ${WIND} ${BLOWS}, (तेज़|tez|tej) ${WIND}, ${WIND} (की|ki) (गति|रफ़्तार|दिशा|स्पीड|speed|raftar|gati|disha), हवादार?, पवन?, बयार, पछुआ, पुरवाई, विंड?, wind?, windy`,
+    sun: `${SUNSHINE}, ${SUN}?, धूपदार, सनी (है|होगा|रहेगा)?, सनी डे, मौसम खुला, चमकीला?, उजला?, उज्ज्वल?, (आसमान|आकाश|मौसम) साफ़, साफ़ (आसमान|मौसम), आसमान?, आकाश कैसा?, (a|aa)sm(a|aa)n?, (aasman|asman|aasmaan|mausam|mosam) (saaf|saf), sunny?`,
+    cloud: `बादल, बादलों, बदली?, मेघ?, मेघाच्छ*, घटाएं?, क्लाउडी, ${WHEN} (साफ़|खुलेगा|saaf|saf|khulega)?, baadal, badal?, badlo(|n)?, cloudy, cloud(|s)?`,
+    wind: `${WIND}?, ${WIND} ${BLOWS}, (तेज़|tez|tej) ${WIND}, ${WIND} (की|ki) (गति|रफ़्तार|दिशा|स्पीड|speed|raftar|gati|disha), हवादार?, पवन (|की )(गति|दिशा), बयार, पछुआ, पुरवाई, विंड?, wind?, windy`,
     gusts: 'झोंक(ा|े|ों|ेदार), jhonk(a|e), jhoke, gust(|s)',
     calm: 'हवा शांत, hawa shant',
     humidity: 'नमी, उमस, आर्द्रता, आद्रता, आर्द्र, नम?, चिपचिप*?, ह्यूमिडिटी, nami?, umas?, humid(|ity), chipchip*?',
@@ -85,8 +86,10 @@ export const weatherWords: WeatherWords = {
   gear: {
     umbrella: 'छात(ा|े), छतरी, छत्री, अ(ं|म्)ब्रेला, ch(|h)(a|aa)t(a|e), ch(|h)at(|a)ri, umbrella',
     raincoat: 'रेन(| )(कोट|जैकेट|बूट), बरसाती, गम(| )बूट, (बारिश|रबड़|रबर) के जूते, rain(| )coat, bars(a|aa)ti',
-    coat: `(कोट|ओवरकोट|जैकेट|जाकेट|स्वेटर|स्वेट शर्ट|हुडी|शॉल|जर्सी|coat|jacket|s(w|v)e(a|)t(e|a)r|hoodie|shawl)?, (${WARM}|ऊनी|ooni) ${CLOTHES}`,
-    gloves: '(दस्तान(ा|े|ों|ो)|ग्लव्स|टोपी|हैट|मफ़लर|स्कार्फ़|थर्मल|बूट|dastane|topi|muffler|gloves)?, (बर्फ़|सर्दियों) के (जूते|कपड़े)',
+    coat: `(कोट|जैकेट|स्वेटर|coat|jacket|sweater) ${NEEDED},
+      (कोट|ओवरकोट|जैकेट|जाकेट|स्वेटर|स्वेट शर्ट|हुडी|शॉल|जर्सी|coat|jacket|s(w|v)e(a|)t(e|a)r|hoodie|shawl)?, (${WARM}|ऊनी|ooni) ${CLOTHES}`,
+    gloves:
+      '(दस्तान(ा|े|ों|ो)|ग्लव्स|टोपी|हैट|मफ़लर|स्कार्फ़|थर्मल|बूट|dastane|topi|muffler|gloves|hat|scarf|boots|बूट्स)?, (बर्फ़|सर्दियों) के (जूते|कपड़े)',
     shorts:
       '(शॉर्ट्स|निक्कर|नेकर|(हाफ़|आधी) (पैंट|बाजू|बांह|आस्तीन)|टी(| )शर्ट|सैंडल|चप्पल|स्कर्ट|shorts|nikkar|t(| )shirt|half pant)?',
     clothes: `पहन*?, ${CLOTHES}?, पोशाक?, ड्रेस?, पैंट?, जींस?, क्या पैक?, p(e|a)h(n|an|en)*?, kya pack?`,
