@@ -7,7 +7,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   raincoat: {
     yes: 'Załóż coś nieprzemakalnego.',
     maybe: 'Weź ze sobą coś od deszczu.',
-    no: 'Nie potrzebujesz niczego od deszczu.',
+    no: 'Ubranie przeciwdeszczowe nie będzie potrzebne.',
   },
   coat: {
     yes: 'Załóż ciepłą kurtkę lub płaszcz.',
@@ -22,7 +22,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   shorts: {
     yes: 'Możesz ubrać się na letnio.',
     maybe: 'Letni strój wystarczy, ale weź coś na wierzch.',
-    no: 'Na letni strój jest za chłodno.',
+    no: 'Letni strój lepiej sobie darować.',
   },
   sunscreen: {
     yes: 'Użyj kremu z filtrem.',
@@ -37,11 +37,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   watering: {
     yes: 'Podlej rośliny, jeśli ziemia jest sucha.',
     maybe: 'Wystarczy lekko podlać.',
-    no: 'Podlewanie zostaw deszczowi.',
+    no: 'Podlewanie możesz sobie darować.',
   },
   windows: {
     yes: 'Lepiej zamknij okna.',
-    maybe: 'Jeśli wychodzisz, zamknij okna.',
+    maybe: 'Nie zostawiaj otwartych okien bez nadzoru.',
     no: 'Okna możesz zostawić otwarte.',
   },
   windscreen: {
@@ -78,7 +78,7 @@ const ACTIVITIES: Record<Activity, string> = {
   watersports: 'kajak czy łódkę',
   surfing: 'windsurfing i kitesurfing',
   fishing: 'ryby',
-  skiing: 'narty',
+  skiing: 'narty czy sanki',
   kite: 'puszczanie latawca',
   drone: 'lot dronem',
   stargazing: 'oglądanie gwiazd',
@@ -93,7 +93,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   thunder: 'możliwe są burze',
   ice: 'może być ślisko',
   fog: 'przeszkodzi mgła',
-  heat: 'za gorąco',
+  heat: 'za wysoka temperatura',
   cold: 'za zimno',
   calm: 'za słaby wiatr',
   cloud: 'za dużo chmur',

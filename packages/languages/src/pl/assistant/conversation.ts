@@ -15,7 +15,7 @@ const NOTES: Record<Note, string> = {
   accuracy: 'Najpewniejsza jest na dwa, trzy najbliższe dni.',
   someSun: 'Trochę słońca.',
   noSun: 'Słońca mało albo wcale.',
-  overLand: 'Znam tylko wiatr nad lądem i nie mam danych o falach.',
+  overLand: 'Mam dane tylko o wietrze nad lądem, o falach nie.',
   noSnowDepth: 'Nie wiem, ile śniegu leży na stokach.',
   warningsNotCovered:
     'Nie dostaję oficjalnych ostrzeżeń dla tego miejsca, więc sprawdź je w tamtejszej służbie meteorologicznej.',
@@ -30,7 +30,7 @@ const NOTES: Record<Note, string> = {
 export const conversationSentences: ConversationSentences = {
   note: ({ note }) => NOTES[note],
   outOfRange: ({ last }) => `Prognoza obejmuje tylko 7 dni, od teraz do ${last}.`,
-  partly: ({ last }) => `Dalej nie sięgam: prognoza obejmuje tylko 7 dni, do ${last}.`,
+  partly: ({ last }) => `Dalszych danych nie mam: prognoza obejmuje tylko 7 dni, do ${last}.`,
   missing: ({ when }) => `Prognoza nie podaje takich danych o pogodzie ${when}.`,
   unknownPlace: ({ name }) => `Nie znam takiego miejsca: „${name}”. Spróbuj podać większą miejscowość w pobliżu.`,
   source: ({ name, updated }) => `Opieram się na prognozie${maybe` ${name}`} zaktualizowanej ${updated}.`,
@@ -52,7 +52,7 @@ export const suggestions: Suggestions = {
   rain: 'Czy będzie padać?',
   temperature: 'Jaka jest temperatura?',
   clothes: 'Jak się ubrać?',
-  sunscreen: 'Czy użyć kremu z filtrem?',
+  sunscreen: 'Czy przyda się krem z filtrem?',
   rainStops: 'Kiedy przestanie padać?',
   umbrellaToday: 'Czy wziąć dziś parasol?',
   weatherTomorrow: 'Jaka będzie jutro pogoda?',

@@ -32,4 +32,9 @@ export const examples: Examples = {
   'jakie ciśnienie': 'no_data',
   'puść deszczową piosenkę': 'declined',
   'prognoza kursu euro': 'declined',
+  'prognoza na pięć dni': 'weather Mon-Fri',
+  'pogoda w przyszłym miesiącu': 'out_of_range',
+  'mróz w nocy z piątku na sobotę': 'frost Fri 18:00-06:00',
+  'czy nadchodzi fala upałów': 'hot:most Mon-Sun',
+  'w ilu stopniach piec kurczaka': 'declined',
 };

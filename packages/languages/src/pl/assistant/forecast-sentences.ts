@@ -63,8 +63,7 @@ export const forecastSentences: ForecastSentences = {
     chance ? `${when} ${FALL[what]} jest mało prawdopodobny (${chance}).` : `${when} nie powinno być ${OF_FALL[what]}.`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when} ${FALL[what]} jest ${[maybe`prawdopodobny ${likely}`, maybe`możliwy ${possible}`].filter(Boolean).join(', a ')}.`,
-  fallNow: ({ what, isFalling }) =>
-    `W tej chwili ${isFalling ? `pada ${FALL[what]}` : `nie ma opadów ${OF_FALL[what]}`}.`,
+  fallNow: ({ what, isFalling }) => `W tej chwili ${isFalling ? `pada ${FALL[what]}` : `${FALL[what]} nie pada`}.`,
   amount: ({ what, when, amount }) => `${when} prognoza przewiduje mniej więcej ${amount} ${OF_FALL[what]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć padać ${when}${maybe` i ustać ${stops}`}.`,
@@ -74,7 +73,7 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, głównie ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} nie powinno być ${EVENTS[what][1]}.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${maybe`, pokrycie nieba ${cover}`}${maybe`, najpogodniej ${hours}`}.`,
+    `${when} ${lower(sky)}${maybe`, chmury zakrywają ${cover} nieba`}${maybe`, najpogodniej ${hours}`}.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Powinno się przejaśnić ${when}.` : `${when} raczej się nie przejaśni.`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -92,7 +91,7 @@ export const forecastSentences: ForecastSentences = {
   uv: ({ when, isPeak, index, band }) =>
     `${when} indeks UV ${isPeak ? 'osiągnie' : 'wynosi'} ${index} (${lower(band)}).`,
   sun: ({ what, when, at }) => `${when} słońce ${what === 'sunrise' ? 'wschodzi' : 'zachodzi'} ${at}.`,
-  daylight: ({ when, length }) => `${when} długość dnia to ${length}.`,
+  daylight: ({ when, length }) => `Długość dnia ${when}: ${length}.`,
   polar: ({ when, isDay }) =>
     `${when} słońce nie ${isDay ? 'zachodzi: trwa dzień polarny' : 'wschodzi: trwa noc polarna'}.`,
   air: ({ when, band, index }) => `Jakość powietrza ${when}: ${lower(band)} (indeks ${index}).`,

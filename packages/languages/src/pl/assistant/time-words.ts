@@ -5,6 +5,19 @@ const ORDINAL_STEMS =
   piętnast szesnast siedemnast osiemnast dziewiętnast dwudziest`.split(/\s+/);
 const ordinalsIn = (endings: string) => ORDINAL_STEMS.map((stem, index) => `${index + 1} ${stem}${endings}`).join(', ');
 
+/** „Noc z piątku na sobotę” is Friday's night. From Monday's. */
+const NIGHTS = [
+  'z poniedziałku na wtorek',
+  'z wtorku na środę',
+  'ze środy na czwartek',
+  'z czwartku na piątek',
+  'z piątku na sobotę',
+  'z soboty na niedzielę',
+  'z niedzieli na poniedziałek',
+];
+
+export const SEASON_AHEAD = 'jak(a|ie) będzie (lato|zima|wiosna|jesień)';
+
 export const timeWords: TimeWords = {
   // Hours are feminine ordinals („o siódmej”), which are listed as numbers so that they are never read as dates.
   numbers: `0 zero, 1 (jeden|jedna|jednego|jednej), 2 (dwa|dwie|dwóch|dwu), 3 (trzy|trzech|kilka|kilku|parę|paru), 4 czter(y|ech), 5 pię(ć|ciu),
@@ -16,11 +29,13 @@ export const timeWords: TimeWords = {
   ordinals: `${ordinalsIn('(y|ego)')}, 2 drugi, 3 trzeci, 30 trzydziest(y|ego)`,
   days: '0 (dziś|dzisiaj|dzisiejsz*|do końca dnia|reszt(a|ę) dnia), 1 (jutro|jutra|jutrem|jutrzejsz*), 2 (pojutrze|po jutrze|pojutrza), 3 popojutrze',
   weekdays: `1 (poniedział(ek|ku|kiem)|poniedziałkow*|pon|pn), 2 (wtor(ek|ku|kiem)|wtorkow*|wt), 3 (środ(a|ę|y|zie)|środow(y|e|a|ego)|śr), 4 (czwart(ek|ku|kiem)|czwartkow*|czw),
-    5 (piąt(ek|ku|kiem)|piątkow*|pt), 6 (sobot(a|ę|y)|sobocie|sobotni*|sob), 7 (niedziel(a|ę|i)|niedzieln*|niedz|ndz)`,
+    5 (piąt(ek|ku|kiem)|piątkow*|pt), 6 (sobot(a|ę|y)|sobocie|sobotni*|sob), 7 (niedziel(a|ę|i)|niedzieln*|niedz|ndz),
+    ${NIGHTS.map((night, index) => `${index + 1} ${night}`).join(', ')}`,
   months: `1 stycz(eń|nia|niu), 2 lut(y|ego|ym), 3 mar(zec|ca|cu), 4 kwie(cień|tnia|tniu), 5 maj(|u), 5 maja?, 6 czerw(iec|ca|cu), 7 lip(iec|ca|cu), 8 sierp(ień|nia|niu),
     9 wrze(sień|śnia|śniu), 10 październik(|a|u), 11 listopad(|a|zie), 12 grud(zień|nia|niu)`,
   holidays: `101 nowy rok, 106 trzech króli, 214 walentynki, 308 dzień kobiet, 501 majówk(a|ę|i), 601 dzień dziecka, 1031 halloween, 1101 wszystkich świętych,
-    1111 (święto|dzień) niepodległości, 1206 mikołajki, 1224 wigili(a|ę|i), 1225 (boże narodzenie|bożego narodzenia|święta), 1231 sylwest(er|ra)`,
+    1111 (święto|dzień) niepodległości, 1206 mikołajki, 1224 wigili(a|ę|i), 1225 (boże narodzenie|bożego narodzenia|święta), 1231 sylwest(er|ra),
+    121 dzień babci, 122 dzień dziadka, 526 dzień (matki|mamy), 623 dzień ojca, 1102 zaduszki, 1129 andrzejki`,
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'nad ranem, przed świtem',
@@ -30,7 +45,7 @@ export const timeWords: TimeWords = {
     afternoon: 'po (południu|obiedzie|lunchu|szkole), popołudni*',
     evening:
       'wiecz(ór|orem|ora|oru|orkiem), wieczorn*, po (pracy|kolacji|zmierzchu|zachodzie słońca), o (zmierzchu|zachodzie słońca)',
-    night: 'noc(|y|ą), nocn*, po zmroku',
+    night: `noc(|y|ą), nocn*, po zmroku, ${NIGHTS.join(', ')}`,
     daytime: 'w ciągu dnia, za dnia, w dzień',
   },
   namedHours: '12 południe, 24 (o północy|północ), 24 północy?',
@@ -38,7 +53,7 @@ export const timeWords: TimeWords = {
   timeUnits: {
     second: 'sekund(|ę|y)',
     minute: 'minut(|a|ę|y), min, 30 pół godziny, 90 półtorej godziny, 15 kwadrans',
-    hour: 'godzin(|a|ę|y|ie|kę|ki), godz, h, 6 godzinach?',
+    hour: 'godzin(|a|ę|y|ie|kę|ki), godz, h, 6 godzinach?, 24 najbliższ(ą|ej) dob(ę|y)',
     day: `dzień, dnia, dniu, dob(a|ę|y), 3 dni?, 3 dniach?, 7 (tygodniow|długoterminow)*, dniow(a|ą|ej), 3 trzydniow*, 5 pięciodniow*, 7 siedmiodniow*, 10 dziesięciodniow*, 14 dwutygodniow*`,
     week: 'tydzień, tygodni(|a|u|e|em|ach)',
     month: 'miesi(ąc|ąca|ącu|ące|ęcy), 1 miesięczn*',
@@ -46,14 +61,14 @@ export const timeWords: TimeWords = {
   },
   periods: {
     now: 'teraz, obecnie, aktualnie, w tej chwili, w tym momencie, na (tę|tą) chwilę, (aktualn|obecn|bieżąc)(a|e|y|ej)?, właśnie?, (pada|leje|świeci|wieje|sypie|grzmi|mży|kropi)?',
-    soon: 'zaraz, niedługo, wkrótce, niebawem, za (chwilę|moment), najbliższym czasie',
+    soon: 'zaraz, niedługo, wkrótce, niebawem, za (chwilę|moment), najbliższym czasie, w (|prze)ciągu godziny, lada (chwila|moment)',
     later: 'później, potem',
     weekend: 'weekend*, weekend, łikend*, wekend*, (koniec|końcu|końcem) tygodnia',
     workweek: 'dni (robocze|powszednie), (tydzień|tygodniu) (robocz|szkoln)*, szkolny tydzień',
     dayAfter: 'dzień później, (następnego|kolejnego) dnia, nazajutrz',
     past: 'wczoraj, wczorajsz*, przedwczoraj, niedawno, ostatnio',
-    beyond:
-      'lat(o|em), w (lecie|zimie), zim(a|ą|ę), wiosn(a|ą|ę), jesie(ń|nią), wielkanoc*, wakacje, ferie, boże ciało',
+    beyond: `lat(o|em), w (lecie|zimie), zim(a|ą|ę), wiosn(a|ą|ę), jesie(ń|nią), wielkanoc*, wakacje, ferie, boże ciało, ${SEASON_AHEAD},
+      tłusty czwartek, lany poniedziałek`,
   },
   links: {
     this: 'ten, ta, tę, tym, tej, tego, najbliższ*, bieżąc(ym|ego), nadchodząc*, obecnym',

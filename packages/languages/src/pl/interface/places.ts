@@ -2,7 +2,7 @@ import type { PlacesPhrases } from '../../en/interface/places';
 
 export const places: PlacesPhrases = {
   welcome: 'Pogoda tam, gdzie jesteś',
-  whyLocation: 'Zezwól na dokładną lokalizację, aby zobaczyć swoją prognozę i najbliższą kamerę.',
+  whyLocation: 'Zezwól na dostęp do dokładnej lokalizacji, aby zobaczyć swoją prognozę i najbliższą kamerę.',
   locationPrivacy:
     'Zanim Twoja lokalizacja opuści urządzenie, jest zaokrąglana do około kilometra. Nigdy nie łączymy jej z Tobą.',
   choose: 'Wybierz miejsce',
@@ -18,7 +18,7 @@ export const places: PlacesPhrases = {
   approximate: 'Lokalizacja jest przybliżona, więc prognoza i dobór kamery mogą być mniej dokładne.',
   locationProblems: {
     denied: 'Dostęp do lokalizacji jest wyłączony. Włącz go w ustawieniach lub wyszukaj miejsce.',
-    unasked: 'Zezwól na lokalizację, aby widzieć pogodę tam, gdzie teraz jesteś.',
+    unasked: 'Zezwól na dostęp do lokalizacji, aby widzieć pogodę tam, gdzie teraz jesteś.',
     lost: 'Nie udało się ustalić lokalizacji. Sprawdź, czy jest włączona, lub wyszukaj miejsce.',
   },
   saved: 'Zapisane',

@@ -3,7 +3,7 @@ import type { SettingsPhrases } from '../../en/interface/settings';
 export const settings: SettingsPhrases = {
   title: 'Ustawienia',
   units: 'Jednostki',
-  measures: { units: 'Temperatura', windUnit: 'Prędkość wiatru', clock: 'Czas' },
+  measures: { units: 'Temperatura', windUnit: 'Prędkość wiatru', clock: 'Zegar' },
   language: 'Język',
   deviceLanguage: 'Jak na urządzeniu',
   credits: 'Źródła danych',

@@ -12,7 +12,7 @@ export const summaries: SummariesPhrases = {
   next: (weekday, time, zone) => `Następne: ${weekday.toLowerCase()}, ${time} (${zone})`,
   sendNow: 'Wyślij teraz',
   sent: 'Już w drodze',
-  sentTooOften: 'Na tę godzinę wystarczy. Spróbuj później.',
+  sentTooOften: 'Limit na tę godzinę został wyczerpany. Spróbuj później.',
 
   sendBy: 'Sposób wysyłki',
   channels: { push: 'Push', email: 'E-mail', both: 'Oba' },
@@ -26,7 +26,7 @@ export const summaries: SummariesPhrases = {
   noPushHere: 'To urządzenie nie dostanie powiadomień',
   pushObstacles: {
     unasked: 'Najpierw potrzebna jest Twoja zgoda.',
-    denied: 'Powiadomienia są zablokowane w jego ustawieniach.',
+    denied: 'Powiadomienia są zablokowane w ustawieniach urządzenia.',
     unsupported:
       'Ta przeglądarka nie obsługuje powiadomień push. Na iPhonie dodaj najpierw aplikację do ekranu początkowego.',
     notServed: 'Ten serwer nie wysyła powiadomień na takie urządzenia.',
@@ -50,7 +50,7 @@ export const summaries: SummariesPhrases = {
 
   travel: {
     title: 'W podróży?',
-    question: (town, here) => `Miejsce Twojego podsumowania to ${town}. Zmienić je na „${here}”?`,
+    question: (town, here) => `Podsumowanie dotyczy miejscowości ${town}. Zmienić ją na „${here}”?`,
     move: 'Zmień',
     pause: 'Wstrzymaj',
     keep: 'Zostaw',

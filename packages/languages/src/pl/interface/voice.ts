@@ -8,7 +8,7 @@ export const voice: VoicePhrases = {
     held: 'Przesuń, by anulować',
     leaving: 'Puść, by anulować',
     free: 'Słucham…',
-    transcribing: 'Zapisuję…',
+    transcribing: 'Rozpoznaję…',
   },
   listensIn: (language) => `Język mowy: ${language}`,
   read: 'Przeczytaj na głos',
@@ -18,7 +18,7 @@ export const voice: VoicePhrases = {
   notices: {
     denied: 'Aby pytać głosem, zezwól w ustawieniach na mikrofon i rozpoznawanie mowy.',
     deniedInBrowser: 'Aby pytać głosem, zezwól tej stronie na użycie mikrofonu w ustawieniach przeglądarki.',
-    noMicrophone: 'Nie udało się użyć mikrofonu. Sprawdź, czy jest podłączony i wolny.',
+    noMicrophone: 'Nie udało się użyć mikrofonu. Sprawdź, czy jest podłączony i czy nie używa go inna aplikacja.',
     noRecogniser: 'To urządzenie nie rozpoznaje mowy w tym języku. Wpisz pytanie.',
     notRecognised: 'Nie udało się rozpoznać mowy. Sprawdź połączenie lub wpisz pytanie.',
     needsConsent:

@@ -35,4 +35,8 @@ export const examples: Examples = {
   'у меня температура 38': 'declined',
   'включи песню про дождь': 'declined',
   'прогноз курса доллара': 'declined',
+  'заморозки в ночь на субботу': 'frost Fri 18:00-06:00',
+  'в какой день не будет дождя': 'dry:when Mon-Sun',
+  'пора менять резину?': 'frost:when Mon-Sun',
+  'подними температуру до 23': 'declined',
 };

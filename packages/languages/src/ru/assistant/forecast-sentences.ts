@@ -83,7 +83,7 @@ export const forecastSentences: ForecastSentences = {
     isFound ? `${DAYS[kind][0]} должно быть ${when}.` : `${when} ${DAYS[kind][1]} дней не ожидается.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
     const [past, utmost] = isAbove ? ['больше', 'максимум'] : ['меньше', 'минимум'];
-    return `${when} ${isMet ? '' : 'не '}ожидается ${past} чем ${limit}: ${utmost} ${figure}.`;
+    return `${when} будет ${isMet ? '' : 'не '}${past} чем ${limit}: ${utmost} ${figure}.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} ветер${maybe` ${direction},`} ${isPeak ? upTo(force) : points(force)} (${lower(name)}): ${speed}${maybe`, в порывах ${gusts}`}.`,
@@ -93,7 +93,7 @@ export const forecastSentences: ForecastSentences = {
     `${when} влажность ${HUMIDITY[level]}: ${isNow ? '' : 'примерно '}${percent}.`,
   uv: ({ when, isPeak, index, band }) =>
     `${isPeak ? 'Максимальный ' : ''}УФ-индекс ${when} — ${index} (${lower(band)}).`,
-  sun: ({ what, when, at }) => `${when} солнце ${what === 'sunrise' ? 'восходит' : 'заходит'} ${at}.`,
+  sun: ({ what, when, at }) => `${what === 'sunrise' ? 'Восход' : 'Закат'} ${when} ${at}.`,
   daylight: ({ when, length }) => `Долгота дня ${when} — ${length}.`,
   polar: ({ when, isDay }) => `${when} солнце не ${isDay ? 'заходит: полярный день' : 'восходит: полярная ночь'}.`,
   air: ({ when, band, index }) => `${when} качество воздуха ${lower(band)}, индекс ${index}.`,
@@ -104,5 +104,5 @@ export const forecastSentences: ForecastSentences = {
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} (${issuer}) ${starts ? `вступит в силу ${starts}` : 'уже действует'}${maybe` и истечёт ${ends}`}.`,
   noWarnings: ({ when }) => `По текущим данным, ${when} официальных предупреждений нет.`,
-  hazard: ({ when, hazards }) => `${when} в прогнозе ${lower(hazards)} (это не официальное предупреждение).`,
+  hazard: ({ when, hazards }) => `По прогнозу ${when} — ${lower(hazards)} (это не официальное предупреждение).`,
 };

@@ -7,7 +7,7 @@ const PARTS: Record<DayPart, string> = {
   earlyHours: 'под утро',
   morning: 'утром',
   midday: 'около полудня',
-  afternoon: 'после полудня',
+  afternoon: 'во второй половине дня',
   evening: 'вечером',
   night: 'вечером и ночью',
   daytime: 'днём',

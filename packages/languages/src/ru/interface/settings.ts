@@ -2,7 +2,7 @@ import type { SettingsPhrases } from '../../en/interface/settings';
 
 export const settings: SettingsPhrases = {
   title: 'Настройки',
-  units: 'Единицы',
+  units: 'Единицы измерения',
   measures: { units: 'Температура', windUnit: 'Скорость ветра', clock: 'Время' },
   language: 'Язык',
   deviceLanguage: 'Как на устройстве',

@@ -12,7 +12,7 @@ export const summaries: SummariesPhrases = {
   next: (weekday, time, zone) => `Следующая: ${weekday.toLowerCase()}, ${time} (${zone})`,
   sendNow: 'Отправить сейчас',
   sent: 'Сводка уже в пути',
-  sentTooOften: 'На этот час достаточно. Попробуйте позже.',
+  sentTooOften: 'Лимит на этот час исчерпан. Попробуйте позже.',
 
   sendBy: 'Как отправлять',
   channels: { push: 'Пуш', email: 'Почта', both: 'Оба' },
@@ -26,7 +26,7 @@ export const summaries: SummariesPhrases = {
   noPushHere: 'На это устройство уведомления не придут',
   pushObstacles: {
     unasked: 'Сначала нужно ваше разрешение.',
-    denied: 'Уведомления запрещены в его настройках.',
+    denied: 'Уведомления запрещены в настройках устройства.',
     unsupported: 'Этот браузер не поддерживает уведомления. На iPhone сначала добавьте приложение на экран «Домой».',
     notServed: 'Этот сервер не отправляет уведомления на такие устройства.',
     noToken: 'Не удалось связаться со службой уведомлений.',

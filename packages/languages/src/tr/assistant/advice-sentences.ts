@@ -22,7 +22,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   shorts: {
     yes: 'Hava yazlık giyinecek kadar sıcak.',
     maybe: 'Yazlık giyinebilirsiniz ama yanınıza bir hırka alın.',
-    no: 'Hava yazlık giysiler için fazla serin.',
+    no: 'Hava yazlık giyinecek kadar sıcak değil.',
   },
   sunscreen: {
     yes: 'Güneş kremi sürün.',
@@ -37,11 +37,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   watering: {
     yes: 'Toprak kuruysa bitkileri sulayın.',
     maybe: 'Hafif bir sulama yeter.',
-    no: 'Sulamayı yağmura bırakın.',
+    no: 'Sulamanıza gerek kalmayacak.',
   },
   windows: {
     yes: 'Pencereleri kapalı tutsanız iyi olur.',
-    maybe: 'Çıkacaksanız pencereleri kapatın.',
+    maybe: 'Pencereleri uzun süre açık bırakmayın.',
     no: 'Pencereleri açık bırakabilirsiniz.',
   },
   windscreen: {
@@ -113,7 +113,7 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'güzel',
 };
 
-const RATINGS = { good: 'uygun görünüyor', fair: 'pek ideal değil', poor: 'uygun değil' };
+const RATINGS = { good: 'uygun görünüyor', fair: 'pek elverişli değil', poor: 'uygun değil' };
 
 const more = ({ quality, gap }: Comparison) =>
   quality ? `${maybe`${gap} `}daha ${QUALITIES[quality]}` : 'hemen hemen aynı';
@@ -129,5 +129,7 @@ export const adviceSentences: AdviceSentences = {
   compareTimes: (sides) =>
     `${sides.when} hava ${more(sides)}: ${sides.figure}, ${sides.other} ise ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}, ${sides.other} ise ${sides.otherFigure}.`,
+    sides.quality
+      ? `${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}, ${sides.other} ise ${sides.otherFigure}.`
+      : `${sides.when} arada pek fark yok: ${sides.place} ${sides.figure}, ${sides.other} ${sides.otherFigure}.`,
 };

@@ -15,7 +15,7 @@ const NOTES: Record<Note, string> = {
   complaint: 'Kusura bakmayın. Tahminler yanılabilir, ben de öyle. Başka türlü sormayı deneyin.',
   accuracy: 'Tahmin en çok ilk iki üç gün için güvenilirdir.',
   someSun: 'Zaman zaman güneşli.',
-  noSun: 'Güneş ya çok az ya da hiç yok.',
+  noSun: 'Güneş pek görünmüyor.',
   overLand: 'Yalnızca karadaki rüzgârı biliyorum, dalga bilgim yok.',
   noSnowDepth: 'Pistlerde ne kadar kar olduğunu bilmiyorum.',
   warningsNotCovered: 'Bu yerin resmî uyarıları bana ulaşmıyor; lütfen yerel meteoroloji kurumuna bakın.',
@@ -23,14 +23,14 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Resmî uyarıları şu anda kontrol edemiyorum.',
   airUnavailable: 'Hava kalitesi ve polen verilerini şu anda alamıyorum.',
   forecastUnavailable: 'Orası için güncel tahmini alamıyorum. Birazdan tekrar deneyin.',
-  placeOffline: 'Çevrimdışı olduğunuz için yalnızca kayıtlı yerlerinizi yanıtlayabilirim.',
+  placeOffline: 'Çevrimdışı olduğunuz için yalnızca kayıtlı yerleriniz için yanıt verebilirim.',
   dry: 'Yağış yok.',
 };
 
 export const conversationSentences: ConversationSentences = {
   note: ({ note }) => NOTES[note],
-  outOfRange: ({ last }) => `Tahmin yalnızca 7 günü, şu andan ${last} gününe kadar olan süreyi kapsıyor.`,
-  partly: ({ last }) => `Görebildiğim bu kadar: tahmin yalnızca 7 günü kapsıyor ve ${last} günü bitiyor.`,
+  outOfRange: ({ last }) => `Tahmin yalnızca 7 günü kapsıyor: bugünden ${last} tarihine kadar.`,
+  partly: ({ last }) => `Sonrası için bilgim yok: tahmin yalnızca 7 günü kapsıyor ve ${last} günü bitiyor.`,
   missing: ({ when }) => `Tahmin, bunun ${when} nasıl olacağını belirtmiyor.`,
   // An apostrophe parts a name from its suffix.
   unknownPlace: ({ name }) =>

@@ -39,4 +39,9 @@ export const examples: Examples = {
   'karar verdim': 'declined',
   'karımı ara': 'declined',
   'yağmur şarkısını çal': 'declined',
+  'cumayı cumartesiye bağlayan gece don var mı': 'frost Fri 18:00-06:00',
+  'ikiyle beş arası yağar mı': 'rain Mon 14:00-17:00',
+  'yarın çocuklarla akşam çıksak yağar mı': 'rain Tue 18:00-00:00',
+  'yarın kaldırımlar buz tutar mı': 'ice Tue',
+  'eve dön': 'declined',
 };

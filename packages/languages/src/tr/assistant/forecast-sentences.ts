@@ -39,7 +39,7 @@ const willBe = (isNow: boolean) => (isNow ? '' : ' olacak');
 /** A suffix depends on how a figure or name is pronounced, so no sentence puts one on either. */
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
-    `Şu anda hava ${lower(sky)} ve ${temperature}${maybe`, hissedilen ${feelsLike}`}${withWind(breeze, force)}.`,
+    `Şu anda hava ${lower(sky)}, sıcaklık ${temperature}${maybe`, hissedilen ${feelsLike}`}${withWind(breeze, force)}.`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
     `${when} ${maybe`hava ${sky && lower(sky)}${isDry ? ' ve yağışsız' : ''}, `}sıcaklık ${temperature}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `${when} gündüz sıcaklıkları ${highs}, en düşük sıcaklık ise ${low} olacak.`,
@@ -95,6 +95,6 @@ export const forecastSentences: ForecastSentences = {
   conversion: ({ from, to }) => `${from}, ${to} eder.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} (${issuer}) ${starts ? `${starts} başlıyor` : 'şu anda yürürlükte'}${maybe`, ${ends} sona eriyor`}.`,
-  noWarnings: ({ when }) => `Şimdilik, ${when} geçerli olan resmî bir uyarı yok.`,
+  noWarnings: ({ when }) => `Son verilere göre ${when} geçerli resmî bir uyarı yok.`,
   hazard: ({ when, hazards }) => `Tahminde ${when} ${lower(hazards)} görünüyor (resmî bir uyarı değil).`,
 };

@@ -49,8 +49,8 @@ export const time: TimePhrases = {
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last) => `${FROM_DAY[first]} ${TO_DAY[last]} kadar`,
   inMinutes: { other: 'yaklaşık # dakika sonra' },
-  nextHours: { other: 'önümüzdeki # saatte' },
-  nextDays: { other: 'önümüzdeki # günde' },
+  nextHours: { other: 'önümüzdeki # saat içinde' },
+  nextDays: { other: 'önümüzdeki # gün içinde' },
   hours: { other: '# saat' },
   minutes: { other: '# dakika' },
 };

@@ -1,13 +1,24 @@
 import type { TimeWords } from '../../assistant/lexicon';
 
+/** The night that "joins Friday to Saturday" is Friday's. From Monday's. */
+const NIGHTS = [
+  'pazartesiyi salıya',
+  'salıyı çarşambaya',
+  'çarşambayı perşembeye',
+  'perşembeyi cumaya',
+  'cumayı cumartesiye',
+  'cumartesiyi pazara',
+  'pazarı pazartesiye',
+].map((days) => `${days} bağlayan gece`);
+
 export const timeWords: TimeWords = {
   numbers: `0 sıfır, 1 bir?, 2 iki, 3 üç, 3 bir(| )kaç, 4 dör(t|d), 5 beş, 6 altı, 7 yedi, 8 sekiz, 9 dokuz, 10 on, 11 onbir, 12 oniki, 13 onüç,
     14 ondör(t|d), 15 onbeş, 16 onaltı, 17 onyedi, 18 onsekiz, 19 ondokuz, 20 yirmi, 30 otuz, 40 kırk, 50 elli, 60 altmış, 70 yetmiş, 80 seksen, 90 doksan`,
   multipliers: '100 yüz, 1000 bin',
   ordinals: '',
   days: `0 (bu(| )gün|bugünkü|bugünden|bugüne göre|günün (|geri )kalanı), 1 (yarın|yarınki|yarn), 2 (öbür(| )gün|öbürsü gün|yarından sonra(|ki gün))`,
-  weekdays:
-    '1 (pazartesi|pzt|ptesi), 2 salı, 3 (çarşamba|çrş), 4 (perşembe|prş), 5 cuma, 6 (cumartesi|cmt|ctesi), 7 pazar',
+  weekdays: `1 (pazartesi|pzt|ptesi), 2 salı, 3 (çarşamba|çrş), 4 (perşembe|prş), 5 cuma, 6 (cumartesi|cmt|ctesi), 7 pazar,
+    ${NIGHTS.map((night, index) => `${index + 1} ${night}`).join(', ')}`,
   months:
     '1 oca(k|ğ), 2 şubat, 3 mart, 4 nisan, 5 mayıs, 6 haziran, 7 temmuz, 8 ağustos, 9 eylül, 10 ekim, 11 kasım, 12 aralık',
   holidays: `214 sevgililer günü, 321 nevruz, 423 çocuk bayramı, 501 işçi bayramı, 506 hıdırellez, 519 gençlik bayramı, 830 zafer bayramı,
@@ -15,12 +26,12 @@ export const timeWords: TimeWords = {
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'sabaha karşı, gece yarısından sonra, sahur',
-    morning: 'sabah, sabahleyin, sabah saatleri, öğleden önce, kahvaltı',
+    morning: 'sabah, sabahleyin, sabah saatleri, öğleden önce, öğle(ne|ye) kadar, kahvaltı',
     midday: 'öğle, öğlen, öğleyin, öğle (saatleri|vakti|arası|yemeği)',
     afternoon: 'öğle(|n)den sonra, öğleden sonraki, öğle yemeğinden sonra, ikindi, akşam(| )(üstü|üzeri), okul çıkışı',
     evening: 'akşam, akşamleyin, akşam saatleri, iş çıkışı, işten sonra, gün batımın(da|dan sonra), iftar',
-    night: 'gece, geceleyin, gece saatleri',
-    daytime: 'gündüz, gün (içinde|boyu|boyunca)',
+    night: `gece, geceleyin, gece saatleri, ${NIGHTS.join(', ')}`,
+    daytime: 'gündüz, gün içinde',
   },
   namedHours: '24 gece yarısı, 1 saat bir',
   clockShifts: '30 <buçu(k|ğ), 15 <çeyrek (geçe|geçiyor), -15 <çeyrek (kala|var)',
@@ -49,7 +60,7 @@ export const timeWords: TimeWords = {
     last: 'geçen, geçtiğimiz, son, önceki',
     hence: '<sonra, <sonrası',
     ago: '<önce, <evvel',
-    from: '<sonra, <sonrası, <itibaren, -(den|dan|ten|tan) (sonra|itibaren), -(den|dan|ten|tan)?',
+    from: '<sonra, <sonrası, <itibaren, -(den|dan|ten|tan) (sonra|itibaren), -(den|dan|ten|tan)?, -(le|la|yle|yla)?',
     until: '<kadar, <dek, <değin, <önce',
     between: '<arası, <arasında',
     and: 've, veya, ya da, yoksa, ile, ila, hem',

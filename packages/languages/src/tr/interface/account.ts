@@ -17,7 +17,7 @@ export const account: AccountPhrases = {
   continueWithPasskey: 'Geçiş anahtarıyla devam et',
   email: 'E-posta adresi',
   sendCode: 'E-postayla kod gönder',
-  checkMail: 'E-postanıza bakın',
+  checkMail: 'E-postanızı kontrol edin',
   codeSentTo: (email) => `${email} adresine bir kod gönderdik. Kod 10 dakika geçerli.`,
   code: '6 haneli kod',
   resend: 'Yeni kod gönder',

@@ -4,5 +4,5 @@ export const air: AirPhrases = {
   title: 'Hava kalitesi',
   scales: { european: 'Avrupa indeksi', us: 'ABD indeksi' },
   pollen: 'Önümüzdeki 24 saatte polen',
-  missing: 'Hava kalitesi şu anda alınamıyor.',
+  missing: 'Hava kalitesi verileri şu anda alınamıyor.',
 };

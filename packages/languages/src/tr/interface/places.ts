@@ -1,8 +1,8 @@
 import type { PlacesPhrases } from '../../en/interface/places';
 
 export const places: PlacesPhrases = {
-  welcome: 'Bulunduğunuz yerin havası',
-  whyLocation: 'Tahmininizi ve en yakın kamerayı görmek için tam konuma izin verin.',
+  welcome: 'Bulunduğunuz yerde hava durumu',
+  whyLocation: 'Hava tahminini ve en yakın kamerayı görmek için tam konuma izin verin.',
   locationPrivacy:
     'Konumunuz bu cihazdan çıkmadan önce yaklaşık bir kilometreye yuvarlanır ve hiçbir zaman sizinle ilişkilendirilmez.',
   choose: 'Yer seç',
@@ -18,13 +18,13 @@ export const places: PlacesPhrases = {
   approximate: 'Konumunuz yaklaşık olduğu için tahmin ve kamera daha az isabetli olabilir.',
   locationProblems: {
     denied: 'Konum erişimi kapalı. Ayarlardan izin verin veya bir yer arayın.',
-    unasked: 'Şu an bulunduğunuz yerin havasını görmek için konuma izin verin.',
+    unasked: 'Şu an bulunduğunuz yerin hava durumunu görmek için konuma izin verin.',
     lost: 'Konumunuz bulunamadı. Konumun açık olduğundan emin olun veya bir yer arayın.',
   },
   saved: 'Kayıtlı',
   recent: 'Son bakılanlar',
   noneSaved: 'Henüz kayıtlı yer yok',
-  noneSavedHint: 'Bir yerin yanındaki yıldıza dokunun; havası çevrimdışıyken bile burada kalsın.',
+  noneSavedHint: 'Bir yerin yanındaki yıldıza dokunun; hava durumu çevrimdışıyken bile burada kalsın.',
   listFull: 'Listeniz dolu. Yenisini kaydetmek için bir yeri kaldırın.',
   edit: 'Düzenle',
   done: 'Bitti',

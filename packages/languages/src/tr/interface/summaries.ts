@@ -12,7 +12,7 @@ export const summaries: SummariesPhrases = {
   next: (weekday, time, zone) => `Sıradaki: ${weekday}, ${time} (${zone})`,
   sendNow: 'Şimdi gönder',
   sent: 'Özet yolda',
-  sentTooOften: 'Bu saatlik sınır doldu. Daha sonra tekrar deneyin.',
+  sentTooOften: 'Saatlik sınıra ulaşıldı. Daha sonra tekrar deneyin.',
 
   sendBy: 'Gönderim yolu',
   channels: { push: 'Bildirim', email: 'E-posta', both: 'İkisi de' },

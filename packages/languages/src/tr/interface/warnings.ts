@@ -5,7 +5,7 @@ export const warnings: WarningPhrases = {
   dateAndTime: (date, time) => `${date} ${time}`,
   until: (end) => `Bitiş: ${end}`,
   from: (start) => `Başlangıç: ${start}`,
-  untilFurtherNotice: 'Yeni bir duyuruya kadar',
+  untilFurtherNotice: 'İkinci bir duyuruya kadar',
   more: (count) => `${count} uyarı daha`,
   severities: { minor: 'Hafif', moderate: 'Orta', severe: 'Şiddetli', extreme: 'Çok şiddetli' },
   whatToDo: 'Ne yapmalı',
