@@ -4,6 +4,7 @@ import { openDatabase } from './platform/database';
 import { serveMetrics } from './platform/http/metrics-listener';
 import { startJobs } from './platform/jobs';
 import type { Log } from './platform/log';
+import { keepMemoryLow } from './platform/memory';
 import { prepareDatabase } from './platform/prepare-database';
 import { explainListenFailure } from './platform/startup';
 import { unlessLate } from './platform/within';
@@ -14,7 +15,7 @@ const SHUTDOWN_DEADLINE_MS = 25_000;
 /** New connections that the kernel holds for us. Past Node's 511, part of a burst would have to try again. */
 const BACKLOG = 4096;
 
-/** Node would print the error whole, and its message may hold something personal. */
+/** Node would print the error's message, which may be personal, and end over a rejection that the job runner drops. */
 function logStrayErrors(log: Log) {
   process.on('unhandledRejection', (err) => log.error({ err }, 'A failure went unhandled'));
   process.on('uncaughtException', (err) => {
@@ -42,6 +43,7 @@ export async function serve(dependencies: Omit<Dependencies, 'db'>, build = buil
   const address = await listen(app, settings);
   const jobs = await startJobs(pool, log, app.jobs);
   logStrayErrors(log);
+  keepMemoryLow();
   log.info(`Listening on ${address}`);
 
   await signalled;
