@@ -115,9 +115,11 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
 
 const RATINGS = { good: 'Les conditions sont bonnes', fair: 'Ce n’est pas idéal', poor: 'Ce n’est pas un temps' };
 
-const more = ({ quality }: Comparison) => (quality ? QUALITIES[quality][0] : 'c’est à peu près pareil');
-const figures = ({ figure, otherFigure, gap }: Comparison, other: string) =>
-  `${figure} contre ${otherFigure} ${other}${maybe`, soit ${gap} d’écart`}`;
+/** `first` and `second` are the two times or places, as adverbials. */
+function compared({ quality, gap, figure, otherFigure }: Comparison, first: string, second: string): string {
+  if (!quality) return `il y a peu de différence\u00a0: ${figure} ${first} et ${otherFigure} ${second}.`;
+  return `${QUALITIES[quality][0]} ${first}\u00a0: ${figure} contre ${otherFigure} ${second}${maybe`, soit ${gap} d’écart`}.`;
+}
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
@@ -127,7 +129,6 @@ export const adviceSentences: AdviceSentences = {
   goodHours: ({ activity, hours }) => `${RATINGS.good} pour ${ACTIVITIES[activity]}, mais seulement ${hours}.`,
   bestTime: ({ activity, when }) => `Le meilleur moment pour ${ACTIVITIES[activity]} est ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when}, c’est ${best} qu’${QUALITIES[quality][1]}\u00a0: ${figure}.`,
-  compareTimes: (sides) => `${sides.when}, ${more(sides)}\u00a0: ${figures(sides, sides.other)}.`,
-  comparePlaces: (sides) =>
-    `${sides.when}, ${more(sides)} ${inTown(sides.place)}\u00a0: ${figures(sides, inTown(sides.other))}.`,
+  compareTimes: (sides) => compared(sides, sides.when, sides.other),
+  comparePlaces: (sides) => `${sides.when}, ${compared(sides, inTown(sides.place), inTown(sides.other))}`,
 };

@@ -115,8 +115,11 @@ const QUALITIES: Record<Quality, string> = {
 
 const RATINGS = { good: 'Il tempo è buono', fair: 'Il tempo non è l’ideale', poor: 'Non è il tempo adatto' };
 
-const more = ({ quality, gap }: Comparison) =>
-  quality ? `${QUALITIES[quality]}${maybe` (${gap} di differenza)`}` : 'cambia poco';
+/** `first` and `second` are the two times or places, as adverbials. */
+function compared({ quality, gap, figure, otherFigure }: Comparison, first: string, second: string): string {
+  if (!quality) return `c’è poca differenza: ${figure} ${first} e ${otherFigure} ${second}.`;
+  return `${first} ${QUALITIES[quality]}${maybe` (${gap} di differenza)`}: ${figure}, contro ${otherFigure} ${second}.`;
+}
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
@@ -126,7 +129,6 @@ export const adviceSentences: AdviceSentences = {
   goodHours: ({ activity, hours }) => `${RATINGS.good} per ${ACTIVITIES[activity]}, ma solo ${hours}.`,
   bestTime: ({ activity, when }) => `Il momento migliore per ${ACTIVITIES[activity]} è ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality]} ${best}: ${figure}.`,
-  compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, contro ${sides.otherFigure} ${sides.other}.`,
-  comparePlaces: (sides) =>
-    `${sides.when} ${atTown(sides.place)} ${more(sides)}: ${sides.figure}, contro ${sides.otherFigure} ${atTown(sides.other)}.`,
+  compareTimes: (sides) => compared(sides, sides.when, sides.other),
+  comparePlaces: (sides) => `${sides.when} ${compared(sides, atTown(sides.place), atTown(sides.other))}`,
 };

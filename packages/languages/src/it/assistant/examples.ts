@@ -19,6 +19,7 @@ export const examples: Examples = {
   'serve l’ombrello il quattordici maggio?': 'umbrella Fri',
   'pioverà domani? > e a Londra?': 'rain Tue @London',
   'meteo a Roccacannuccia': 'unknown_place',
+  'meteo dal 10 all’11 maggio': 'weather Mon-Tue',
   'grazie mille': 'small_talk',
   'quanto tempo ci vuole per cuocere un uovo': 'declined',
 };

@@ -14,6 +14,6 @@ export const words: AssistantWords = {
     join,
     sentences: { ...forecastSentences, ...adviceSentences, ...conversationSentences },
     suggestions,
-    partLabels: { morning: 'Mañana', afternoon: 'Tarde', evening: 'Noche' },
+    partLabels: { morning: 'Mattina', afternoon: 'Pomeriggio', evening: 'Sera' },
   },
 };

@@ -130,5 +130,7 @@ export const adviceSentences: AdviceSentences = {
     `${sides.when}, o tempo fica ${more(sides)}: ${sides.figure}, contra ${sides.otherFigure} ${sides.other}.`,
   // Both towns are subjects, since some take an article after "em": "no Porto".
   comparePlaces: (sides) =>
-    `${sides.when}, ${sides.place} tem tempo ${more(sides)}: ${sides.figure}, enquanto ${sides.other} tem ${sides.otherFigure}.`,
+    sides.quality
+      ? `${sides.when}, ${sides.place} tem tempo ${more(sides)}: ${sides.figure}, enquanto ${sides.other} tem ${sides.otherFigure}.`
+      : `${sides.when}, há pouca diferença: ${sides.place} tem ${sides.figure} e ${sides.other}, ${sides.otherFigure}.`,
 };

@@ -20,6 +20,8 @@ export const examples: Examples = {
   'vai chover amanhã? > e em Londres?': 'rain Tue @London',
   'vai chover no Natal?': 'out_of_range',
   'tempo em Cafundolândia': 'unknown_place',
+  'vai chover em Natal amanhã?': 'rain Tue @Natal',
+  'chove hoje no rio de janeiro': 'rain Mon @Rio de Janeiro',
   'muito obrigada': 'small_talk',
   'quanto tempo demora para cozinhar um ovo': 'declined',
 };
