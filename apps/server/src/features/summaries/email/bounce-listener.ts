@@ -51,12 +51,12 @@ export function listenForBounces({ api, db, now, log, appSecret }: Platform, hos
       );
     },
   });
-  listener.on('error', (err) => log.warn({ err }, 'A connection to the bounce listener failed'));
 
   api.server.addHook('onReady', async () => {
     await once(listener.listen(port, host), 'listening').catch((error) => {
       throw explainListenFailure(error, port, 'BOUNCE_SMTP_PORT');
     });
+    listener.on('error', (err) => log.warn({ err }, 'A connection to the bounce listener failed'));
   });
   api.server.addHook('onClose', (_server, done) => listener.close(done));
 }

@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import type { Counter } from 'prom-client';
 import type { Platform } from '../../../platform/platform';
+import { createTurnstile } from '../../../platform/turnstile';
 import type { Courier, Recipient, SendOutcome } from '../courier';
 import { CATCH_UP_MS, describedDate } from '../schedules/turns';
 import type { Carrier } from '../tables';
@@ -19,6 +20,7 @@ type Result = { delivery: Delivery } & ({ outcome: Skip } | { outcome: SendOutco
 
 const PUSH_PACE = { batchSize: 1000, batchesAtOnce: 2, sendsAtOnce: 200 };
 const EMAIL_PACE = { batchSize: 200, batchesAtOnce: 1, sendsAtOnce: 12 };
+const SENDS_PER_TURN = 8;
 /** A send that began any later might outlast its lease, so it is handed back. */
 const START_WITHIN_MS = 20_000;
 
@@ -26,6 +28,7 @@ const START_WITHIN_MS = 20_000;
 export function createLane({ db, now, log }: Platform, { writer, courier, attempts }: LaneParts, carrier: Carrier) {
   const { batchSize, batchesAtOnce, sendsAtOnce } = carrier === 'email' ? EMAIL_PACE : PUSH_PACE;
   const sends = new PQueue({ concurrency: sendsAtOnce });
+  const passTurnstile = createTurnstile(SENDS_PER_TURN);
   let batchesInHand = 0;
 
   async function attempt(delivery: Delivery, mayStart: () => boolean): Promise<Result> {
@@ -37,6 +40,7 @@ export function createLane({ db, now, log }: Platform, { writer, courier, attemp
     if (!summary) return skip('no_forecast');
 
     return sends.add(async () => {
+      await passTurnstile();
       if (!mayStart()) return skip('handed_back');
       const recipient = { carrier, address, sandbox, userId };
       const outcome = await courier.send(summary, recipient, { kind, deliveryId: `${schedule_id}.${local_date}` });
