@@ -80,7 +80,7 @@ export const terms: Terms = {
     clear: 'Cerah',
     mainlyClear: 'Umumnya cerah',
     partlyCloudy: 'Cerah berawan',
-    overcast: 'Berawan',
+    overcast: 'Berawan tebal',
     fog: 'Berkabut',
     drizzle: 'Gerimis',
     lightRain: 'Hujan ringan',

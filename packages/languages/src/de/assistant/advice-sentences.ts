@@ -82,8 +82,8 @@ const PURPOSES: Record<Activity, string> = {
   watersports: 'für eine Tour auf dem Wasser',
   surfing: 'zum Surfen und Kiten',
   fishing: 'zum Angeln',
-  skiing: 'zum Skifahren',
-  kite: 'zum Drachensteigen',
+  skiing: 'für Wintersport',
+  kite: 'zum Drachensteigenlassen',
   drone: 'für einen Drohnenflug',
   stargazing: 'zum Sternegucken',
   driving: 'zum Autofahren',
@@ -97,7 +97,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   thunder: 'Es kann gewittern',
   ice: 'Es kann glatt werden',
   fog: 'Es ist neblig',
-  heat: 'Es ist zu heiß',
+  heat: 'Es ist zu warm',
   cold: 'Es ist zu kalt',
   calm: 'Es weht zu wenig Wind',
   cloud: 'Es ist zu bewölkt',
@@ -121,6 +121,8 @@ const RATINGS = { good: 'gut', fair: 'nicht ideal', poor: 'ungeeignet' };
 
 const more = ({ quality, gap }: Comparison) => (quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'ganz ähnlich');
 
+const contrast = ({ quality, otherFigure }: Comparison) => (quality ? `dagegen ${otherFigure}` : otherFigure);
+
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
@@ -130,7 +132,9 @@ export const adviceSentences: AdviceSentences = {
   bestTime: ({ activity, when }) => `Die beste Zeit ${PURPOSES[activity]} ist ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${clause(when, 'wird')} ${best} ${QUALITIES[quality][1]}: ${figure}.`,
   compareTimes: (sides) =>
-    `${clause(sides.when, 'ist')} ${more(sides)}: ${sides.figure}, ${sides.other} ${sides.otherFigure}.`,
+    `${clause(sides.when, 'ist')} ${more(sides)}: ${sides.figure}, ${sides.other} ${contrast(sides)}.`,
   comparePlaces: (sides) =>
-    `In ${sides.place} ist es ${sides.when} ${more(sides)}: ${sides.figure}, in ${sides.other} ${sides.otherFigure}.`,
+    sides.quality
+      ? `In ${sides.place} ist es ${sides.when} ${more(sides)}: ${sides.figure}, in ${sides.other} ${contrast(sides)}.`
+      : `In ${sides.place} und ${sides.other} ist es ${sides.when} ${more(sides)}: ${sides.figure} und ${sides.otherFigure}.`,
 };

@@ -31,7 +31,7 @@ export const conversationSentences: ConversationSentences = {
   partly: ({ last }) => `Weiter kann ich nicht sehen: Die Vorhersage umfasst nur 7 Tage, bis zum ${last}.`,
   missing: ({ when }) => `Dieser Wert fehlt ${when} in der Vorhersage.`,
   unknownPlace: ({ name }) =>
-    `Einen Ort namens „${name}“ kenne ich nicht. Versuch es mit einer größeren Stadt in der Nähe.`,
+    `„${name}“ steht nicht in meinem Ortsverzeichnis. Versuch es mit einer größeren Stadt in der Nähe.`,
   source: ({ name, updated }) => `Ich richte mich nach der Vorhersage${maybe` von ${name}`}, aktualisiert ${updated}.`,
   otherLanguage: ({ languages }) =>
     `Das habe ich leider nicht verstanden. Ich beantworte Wetterfragen in diesen Sprachen: ${languages}.`,

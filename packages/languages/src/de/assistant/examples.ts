@@ -30,4 +30,10 @@ export const examples: Examples = {
   'Hat es gestern geregnet?': 'out_of_range',
   'Danke schön': 'small_talk',
   'Stell die Heizung auf 20 Grad': 'declined',
+  'Wetter Frankfurt am Main nächste 3 Tage': 'weather Mon-Wed @Frankfurt am Main',
+  'Ist es heute Nacht klar?': 'sun Mon 18:00-06:00',
+  'Kann ich morgen Fenster putzen?': 'gardening Tue',
+  'Liegt in Oberstdorf Schnee?': 'no_data',
+  'Wie wird der Sommer?': 'out_of_range',
+  'Wann läuft Sturm der Liebe?': 'declined',
 };

@@ -26,7 +26,7 @@ const FEELS: Record<Feel, string> = {
   hot: 'heiß',
 };
 const KINDS_OF_DAY = { sunny: 'sonnig', dry: 'trocken', warm: 'warm' };
-const HUMIDITIES = { low: 'niedrig', moderate: 'mäßig', high: 'hoch' };
+const HUMIDITIES = { low: 'niedrig', moderate: 'normal', high: 'hoch' };
 
 const BREEZES: Record<Breeze, string> = {
   calm: 'kaum Wind',
@@ -66,7 +66,7 @@ export const forecastSentences: ForecastSentences = {
   fallDays: ({ what, when, likely, possible }) =>
     likely
       ? `${clause(when, FALLS[what].verb)} wahrscheinlich ${likely}${maybe`, vielleicht auch ${possible}`}.`
-      : `${clause(when, 'kann')} ${possible} ${FALLS[what].infinitive}.`,
+      : `${clause(when, 'kann')} ${FALLS[what].infinitive}, und zwar ${possible}.`,
   fallNow: ({ what, isFalling }) => `Es ${FALLS[what].verb} gerade${isFalling ? '' : ' nicht'}.`,
   amount: ({ what, when, amount }) => `${when} voraussichtlich etwa ${amount} ${FALLS[what].noun}.`,
   starts: ({ what, isLikely, when, stops }) =>
@@ -78,7 +78,7 @@ export const forecastSentences: ForecastSentences = {
     `${when || 'es'} ist mit ${EVENTS[what]} zu rechnen${maybe`, vor allem ${mainly}`}.`,
   noEvent: ({ what, when }) => `Mit ${EVENTS[what]} ist ${when} nicht zu rechnen.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${inSentence(sky)}${maybe` bei ${cover} Bewölkung`}${maybe`, am klarsten ${hours}`}.`,
+    `${when} ${inSentence(sky)}${maybe` (${cover} Bewölkung)`}${maybe`, am klarsten ${hours}`}.`,
   clears: ({ isClearing, when }) => `${clause(when, 'klart')} voraussichtlich ${isClearing ? '' : 'nicht '}auf.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
@@ -94,7 +94,7 @@ export const forecastSentences: ForecastSentences = {
       : `${opening} nicht ${past} ${limit}: ${utmost} ${figure}.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${clause(when, isPeak ? 'erreicht' : 'hat', 'der Wind')} Stärke ${force} (${inSentence(name)}): ${speed}${maybe` ${direction}`}${maybe`, in Böen ${gusts}`}.`,
+    `${clause(when, isPeak ? 'erreicht' : 'weht', 'der Wind')} ${isPeak ? '' : 'mit '}Stärke ${force} (${inSentence(name)}): ${speed}${maybe` ${direction}`}${maybe`, in Böen ${gusts}`}.`,
   windDrops: ({ when, force }) => `Der Wind dürfte ${when} auf Stärke ${force} abflauen.`,
   gusts: ({ when, speed }) => `${clause(when, 'erreichen', 'die Böen')} ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -37,7 +37,8 @@ export const time: TimePhrases = {
 export const join: Joiners = {
   space: ' ',
   list: listWith(', ', ' und '),
-  range: (from, to) => `${from} bis ${to}`,
+  // Aloud, the unit is said once.
+  range: (from, to) => `${from.replace(/ Grad.*/, '')} bis ${to}`,
   brief: (sky, temperature) => `${inSentence(sky)} bei ${temperature}`,
   aside: (text, remark) => `${text} (${lower(remark)})`,
   label: (name, text) => `${name}: ${text}`,

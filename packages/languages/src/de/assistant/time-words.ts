@@ -34,7 +34,8 @@ export const timeWords: TimeWords = {
     daytime: 'tags(ü|ue)ber, untertags, am tage, über tag',
   },
   namedHours: '24 mitternacht',
-  clockShifts: '-30 halb, 15 viertel (nach|ab|über), -15 viertel vor, -15 drei(| )viertel, -45 viertel',
+  clockShifts: `-30 halb, 15 viertel (nach|ab|über), -15 viertel vor, -15 drei(| )viertel, -45 viertel,
+    -40 zehn vor halb, -35 fünf vor halb, -25 fünf nach halb, -20 zehn nach halb`,
   timeUnits: {
     second: 'sekunde',
     minute:
@@ -54,8 +55,9 @@ export const timeWords: TimeWords = {
     workweek: 'arbeitswoche, schulwoche, unter der woche, werktags, wochentags',
     dayAfter: 'tag (danach|darauf|drauf), folgetag',
     past: `gestern, vorgestern, gestrig${ENDING}, neulich, vorhin, kürzlich, damals`,
-    beyond: `(im|diesen|nächsten|kommenden|der|dieser) (frühling|frühjahr|sommer|herbst|winter), oster(n|sonntag|montag), karfreitag, pfingst(en|sonntag|montag),
-      himmelfahrt, fronleichnam, karneval, fasching, rosenmontag, muttertag, vatertag, oktoberfest, (sommer|herbst|oster)ferien, übernächste(|n|s) (woche|wochenende)`,
+    beyond: `(im|diesen|nächsten|kommenden|der|dieser|wie wird der) (frühling|frühjahr|sommer|herbst|winter), oster(n|sonntag|montag), karfreitag, pfingst(en|sonntag|montag),
+      himmelfahrt, fronleichnam, karneval, fasching, rosenmontag, muttertag, vatertag, oktoberfest, (sommer|herbst|oster)ferien, übernächste(|n|s) (woche|wochenende),
+      (winter|pfingst|weihnachts)ferien, (weiber|)fas(|t)nacht, eisheiligen, siebenschläfer, advent`,
   },
   links: {
     this: `dies${ENDING}, dies, laufende(|n), aktuelle(|n)`,
@@ -74,6 +76,6 @@ export const timeWords: TimeWords = {
     minutesTo: 'vor?',
     date: 'am, den, dem, vom?, zum?, der?, <(ten|sten)',
     not: 'nicht, statt, anstatt',
-    pastTense: 'war, waren, wars, gab (es|s), gabs, geregnet, geschneit, gehagelt, gewesen',
+    pastTense: 'war, waren, wars, gab (es|s), gabs, geregnet, geschneit, gehagelt, gewesen, gefroren',
   },
 };

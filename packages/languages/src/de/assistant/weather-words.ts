@@ -1,6 +1,7 @@
 import type { WeatherWords } from '../../assistant/lexicon';
 
 const IT_IS = '(ist es|wird es|wirds|ists|bleibt es)';
+const NEED = '(brauch|brauche|benötige) ich (|eine |einen |ne |nen |meine |meinen )';
 const WARMER = '(w(ä|ae)rmer|heißer|milder)';
 const COLDER = '(k(ä|ae)lter|k(ü|ue)hler|abkühlen|abkühlung|kühlt)';
 const WARMEST = '(w(ä|ae)rm|heiße|milde)ste(|n|r)';
@@ -9,9 +10,10 @@ const CLEARING = '(aufklaren|klart|aufreißen|reißt|auflockern|lockert|aufheite
 
 export const weatherWords: WeatherWords = {
   topics: {
-    weather: `*wetter, wetter*, wetta, wetter(bericht|vorhersage|lage|prognose|aussichten|nachrichten|liste), witterung, vorhersage, voraussage?, prognose?,
+    weather: `*wetter, wetter*, wetta, wetter(frosch|bericht|vorhersage|lage|prognose|aussichten|nachrichten|liste), witterung, vorhersage, voraussage?, prognose?,
       aussichten?, klima?, meteorolog*, wie (wird es|wirds), wie (ist es|ists) in?, wie (wird|werden) (das|der|die)?, sch(ö|oe)n?, schöne(r|n) tag?, sch(ö|oe)ner?, sch(ö|oe)nste(|n)?,
-      beste(|r) tag?, angenehm?, ungemütlich?, wechselhaft`,
+      beste(|r) tag?, angenehm?, ungemütlich?, wechselhaft,
+      (angesagt|vorhergesagt|vorausgesagt)?, wie (ist es|ists) grad in?, wie wird der (frühling|sommer|herbst|winter)`,
     temperature:
       'temperatur?, temperaturen, außentemperatur, lufttemperatur, temp?, grad?, gradzahl, wie(| )viel(|e) grad, thermometer?',
     high: `höchst(temperatur|wert), tageshöchst*, höchst und?, (höchste|maximale) temperatur, maximaltemperatur, maximum?, maximal?, wie (warm|heiß) (wird es|wirds)`,
@@ -21,20 +23,25 @@ export const weatherWords: WeatherWords = {
     cold: `${IT_IS} (kalt|kühl|frisch), kalt?, kälte?, k(ü|ue)hl?, frisch?, (eis|sau|arsch|bitter|schweine)kalt, eisig, kälte(welle|einbruch), kaltfront,
       ${COLDER}?, ${COLDEST}?`,
     rain: `regen, regn*, regnet, regnets, regnen, regnerisch, verregnet, geregnet, (stark|dauer|platz|land|sprüh|niesel)regen, regen(schauer|fall|fälle|wolken|guss),
-      niesel*, nieselt, schauer, niederschl(a|ae)g, nass?, nasser?, nasseste(|n|r), wolkenbruch, schüttet?, schütten?, schifft, pisst?, tröpfel(t|n), gießt es, pladdert`,
+      niesel*, nieselt, schauer, niederschl(a|ae)g, nass?, nasser?, nasseste(|n|r), wolkenbruch, schüttet?, schütten?, schifft, pisst?, tröpfel(t|n), gießt es, pladdert,
+      (schiffen|pieselt|plästert|tröpfchen)?, monsun?, (|patsch|klatsch)nass (werden|wird),
+      kommt (|noch |da )(was|etwas) (|… )runter?, (cabrio|verdeck|polster|sitzkissen)?`,
     dry: 'trocken?, trockener?, trockenste(|n|r), regenfrei, niederschlagsfrei, ohne regen, regenpause',
-    snow: 'schnee, schnei(en|t|ts), geschneit, verschneit, neuschnee, schnee(fall|regen|schauer|sturm|treiben|gestöber|flocken|matsch), schnee*?, graupel*, flocken?, weiße weihnacht(|en)',
+    snow: `schnee, schnei(en|t|ts), geschneit, verschneit, neuschnee, schnee(fall|regen|schauer|sturm|treiben|gestöber|flocken|matsch), schnee*?, graupel*, flocken?, weiße weihnacht(|en),
+      schneeketten?, schippen?, (|frei)schaufeln?`,
     thunder: 'gewitter*, gewittert, gewittrig, donner(|n|t), blitz(|e|en|t)?, hagel*, hagelt, gehagelt',
     storm: 'sturm, st(ü|ue)rm(t|en|isch), unwetter, sturmtief, orkan',
-    fog: 'nebel, neb(|e)lig, (hoch|boden|früh)nebel, dunst(|ig), diesig',
-    frost:
-      'frost, frostig, bodenfrost, frostfrei, (|ge)frier(t|en)?, (friert es|frierts), gefrierpunkt, minusgrad, minustemperatur, unter null, raureif',
-    ice: 'glatt?, glatteis, gl(ä|ae)tte, (straßen|eis|schnee|reif)glätte, spiegelglatt, blitzeis, eisregen, gefrierende(r|n) regen, rutschig, vereist?, streuen?',
+    fog: 'nebel, neb(|e)lig, (hoch|boden|früh)nebel, dunst(|ig), diesig, die sicht?',
+    frost: `frost, frostig, bodenfrost, frostfrei, (|ge)frier(t|en)?, (friert es|frierts), gefrierpunkt, minusgrad(|e|en), minustemperatur(|en), unter null, raureif,
+      tau(t|en)?, tauwetter, gefroren?`,
+    ice: `glatt?, glatteis, gl(ä|ae)tte, (straßen|eis|schnee|reif)glätte, spiegelglatt, blitzeis, eisregen, gefrierende(r|n) regen, rutschig, vereist?, streuen?,
+      winterreifen?, straßen(zustand|bedingungen), streusalz?, überfrierende nässe`,
     sun: `sonne?, sonnig, sonniger, sonnigste(|n|r), sonnen(schein|stunden|tag), scheint die sonne, sonne schein(t|en), heiter?, himmel?, (blauer|klarer) himmel,
-      wolkenlos, sternenklar, (es|nacht|himmel) klar?, klar (sein|bleiben|werden)?`,
+      wolkenlos, sternenklar, (es|himmel) klar?, (ist|wird|bleibt) (es|die) … klar?, klar (sein|bleiben|werden)?`,
     cloud: `wolke?, wolken, wolkig, wolkiger, wolkendecke, bew(ö|oe)lk*, bedeckt?, trüb?, grau?, ${CLEARING}?`,
-    wind: 'wind, windig, windiger, windigste(|n|r), woher (kommt|weht) der wind, wind(geschwindigkeit|richtung|verhältnisse), (gegen|rücken|seiten)wind, windet, brise, weht?, wehen?, föhn?, bise?',
-    gusts: 'b(ö|oe)en, böe, böig, (wind|sturm|orkan|spitzen)b(ö|oe)e(|n)',
+    wind: `wind, windig, windiger, windigste(|n|r), woher (kommt|weht) der wind, wind(geschwindigkeit|richtung|verhältnisse), (gegen|rücken|seiten)wind, windet, brise, weht?, wehen?, föhn?, bise?,
+      (nord|süd|ost|west|nordost|nordwest|südost|südwest)wind, pustet?, bläst?, zugig?`,
+    gusts: 'b(ö|oe)en, böe, böig, (wind|sturm|orkan|spitzen)b(ö|oe)e(|n), (markise|sonnensegel|trampolin|pavillon)?',
     calm: 'windstill, flaute?',
     humidity: 'luftfeucht(e|igkeit), feuchtigkeit?, feucht?, schw(ü|ue)l?, drückend?',
     uv: 'ultraviolett, uv (strahlung|belastung|wert), (stark|intensiv) ist die sonne, sonnen(|ein)strahlung',
@@ -47,19 +54,22 @@ export const weatherWords: WeatherWords = {
     air: 'luft(qualit(ä|ae)t|güte|verschmutzung|belastung|werte), luft?, feinstaub, smog, ozon',
     pollen: 'pollen*, *pollen, heuschnupfen, allergi(e|ker)?, ambrosia, gräser?, birke?',
     warnings: `warnung?, gewarnt?, (wetter|unwetter|sturm|hitze|gewitter|glätte|hochwasser|frost|orkan)(warnung|alarm), warn(lage|stufe), extremwetter,
-      hurrikan?, tornado?, taifun?, wirbelsturm, hochwasser?, überschwemmung?, sturmflut`,
+      hurrikan?, tornado?, taifun?, wirbelsturm, hochwasser?, überschwemmung?, sturmflut,
+      dwd (|was |etwas )(herausgegeben|rausgegeben|ausgegeben), warnt?`,
     beaufort: 'windst(ä|ae)rke, beaufortskala',
-    lacking: `ebbe, flut?, gezeiten, tide?, niedrigwasser, radar?, (regen|wetter|niederschlags)(radar|karte), satellitenbild, luftdruck, barometer, taupunkt, sichtweite, die sicht?,
+    lacking: `ebbe, flut?, gezeiten, tide?, niedrigwasser, radar?, (regen|wetter|niederschlags)(radar|karte), satellitenbild, luftdruck, barometer, taupunkt, sichtweite,
       wellen?, wellen(höhe|gang), seegang, mond(phase|aufgang|untergang), (voll|neu)mond, (wasser|meeres|see)temperatur, (warm|kalt) ist (das wasser|das meer|der see|die ostsee|die nordsee),
-      schnee(höhe|lage|decke|fallgrenze), schnee liegt, (polar|nord)licht, regenbogen?, (hitze|kälte|temperatur)rekord, (die|diese) jahreszeit, lawine*, saharastaub, biowetter`,
+      schnee(höhe|lage|decke|fallgrenze), schnee liegt, liegt (|… )schnee, (polar|nord)licht, regenbogen?, (hitze|kälte|temperatur)rekord, (die|diese) jahreszeit, lawine*, saharastaub, biowetter,
+      (normal|üblich|typisch) für?, wo (ist|liegt) die schneefallgrenze, wo liegt (|noch )schnee`,
   },
   gear: {
     umbrella: 'regenschirm, schirm?, knirps?',
     raincoat:
       'regen(jacke|mantel|hose|zeug|sachen|kleidung|klamotten|cape|poncho|schutz|stiefel|ausrüstung), gummistiefel, matschhose, wasserdicht?, friesennerz',
-    coat: '*jacke?, *mantel?, winter(jacke|mantel), pull(i|over)?, hoodie?, sweatshirt?, fleece?, parka?, anorak, weste?, warm anziehen, warme (kleidung|sachen|klamotten)',
-    gloves:
-      'handschuh?, fäustling?, *mütze?, schal?, hut?, stiefel?, (winter|schnee)(stiefel|schuh|anzug|sachen), lange unterhose, thermounterwäsche',
+    coat: `*jacke?, *mantel?, winter(jacke|mantel), pull(i|over)?, hoodie?, sweatshirt?, fleece?, parka?, anorak, weste?, warm anziehen, warme (kleidung|sachen|klamotten),
+      ${NEED}(jacke|mantel|pulli|pullover)`,
+    gloves: `handschuh?, fäustling?, *mütze?, schal?, hut?, stiefel?, (winter|schnee)(stiefel|schuh|anzug|hose|sachen), lange unterhose, thermounterwäsche,
+      ${NEED}(handschuh|mütze|schal), ohrenschützer, (woll|dicke |warme )socken?`,
     shorts:
       'shorts?, kurze(|n|r) hose?, sandale?, (t|tee)(| )shirt?, kurzärm(|e)lig, flip(| )flops?, kleid?, sommer(kleid|sachen)',
     clothes:
@@ -73,14 +83,16 @@ export const weatherWords: WeatherWords = {
   },
   activities: {
     outdoors: `raus(| )gehen, nach draußen, draußen (sitzen|essen|spielen|feiern|frühstücken), frische luft, ausflug, spielplatz, zoo, biergarten, gartenparty, gartenfest,
-      open air, fotografieren, in den park, terrasse`,
+      open air, fotografieren, in den park, terrasse,
+      (schlittschuh|eis)(laufen| laufen), flohmarkt, freizeitpark, stadtbummel, kinderwagen,
+      drin(|nen)(| )bleiben, zu(| )hause bleiben, tierpark`,
     walking: 'spazier*, gassi, hunderunde, mit dem hund, zu fuß, walken',
     running: 'jogg*, laufen, laufrunde, marathon',
     cycling: 'rad, fahrrad, (|fahr)rad(fahren| fahren|tour), radeln, radl, velo, rennrad, (|mountain)bike(|n)',
     motorbike: 'motorrad(|fahren|tour), moped, roller, töff',
     hiking: 'wander(|n|ung|tour|tag), bergtour, bergsteigen, klettern',
-    sport:
-      '(tennis|golf|fußball|volleyball|beachvolleyball|basketball|padel)(| spielen| zu spielen|spielen), golfen, kicken, sport (machen|treiben), draußen (sport|trainieren)',
+    sport: `(tennis|golf|fußball|volleyball|beachvolleyball|basketball|padel)(| spielen| zu spielen|spielen), golfen, kicken, sport (machen|treiben), draußen (sport|trainieren),
+      reiten, ausreiten, (|inline)skaten, inlinern, (fußball|tennis|hockey|punkt|heim|auswärts)(spiel|training|turnier)`,
     picnic: 'picknick',
     barbecue: 'grill, grillen, angrillen, grillieren, grill(party|fest)',
     camping: 'zelt, zelten, camp(en|ing)',
@@ -95,15 +107,16 @@ export const weatherWords: WeatherWords = {
     drone: 'drohne',
     stargazing: 'sterne, sternenhimmel, sternschnuppe, teleskop, milchstraße, perseiden',
     driving: 'auto(fahren| fahren|fahrt), mit dem auto, straßenverhältnisse',
-    gardening: 'garten, gartenarbeit, gärtnern, rasen(| )mähen, mähen, hecke schneiden, (zaun|fassade) streichen',
-    laundry: 'w(ä|ae)sche, wäsche(leine|ständer), trocknen',
-    carWash: 'auto(| |zu )waschen, waschen, autowäsche, wasch(anlage|straße)',
+    gardening: `garten, gartenarbeit, gärtnern, rasen(| )mähen, mähen, hecke schneiden, (zaun|fassade) streichen,
+      (|ein|aus)säen, düngen, heu machen, laub (harken|rechen), fenster(| | zu )putzen, betonieren, aufs dach`,
+    laundry: 'w(ä|ae)sche, wäsche(leine|ständer), trockn(en|et), bettwäsche, wäschespinne',
+    carWash: 'auto(| | zu )waschen, waschen, autowäsche, wasch(anlage|straße)',
   },
   asks: {
     when: 'wann, (|um )wie(| )viel uhr, welche(|r) (uhrzeit|zeit), wie lange noch bis',
     whichDay: 'welche(r|m|n) tag, welche(|n) tage(|n), (beste|schönste|schlechteste)(|r) tag',
-    starts:
-      'anfangen, fängt, fängts, beginn(t|en), einsetzen, kommt ein, im anmarsch, in sicht, (|das )nächste mal, endlich',
+    starts: `anfangen, fängt, fängts, beginn(t|en), einsetzen, kommt (ein|eine|ne), im anmarsch, in sicht, (|das )nächste mal, endlich,
+      bald wieder`,
     stops: `aufh(ö|oe)r(en|t), h(ö|oe)rt, hörts, endet, vorbei, nachlassen, lässt, abflauen, flaut, legt sich, bis wann, wie lang(|e), verzieht, löst sich, regenpause, ${CLEARING}`,
     byHour: 'stündlich, stundenweise, stunde für stunde, (tages|stunden)verlauf, verlauf',
     above: '(ü|ue)ber, übersteig(t|en), erreich(t|en), knacken, <oder mehr',
@@ -117,7 +130,8 @@ export const weatherWords: WeatherWords = {
     less: 'weniger, niedriger, schwächer, schlechter',
     than: 'als, vergleich(|e|en), verglichen, unterschied, gegenüber, vs',
     suitable: `(kann|könnte|soll|sollte|darf) (ich|man), (können|könnten|sollen|sollten) (wir|die kinder), gut, gute(|r|s|n), ok, okay, geeignet, eignet, passt, passend, taugt,
-      lohnt, sicher, genug, möglich, perfekt, empfiehlst, ratsam, sinnvoll, reicht, besser, sieht man, zu sehen`,
+      lohnt, sicher, genug, möglich, perfekt, empfiehlst, ratsam, sinnvoll, reicht, besser, sieht man, zu sehen,
+      (hat es|macht es|macht das) sinn, empfehlenswert, klappt, lieber, trocknet`,
     outside: 'draußen, im freien, vor der tür, raus?, außen?',
     why: 'warum, wieso, weshalb, warum nicht, wie kommt (das|es), bist du sicher',
     followUp:

@@ -4,5 +4,5 @@ export const air: AirPhrases = {
   title: 'Luftqualität',
   scales: { european: 'Europäischer Index', us: 'US-Index' },
   pollen: 'Pollenflug in den nächsten 24 Stunden',
-  missing: 'Die Luftqualität ist gerade nicht verfügbar.',
+  missing: 'Zur Luftqualität gibt es gerade keine Daten.',
 };

@@ -1,8 +1,8 @@
 import type { PlacesPhrases } from '../../en/interface/places';
 
 export const places: PlacesPhrases = {
-  welcome: 'Das Wetter, wo du bist',
-  whyLocation: 'Erlaube den genauen Standort für deine Vorhersage und die nächste Webcam.',
+  welcome: 'Das Wetter bei dir',
+  whyLocation: 'Gib deinen genauen Standort frei, um deine Vorhersage und die nächstgelegene Webcam zu sehen.',
   locationPrivacy:
     'Dein Standort wird auf etwa einen Kilometer gerundet, bevor er das Gerät verlässt, und nie mit dir verknüpft.',
   choose: 'Ort wählen',

@@ -79,7 +79,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'melihat bintang',
   driving: 'berkendara',
   gardening: 'bekerja di luar',
-  laundry: 'menjemur pakaian',
+  laundry: 'menjemur',
   carWash: 'mencuci kendaraan',
 };
 
@@ -97,7 +97,7 @@ const OBSTACLES: Record<Obstacle, string> = {
 };
 
 const QUALITIES: Record<Quality, string> = {
-  warm: 'hangat',
+  warm: 'panas',
   cold: 'dingin',
   wet: 'banyak hujan',
   dry: 'kering',
@@ -111,7 +111,7 @@ const QUALITIES: Record<Quality, string> = {
 const RATINGS = { good: 'cocok', fair: 'kurang ideal', poor: 'tidak cocok' };
 
 const more = ({ quality, gap }: Comparison) =>
-  quality ? `lebih ${QUALITIES[quality]}${maybe` ${gap}`}` : 'hampir sama';
+  quality ? `${maybe`${gap} `}lebih ${QUALITIES[quality]}` : 'hampir sama';
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
@@ -124,5 +124,5 @@ export const adviceSentences: AdviceSentences = {
   compareTimes: (sides) =>
     `${sides.when} ${more(sides)}: ${sides.figure}, sedangkan ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}, sedangkan ${sides.other} ${sides.otherFigure}.`,
+    `${sides.when} ${sides.place} ${more(sides)} ${sides.quality ? 'daripada' : 'dengan'} ${sides.other}: masing-masing ${sides.figure} dan ${sides.otherFigure}.`,
 };

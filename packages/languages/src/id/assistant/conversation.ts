@@ -17,7 +17,7 @@ const NOTES: Record<Note, string> = {
   overLand: 'Saya hanya tahu angin di darat, dan tidak punya data gelombang.',
   noSnowDepth: 'Saya tidak tahu ketebalan salju di lereng.',
   warningsNotCovered:
-    'Saya tidak punya akses ke peringatan resmi untuk tempat ini. Silakan periksa badan meteorologi setempat.',
+    'Saya tidak punya akses ke peringatan resmi untuk tempat ini. Silakan cek informasi dari badan meteorologi setempat.',
   pollenNotCovered: 'Saya tidak punya prakiraan serbuk sari untuk tempat ini.',
   warningsUnavailable: 'Saya sedang tidak bisa memeriksa peringatan resmi.',
   airUnavailable: 'Saya sedang tidak bisa mengambil data kualitas udara atau serbuk sari.',
@@ -29,9 +29,9 @@ const NOTES: Record<Note, string> = {
 export const conversationSentences: ConversationSentences = {
   note: ({ note }) => NOTES[note],
   outOfRange: ({ last }) => `Prakiraan hanya mencakup 7 hari, dari sekarang hingga ${last}.`,
-  partly: ({ last }) => `Baru itu yang bisa saya lihat: prakiraan hanya mencakup 7 hari, hingga ${last}.`,
-  missing: ({ when }) => `Data itu ${when} tidak ada dalam prakiraan.`,
-  unknownPlace: ({ name }) => `Saya tidak mengenal tempat bernama “${name}”. Coba kota yang lebih besar di dekatnya.`,
+  partly: ({ last }) => `Selebihnya belum tersedia: prakiraan hanya mencakup 7 hari, hingga ${last}.`,
+  missing: ({ when }) => `Prakiraan ${when} tidak memuat data itu.`,
+  unknownPlace: ({ name }) => `“${name}” tidak ada di daftar tempat saya. Coba kota yang lebih besar di dekatnya.`,
   source: ({ name, updated }) => `Saya mengacu pada prakiraan${maybe` dari ${name}`} yang diperbarui ${updated}.`,
   otherLanguage: ({ languages }) =>
     `Maaf, saya tidak mengerti. Saya menjawab pertanyaan cuaca dalam bahasa berikut: ${languages}.`,

@@ -26,4 +26,10 @@ export const examples: Examples = {
   'kemarin hujan gak?': 'out_of_range',
   'makasih ya': 'small_talk',
   'nyalakan kipas angin': 'declined',
+  'pas Jumatan hujan gak': 'rain Fri 11:00-14:00',
+  'malam ini sedingin apa': 'cold Mon 18:00-06:00',
+  'kasur bisa dijemur besok?': 'laundry Tue',
+  'cuaca bulan Agustus': 'out_of_range',
+  'anak saya panas 39 derajat': 'declined',
+  'perkiraan ongkir ke Medan': 'declined',
 };

@@ -41,7 +41,7 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when} ${lower(sky)}${isDry ? ' tanpa hujan' : ''}, suhu ${temperature}${withWind(breeze, force)}.`
       : `Suhu ${when} sekitar ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${when} suhu tertinggi ${highs}, dan terendah ${low}.`,
+  days: ({ when, highs, low }) => `${when} suhu tertinggi ${highs} dan terendah ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} udara ${isNow ? '' : 'akan '}${FEELS[feel]}, suhunya ${temperature}${maybe`, terasa seperti ${feelsLike}`}.`,
   high: ({ when, temperature }) => `Suhu tertinggi ${when} mencapai ${temperature}.`,

@@ -37,7 +37,8 @@ export const time: TimePhrases = {
 export const join: Joiners = {
   space: ' ',
   list: (items) => listWith(', ', items.length > 2 ? ', dan ' : ' dan ')(items),
-  range: (from, to) => `${from} hingga ${to}`,
+  // Aloud, the unit is said once.
+  range: (from, to) => `${from.replace(/ derajat.*/, '')} hingga ${to}`,
   brief: (sky, temperature) => `${lower(sky)} dengan suhu ${temperature}`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}: ${text}`,

@@ -1,6 +1,10 @@
 import type { TimeWords } from '../../assistant/lexicon';
 
 const DAY = '(|hari |hr )';
+const MONTH = '(|bulan |bln )';
+/** A meal alone is no time. */
+const AROUND = '(saat|pas|jam|waktu|ketika|menjelang|setelah|habis|abis)';
+const FRIDAY_PRAYERS = '(jumatan|(salat|solat|sholat|shalat) jumat)';
 const NIGHT = '(malam|malem|mlm)';
 
 export const timeWords: TimeWords = {
@@ -9,21 +13,24 @@ export const timeWords: TimeWords = {
     100 seratus, 1000 seribu`,
   multipliers: '10 puluh, 100 ratus, 1000 ribu',
   ordinals: '1 pertama?',
-  days: `0 ((hari|hr|har)(| )(ini|ni)|sisa hari ini), 1 (besok|bsk|bsok|esok|esok hari|besuk), 2 (|besok |esok )lusa, 3 tulat`,
+  days: `0 ((hari|hr|har|hri)(| )(ini|ni)|sisa hari ini), 1 (besok|bsk|bsok|besok hari|esok|esok hari|besuk), 2 (|besok |esok )lusa, 3 tulat`,
   // A night is named for the day that follows it: "malam Minggu" is Saturday's.
   weekdays: `1 (${DAY}(senin|senen)|malam selasa), 2 (${DAY}selasa|malam rabu), 3 (${DAY}(rabu|rebo)|malam kamis), 4 (${DAY}(kamis|kemis)|malam jumat),
-    5 (${DAY}jumat|malam sabtu), 6 (${DAY}(sabtu|saptu)|${NIGHT} minggu|malming), 7 (${DAY}(minggu|ahad)|malam senin)`,
-  months: `1 (januari|jan), 2 (februari|pebruari|feb), 3 maret, 4 (april|apr), 5 mei, 6 juni, 7 juli, 8 (agustus|agu|agt),
-    9 (september|sep|sept), 10 (oktober|okt), 11 (november|nopember|nov), 12 desember, 12 des?`,
+    5 (${DAY}jumat|malam sabtu|${FRIDAY_PRAYERS}), 6 (${DAY}(sabtu|saptu)|${NIGHT} minggu|malming), 7 (${DAY}(minggu|ahad)|malam senin)`,
+  months: `1 ${MONTH}(januari|jan), 2 ${MONTH}(februari|pebruari|feb), 3 ${MONTH}maret, 4 ${MONTH}(april|apr),
+    5 ${MONTH}mei, 6 ${MONTH}juni, 7 ${MONTH}juli, 8 ${MONTH}(agustus|agu|agt),
+    9 ${MONTH}(september|sep|sept), 10 ${MONTH}(oktober|okt), 11 ${MONTH}(november|nopember|nov), 12 ${MONTH}desember, 12 des?`,
   holidays: `101 tahun baru, 214 valentine, 421 hari kartini, 817 (hari kemerdekaan|tujuh belasan|agustusan), 1031 halloween, 1224 malam natal, 1225 (|hari )natal,
     1231 (malam tahun baru|akhir tahun)`,
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'dini(| )hari, subuh, sahur',
-    morning: 'pagi, pagi (hari|pagi), pg, sarapan, berangkat (kerja|sekolah|kantor)',
-    midday: 'siang, siang hari, tengah hari, makan siang, (zuhur|dzuhur|duhur), jumatan',
-    afternoon: 'sore, sore hari, petang, (asar|ashar), pulang (kerja|sekolah|kantor)',
-    evening: 'makan malam, (habis|abis|setelah|selepas) (magrib|maghrib), isya',
+    morning: `pagi, pagi (hari|pagi), pagi2, pg, ${AROUND} sarapan, berangkat (kerja|sekolah|kantor),
+      (habis|abis|setelah|bada|bakda) subuh, jalan pagi`,
+    midday: `siang, siang hari, tengah hari, makan siang?, ${AROUND} makan siang, (zuhur|dzuhur|duhur|dhuhur|lohor), ${FRIDAY_PRAYERS}`,
+    afternoon: `sore, sore hari, petang, (asar|ashar), pulang (kerja|sekolah|kantor),
+      (habis|abis|setelah|bada|bakda) (zuhur|dzuhur|duhur|asar|ashar), jalan sore`,
+    evening: `makan malam?, ${AROUND} makan malam, (|habis |abis |setelah |selepas )(magrib|maghrib), isya, tarawih`,
     night: `${NIGHT}, malam hari, semalaman, malam (senin|selasa|rabu|kamis|jumat|sabtu), ${NIGHT} minggu, malming`,
     daytime: 'sepanjang siang',
   },
@@ -40,14 +47,16 @@ export const timeWords: TimeWords = {
     year: 'tahun, 1 setahun',
   },
   periods: {
-    now: 'sekarang, skrg, skrng, skr, saat ini, kini, detik ini, terkini?, sedang?, masih?, lagi?, lg?',
+    now: `sekarang, skrg, skrng, skr, saat ini, kini, detik ini, terkini?, sedang?, masih?, lagi?, lg?,
+      skrang, skg, sekarang ini, sekarang juga, saat ini juga`,
     soon: '(sebentar|bentar) lagi, segera, waktu dekat',
-    later: 'nanti, ntar, entar, nnti',
+    later: 'nanti, ntar, entar, nnti, tar, nnt',
     weekend: 'akhir (pekan|minggu), weekend, wiken',
     workweek: 'hari (kerja|sekolah), minggu (kerja|sekolah)',
     dayAfter: 'besoknya, keesokan(| hari)(|nya), (|se)hari (setelah|sesudah)nya',
     past: 'kemar(in|en), kmrn, kemarin (lusa|dulu), semalam, tadi malam, tempo hari',
-    beyond: `musim (hujan|kemarau|panas|semi|gugur), kemarau, pancaroba, lebaran, idul (fitri|adha), ramad(|h)an, bulan puasa, imlek, nyepi, waisak, paskah`,
+    beyond: `musim (hujan|kemarau|panas|semi|gugur), kemarau, pancaroba, lebaran, idul (fitri|adha), ramad(|h)an, bulan puasa, imlek, nyepi, waisak, paskah,
+      musim (penghujan|salju|pancaroba), libur sekolah, cap go meh, maulid, isra miraj, galungan`,
   },
   links: {
     this: 'selama, <ini, <ni, (nanti|ntar|entar|nnti), <(nanti|ntar)',

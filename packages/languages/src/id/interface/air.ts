@@ -4,5 +4,5 @@ export const air: AirPhrases = {
   title: 'Kualitas udara',
   scales: { european: 'Indeks Eropa', us: 'Indeks AS' },
   pollen: 'Serbuk sari 24 jam ke depan',
-  missing: 'Kualitas udara sedang tidak tersedia.',
+  missing: 'Data kualitas udara belum tersedia saat ini.',
 };

@@ -46,7 +46,7 @@ export const forecast: ForecastPhrases = {
     stops: (minutes) => `Salju berhenti sekitar ${minutes} lagi.`,
     continues: 'Salju turun selama dua jam ke depan.',
   },
-  rainSoonMissing: 'Prakiraan hujan dua jam sedang tidak tersedia.',
+  rainSoonMissing: 'Prakiraan hujan dua jam ke depan sedang tidak tersedia.',
 
   hazards: 'Waspadai',
   notOfficial: 'Berdasarkan prakiraan. Ini bukan peringatan resmi.',

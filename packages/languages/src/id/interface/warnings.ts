@@ -12,7 +12,7 @@ export const warnings: WarningPhrases = {
   issuedBy: (issuer) => `Dikeluarkan oleh ${issuer}`,
   original: 'Buka peringatan asli',
   none: 'Tidak ada peringatan resmi yang berlaku.',
-  notCovered: 'Data peringatan resmi tidak tersedia di sini. Periksa badan meteorologi setempat.',
+  notCovered: 'Data peringatan resmi tidak tersedia di sini. Cek informasi dari badan meteorologi setempat.',
   missing: 'Peringatan resmi tidak bisa diperiksa.',
   checking: 'Memeriksa peringatan resmi…',
   checkAgain: 'Periksa lagi',

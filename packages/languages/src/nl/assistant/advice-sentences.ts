@@ -78,7 +78,7 @@ const PURPOSES: Record<Activity, string> = {
   watersports: 'om het water op te gaan',
   surfing: 'om te surfen of te kiten',
   fishing: 'om te vissen',
-  skiing: 'om te skiën',
+  skiing: 'voor wintersport',
   kite: 'om te vliegeren',
   drone: 'om met een drone te vliegen',
   stargazing: 'om sterren te kijken',
@@ -93,7 +93,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   thunder: 'het kan onweren',
   ice: 'het kan glad zijn',
   fog: 'het is mistig',
-  heat: 'het is te heet',
+  heat: 'het is te warm',
   cold: 'het is te koud',
   calm: 'er staat te weinig wind',
   cloud: 'er is te veel bewolking',
@@ -118,6 +118,8 @@ const RATINGS = { good: 'prima weer', fair: 'geen ideaal weer', poor: 'geen weer
 const more = ({ quality, gap }: Comparison) =>
   quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'ongeveer hetzelfde';
 
+const contrast = ({ quality }: Comparison) => (quality ? 'tegenover' : 'en');
+
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
@@ -128,7 +130,9 @@ export const adviceSentences: AdviceSentences = {
   extreme: ({ quality, when, best, figure }) =>
     `${clause(when, 'is')} ${best} het ${QUALITIES[quality][1]}: ${figure}.`,
   compareTimes: (sides) =>
-    `${clause(sides.when, 'is')} ${more(sides)}: ${sides.figure}, en ${sides.other} ${sides.otherFigure}.`,
+    `${clause(sides.when, 'is')} ${more(sides)}: ${sides.figure}, ${contrast(sides)} ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `In ${sides.place} is het ${sides.when} ${more(sides)}: ${sides.figure}, en in ${sides.other} ${sides.otherFigure}.`,
+    sides.quality
+      ? `In ${sides.place} is het ${sides.when} ${more(sides)}: ${sides.figure}, tegenover ${sides.otherFigure} in ${sides.other}.`
+      : `In ${sides.place} en ${sides.other} is het ${sides.when} ${more(sides)}: ${sides.figure} en ${sides.otherFigure}.`,
 };

@@ -31,7 +31,8 @@ export const conversationSentences: ConversationSentences = {
   outOfRange: ({ last }) => `De verwachting beslaat maar 7 dagen, van nu tot en met ${last}.`,
   partly: ({ last }) => `Verder kan ik niet kijken: de verwachting beslaat maar 7 dagen, tot en met ${last}.`,
   missing: ({ when }) => `Dat ontbreekt ${when} in de verwachting.`,
-  unknownPlace: ({ name }) => `Ik ken geen plaats die ‘${name}’ heet. Probeer een grotere plaats in de buurt.`,
+  unknownPlace: ({ name }) =>
+    `‘${name}’ staat niet in mijn lijst met plaatsen. Probeer een grotere plaats in de buurt.`,
   source: ({ name, updated }) => `Ik ga uit van de verwachting${maybe` van ${name}`}, ${updated} bijgewerkt.`,
   otherLanguage: ({ languages }) => `Sorry, dat begreep ik niet. Ik beantwoord weervragen in deze talen: ${languages}.`,
   offline: ({ when }) => `Je bent offline, dus dit komt uit de verwachting die ${when} is bewaard.`,

@@ -25,4 +25,10 @@ export const examples: Examples = {
   'Heeft het gisteren geregend?': 'out_of_range',
   'Dank je wel': 'small_talk',
   'Zet de verwarming weer op 20 graden': 'declined',
+  'Hoe wordt de nacht van vrijdag op zaterdag?': 'weather Fri 18:00-06:00',
+  'Hoe ziet het weer er uit in Gent?': 'weather now @Ghent',
+  'Fiets of auto morgen?': 'cycling Tue',
+  'Heeft het vannacht geregend?': 'out_of_range',
+  'Mijn internet doet het weer niet': 'declined',
+  'Wanneer is de bakker weer open?': 'declined',
 };

@@ -33,12 +33,12 @@ const KINDS_OF_DAY: Record<KindOfDay, [alone: string, beforeNoun: string]> = {
 
 const BREEZES: Record<Breeze, string> = {
   calm: 'nauwelijks wind',
-  light: 'weinig wind',
-  moderate: 'een stevige bries',
-  strong: 'veel wind',
-  gale: 'stormachtige wind',
+  light: 'een zwakke tot matige wind',
+  moderate: 'een matige tot vrij krachtige wind',
+  strong: 'een krachtige tot harde wind',
+  gale: 'stormwind',
 };
-const withWind = (breeze?: Breeze, force?: string) => maybe`, met ${breeze && BREEZES[breeze]} (kracht ${force})`;
+const withWind = (breeze?: Breeze, force?: string) => maybe`, met ${breeze && BREEZES[breeze]} (windkracht ${force})`;
 
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
@@ -47,7 +47,7 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when} ${lower(sky)}${isDry ? ' en droog' : ''} bij ${temperature}${withWind(breeze, force)}.`
       : `${clause(when, 'wordt')} ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${clause(when, 'wordt')} maximaal ${highs}, en op zijn koudst ${low}.`,
+  days: ({ when, highs, low }) => `${clause(when, 'wordt')} maximaal ${highs} en op zijn koudst ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${clause(when, isNow ? 'is' : 'wordt')} ${FEELS[feel]}: ${temperature}${maybe`, voor het gevoel ${feelsLike}`}.`,
   high: ({ when, temperature }) => `${clause(when, 'wordt')} maximaal ${temperature}.`,

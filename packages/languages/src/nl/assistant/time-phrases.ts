@@ -37,7 +37,8 @@ export const time: TimePhrases = {
 export const join: Joiners = {
   space: ' ',
   list: listWith(', ', ' en '),
-  range: (from, to) => `${from} tot ${to}`,
+  // Aloud, the unit is said once.
+  range: (from, to) => `${from.replace(/ gra(ad|den).*/, '')} tot ${to}`,
   brief: (sky, temperature) => `${lower(sky)} bij ${temperature}`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}: ${text}`,

@@ -22,7 +22,7 @@ export const account: AccountPhrases = {
   codeSentTo: (email) => `We hebben een code gestuurd naar ${email}. Die is 10 minuten geldig.`,
   code: 'Code van 6 cijfers',
   resend: 'Nieuwe code sturen',
-  resendIn: (countdown) => `Nieuwe code kan over ${countdown}`,
+  resendIn: (countdown) => `Nieuwe code sturen over ${countdown}`,
   otherWay: 'Ander adres of passkey gebruiken',
   unavailable: 'Inloggen lukt nu niet, probeer het opnieuw',
   tryAgainAt: (time) => `Te veel pogingen. Probeer het om ${time} opnieuw.`,
@@ -73,7 +73,7 @@ export const account: AccountPhrases = {
     },
     location: {
       title: 'Je locatie',
-      text: 'Die wordt afgerond op ongeveer een kilometer voordat ze dit apparaat verlaat, en wordt nooit aan jou gekoppeld.',
+      text: 'Die wordt al op dit apparaat afgerond op ongeveer een kilometer en nooit aan jou gekoppeld.',
     },
     questions: {
       title: 'Je vragen',

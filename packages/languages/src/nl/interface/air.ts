@@ -4,5 +4,5 @@ export const air: AirPhrases = {
   title: 'Luchtkwaliteit',
   scales: { european: 'Europese index', us: 'Amerikaanse index' },
   pollen: 'Pollen in de komende 24 uur',
-  missing: 'De luchtkwaliteit is nu niet beschikbaar.',
+  missing: 'Er zijn nu geen gegevens over de luchtkwaliteit.',
 };

@@ -2,9 +2,9 @@ import type { PlacesPhrases } from '../../en/interface/places';
 
 export const places: PlacesPhrases = {
   welcome: 'Het weer waar je bent',
-  whyLocation: 'Sta je exacte locatie toe voor je verwachting en de dichtstbijzijnde webcam.',
+  whyLocation: 'Geef toegang tot je exacte locatie om je weersverwachting en de dichtstbijzijnde webcam te zien.',
   locationPrivacy:
-    'Je locatie wordt afgerond op ongeveer een kilometer voordat ze dit apparaat verlaat, en wordt nooit aan jou gekoppeld.',
+    'Je locatie wordt afgerond op ongeveer een kilometer voordat die dit apparaat verlaat, en wordt nooit aan jou gekoppeld.',
   choose: 'Kies een plaats',
   title: 'Plaatsen',
   search: 'Zoek een plaats',
@@ -18,7 +18,7 @@ export const places: PlacesPhrases = {
   approximate: 'Je locatie is bij benadering bekend, dus de verwachting en webcam kunnen minder precies zijn.',
   locationProblems: {
     denied: 'Toegang tot je locatie staat uit. Zet die aan in de instellingen of zoek een plaats.',
-    unasked: 'Sta je locatie toe om het weer te zien waar je nu bent.',
+    unasked: 'Geef toegang tot je locatie om het weer te zien waar je nu bent.',
     lost: 'Je locatie is niet gevonden. Controleer of locatie aanstaat of zoek een plaats.',
   },
   saved: 'Bewaard',
