@@ -1,6 +1,11 @@
 import { fold } from '@weather/core/fold';
+import { assistantLanguages } from '@weather/languages/assistant/all';
 import { loadDirectory } from '../apps/server/src/features/places';
 import { sampleChat } from '../apps/server/test/sample-chat';
+import { normalise } from '../packages/assistant/src/text/normalise';
+import { scan } from '../packages/assistant/src/text/scan';
+import { isUnexplained } from '../packages/assistant/src/text/token';
+import { vocabularyOf } from '../packages/assistant/src/text/vocabulary';
 
 const TIME_SLOTS = ['date', 'time', 'timeofday', 'timeRange'];
 const PLACE_SLOTS = ['place_name', 'city', 'state', 'country', 'geographic_poi'];
@@ -9,6 +14,12 @@ const DIALOGUE_DAY = Date.parse('2019-03-01T09:20:00+01:00');
 
 export const share = (items, test) => (items.length > 0 ? items.filter(test).length / items.length : undefined);
 const isAboutWeather = ({ kind }) => kind !== 'declined' && kind !== 'small_talk';
+
+/** "The pool" and "downtown" are labelled as places, and mean the active one. */
+function isEverydayWords(label, lang) {
+  const { tokens } = scan(normalise(label), vocabularyOf(assistantLanguages[lang]));
+  return !tokens.some(isUnexplained) && loadDirectory().named(fold(label)).length === 0;
+}
 
 /** Asks each row. The interface is set to another language, so that only the question can show its own. */
 export async function askAll({ lang, rows }) {
@@ -27,6 +38,7 @@ export async function askAll({ lang, rows }) {
       isInLanguage: reply.lang === lang,
       hasTime: isLabelled(TIME_SLOTS),
       hasPlace: isLabelled(PLACE_SLOTS),
+      hasTown: row.slots.some(({ type, text }) => PLACE_SLOTS.includes(type) && !isEverydayWords(text, lang)),
       noticedTime: question?.whens.length > 0,
       noticedPlace: question?.places.length > 0,
     });
@@ -63,6 +75,10 @@ export function scoreOf(results, english) {
     ),
     places: share(
       recognised.filter(({ hasPlace }) => hasPlace),
+      ({ noticedPlace }) => noticedPlace,
+    ),
+    towns: share(
+      recognised.filter(({ hasTown }) => hasTown),
       ({ noticedPlace }) => noticedPlace,
     ),
     sameDays: share(translated, ({ id, reply }) => String(english.get(id).reply.dates) === String(reply.dates)),

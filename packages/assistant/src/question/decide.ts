@@ -1,7 +1,8 @@
+import type { Subject } from '@weather/languages/assistant/concepts';
 import { isUnspaced } from '../text/normalise';
 import { isStrong, type Senses } from '../text/senses';
 import { holds, isUnexplained, type Token } from '../text/token';
-import { isActivity } from './matter';
+import { isActivity, isGear } from './matter';
 import { isWellKnown } from './places/candidate';
 import type { Question } from './question';
 import type { When } from './time/when';
@@ -23,23 +24,37 @@ function doubtOf(token: Token, plain: string): number {
 }
 
 /** What "and tomorrow at 7 in Rome?" is made of. */
-const isTimeOrPlace = (senses: Senses) =>
-  senses.place ??
-  senses.day ??
-  senses.weekday ??
-  senses.part ??
-  senses.period ??
-  senses.digits ??
-  senses.month ??
-  senses.followUp ??
-  senses.and ??
-  senses.placeCue ??
-  senses.date ??
-  senses.this ??
-  senses.next ??
-  senses.clock ??
-  senses.am ??
-  senses.pm;
+const isPlaceWord = (senses: Senses) => senses.place ?? senses.placeCue ?? senses.followUp ?? senses.and;
+const isTimeWord = ({
+  day,
+  weekday,
+  part,
+  period,
+  digits,
+  month,
+  timeUnit,
+  date,
+  next,
+  clock,
+  am,
+  pm,
+  this: here,
+}: Senses) =>
+  day ?? weekday ?? part ?? period ?? digits ?? month ?? timeUnit ?? date ?? next ?? clock ?? am ?? pm ?? here;
+
+/** Said without "should I?", these are things to do, or orders to a house, and not questions on the weather. */
+const needsAsking = (subject: Subject) => isActivity(subject) || subject === 'windows' || subject === 'watering';
+
+/** In "what should I wear to the concert?", the other domain is only the occasion. */
+function isOccasion(tokens: readonly Token[], hasTime: boolean): boolean {
+  const first = tokens.find(({ senses }) => senses.subject ?? senses.offTopic)?.senses.subject?.name;
+  return (
+    !!first &&
+    !['weather', 'warnings', 'sun'].includes(first) &&
+    !needsAsking(first) &&
+    (hasTime || (isGear(first) && holds(tokens, 'suitable')))
+  );
+}
 
 const isCity = ({ places: [place] }: Question) =>
   place?.kind === 'listed' && place.matches.some((match) => isWellKnown(match) && !match.alias);
@@ -51,10 +66,18 @@ const looksAhead = ({ days, part }: When) =>
   part !== undefined ||
   (days?.kind === 'ahead' ? days.first > 0 : ['weekday', 'weekend', 'week'].includes(days?.kind ?? ''));
 
+/** "It was a cool day" and a lone "clothing" ask nothing. */
+function isIdleRemark(tokens: readonly Token[], subject: Subject | undefined, hasPlace: boolean): boolean {
+  if (tokens.length === 1) return subject === 'clothes';
+  const namesThePast = tokens.some(({ senses }) => senses.period ?? senses.weekday ?? senses.part ?? senses.last);
+  return subject !== 'temperature' && !hasPlace && !namesThePast && holds(tokens, 'pastTense');
+}
+
 function evidenceIn(tokens: readonly Token[], plain: string, question: Question) {
   const subjects = tokens.map(({ senses }) => senses.subject).filter((subject) => subject !== undefined);
   const hasTime = question.whens.length > 0;
   const hasPlace = question.places.length > 0 && !tokens.some(({ senses }) => senses.place?.weak);
+  const otherDomains = tokens.filter(({ senses }) => senses.offTopic).length;
   const hasSeveral = subjects.some(({ name }) => name !== subjects[0]?.name);
   return {
     subjects,
@@ -62,16 +85,17 @@ function evidenceIn(tokens: readonly Token[], plain: string, question: Question)
     hasPlace,
     support: [hasTime, hasPlace, hasSeveral, holds(tokens, 'outside')].filter(Boolean).length,
     doubt: tokens.reduce((sum, token) => sum + doubtOf(token, plain), 0),
-    otherDomains: tokens.filter(({ senses }) => senses.offTopic).length,
+    isIdle: isIdleRemark(tokens, subjects[0]?.name, hasPlace),
+    otherDomains: otherDomains === 1 && isOccasion(tokens, hasTime) ? 0 : otherDomains,
   };
 }
 type Evidence = ReturnType<typeof evidenceIn>;
 
 /** The stronger the topic's word, the more doubt it bears. */
-function isAboutATopic({ subjects, hasTime, hasPlace, support, doubt, otherDomains }: Evidence): boolean {
-  const topics = subjects.filter(({ name }) => !isActivity(name));
+function isAboutATopic({ subjects, hasTime, hasPlace, support, doubt, otherDomains, isIdle }: Evidence): boolean {
+  const topics = subjects.filter(({ name }) => !needsAsking(name));
   const strong = topics.filter(isStrong);
-  if (strong.length === 0) return topics.length > 0 && otherDomains === 0 && doubt <= support;
+  if (strong.length === 0) return topics.length > 0 && otherDomains === 0 && doubt <= support && !isIdle;
 
   const leansElsewhere = otherDomains > 0 && !hasTime;
   if (strong.some(({ name }) => name === 'weather'))
@@ -90,17 +114,17 @@ function asksWithoutTopic(
   { subjects, hasTime, doubt }: Evidence,
 ): boolean {
   const { ask, whens } = question;
-  if (subjects.length > 0 && holds(tokens, 'suitable')) return doubt <= Number(hasTime);
+  if (subjects.length > 0 && holds(tokens, 'suitable')) return doubt <= Number(hasTime) && ask !== 'stops';
   if (doubt > 0) return false;
   if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
-  if (subjects.length > 0 && (ask === 'best' || (hasTime && ask === 'more'))) return true;
+  if (subjects.length > 0 && (ask === 'best' || (hasTime && (ask === 'more' || ask === 'when')))) return true;
   if (tokens.some(needsNoTopic)) return true;
   const isPointed =
     whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));
   return (
     isPointed &&
-    question.places.length <= 1 + Number(holds(tokens, 'and')) &&
-    tokens.every(({ senses }) => senses.subject ?? isTimeOrPlace(senses) ?? (hasTime && senses.timeUnit))
+    Math.max(question.places.length, whens.length) <= 1 + Number(holds(tokens, 'and')) &&
+    tokens.every(({ senses }) => senses.subject ?? isPlaceWord(senses) ?? (hasTime && isTimeWord(senses)))
   );
 }
 

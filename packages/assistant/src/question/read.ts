@@ -11,7 +11,7 @@ import type { Matter, Mention, Question } from './question';
 import { Cursor } from './time/cursor';
 import { joinNumbers } from './time/numbers';
 import { readTimes } from './time/read-times';
-import type { When } from './time/when';
+import { THIS_WEEK, type When } from './time/when';
 
 export type Remark = Courtesy | 'source';
 
@@ -63,16 +63,24 @@ function withoutOrigins(places: Mention[], tokens: readonly Token[]): Mention[] 
 /** "When will it stop raining?" and "the next sunny day" look on from now, and name no time. */
 function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater }: When): boolean {
   return (
-    (ask === 'when' || ask === 'stops') && !days && (moment === 'now' || moment === 'soon' || (!!daysLater && byDay))
+    ['when', 'stops', 'most', 'best'].includes(ask) &&
+    !days &&
+    (moment === 'now' || moment === 'soon' || (!!daysLater && byDay))
   );
 }
+
+/** "The coldest night" is one of the week's. */
+const acrossTheWeek = ({ ask }: Matter, when: When): When =>
+  ask === 'most' && when.part && !when.days && !when.clock ? { ...when, ...THIS_WEEK } : when;
 
 function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: Tokenised): Question {
   const { quantity, rest } = takeQuantity(tokens, ({ start }) =>
     MINUS_SIGNS.includes(text.typed[(text.origins[start] ?? 0) - 1]),
   );
   const matter = matterOf(tokens, quantity);
-  const whens = readTimes(rest, text.plain, vocabulary.language.lexicon).filter((when) => !isOutlook(matter, when));
+  const whens = readTimes(rest, text.plain, vocabulary.language.lexicon)
+    .filter((when) => !isOutlook(matter, when))
+    .map((when) => acrossTheWeek(matter, when));
   // "Will it get warmer this week?" has nothing to compare with but its own days.
   const days = whens.length === 1 ? whens[0]?.days : undefined;
   const isWithinWeek =

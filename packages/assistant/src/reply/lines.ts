@@ -68,7 +68,11 @@ export function linesOf(
     let given: Figure | undefined;
     return withoutRepeats(facts).map((fact, index) => {
       const repeatsTime =
-        dropsTimes && 'when' in fact && fact.say !== 'missing' && !('other' in fact) && isSame(fact.when, given);
+        dropsTimes &&
+        'when' in fact &&
+        fact.say !== 'missing' &&
+        !('other' in fact) &&
+        (isSame(fact.when, given) || (fact.say === 'fallDays' && index > 0));
       given = timeGivenBy(fact) ?? given;
       const isLabelled = namesPlaces && index === 0 && fact.say !== 'comparePlaces';
       return {

@@ -20,6 +20,8 @@ function daysAsked(when: When, calendar: Calendar): DayRun {
   const end = runOf(until.days, calendar);
   if (end.count === 0) return { ...start, count: days && count === 0 ? 0 : Number.POSITIVE_INFINITY };
   const last = end.first + end.count - 1 + (end.first < start.first && until.days.kind === 'weekday' ? 7 : 0);
+  // "La nuit de vendredi à samedi" is Friday night.
+  if (when.part === 'night' && !until.clock && last === start.first + 1) return start;
   if (!namesHours(until)) return { ...start, count: last - start.first + 1 };
   // "From 22:00 until 6 tomorrow" starts the day before.
   const [startMinutes = 0] = readingsOf(when);

@@ -39,7 +39,8 @@ export function momentSpan(calendar: Calendar, moment: When['moment']): Span | u
 
 /** The hours that a time names on one date. `undefined` if they are over. */
 export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span | undefined {
-  const { part, clock, until, onwards } = when;
+  const { part, clock, onwards } = when;
+  const until = (when.until?.clock ?? when.until?.part) && when.until;
   const elapsed = date === calendar.today ? minutesNow(calendar) : 0;
   const [partStart, partEnd] = part ? minutesOfPart(part) : [elapsed, DAY_MINUTES];
   const readings = readingsOf(when);

@@ -92,7 +92,7 @@ export function tokenise(
   }
 
   let best = readIn(expected, spellingScore(expected, scripts, unusual));
-  best.score += SWITCH_MARGIN;
+  best.score += SWITCH_MARGIN / 2;
   const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
   for (const language of languages) {
     if (language === expected || !language.lexicon.scripts.some((script) => scripts.has(script))) continue;
@@ -100,7 +100,7 @@ export function tokenise(
     if (looksAlikeInHan && spelling > 0 && spelling <= best.spelling) continue;
     if (spelling <= best.spelling && !mayExplainMore(vocabularyOf(language), text, best.tokens)) continue;
     const rival = readIn(language, spelling);
-    if (rival.score > best.score) best = rival;
+    if (rival.score > best.score + SWITCH_MARGIN / 2) best = rival;
   }
   const { vocabulary, tokens } = best;
   return { text, vocabulary, tokens: bridgeGaps(tokens, text.plain, vocabulary.gapped) };

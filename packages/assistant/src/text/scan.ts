@@ -7,6 +7,8 @@ import type { Forms, Vocabulary } from './vocabulary';
 const TOKEN_COST = 0.4;
 /** Makes a listed word beat the same letters read as a stem and an affix. */
 const JOINT_COST = 0.5;
+/** Keeps "gust-s" level with a language that lists "gusts" whole. */
+const INFLECTION_REFUND = 0.8;
 /** Shorter words would turn up inside any long one. */
 const LEAST_COMPOUND_WEIGHT = 3;
 const LEAST_STEM_WEIGHT = 2;
@@ -75,7 +77,8 @@ export function scan(text: PlainText, { phrases, tails, language }: Vocabulary):
     }
     if (prefix && opensWord && (isWholeWord || !edges[end] || isDigit(plain.charCodeAt(end))))
       reach(end, STATES.afterPrefix, prefix, gain);
-    if (suffix && (isWholeWord || !opensWord)) reach(end, state, suffix, gain);
+    if (suffix && (isWholeWord || !opensWord))
+      reach(end, state, suffix, gain + (previous.senses.subject && !isWholeWord ? INFLECTION_REFUND : 0));
   }
 
   function takeTail({ tail, stem }: Forms, end: number, weight: number) {

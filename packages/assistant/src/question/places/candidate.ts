@@ -1,7 +1,7 @@
 import type { PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { isStrong } from '../../text/senses';
-import { isOpen, type Word } from './words';
+import { FAINT_CUE, isOpen, type Word } from './words';
 
 /** Words that might be a place's name. */
 export interface Candidate {
@@ -48,6 +48,8 @@ export function leastPopulation(candidate: Candidate): number | undefined {
   if (cue === 'strong' || words[0]?.isCapitalised) return 0;
   if (!words.some(isUnknown) && words.at(-1)?.cueAfter) return SMALL_TOWN;
   if (!words.some(isUnknown)) return cue ? CITY : LARGE_CITY;
+  if (words[0]?.cueBefore === FAINT_CUE && !words.at(-1)?.cueAfter)
+    return name.length > SHORTEST_UNCUED_NAME ? SMALL_TOWN : CITY;
   if (cue) return name.length >= SHORTEST_UNCUED_NAME || words[0]?.isDense ? 0 : TOWN;
   if (!/^[a-z]/.test(name)) return name.length >= SHORTEST_UNCUED_NAME ? TOWN : CITY;
   if (words.length > 1) return 0;

@@ -3,7 +3,7 @@ import type { PlaceFinder } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown } from './candidate';
 import type { Found } from './name';
-import type { Word } from './words';
+import { FAINT_CUE, type Word } from './words';
 
 const SHORTEST_MISSPELT_NAME = 5;
 const MOST_WORDS_ALONE = 2;
@@ -15,6 +15,7 @@ const touches = (a: { start: number; end: number }, b: { start: number; end: num
 /** After a weak cue such as "for", a name ends the question or has a time close behind it. */
 function closesPhrase({ words: run }: Candidate, words: Word[]): boolean {
   const last = run.at(-1) as Word;
+  if (run[0]?.cueBefore === FAINT_CUE && !last.cueAfter) return false;
   const next = words.slice(words.indexOf(last) + 1).slice(0, 2);
   return (
     !!last.cueAfter ||
@@ -60,7 +61,7 @@ export function findUnlisted(
         looksLikeName(run, runs.length === 1 && (closesPhrase(run, words) || endsInCue(run)), listed),
     )
     .map(({ start, end, name, cue }) => {
-      const mayBeMisspelt = name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
+      const mayBeMisspelt = cue && name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
       return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
     });
 }

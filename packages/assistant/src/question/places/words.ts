@@ -1,7 +1,7 @@
 import type { Tokenised } from '../../text/detect';
 import { isUnspaced, weightOf, wordEnd } from '../../text/normalise';
-import { isStrong, namesTime, type Sense } from '../../text/senses';
-import { isUnexplained, type Token } from '../../text/token';
+import { isStrong, namesTime, plainSense, type Sense } from '../../text/senses';
+import { isUnexplained, sensesAt, type Token } from '../../text/token';
 
 /**
  * How well the lexicon accounts for a word: not at all, only by piecing it together, as a small word,
@@ -34,6 +34,8 @@ function standingOf(covering: Token[]): Standing {
   return covering.length > 1 ? 'pieced' : 'minor';
 }
 
+export const FAINT_CUE = plainSense(0, true);
+
 const SENTENCE_START = /(^|[.!?¿¡])[\s"'“]*$/;
 
 /** Capitals tell nothing in a text that has them on every word. */
@@ -46,6 +48,14 @@ function capitalTest({ text: { typed, origins }, vocabulary }: Tokenised) {
     const letter = typed.charAt(origin);
     return letter !== letter.toLowerCase() && !SENTENCE_START.test(typed.slice(Math.max(0, origin - 4), origin));
   };
+}
+
+/** A weak cue reaches over a time, as in "wetter morgen tübingen". */
+function cueBefore(tokens: Token[], index: number) {
+  let at = index - 1;
+  while (namesTime(sensesAt(tokens, at)) && isUnexplained(tokens[index] as Token)) at--;
+  const { placeCue, subject } = sensesAt(tokens, at);
+  return at === index - 1 || !(placeCue ?? subject) ? sensesAt(tokens, index - 1).placeCue : FAINT_CUE;
 }
 
 export function wordsOf(tokenised: Tokenised): Word[] {
@@ -61,7 +71,7 @@ export function wordsOf(tokenised: Tokenised): Word[] {
     while ((tokens[last] as Token).end < limit && !isUnexplained(tokens[last + 1] as Token)) last++;
     const end = Math.min(limit, (tokens[last] as Token).end);
 
-    const before = head.start === start ? tokens[first - 1]?.senses.placeCue : undefined;
+    const before = head.start === start ? cueBefore(tokens, first) : undefined;
     const after = tokens[last + 1]?.senses.placeCue;
     words.push({
       start,

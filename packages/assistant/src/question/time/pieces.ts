@@ -100,7 +100,9 @@ function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClos
   if (pieces.length > 1 && (sensesAt(tokens, start - 1).not?.leads || sensesAt(tokens, end).not?.trails)) return 'not';
   if (isClose && (link(-1, 'between')?.leads || link(0, 'between')?.trails)) return 'until';
   // "a las" both starts a clock time and means "to".
-  const until = link(0, 'until') ?? (link(-1, 'from') && sensesAt(tokens, start).until);
+  const from = link(-1, 'from');
+  const opensSpan = from && (!from.weak || !pieces[index - 1]?.when.days);
+  const until = link(0, 'until') ?? (opensSpan && sensesAt(tokens, start).until);
   if (until && (!until.weak || isClose)) return 'until';
   return isStrong(link(0, 'from')) ? 'from' : undefined;
 }

@@ -34,7 +34,7 @@ export const weatherWords: WeatherWords = {
     fog: 'fog(|gy), mist(|y), haze?, hazy',
     frost:
       'frost(|y), (cover|protect|bring in) (my|the|our) plant, (is it|it be) freezing, freez(e|ing)?, (below|above|under) (freezing|zero), sub(| )zero',
-    ice: 'ice?, icy, black ice, slippery, freezing rain, ice storm',
+    ice: 'ice?, icy, black ice, slippery, slick?, road conditions, freezing rain, ice storm',
     sun: `sun?, sunny, sunni(er|est), sun(| )shine, sunlight?, (clear|blue) sk(y|ies), (be|it|stay) (clear|bright)?, sk(y|ies)?,
       sun (out|shining), clearer?, clearest?`,
     cloud:
@@ -45,7 +45,7 @@ export const weatherWords: WeatherWords = {
     humidity: 'humid(|ity), muggy, sticky?, damp?, moisture?, clammy',
     uv: 'ultra(| )violet, (strong|intense) (is |will |)the sun, sun (be |)strong(|est), sun (strength|index)',
     sunrise:
-      'sun(| )rise, sun(| )up, sun (|going to )(come|comes|coming|be) up, sun (going to rise|rising), (get|gets|getting) light, daybreak, first light',
+      'sun(| )rise, sun(| )up, sun (|going to )(come|comes|coming|be) up, sun (going to rise|rising), (get|gets|getting) light, daybreak, dawn?, first light',
     sunset: `sun(| )set, sun(| )down, sun (go|goes|going|going to go) down, sun (going to set|setting), (get|gets|getting|be|it) dark,
       nightfall, dusk?, twilight?, golden hour`,
     daylight:
@@ -53,10 +53,10 @@ export const weatherWords: WeatherWords = {
     air: 'air quality, quality of (|the )air, air?, (|air )pollution, polluted, smog(|gy), smoky?, ozone?, particulate*',
     pollen: 'pollen, hay(| )fever, allerg(y|ies|en)?, ragweed',
     warnings: `warning?, alerts?, (an|any) alert?, advisor(y|ies)?, (weather|storm|heat|flood|wind|snow|tornado) (warning|alert|advisory|advisories|watch),
-      (severe|extreme|dangerous) weather, hurricane?, tornado(|es)?, typhoon?, cyclone?, flood(|ing)?`,
+      (severe|extreme|dangerous) weather, hurricane, tornado(|es)?, typhoon?, cyclone?, flood(|ing)?`,
     beaufort: 'force?, wind force',
     lacking: `tide?, (|the )(high|low) tide, radar?, (rain|weather) (radar|map), satellite (image|picture|view)?, air pressure?, (atmospheric|barometric) pressure,
-      pressure?, barometer, dew(| )point, visibility?, waves?, wave height, swell?, surf (report|forecast), moon(| )(phase|rise|set), (full|new) moon,
+      pressure?, barometer, dew(| )point, visibility?, waves?, wave height, swell?, (surf|ski|snow) report, surf forecast, the surf?, eclipse?, moon?, moon(| )(phase|rise|set), (full|new) moon,
       (sea|water|ocean|lake) temp(|erature), (warm|cold) is the (sea|water|ocean|lake), snow depth, deep is the snow, aurora (borealis|forecast),
       northern lights, rainbow?, record (high|low|heat), (normal|typical|usual|average) for, for (this|the) time of (|the )year, avalanche?, (sand|dust)(| )storm, wildfire?, rip current, fire danger`,
   },
@@ -67,7 +67,7 @@ export const weatherWords: WeatherWords = {
     coat: `${NEED}(coat|jacket|sweater|jumper|hoodie), coat?, overcoat, jacket?, sweater?, jumper?, hoodie?, fleece?, parka,
       cardigan?, sweat(| )shirt?, layers?, warm clothes, (wrap|bundle) up?, windbreaker`,
     gloves: 'glove?, mitten?, scarf?, beanie?, hat?, thermals, boots?, (snow|winter) (boot|shoe)',
-    shorts: 'shorts?, sandal?, t(| )shirt?, short sleeve?, flip flop?, sundress, skirt?, tank top?',
+    shorts: 'shorts?, sandal?, t(| )shirt?, short sleeve?, flip flop?, sundress, skirt?, tank top?, top down?',
     clothes:
       'wear?, wearing?, dress?, outfit?, cloth(es|ing)?, what (to|should i) pack, pants?, trousers?, jeans?, long sleeve?',
     sunscreen: 'sun(| )(screen|block|cream|lotion|burn|burnt|burned|tan|protection|hat), spf, tan(|ning)?',
@@ -89,7 +89,7 @@ export const weatherWords: WeatherWords = {
     sport:
       '(|play |playing )(tennis|golf|football|soccer|cricket|baseball|basketball|volleyball|padel|pickleball|sport), golfing',
     picnic: 'picnic',
-    barbecue: 'barbe(c|q)ue, bbq, grill(|ing), cookout',
+    barbecue: 'barbe(c|q)ue, bbq, grill(|ing), cookout, bonfire, campfire',
     camping: 'camp(|ing), tent',
     beach: 'beach, sunbath(e|ing), seaside',
     swimming: 'swim(|ming)',

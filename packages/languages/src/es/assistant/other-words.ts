@@ -20,7 +20,7 @@ export const otherWords: OtherWords = {
   },
   offTopic: `pon?, ponme?, reproduc*, toca?, escuchar, canci(ón|ones), música, álbum, cantante, película, serie?, libro?, poema, radio, chiste, receta, juego?, jugar?,
     termostato, horno, nevera, calefacción, aire acondicionado, ventilador?, lámpara, luces, luz?, enciend(e|a), encender, prende, apag(a|ar), volumen, enchufe, aspiradora,
-    (sube|baja|ajusta|cambia|aumenta|haz|hazme|prepara)?, alarma, despi(é|e)rtame, temporizador, recuérdame, recordatorio, calendario, agenda, reuni(ón|ones)?, cita?,
+    (sube|baja|abre la|cierra|ajusta|cambia|aumenta|haz|hazme|prepara)?, alarma, despi(é|e)rtame, temporizador, recuérdame, recordatorio, calendario, agenda, reuni(ón|ones)?, cita?,
     evento?, lista?, qué tengo?, plan(|es)?, programad(o|a)?, pas(a|ó|ando)?, correo, email, tuit*, tweet, mensaje, publica, llam(a|ar)?, (envía|manda)?, notifica*, avísame, (envíame|pregúntale)?,
     (añade|agrega|borra|elimina|crea|configura|establece), cancela?, compr(a|ar)?, pid(e|o)?, pedir?, precio, cuesta, acciones, bolsa?, ventas, dólar(|es), banco?, reserv(a|ar)?,
     billete?, vuelo?, tren(|es)?, taxi?, autobús?, hotel?, restaurante?, tráfico?, noticia, resultado?, cocin(a|ar)?, cocción, hornear, hervir, café?, pollo, pizza?, sopa, comida?,

@@ -1,12 +1,12 @@
 import type { WeatherWords } from '../../assistant/lexicon';
 
-const RISES = 'sub(e|en|ir|irá|irán) la(|s) temperatura(|s)';
-const FALLS = 'baj(a|an|ar|ará|arán) la(|s) temperatura(|s)';
+const RISES = 'sub(en|ir|irá|irán) la(|s) temperatura(|s)';
+const FALLS = 'baj(an|ar|ará|arán) la(|s) temperatura(|s)';
 
 export const weatherWords: WeatherWords = {
   topics: {
     weather: `tiempo?, del tiempo, qué tiempo?, (buen|mal) tiempo, qué tiempo (hace|hará|va a hacer), (está|estará|estar|será|es|tal|dime|chequea|comprueba) el tiempo, tiempo (hace|hará|hacía), clima,
-      (pronóstico|previsión|predicción|informe|parte|estado|noticias) del tiempo, pronóstico?, previsi(ón|ones)?, predicci(ón|ones)?, meteo*,
+      (pronóstico|previsión|predicción|informe|parte|estado|noticias) del tiempo, pronóstico?, previsi(ón|ones)?, predicci(ón|ones)?, meteorol*, metereol*,
       climátic*, climatol*, condiciones?, (hace|hará|hacer|será) (|un )(buen|mal|lindo|bonito) día, (hace|hará|hacer) (bueno|malo), cómo (viene|pinta|estará|va a estar)?,
       (está|estará|estar|pinta|viene|será) el día?, agradable?, (mejor|peor) día?`,
     temperature: 'temperatura?, grados?, (cuántos|qué) grados?, termómetro?',
@@ -23,7 +23,7 @@ export const weatherWords: WeatherWords = {
     storm: 'tormenta, tormentos(o|a), temporal?, borrasca, dana?',
     fog: 'niebla, neblina, bruma',
     frost: 'helada, hela(r|rá), hiela, escarcha, bajo cero',
-    ice: 'hielo?, placas de hielo, resbaladiz*',
+    ice: 'hielo?, placas de hielo, resbaladiz*, (están|estado de) las carreteras',
     sun: 'sol?, (hace|hará|hacer|habrá) sol, solead(o|a), despejad(o|a)?, cielo?, solecito',
     cloud: '(se despeja|despejar|despejará)?, nube?, nubl*, nubos*, encapotado, cubierto?',
     wind: 'viento, ventos(o|a), brisa, vendaval, ventarrón, (hace|hará|hacer) (|mucho )aire, cierzo, tramontana',
@@ -50,7 +50,7 @@ export const weatherWords: WeatherWords = {
     gloves: 'guante?, bufanda?, gorro?, botas?, botas de (nieve|invierno)',
     shorts: 'pantal(ón|ones) corto?, short?, bermudas?, sandalia?, chancla?, manga corta?, camiseta?, tirantes?',
     clothes:
-      'ropa?, qué (me pongo|ponerme|me puedo poner|le pongo)?, (vestir|vestirme|me visto|vestido)?, pantal(ón|ones)?, manga larga?',
+      'ropa?, qué (me pongo|ponerme|me puedo poner|le pongo|debo usar)?, (vestir|vestirme|me visto|vestido)?, pantal(ón|ones)?, manga larga?',
     sunscreen:
       '(crema|protector|protección|filtro|loción) solar, bloqueador, protector?, quemar(me|é)?, bronce*, sombrero?',
     sunglasses: '(gafas|lentes|anteojos) de sol',
