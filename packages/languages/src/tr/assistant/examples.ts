@@ -44,4 +44,5 @@ export const examples: Examples = {
   'yarın çocuklarla akşam çıksak yağar mı': 'rain Tue 18:00-00:00',
   'yarın kaldırımlar buz tutar mı': 'ice Tue',
   'eve dön': 'declined',
+  'eve dönerken üşür müyüm': 'cold now',
 };

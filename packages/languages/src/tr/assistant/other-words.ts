@@ -42,7 +42,7 @@ export const otherWords: OtherWords = {
     (vücut|oda|işlemci|motor) (sıcaklığı|ısısı), ateş*?, tansiyon*, lastik*?, kardan adam, karı(m|sı|cığım)*?, küresel ısınma*, iklim değişik*, güneş (sistem|panel|enerji|tutul)*, bulut (depolama|bilişim), beyin fırtınası, (mars|venüs)(ta|te),
     saat kaç, saat (dilim|fark)*, ayın kaçı*, günlerden ne, tarih(|i|ini)?, saati(|ni)?, tatil mi, çevir*?, tanım*, anlamı*?, kelime*, nasıl (yazılır|yapılır), hesapla*, çarpı, artı?, neler oluyor?, oku?, bahset?,
     donut*, ekspres*,
-    seans*, roman(|ı|ına|ını), puan*, ertele, kaza?, (eve|başa|sola|sağa) dön, sıcaklığı … (çıkar|indir|düşür|getir),
+    seans*, roman(|ı|ına|ını), puan*, ertele, kaza?, sıcaklığı … (çıkar|indir|düşür),
     (ingiliz|alman|fransız)(ce|ca)?`,
   filler: `${NOUN_SUFFIXES}, ${VERB_SUFFIXES}, ${FALLS},
     ben, bana, benim, biz, sen, sana, sence, siz, sizce, o, ona, onu, onun, ondan, onlar, bu, bun(u|a|un|dan|lar), şu, şun(u|a|lar), ora(|sı|da), orda, kendi, şey, bi, bir, hiç, her, hep, tüm, bütün, bazı, başka, diğer, aynı, herhangi,
@@ -60,5 +60,5 @@ export const otherWords: OtherWords = {
     -(madan|meden) önce, kapat(malı|ayım|sam), düşür*, şişli(|de), şelale*, selda, anne*, eser, döndür*, dön(me|üm|er|dü|eceğ)*, geri dön, kara(|da), kare, karın, karne*, karma*, karar, havalı, sistem*, dondur*, dönem*, dolum, montaj*, selin, selim, selma,
     verildi, km, taktır*, küre(mek|mem|meli), gün boyu(|nca), metrekare, fide, tutar, çimen, uçuyor, ne âlemde,
     kaldırım(|lar), sök, çözül*, eri(r|yecek|di), çakıyor, oğl(an|um), kız(ım|ıma), evladım, yaptı, bilemedim, yıkadım, -(ıcam|ıcaz|icem|icez),
-    okula`,
+    okula, (eve|başa|sola|sağa) dön`,
 };
