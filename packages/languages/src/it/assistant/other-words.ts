@@ -60,7 +60,9 @@ export const otherWords: OtherWords = {
     (dispositivo|dispositivi|computer|batteria|modalità|silenzioso|televisione|domicilio|consegne|tavolo|pizzeria)?,
     (ingredienti|cliente|acquisto|costo|incidente|dista|dottore|dentista|bolletta|bonifico)?,
     (social|sistema|tecnologia|elemento|successivo|condividi|rubrica|matematica|dizionario|problema|descrizione)?,
-    (persona|persone|famoso|sposato|nato|nata|verde|rosso|passa|concerti|mostre|mandare|mandato)?`,
+    (persona|persone|famoso|sposato|nato|nata|verde|rosso|passa|concerti|mostre|mandare|mandato)?,
+    previsioni (del|di|sul) (traffico|vendita), alla rovescia,
+    (negozio|negozi|marca|friggere|bollire|arrosto|tacchino|bistecca|riso|pianeta|diametro|disponibile|elencami)?`,
   filler: `l-, d-, un-, all-, dell-, nell-, sull-, dall-, il, lo, la, i, gli, le, un, una, di, del(|lo|la|le), dei,
     degli, al(|lo|la), ai, agli, da, dal(|la), dai, in, nel(|lo|la|le), nei, negli, su, sul(|lo|la|le), sui, con, col,
     senza, per, durante, secondo, circa, riguardo, io, tu, noi, mi, me, ti, te, ci, si, ne, c, mi(o|a|ei|e),
@@ -89,6 +91,6 @@ export const otherWords: OtherWords = {
     idea, app, si (alza|abbassa), (cambier|aumenter|diminuir)à, nuov(o|a|i|e), ver(a|i), spero, speriamo, conferm(a|i),
     chiedi, preoccuparmi, farò, farmi, era, lui, lei, loro, qualcuno, tramite, insieme, parl(a|are), informami,
     aggiornat(o|a|i|e), estes(o|a|e), stimat(o|a|e), inter(o|a), complet(o|a|e), dettagliat(o|a|e),
-    atmosferic(o|a|he|i), splendid(o|a), condizione, applicazione, parte, modo, club, negozi(|o), vialetto, da dove,
+    atmosferic(o|a|he|i), splendid(o|a), condizione, applicazione, parte, modo, club, (al|in) negozio, vialetto, da dove,
     (durante|per) il (concerto|volo), torn(o|are)`,
 };

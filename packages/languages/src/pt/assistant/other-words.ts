@@ -62,7 +62,9 @@ export const otherWords: OtherWords = {
     (pessoa|alguém|amor|triste|feliz|casado|morreu|nasceu|ganhou|problema|médico|dentista|chefe|boleto|pix)?,
     (vermelho|verde|chão|assistente|tocada|tocando|álbuns|exibição|assunto|apoio|redes)?,
     guarda (a|o|as|os|esta|essa|este)?, (repor|aceder|jogue|calcule|explique|sobe o|tira o)?, capital (de|da|do)?,
-    (limpar|aspira|página|comercial|americano|saudável)?`,
+    (limpar|aspira|página|comercial|americano|saudável)?,
+    previsão (do|de) trânsito, contagem (regressiva|decrescente),
+    (loja|shopping|fritar|peru|bife|torta|batata|planeta|diâmetro|disponível|ensina)?`,
   filler: `-s, o, a, os, as, um, uma, uns, umas, de, do, da, dos, das, ao, no, na, nos, nas, num(|a), pel(o|a), por,
     para, pra, pro, p, com, sem, sobre, durante, acerca, cerca, eu, tu, você, vc, cê, ele, ela, gente, me, mim, te, se,
     lhe, comigo, meu, minha, seu, sua, teu, tua, noss(o|a), isso, isto, que, q, qual, quais, quão, quant(os|as), como,
@@ -90,6 +92,6 @@ export const otherWords: OtherWords = {
     apenas, através, seguir, segundo, era, sou, estás, fazes, irei, estiver, consiga, caiu, mudou, espero,
     confirm(a|e|ar), pergunta, preocupar, carregar, secar, almoçar, abra, conte, exibir, verdade(|iro), porfavor, taxa,
     extra, complet(o|a), inteir(o|a), detalhad(o|a), diári(o|a), horrível, fantástic(o|a), aplica(ção|tivo),
-    equipamento, escolar, clube, loja, caminho, saída, perto, (hora do|durante o) (jogo|show|concerto|voo), voltando,
+    equipamento, escolar, clube, à loja, caminho, saída, perto, (hora do|durante o) (jogo|show|concerto|voo), voltando,
     saindo, tipo, és, disse, ponto, comer, vale, atualiza(|r)`,
 };
