@@ -68,5 +68,6 @@ export const otherWords: OtherWords = {
     kommt, schützen, abdecken, reinholen, aufziehen, stadion, autobahn, baustelle, sportplatz, training, konzert, festival, weihnachtsmarkt, flughafen, st, unterwegs,
     wo (ist es|ists|wird es|wirds), was ist (ein|eine) (gute|guter), main, umwelt, nacken, einfahrt, gehweg, bürgersteig, schon, hasel, erle, basierend, ausführlich, umfassend,
     frau, mann, oma, opa, enkel, kleine, kindergarten, plane, planen, vorhaben, interessiert, neugierig, sagen, gucken, schauen, nachschauen, abrufen, mitteilen, dabei, drauf, damit, dafür,
-    gilt, gelten, verschieben, gefahrlos, einfahren, heiraten, wüsste, isn, meinte, krieg ich, (zum|ins|in den) (laden|geschäft|supermarkt)`,
+    gilt, gelten, verschieben, gefahrlos, einfahren, heiraten, wüsste, isn, meinte, krieg ich, (zum|ins|in den) (laden|geschäft|supermarkt),
+    flohmarkt, (fußball|tennis|hockey|punkt|heim|auswärts)(spiel|training|turnier)`,
 };

@@ -84,7 +84,7 @@ export const weatherWords: WeatherWords = {
   activities: {
     outdoors: `raus(| )gehen, nach draußen, draußen (sitzen|essen|spielen|feiern|frühstücken), frische luft, ausflug, spielplatz, zoo, biergarten, gartenparty, gartenfest,
       open air, fotografieren, in den park, terrasse,
-      (schlittschuh|eis)(laufen| laufen), flohmarkt, freizeitpark, stadtbummel, kinderwagen,
+      (schlittschuh|eis)(laufen| laufen), freizeitpark, stadtbummel, kinderwagen,
       drin(|nen)(| )bleiben, zu(| )hause bleiben, tierpark`,
     walking: 'spazier*, gassi, hunderunde, mit dem hund, zu fuß, walken',
     running: 'jogg*, laufen, laufrunde, marathon',
@@ -92,7 +92,7 @@ export const weatherWords: WeatherWords = {
     motorbike: 'motorrad(|fahren|tour), moped, roller, töff',
     hiking: 'wander(|n|ung|tour|tag), bergtour, bergsteigen, klettern',
     sport: `(tennis|golf|fußball|volleyball|beachvolleyball|basketball|padel)(| spielen| zu spielen|spielen), golfen, kicken, sport (machen|treiben), draußen (sport|trainieren),
-      reiten, ausreiten, (|inline)skaten, inlinern, (fußball|tennis|hockey|punkt|heim|auswärts)(spiel|training|turnier)`,
+      reiten, ausreiten, (|inline)skaten, inlinern`,
     picnic: 'picknick',
     barbecue: 'grill, grillen, angrillen, grillieren, grill(party|fest)',
     camping: 'zelt, zelten, camp(en|ing)',

@@ -82,5 +82,5 @@ export const otherWords: OtherWords = {
     ekstra, tambahan, berguna, penting, lembut, segar, luar biasa, menuju, bepergian, berlibur, berkunjung, mengunjungi, bertemu, ketemu, jemput, tinggal, istri, suami, adik, kakak, ortu, kampung, desa, lingkungan, provinsi, klub, garasi, trotoar, losion, lotion,
     upacara, tanding, dinas, les, ngaji, arisan, ronda, jualan, dagang,
     (bilang|sampaikan|katakan) (ke|kepada|sama)(ku| ku| saya| aku| gue), ah, ih, yaelah, kasur, bantal, sprei, pagar, atap, genteng, nikah, tertutup, dimasukin, (se|ke)(kencang|kenceng)(|an),
-    ke (toko|warung|kafe)`,
+    ke (toko|warung|kafe), pawai, resepsi`,
 };

@@ -76,7 +76,7 @@ export const weatherWords: WeatherWords = {
   activities: {
     outdoors: `keluar rumah, (main|bermain|makan|duduk|aktivitas|beraktivitas|kegiatan|acara) (di luar|diluar|outdoor|luar ruangan), nongkrong, (|ber)wisata, tamasya,
       ke taman, kebun binatang, hajatan, kondangan,
-      (ke|di) taman (bermain|hiburan), car free day, cfd, ngabuburit, pawai, prewed(|ding), resepsi`,
+      (ke|di) taman (bermain|hiburan), car free day, cfd, ngabuburit, prewed(|ding)`,
     walking: '(|ber)jalan (jalan|kaki|santai), jalan2, jalan (pagi|sore|sehat)',
     running: '(|ber)lari, jog(|g)ing, maraton',
     cycling: '(|ber)sepeda, sepedaan, gowes',

@@ -70,5 +70,6 @@ export const otherWords: OtherWords = {
     waar is (het|t), wat is een goede, zoon, zoontje, dochter, dochtertje, vrouw, man, oma, opa, kleine, peuter, crèche, oprit, stoep, zodat, haar, hun, jullie, van plan,
     nieuwsgierig, opzoeken, nakijken, doorgeven, gebaseerd, op basis van, gedetailleerd, aangenaam, donkere, erbij, daarvoor,
     hangt, wegga, weggaan, schoon, verplaatsen, uitstellen, schutting, trouwen, bedoel, zegt, berken,
-    naar de (winkel|supermarkt), leuk, gebruik, naast, niveau, geworden, zei, vrij, alsjeblief, niemand, iemand`,
+    naar de (winkel|supermarkt), leuk, gebruik, naast, niveau, geworden, zei, vrij, alsjeblief, niemand, iemand,
+    rommelmarkt, braderie`,
 };

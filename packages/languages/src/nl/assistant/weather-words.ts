@@ -82,7 +82,7 @@ export const weatherWords: WeatherWords = {
   },
   activities: {
     outdoors: `naar buiten, buiten(| )(zitten|eten|spelen|te zitten|te eten|te spelen), terras(|je|ke|sen), dagje (uit|weg), uitstap(|je), uitje, speeltuin, dierentuin, tuinfeest, het park, erop(| )uit,
-      pretpark, rommelmarkt, braderie, kinderwagen, (binnen|thuis)(| )blijven, kinderboerderij`,
+      pretpark, kinderwagen, (binnen|thuis)(| )blijven, kinderboerderij`,
     walking: 'wandel(|en|ing|ingetje), ommetje, blokje om, (|hond )(uitlaten|uit te laten), te voet, lopend',
     running: 'hardlopen, hardloop, hard te lopen, lopen, rennen, joggen, marathon',
     cycling: `fiets, fietsen, fiets(tocht|rit), wielrennen, racefiets, mountainbike(|n), velo,
