@@ -1,6 +1,7 @@
 import { ChatRequestSchema } from '@weather/core';
 import { AMSTERDAM, sampleForecast } from '@weather/core/dev';
 import fc from 'fast-check';
+import { signedIds } from '../../src/features/summaries/email/signed-ids';
 import { addPasskey, createAuthenticator } from '../authenticator';
 import { codeIn, newAddress } from '../sign-in';
 import { scheduleEdit, summariesOn } from '../summaries';
@@ -36,6 +37,10 @@ async function webcam(app) {
   return { query: fc.constant({ id, time: frames[0].capturedAt }) };
 }
 
+const unsubscribe = (app, { userId }) => ({
+  params: fc.constant({ token: signedIds(app.settings.APP_SECRET, 'unsubscribe').sign(userId) }),
+});
+
 const schedule = (app) => ({ body: fc.constant(scheduleEdit(app.clock.now())) });
 
 /** For the routes whose deeper code runs only once their input makes sense. Each takes the app and an account. */
@@ -46,6 +51,9 @@ export const EXAMPLES = {
   webcamFrame: webcam,
   saveSchedule: schedule,
   previewSummary: schedule,
+  unsubscribe,
+  unsubscribePage: unsubscribe,
+  startEmailSignIn: () => ({ body: fc.record({ email: fc.emailAddress() }) }),
   transcribe: () => ({ bytes: damaged(speechLikeWav(1)) }),
 
   async sendSummaryNow(app, account) {

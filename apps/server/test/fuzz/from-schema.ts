@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { anyText, garbage, ODD_NUMBERS, PLAUSIBLE_TEXTS } from './values';
+import { anyText, garbage, misspelt, ODD_NUMBERS, PLAUSIBLE_TEXTS } from './values';
 
 const requirementOf = (schema, type) => schema.pipe?.find((action) => action.type === type)?.requirement;
 const entriesOf = (schema) => Object.entries(schema.entries).map(([name, entry]) => [name, validFor(entry)]);
@@ -32,11 +32,11 @@ const BY_TYPE = {
 /** Values that the schema accepts, with a taste for its edges. */
 export const validFor = (schema) => BY_TYPE[schema.type](schema);
 
-/** The value with one of its parts, at any depth, replaced by what `replacementFor` gives for that part's schema. */
-export function withOneChange(schema, value, replacementFor) {
+/** The value with one of its parts, at any depth, replaced by what `replacementFor` gives for it. */
+function withOneChange(schema, value, replacementFor) {
   const { entries, item } = schema.wrapped ?? schema;
   const keys = value && (entries || item) ? Object.keys(entries ?? value) : [];
-  if (keys.length === 0) return replacementFor(schema);
+  if (keys.length === 0) return replacementFor(schema, value);
   const changedInside = fc
     .constantFrom(...keys)
     .chain((key) =>
@@ -44,14 +44,16 @@ export function withOneChange(schema, value, replacementFor) {
         Object.assign(item ? [] : {}, value, { [key]: part }),
       ),
     );
-  return fc.nat(5).chain((roll) => (roll === 5 ? replacementFor(schema) : changedInside));
+  return fc.nat(5).chain((roll) => (roll === 5 ? replacementFor(schema, value) : changedInside));
 }
 
 /** Valid, nearly valid and senseless values. `examples` are realistic ones, which chance would never put together. */
 export function inputsFor(schema, examples = validFor(schema)) {
   const changed = (replacementFor) => examples.chain((value) => withOneChange(schema, value, replacementFor));
   return fc.oneof(
+    { weight: 1, arbitrary: examples },
     { weight: 2, arbitrary: validFor(schema) },
+    { weight: 2, arbitrary: changed((_schema, value) => misspelt(typeof value === 'string' ? value : '')) },
     { weight: 3, arbitrary: changed(validFor) },
     { weight: 2, arbitrary: changed(() => garbage) },
   );

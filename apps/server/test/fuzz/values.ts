@@ -39,3 +39,8 @@ export const garbage = fc.oneof(
   fc.constantFrom(undefined, null, true, [], {}, [null], { length: 1e9 }),
   fc.jsonValue({ maxDepth: 2 }),
 );
+
+export const misspelt = (text) =>
+  fc
+    .tuple(fc.nat(text.length), fc.nat(3), fc.stringMatching(/^[\w-]{0,3}$/))
+    .map(([start, length, noise]) => text.slice(0, start) + noise + text.slice(start + length));
