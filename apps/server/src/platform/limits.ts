@@ -11,7 +11,11 @@ export interface Limiter {
 
 /** A fixed-window limit in this server's memory. Past `MOST_CALLERS`, the longest silent is forgotten. */
 export function createLimiter({ uses, windowMs, now }: { uses: number; windowMs: number; now: Clock }): Limiter {
-  const windows = new LRUCache<string, { used: number; endsAt: number }>({ max: MOST_CALLERS });
+  // Bounded by size, since `max` would set aside a megabyte for each limiter at the start.
+  const windows = new LRUCache<string, { used: number; endsAt: number }>({
+    maxSize: MOST_CALLERS,
+    sizeCalculation: () => 1,
+  });
   return {
     spend(key) {
       const time = now();
