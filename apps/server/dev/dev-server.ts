@@ -21,6 +21,13 @@ async function buildForDevApp(dependencies: Dependencies) {
   return app;
 }
 
+/** Links in mail open the dev app, except the one to a page that the server draws itself. */
+function linkingToServer(mailer: Mailer, { PUBLIC_URL, PORT }: Settings): Mailer {
+  const relink = (text: string) =>
+    text.replaceAll(`${PUBLIC_URL}/unsubscribe/`, `http://localhost:${PORT}/unsubscribe/`);
+  return { ...mailer, send: (mail) => mailer.send(JSON.parse(relink(JSON.stringify(mail)))) };
+}
+
 /** The real server with a local inbox, and stand-ins for all that `realParts` does not give. */
 export async function startDevServer(realParts?: (settings: Settings, log: Log) => Promise<Partial<Adapters>>) {
   const { INBOX_PORT, INBOX_SMTP_PORT } = process.env;
@@ -35,7 +42,7 @@ export async function startDevServer(realParts?: (settings: Settings, log: Log) 
 
   const settings = readSettings({ ...process.env, SMTP_URL: `smtp://127.0.0.1:${INBOX_SMTP_PORT}` });
   const log = createLog(settings.LOG_LEVEL);
-  const mailer = createSmtpMailer(settings, log) as Mailer;
+  const mailer = linkingToServer(createSmtpMailer(settings, log) as Mailer, settings);
   const pushSender = createPushesByMail(mailer, settings.PUBLIC_URL);
   await serve(
     { settings, log, ...createStandIns(Date.now), mailer, pushSender, ...(await realParts?.(settings, log)) },
