@@ -8,6 +8,9 @@ export interface PlaceMatch {
   population: number;
   /** The name is only a rare or former spelling. */
   alias: boolean;
+  countryCode?: string;
+  /** It lies where the question's language is spoken. */
+  isAtHome?: boolean;
 }
 
 /** Names come folded. `within` is a region, a country or both. */

@@ -119,12 +119,14 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
   return withReasons(verdict, activity, span, scene, hindrance);
 }
 
-/** The best hours of one day; of several, the good hours of the best or, for "when can I…?", of the first that has any. */
+/** The best hours of one day; of several, the good hours of the best. "When can I…?" gets the first day that has any. */
 export function answerBestTime(activity: Activity, span: Span, scene: Scene, wantsSoonest: boolean): Answer {
   const choices = (span.days ?? [span]).flatMap((day) => {
     const hours = judge(activity, day, scene);
     const window = bestWindow(hours);
-    return window ? [{ day, rows: span.days ? spellAround(window, hours) : window, score: meanScore(hours) }] : [];
+    return window
+      ? [{ day, rows: span.days && !wantsSoonest ? spellAround(window, hours) : window, score: meanScore(hours) }]
+      : [];
   });
   const [choice] = wantsSoonest ? choices : choices.sort((a, b) => b.score - a.score);
   if (!choice || span.rows.length === 1 || span.figures.maxC === null) return answerActivity(activity, span, scene);

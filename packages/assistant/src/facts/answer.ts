@@ -1,6 +1,6 @@
 import type { KindOfDay, Subject, Topic } from '@weather/languages/assistant/concepts';
 import { isActivity, isGear } from '../question/matter';
-import type { Matter } from '../question/question';
+import type { Matter, Question } from '../question/question';
 import type { Span } from '../spans/span';
 import { answerActivity, answerBestTime } from './activities';
 import { answerDaysThatAre, answerExtreme } from './choosing';
@@ -29,15 +29,15 @@ function answerTopic(topic: Topic, span: Span, scene: Scene, matter: Matter): An
 }
 
 /** The facts that answer a question about one subject, for one span at one place. */
-export function answerAbout(asked: Subject, span: Span, scene: Scene, matter: Matter): Answer {
-  const { ask, byDay, isReversed } = matter;
+export function answerAbout(asked: Subject, span: Span, scene: Scene, matter: Question): Answer {
+  const { ask, byDay, isReversed, whens } = matter;
   const wantsBest = ask === 'best' || ask === 'most';
   const subject =
     asked === 'weather' && !isReversed && (wantsBest || (ask === 'when' && span.days)) ? 'outdoors' : asked;
   if (isActivity(subject)) {
     const chooses = span.days || wantsBest || ask === 'when';
     return chooses
-      ? answerBestTime(subject, span, scene, ask === 'when' && !byDay)
+      ? answerBestTime(subject, span, scene, !byDay && (ask === 'when' || whens.length === 0))
       : answerActivity(subject, span, scene);
   }
   if (isGear(subject)) return answerGear(subject, span, scene.calendar);

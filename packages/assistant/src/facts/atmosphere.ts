@@ -88,8 +88,8 @@ export function skyFact(span: Span, calendar: Calendar): Fact | undefined {
 }
 
 /** When the sky first clears. `undefined` if it is clear from the start. */
-export function clearsFact({ name, rows }: Span): Fact | undefined {
-  const clear = rows.find((row) => isClear(row.weatherCode));
+export function clearsFact({ name, rows, figures }: Span): Fact | undefined {
+  const clear = rows.find((row) => isClear(row.weatherCode) && (row.isDay || !figures.isDay || row === rows[0]));
   return clear === rows[0]
     ? undefined
     : { say: 'clears', isClearing: !!clear, when: clear ? atMoment(clear.time) : name };

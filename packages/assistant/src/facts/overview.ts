@@ -71,7 +71,10 @@ export function answerWeather(span: Span, calendar: Calendar): Answer {
   const fall = fallFact('rain', whole, calendar);
   const leadsWithFall = span === whole && !span.days && tellsOfFall(fall) && isPlainFall(span.figures.weatherCode);
   const showsThunder = told.some(({ days, figures }) => !days && familyOf(figures.weatherCode) === 'thunder');
-  const isFallNews = tellsOfFall(fall) || (fall.say === 'noFall' && told[0]?.days);
+  const skiesTellIt =
+    told.length > 1 &&
+    told.every((day) => isPlainFall(day.figures.weatherCode) || wetnessOf('rain', day).likelihood === 'unlikely');
+  const isFallNews = (tellsOfFall(fall) && !skiesTellIt) || (fall.say === 'noFall' && told[0]?.days);
   return {
     facts: present(
       leadsWithFall && fall,

@@ -24,7 +24,7 @@ function doubtOf(token: Token, plain: string): number {
 }
 
 /** What "and tomorrow at 7 in Rome?" is made of. */
-const isPlaceWord = (senses: Senses) => senses.place ?? senses.placeCue ?? senses.followUp ?? senses.and;
+const isPlaceWord = (senses: Senses) => senses.place ?? senses.placeCue ?? senses.followUp ?? senses.how ?? senses.and;
 const isTimeWord = ({
   day,
   weekday,
@@ -43,7 +43,7 @@ const isTimeWord = ({
   day ?? weekday ?? part ?? period ?? digits ?? month ?? timeUnit ?? date ?? next ?? clock ?? am ?? pm ?? here;
 
 /** Said without "should I?", these are things to do, or orders to a house, and not questions on the weather. */
-const needsAsking = (subject: Subject) => isActivity(subject) || subject === 'windows' || subject === 'watering';
+const needsAsking = (subject: Subject) => isActivity(subject) || subject === 'windows';
 
 /** In "what should I wear to the concert?", the other domain is only the occasion. */
 function isOccasion(tokens: readonly Token[], hasTime: boolean): boolean {
@@ -66,9 +66,9 @@ const looksAhead = ({ days, part }: When) =>
   part !== undefined ||
   (days?.kind === 'ahead' ? days.first > 0 : ['weekday', 'weekend', 'week'].includes(days?.kind ?? ''));
 
-/** "It was a cool day" and a lone "clothing" ask nothing. */
+/** "It was a cool day", "water the garden" and a lone "clothing" ask nothing. */
 function isIdleRemark(tokens: readonly Token[], subject: Subject | undefined, hasPlace: boolean): boolean {
-  if (tokens.length === 1) return subject === 'clothes';
+  if (tokens.length === 1) return subject === 'clothes' || subject === 'watering';
   const namesThePast = tokens.some(({ senses }) => senses.period ?? senses.weekday ?? senses.part ?? senses.last);
   return subject !== 'temperature' && !hasPlace && !namesThePast && holds(tokens, 'pastTense');
 }
@@ -117,7 +117,7 @@ function asksWithoutTopic(
   if (subjects.length > 0 && holds(tokens, 'suitable')) return doubt <= Number(hasTime) && ask !== 'stops';
   if (doubt > 0) return false;
   if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
-  if (subjects.length > 0 && (ask === 'best' || (hasTime && (ask === 'more' || ask === 'when')))) return true;
+  if (subjects.length > 0 && (ask === 'best' || (hasTime && ['more', 'most', 'when'].includes(ask)))) return true;
   if (tokens.some(needsNoTopic)) return true;
   const isPointed =
     whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));

@@ -57,7 +57,7 @@ function findPlaces(words: Word[], tokenised: Tokenised, mended: Token[], finder
   if (postcode) return [{ start: postcode.start, end: postcode.end, cue: 'weak', matches: [] }];
   const isFree = (stretch: Token | Word) => !listed.some((place) => overlaps(stretch, place));
   const leftOver = mended.filter((token) => isUnexplained(token) && isFree(token));
-  if (leftOver.length === 0) return listed;
+  if (leftOver.length === 0 && !words.some((word) => word.isCapitalised && isFree(word))) return listed;
 
   const starts = new Set(leftOver.map(({ start }) => start));
   const isLeft = (word: Word) =>

@@ -22,7 +22,7 @@ const COVERS: Partial<Record<Subject, Subject[]>> = {
   rain: ['dry'],
   thunder: ['storm'],
   sun: ['cloud'],
-  gusts: ['wind', 'calm', 'high'],
+  gusts: ['wind', 'calm', 'high', 'beaufort'],
   wind: ['calm', 'high', 'low'],
   humidity: ['dry', 'high', 'low', 'air'],
   uv: ['sun', 'high', 'low'],

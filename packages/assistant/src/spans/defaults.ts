@@ -36,8 +36,12 @@ const USUAL_TIMES: Partial<Record<Subject, When>> = {
 };
 
 /** The time that a question means when it names none. */
-export function usualTime({ subjects: [subject = 'weather'], ask, byDay, quantity }: Matter, calendar: Calendar): When {
-  if (subject === 'sunrise') return Date.parse(calendar.days[0]?.sunrise ?? '') < calendar.now ? TOMORROW : TODAY;
+export function usualTime(
+  { subjects: [subject = 'weather', second], ask, byDay, quantity }: Matter,
+  calendar: Calendar,
+): When {
+  if (subject === 'sunrise')
+    return !second && Date.parse(calendar.days[0]?.sunrise ?? '') < calendar.now ? TOMORROW : TODAY;
   const usual = USUAL_TIMES[subject];
   const searches = ask === 'when' || ask === 'stops' || ask === 'best' || ask === 'most';
   if (byDay || quantity || (searches && usual !== TODAY)) return THIS_WEEK;

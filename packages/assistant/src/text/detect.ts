@@ -30,8 +30,16 @@ const SHORTEST_TELLING_STEM = 4;
 const SCRIPT_WEIGHTS: Partial<Record<Script, number>> = { latin: 0, traditional: DECISIVE, kana: DECISIVE };
 const SCRIPT_WEIGHT = 2;
 
-function spellingScore({ lexicon }: AssistantLanguage, scripts: ScriptCounts, unusual: string[]): number {
-  let score = 0;
+/** What folding hides. */
+interface Spelling {
+  lowered: string;
+  scripts: ScriptCounts;
+  unusual: string[];
+}
+
+function spellingScore(language: AssistantLanguage, { lowered, scripts, unusual }: Spelling): number {
+  const { lexicon } = language;
+  let score = lexicon.ownSpellings && vocabularyOf(language).ownSpellings?.test(lowered) ? OWN_LETTER_WEIGHT : 0;
   for (const script of lexicon.scripts) score += (scripts.get(script) ?? 0) * (SCRIPT_WEIGHTS[script] ?? SCRIPT_WEIGHT);
   for (const letter of unusual)
     if (lexicon.letters.includes(letter)) score += isUnspaced(letter.charCodeAt(0)) ? DECISIVE : OWN_LETTER_WEIGHT;
@@ -75,7 +83,8 @@ export function tokenise(
   expected: AssistantLanguage,
 ): Tokenised {
   const scripts = countScripts(text);
-  const unusual = text.typed.toLowerCase().match(/[^ -~]/g) ?? [];
+  const lowered = text.typed.toLowerCase();
+  const asTyped = { lowered, scripts, unusual: lowered.match(/[^ -~]/g) ?? [] };
   // "Weather in 東京" is English, however its town is spelt.
   const tellingWeight =
     scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_WEIGHT;
@@ -91,12 +100,12 @@ export function tokenise(
     };
   }
 
-  let best = readIn(expected, spellingScore(expected, scripts, unusual));
+  let best = readIn(expected, spellingScore(expected, asTyped));
   best.score += SWITCH_MARGIN / 2;
   const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
   for (const language of languages) {
     if (language === expected || !language.lexicon.scripts.some((script) => scripts.has(script))) continue;
-    const spelling = spellingScore(language, scripts, unusual);
+    const spelling = spellingScore(language, asTyped);
     if (looksAlikeInHan && spelling > 0 && spelling <= best.spelling) continue;
     if (spelling <= best.spelling && !mayExplainMore(vocabularyOf(language), text, best.tokens)) continue;
     const rival = readIn(language, spelling);

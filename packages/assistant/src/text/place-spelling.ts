@@ -19,6 +19,8 @@ export interface PlaceSpelling {
   spellingsOf(name: string): string[];
   /** The cue that is written as part of the name, as in "İzmir'de". */
   cueIn(name: string): Entry | undefined;
+  hasSuffixCues: boolean;
+  isNickname(name: string): boolean;
 }
 
 const pairsOf = (words: string) =>
@@ -64,6 +66,8 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
   }
 
   return {
+    hasSuffixCues: affixes.some(({ atEnd }) => atEnd),
+    isNickname: (name) => nicknames.has(name),
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
     spellingsOf: (name) =>
       (name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name)).map(

@@ -16,7 +16,7 @@ type Numbered =
 
 /** `digits` is a number as typed, perhaps with punctuation. `place` stands for a name, weakly if little showed it to be one. */
 export type Kind =
-  keyof Names | Numbered | Ask | TimeLink | 'placeCue' | 'here' | 'offTopic' | 'filler' | 'digits' | 'place';
+  keyof Names | Numbered | Ask | TimeLink | 'placeCue' | 'here' | 'how' | 'offTopic' | 'filler' | 'digits' | 'place';
 
 export interface Sense<K extends Kind = Kind> {
   name: K extends keyof Names ? Names[K] : undefined;
@@ -49,6 +49,7 @@ export const NO_SENSES: Senses = {
   clockShift: undefined,
   placeCue: undefined,
   here: undefined,
+  how: undefined,
   offTopic: undefined,
   filler: undefined,
   digits: undefined,

@@ -2,7 +2,7 @@ import { commonWords } from '@weather/languages/assistant/common-words';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
 import type { GappedPhrase } from './gaps';
-import { ANY_ENDING, type Entry, entriesOf, type Form, GAP } from './notation';
+import { ANY_ENDING, type Entry, entriesOf, type Form, GAP, itemsOf } from './notation';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
 import { type Kind, NO_SENSES, namesTime, type Senses, sensesOf } from './senses';
 import { SPENT } from './token';
@@ -18,6 +18,7 @@ export interface Vocabulary {
   /** Finds the entries that may end an unknown word. */
   tails: RegExp | undefined;
   gapped: GappedPhrase[];
+  ownSpellings: RegExp | undefined;
   typos: Typos;
   placeSpelling: PlaceSpelling;
 }
@@ -52,6 +53,7 @@ function listsOf(lexicon: Lexicon): List[] {
     ['clockShift', lexicon.clockShifts],
     ['placeCue', lexicon.placeCues],
     ['here', lexicon.here],
+    ['how', lexicon.how ?? ''],
   ];
 }
 
@@ -119,7 +121,9 @@ function compile(language: AssistantLanguage): Vocabulary {
   }
   const endings = [...words].filter(([word, { tail }]) => tail && !word.endsWith(ANY_ENDING)).map(([word]) => word);
   const tails = endings.length > 0 ? new RegExp(endings.join('|')) : undefined;
-  return { language, phrases, tails, gapped, typos, placeSpelling: placeSpellingOf(language.lexicon) };
+  const spellings = itemsOf(language.lexicon.ownSpellings ?? '').join('|');
+  const ownSpellings = spellings ? new RegExp(`(^| )(${spellings})($|[ ,.?!])`) : undefined;
+  return { language, ownSpellings, phrases, tails, gapped, typos, placeSpelling: placeSpellingOf(language.lexicon) };
 }
 
 const compiled = new WeakMap<Lexicon, Vocabulary>();

@@ -154,6 +154,8 @@ export interface OtherWords {
   scripts: Script[];
   /** In lower case, the letters and signs that set it apart from others in its script: `ñ¿áéíóú`. */
   letters: string;
+  /** Words exactly as typed, in lower case, that a close neighbour has with other accents: `é, há`. */
+  ownSpellings?: Words;
   /** Known words may be written together: "Regenschirm", "morgenochtend". */
   compounds?: boolean;
   /** A capital in mid-sentence is no sign of a name. */
@@ -168,11 +170,15 @@ export interface OtherWords {
   placeForms: Words;
   /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. With none, an area that no town can speak for: `alps>`. */
   placeNicknames: Words;
+  /** ISO codes of the countries whose towns come first among namesakes. Leave it out for a language of many. */
+  countries?: string[];
   /** "here", "home", "my area": back to the active place. */
   here: Words;
 
   /** `complaint` is "you're wrong" or an insult. `source` asks where the forecast comes from, or how good it is. */
   courtesies: Record<Courtesy | 'source', Words>;
+  /** A bare "how" or "how much", which makes a question of a time or town: "завтра как?" */
+  how?: Words;
   /** Other domains' words. A strong one ("play") always declines; a weak one ("meeting?") unless a topic is strong. */
   offTopic: Words;
   /**

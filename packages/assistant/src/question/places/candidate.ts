@@ -58,7 +58,9 @@ export function leastPopulation(candidate: Candidate): number | undefined {
 
 /** Rare spellings are noisy, so they need an unknown word and either a strong cue or a city. */
 export function isCredible({ words, cue, name }: Candidate, least: number, { population, alias }: PlaceMatch): boolean {
-  if (population < least) return false;
+  // The list gives no population for some cities, whose Han names are unmistakable all the same.
+  const isUncounted = population === 0 && words.every((word) => word.isDense && isUnknown(word));
+  if (population < least && !isUncounted) return false;
   if (!alias) return true;
   if (!words.some(isUnknown)) return false;
   if (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME) return true;
@@ -72,6 +74,7 @@ export const isCity = (match: PlaceMatch) => match.kind === 'town' && isWellKnow
 /** An area's many towns together do not outweigh one city of the same name. */
 const KIND_WEIGHTS = { town: 1, country: 0.3, region: 0.1 };
 const ALIAS_WEIGHT = 0.02;
+const HOME_WEIGHT = 30;
 
-export const prominenceOf = ({ kind, population, alias }: PlaceMatch) =>
-  population * KIND_WEIGHTS[kind] * (alias ? ALIAS_WEIGHT : 1);
+export const prominenceOf = ({ kind, population, alias, isAtHome }: PlaceMatch) =>
+  population * KIND_WEIGHTS[kind] * (alias ? ALIAS_WEIGHT : 1) * (isAtHome ? HOME_WEIGHT : 1);

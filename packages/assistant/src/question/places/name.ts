@@ -22,13 +22,16 @@ const MARKED_ENDING = /['’](?!s\b)\p{L}{1,4}\P{L}*$/u;
 
 /** The most prominent place that these words can credibly name, under any of their spellings. */
 export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, finder: PlaceFinder): Name | undefined {
-  const least = leastPopulation(candidate);
+  // In a script without capitals, a nickname is how a lexicon vouches for a name: 堺, 日照.
+  const isVouchedFor = candidate.words[0]?.isDense && vocabulary.placeSpelling.isNickname(candidate.name);
+  const least = isVouchedFor ? 0 : leastPopulation(candidate);
   if (least === undefined) return undefined;
   const { start, end, cue } = candidate;
   const { length } = candidate.words;
   const spellings = vocabulary.placeSpelling.spellingsOf(candidate.name);
   if (spellings.includes('')) return { start, end, cue: 'strong', matches: [], spelling: '', length };
 
+  const { countries } = vocabulary.language.lexicon;
   const hasEnding = spellings.length > 1 && MARKED_ENDING.test(typedBetween(text, start, end));
   let best: Name | undefined;
   let bestWeight = -1;
@@ -37,7 +40,8 @@ export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, fi
     // With nothing pointing to a name, undoing an ending must not reach some village.
     const matches = finder
       .named(spelling)
-      .filter((match) => isCredible(candidate, least, match) && (isAsTyped || cue || isWellKnown(match)));
+      .filter((match) => isCredible(candidate, least, match) && (isAsTyped || cue || isWellKnown(match)))
+      .map((match) => (countries?.includes(match.countryCode ?? '') ? { ...match, isAtHome: true } : match));
     const weight = Math.max(...matches.map(prominenceOf)) * (isAsTyped === hasEnding ? 1 : AS_TYPED_WEIGHT);
     if (weight <= bestWeight) continue;
     best = { start, end, cue, matches, spelling, length };

@@ -1,6 +1,7 @@
 import { spellsOf } from '@weather/core';
 import type { PlaceFinder } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
+import { typedBetween } from '../../text/normalise';
 import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown } from './candidate';
 import type { Found } from './name';
 import { FAINT_CUE, type Word } from './words';
@@ -49,8 +50,11 @@ export function findUnlisted(
   tokenised: Tokenised,
   finder: PlaceFinder,
 ): Found[] {
+  const { text, vocabulary } = tokenised;
+  const hasApostrophe = ({ start, end }: Word) =>
+    vocabulary.placeSpelling.hasSuffixCues && /['’]/.test(typedBetween(text, start, end));
   const runs = spellsOf(words, isLeft)
-    .filter((run) => run.some(isUnknown))
+    .filter((run) => run.some((word) => isUnknown(word) || (word.standing === 'pieced' && hasApostrophe(word))))
     .map((run) => candidateOf(run, tokenised));
   const endsInCue = ({ name }: Candidate) => !!tokenised.vocabulary.placeSpelling.cueIn(name)?.trails;
   const isCapitalised = /^\p{Lu}\p{Ll}/u.test(tokenised.text.typed);

@@ -31,11 +31,14 @@ function standingOf(covering: Token[]): Standing {
   const [first] = covering;
   if (first && (namesTime(first.senses) || first.senses.digits)) return 'time';
   if (covering.some(({ senses }) => senses.subject || senses.here)) return 'subject';
+  if (covering.length === 1 && isStrong(first?.senses.offTopic)) return 'subject';
   return covering.length > 1 ? 'pieced' : 'minor';
 }
 
 export const FAINT_CUE = plainSense(0, true);
 
+/** "Sarıkamış'a" is a name even as the first word. */
+const NAME_WITH_SUFFIX = /^\p{L}{3,40}['’]\p{Ll}/u;
 const SENTENCE_START = /(^|[.!?¿¡])[\s"'“]*$/;
 
 /** Capitals tell nothing in a text that has them on every word. */
@@ -46,7 +49,9 @@ function capitalTest({ text: { typed, origins }, vocabulary }: Tokenised) {
     if (!areTelling) return false;
     const origin = origins[start] as number;
     const letter = typed.charAt(origin);
-    return letter !== letter.toLowerCase() && !SENTENCE_START.test(typed.slice(Math.max(0, origin - 4), origin));
+    if (letter === letter.toLowerCase()) return false;
+    const isMarkedAsName = vocabulary.placeSpelling.hasSuffixCues && NAME_WITH_SUFFIX.test(typed.slice(origin));
+    return isMarkedAsName || !SENTENCE_START.test(typed.slice(Math.max(0, origin - 4), origin));
   };
 }
 

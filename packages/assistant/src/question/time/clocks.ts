@@ -3,6 +3,7 @@ import { type Cursor, leads, trails } from './cursor';
 import type { Clock } from './when';
 
 const FIGURES = /^(\d{1,2})[:.](\d\d)(?::\d\d)?$/;
+const DOTTED_DATE = /\.(0[1-9]|1[0-2])$/;
 const HOURS_IN_DAY = 24;
 
 /** `isMarked` if it cannot be just a number. */
@@ -73,7 +74,9 @@ export function readClock(cursor: Cursor): ClockReading | undefined {
   const shift = cursor.take('clockShift', leads)?.number;
   const hour = readHour(cursor);
   if (!hour) return undefined;
+  const mayBeDate = wordBefore?.weak && DOTTED_DATE.test(cursor.taken);
   const wordAfter = cursor.take('clock', trails);
+  if (mayBeDate && !wordAfter) return undefined;
   const minutesAfter = cursor.attempt(readMinutesAfter);
   const { clockShift, minutesPast, minutesTo } = cursor.peek(-1);
   const closing =

@@ -101,6 +101,9 @@ function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClos
   if (isClose && (link(-1, 'between')?.leads || link(0, 'between')?.trails)) return 'until';
   // "a las" both starts a clock time and means "to".
   const from = link(-1, 'from');
+  // "cumadan pazartesiye" marks only its start.
+  if (from?.trails && isClose && pieces[index - 1]?.when.days && pieces[index]?.when.days && !holds(tokens, 'more'))
+    return 'until';
   const opensSpan = from && (!from.weak || !pieces[index - 1]?.when.days);
   const until = link(0, 'until') ?? (opensSpan && sensesAt(tokens, start).until);
   if (until && (!until.weak || isClose)) return 'until';

@@ -126,7 +126,7 @@ export const weatherWords: WeatherWords = {
     less: 'less, lower, weaker, worse',
     than: 'than, wetter than, compar(e|ed|ison)(| to| with), versus, vs, difference',
     suitable: `(can|could|should|shall|may) (i|we|you|the kids), (i|we) (can|could|should), good, ok, okay, alright, fine, safe, suitable, nice,
-      decent, perfect, great, enough, too, worth, wise, able to, recommend, good night for, what is a good`,
+      decent, perfect, great, enough, too, worth, wise, able to, recommend, good night for, do (i|we) need to, what is a good`,
     outside: 'outside, outdoor(|s), out?, out there',
     why: 'why, why not, how come, how so, what makes you, explain, are you sure',
     followUp: '(what|how) about, and (for|in|on|at), instead, same (for|in)',

@@ -18,6 +18,8 @@ export const otherWords: OtherWords = {
     mazury>olsztyn, kaszuby>kartuzy, podhale>zakopane, kujawy>wloclawek,
     gorzów>gorzow wielkopolski, wawel>krakow, krupówki>zakopane, (kasprowy wierch|giewont|śnieżka|morskie oko)>,
     bielsko>bielsko biala, piotrków>piotrkow trybunalski, krynica>krynica zdroj`,
+  countries: ['PL'],
+  how: 'jak, tam, ile',
   here: `tu, tutaj, u (mnie|nas), w domu, lokaln*, w (okolicy|centrum), (miasto|mieście) rodzinn*, rodzinnym mieście, na miejscu, gdzie (jestem|mieszkam), (moj(ej|ego|a|e)|moim|nasz(ej|ym|ego)|tej|tym|obecnej|bieżącej|aktualnej) (okolicy|mieście|miejscu|miast*|miejscowoś*|lokalizacj*|region*|rejon*)`,
   courtesies: {
     greeting:

@@ -17,6 +17,8 @@ export const otherWords: OtherWords = {
     (anadolu|toroslar|alpler|balkanlar|avrupa|asya|afrika|iskandinavya|antarktika)>,
     karadeniz>samsun, akdeniz>antalya, ege>izmir, marmara bölgesi>istanbul, trakya>edirne, iç anadolu>ankara,
     doğu anadolu>erzurum, güneydoğu anadolu>diyarbakir, doğu karadeniz>trabzon, çukurova>adana`,
+  countries: ['TR'],
+  how: 'nasıl',
   here: `bura(|sı|da|lar), burda, evde, yerel, (bulunduğum|olduğum|yaşadığım)(|uz) (yer|şehir|konum|bölge)*, konumum, şehrim(|iz)(|de|deki), bölgem(|iz)(|de|deki), ülkem(|de), memleket(|im)(|te|de), (|bu )civarda, etrafta, şehir merkez*, mahallem, yakınım, yakınlarım, çevrem, bu (bölge|şehir|konum|civar)*, bizim (bura|ora)*`,
   courtesies: {
     greeting:
