@@ -10,7 +10,7 @@ import { space } from '../ui/theme';
 export default function CreditsScreen() {
   const { settings } = usePhrases();
   return (
-    <Screen title={settings.credits}>
+    <Screen title={settings.credits} columns>
       {DATA_SOURCES.map(({ topic, sources }) => (
         <Section key={topic} title={settings.creditTopics[topic]}>
           {sources.map(({ label, url, licence }) => (

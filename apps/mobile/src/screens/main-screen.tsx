@@ -79,12 +79,18 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
   );
 
   return (
-    <SkyScreen sky={sky} header={header} floating={askBar} isRefreshing={isRefreshing} onRefresh={refresh}>
-      <Columns
-        key={place.id}
-        first={<Forecast place={place} date={route.params?.date} urgent={urgent} />}
-        second={furtherCards}
-      />
+    <SkyScreen
+      sky={sky}
+      subject={place.id}
+      header={header}
+      floating={askBar}
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
+    >
+      <Columns>
+        <Forecast place={place} date={route.params?.date} urgent={urgent} />
+        {furtherCards}
+      </Columns>
     </SkyScreen>
   );
 }

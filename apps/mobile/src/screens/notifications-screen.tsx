@@ -3,7 +3,8 @@ import { LANGS, SCHEDULE_KINDS } from '@weather/core';
 import { LANGUAGE_NAMES } from '@weather/languages/names';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PlaceSearch } from '../features/places/place-search';
 import { BounceNotice } from '../features/summaries/bounce-notice';
 import { ChannelSection } from '../features/summaries/channel-section';
@@ -58,28 +59,41 @@ export default function NotificationsScreen({ navigation }: ScreenProps<'Notific
     choosing ? setChoosing(undefined) : setLeaving(data.action),
   );
 
-  if (choosing) return <Chooser field={choosing} form={form} onDone={() => setChoosing(undefined)} />;
   const signIn = () => navigation.navigate('SignIn');
-  return (
+  const formScreen = (
     <Screen
       title={phrases.title}
+      columns
       footer={<SaveBar form={form} onDiscard={leaving && (() => navigation.dispatch(leaving))} />}
     >
-      <BounceNotice />
-      <PushNotice form={form} onSignIn={signIn} />
-      {SCHEDULE_KINDS.map((kind) => (
-        <TimingSection key={kind} kind={kind} form={form} />
-      ))}
-      <ChannelSection form={form} onSignIn={signIn} />
-      <Section footer={phrases.placeClock}>
-        <Row title={phrases.place} value={form.town?.name} icon={MapPin} onPress={() => setChoosing('place')} />
-        <Row
-          title={phrases.language}
-          value={LANGUAGE_NAMES[form.draft.lang]}
-          icon={Languages}
-          onPress={() => setChoosing('language')}
-        />
-      </Section>
+      <Fragment key="when">
+        <BounceNotice />
+        <PushNotice form={form} onSignIn={signIn} />
+        {SCHEDULE_KINDS.map((kind) => (
+          <TimingSection key={kind} kind={kind} form={form} />
+        ))}
+      </Fragment>
+      <Fragment key="how">
+        <ChannelSection form={form} onSignIn={signIn} />
+        <Section footer={phrases.placeClock}>
+          <Row title={phrases.place} value={form.town?.name} icon={MapPin} onPress={() => setChoosing('place')} />
+          <Row
+            title={phrases.language}
+            value={LANGUAGE_NAMES[form.draft.lang]}
+            icon={Languages}
+            onPress={() => setChoosing('language')}
+          />
+        </Section>
+      </Fragment>
     </Screen>
   );
+  // The form stays mounted behind a chooser, and so keeps its scroll position and focus.
+  return (
+    <>
+      <View style={choosing ? styles.hidden : styles.shown}>{formScreen}</View>
+      {choosing && <Chooser field={choosing} form={form} onDone={() => setChoosing(undefined)} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

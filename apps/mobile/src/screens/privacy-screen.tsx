@@ -19,7 +19,7 @@ const TOPICS = [
 export default function PrivacyScreen() {
   const { privacy, privacyTopics } = usePhrases().account;
   return (
-    <Screen title={privacy} textOnly>
+    <Screen title={privacy} textOnly columns>
       {TOPICS.map(([topic, icon]) => (
         <Card key={topic} title={privacyTopics[topic].title} icon={icon}>
           <Text>{privacyTopics[topic].text}</Text>

@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { radius, space, TOUCH_SIZE, useTheme } from './theme';
 import { type Action, Touchable } from './touchable';
+import { useHasLargeText } from './use-layout';
 import { useVoicedError } from './use-voiced-error';
 
 const TONES = {
@@ -26,11 +27,16 @@ interface Props {
 
 export function Banner({ message, title, tone = 'info', icon, action, dismiss }: Props) {
   useVoicedError(tone === 'danger' ? message : undefined);
+  const hasLargeText = useHasLargeText();
   const look = TONES[tone];
   const backgroundColor = useTheme().colors[look.fill];
   return (
     <View role={look.role} style={[styles.banner, { backgroundColor }]}>
-      <Icon icon={icon ?? look.icon} color={look.accent} />
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <Icon icon={icon ?? look.icon} color={look.accent} />
+        </View>
+      )}
       <View style={styles.body}>
         <View style={styles.texts}>
           {title ? <Text weight="medium">{title}</Text> : null}
@@ -53,10 +59,10 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: space.lg,
-    paddingEnd: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
   },
+  icon: { paddingStart: space.md },
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
+    rowGap: space.sm,
     padding: space.md,
   },
   texts: { flexShrink: 1 },

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Described } from './described';
 import { Text } from './text';
-import { makeStyles, space } from './theme';
+import { type ColorName, space, useTheme } from './theme';
 
 export interface Bar {
   key: string;
@@ -17,6 +17,7 @@ interface Props {
   bars: readonly Bar[];
   /** Spread evenly from the first bar to the last. */
   ticks: readonly string[];
+  color?: ColorName;
 }
 
 const HEIGHT = 48;
@@ -24,8 +25,8 @@ const BASELINE = 2;
 
 const heightOf = (share: number) => Math.max(BASELINE, Math.min(share, 1) * HEIGHT);
 
-export function BarChart({ label, bars, ticks }: Props) {
-  const styles = useStyles();
+export function BarChart({ label, bars, ticks, color = 'low' }: Props) {
+  const backgroundColor = useTheme().colors[color];
   const hasStrongBars = bars.some(({ strong }) => strong);
   return (
     <Described label={label} style={styles.chart}>
@@ -36,7 +37,7 @@ export function BarChart({ label, bars, ticks }: Props) {
             style={[
               styles.bar,
               hasStrongBars && !strong && styles.pale,
-              share === null ? styles.gap : { height: heightOf(share) },
+              share !== null && { height: heightOf(share), backgroundColor },
             ]}
           />
         ))}
@@ -52,12 +53,11 @@ export function BarChart({ label, bars, ticks }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   chart: { gap: space.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT },
-  bar: { flex: 1, borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs, backgroundColor: colors.rainBar },
-  pale: { backgroundColor: colors.selected, borderTopWidth: BASELINE, borderTopColor: colors.rainBar },
-  gap: { opacity: 0 },
+  bar: { flex: 1, borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs },
+  pale: { opacity: 0.45 },
   ticks: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   tick: { flexShrink: 1 },
-}));
+});

@@ -5,7 +5,7 @@ const VARIANTS = {
   secondary: { fill: 'fill', content: 'link' },
   plain: { fill: null, content: 'link' },
   danger: { fill: 'dangerFill', content: 'danger' },
-  sky: { fill: null, content: 'onSky' },
+  sky: { fill: 'skyLine', content: 'onSky' },
   overlay: { fill: 'scrim', content: 'onScrim' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
 

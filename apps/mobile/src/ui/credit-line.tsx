@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.sm,
     minHeight: TOUCH_SIZE,
     marginVertical: -space.sm,

@@ -5,11 +5,16 @@ import { useFont } from './text-scale';
 import { radius, space, TOUCH_SIZE, useTheme } from './theme';
 import { TOAST_TOP } from './toast';
 import { useDirection } from './ui-context';
+import { useHasLargeText } from './use-layout';
+
+const WHOLE_KOREAN_WORDS = ':lang(ko) { word-break: keep-all }';
+const HYPHENS_IN_LONG_WORDS = 'main { hyphens: auto; hyphenate-limit-chars: 12 }';
 
 export function PlatformRoot({ children }: PropsWithChildren) {
   const { fontFamily, fontSize } = useFont('body');
   const { colors } = useTheme();
   const direction = useDirection();
+  const hasLargeText = useHasLargeText();
   const [Toaster, setToaster] = useState<ComponentType<ToasterProps>>();
   useEffect(() => awaitToaster((loaded) => setToaster(() => loaded)), []);
 
@@ -35,6 +40,8 @@ export function PlatformRoot({ children }: PropsWithChildren) {
   };
   return (
     <>
+      <style>{WHOLE_KOREAN_WORDS}</style>
+      {hasLargeText && <style>{HYPHENS_IN_LONG_WORDS}</style>}
       {children}
       {Toaster && (
         <Toaster

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { space, TOUCH_SIZE } from './theme';
+import { Title } from './title';
 import { useUiLabels } from './ui-context';
 
 export interface ScreenHeaderProps {
@@ -15,6 +16,8 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
+const BUTTON_ROOM = TOUCH_SIZE + space.lg;
+
 export function ScreenHeader({ title, subtitle, action, back = true, onBack }: ScreenHeaderProps) {
   const labels = useUiLabels();
   // Not `useNavigation`, which throws on a screen that stands in for the navigator.
@@ -24,9 +27,9 @@ export function ScreenHeader({ title, subtitle, action, back = true, onBack }: S
     <View style={styles.header}>
       {hasBack && <IconButton label={labels.back} icon={ChevronLeft} mirror onPress={onBack ?? navigation?.goBack} />}
       <View style={[styles.titles, !hasBack && styles.indented]}>
-        <Text size="title" heading={1}>
+        <Title heading={1} beside={(action ? 2 : 1) * BUTTON_ROOM}>
           {title}
-        </Text>
+        </Title>
         {subtitle ? (
           <Text size="caption" color="muted">
             {subtitle}

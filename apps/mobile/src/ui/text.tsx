@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, Platform, type T
 import { type TypeSize, useFont } from './text-scale';
 import { type ColorName, TYPE_SIZES, useTheme, WEIGHTS } from './theme';
 import { type Direction, useDirection } from './ui-context';
+import { useHasLargeText } from './use-layout';
 
 type Weight = keyof typeof WEIGHTS;
 type Align = 'start' | 'center' | 'end';
@@ -41,6 +42,7 @@ export function Text({ size, weight, color, align = 'start', heading, direction,
   const isNested = useContext(IsNested);
   const ownSize = size ?? 'body';
   const font = useFont(ownSize);
+  const hasLargeText = useHasLargeText();
 
   if (isNested) {
     const changes = [size && font, weight && { fontWeight: WEIGHTS[weight] }, color && { color: colors[color] }];
@@ -53,6 +55,8 @@ export function Text({ size, weight, color, align = 'start', heading, direction,
     fontWeight: WEIGHTS[weight ?? USUAL_WEIGHTS[ownSize]],
     textAlign: textAlignFor(align, direction ?? layout, layout),
     writingDirection: direction,
+    // A browser would let a long word push its way out of a row.
+    minWidth: 0,
   };
   return (
     <IsNested value={true}>
@@ -60,6 +64,8 @@ export function Text({ size, weight, color, align = 'start', heading, direction,
         role={heading && 'heading'}
         aria-level={heading}
         dir={direction}
+        lineBreakStrategyIOS="hangul-word"
+        android_hyphenationFrequency={hasLargeText ? 'normal' : 'none'}
         maxFontSizeMultiplier={TYPE_SIZES[ownSize].maxScale}
         {...props}
         style={[look, style]}

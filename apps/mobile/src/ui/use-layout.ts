@@ -9,6 +9,7 @@ export const GUTTER = space.md;
 
 const TWO_COLUMNS_FROM = 720;
 const LARGE_TEXT_FROM = 1.4;
+const FULL_MARGINS_FROM = 344;
 
 /** Whether two columns fit at the reader's text size. */
 export function useIsWide(): boolean {
@@ -19,9 +20,12 @@ export function useIsWide(): boolean {
 /** Whether text is so large that what stands side by side should be stacked. */
 export const useHasLargeText = () => useTextScale() >= LARGE_TEXT_FROM;
 
+/** The narrowest phones give up margin, so that seven full-size targets fit across a card. */
+export const usePageMargin = () => (useWindowDimensions().width < FULL_MARGINS_FROM ? space.xs : GUTTER);
+
 /** The width of a card in `Columns`. It is worked out, not measured, so that a chart is right in its first frame. */
 export function useCardWidth(): number {
   const { left, right } = useSafeAreaInsets();
-  const page = Math.min(useWindowDimensions().width - left - right, PAGE_MAX_WIDTH) - 2 * GUTTER;
+  const page = Math.min(useWindowDimensions().width - left - right, PAGE_MAX_WIDTH) - 2 * usePageMargin();
   return useIsWide() ? (page - GUTTER) / 2 : page;
 }

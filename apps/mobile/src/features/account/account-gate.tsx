@@ -10,5 +10,5 @@ import { SignInForm } from './sign-in-form';
 export function AccountGate({ children }: { children(account: Account): ReactNode }) {
   const phrases = usePhrases().account;
   const account = useAppSelector(selectAccount);
-  return account ? children(account) : <SignInForm onSignedIn={() => toast.success(phrases.signedIn)} />;
+  return account ? children(account) : <SignInForm isRequired onSignedIn={() => toast.success(phrases.signedIn)} />;
 }

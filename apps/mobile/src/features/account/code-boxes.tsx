@@ -1,6 +1,7 @@
 import { CODE_LENGTH, codeDigits } from '@weather/core';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { DirectedView } from '../../ui/directed-view';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, space } from '../../ui/theme';
 
@@ -27,7 +28,7 @@ export function CodeBoxes({ label, value, isInvalid, onChange }: Props) {
   const active = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined;
   return (
     <View style={styles.field}>
-      <View aria-hidden dir="ltr" style={styles.boxes}>
+      <DirectedView aria-hidden direction="ltr" style={styles.boxes}>
         {POSITIONS.map((position) => (
           <View key={position} style={[styles.box, position === active && styles.active, isInvalid && styles.invalid]}>
             <Text size="title" align="center">
@@ -35,7 +36,7 @@ export function CodeBoxes({ label, value, isInvalid, onChange }: Props) {
             </Text>
           </View>
         ))}
-      </View>
+      </DirectedView>
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
@@ -55,7 +56,7 @@ export function CodeBoxes({ label, value, isInvalid, onChange }: Props) {
 
 const useStyles = makeStyles(({ colors }) => ({
   field: { width: '100%', maxWidth: 380, alignSelf: 'center' },
-  boxes: { flexDirection: 'row', direction: 'ltr', gap: space.sm },
+  boxes: { flexDirection: 'row', gap: space.sm },
   box: {
     flex: 1,
     justifyContent: 'center',

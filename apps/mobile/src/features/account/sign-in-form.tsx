@@ -12,8 +12,14 @@ import { EmailForm } from './email-form';
 import { PasskeyButton } from './passkey-button';
 import { useCanUsePasskeys } from './use-can-use-passkeys';
 
+interface Props {
+  /** The user came for something else, which needs proof of who they are. */
+  isRequired?: boolean;
+  onSignedIn(signIn: SignIn): void;
+}
+
 /** Signs a guest in. For someone who is signed in already, it confirms who they are. */
-export function SignInForm({ onSignedIn }: { onSignedIn(signIn: SignIn): void }) {
+export function SignInForm({ isRequired, onSignedIn }: Props) {
   const phrases = usePhrases().account;
   const { account, challenge } = useAppSelector((state) => state.session);
   const canUsePasskeys = useCanUsePasskeys();
@@ -25,9 +31,10 @@ export function SignInForm({ onSignedIn }: { onSignedIn(signIn: SignIn): void })
     const leave = () => setIsEnteringCode(false);
     return <CodeStep key={challenge.id} challenge={challenge} onSignedIn={onSignedIn} onLeave={leave} />;
   }
+  const greeting = isRequired ? { title: phrases.confirmIdentity.title } : phrases.invitation;
   return (
     <>
-      <EmptyState icon={UserRound} {...(account ? phrases.confirmIdentity : phrases.invitation)} />
+      <EmptyState icon={UserRound} {...(account ? phrases.confirmIdentity : greeting)} />
       {canUsePasskeys && <PasskeyButton onSignedIn={onSignedIn} />}
       {canUseEmail && <EmailForm onSent={() => setIsEnteringCode(true)} />}
       {!canUsePasskeys && !canUseEmail && <Banner message={phrases.unavailable} />}

@@ -5,9 +5,11 @@ import type { Exchange } from '../../state/chat';
 import { useAppDispatch } from '../../state/hooks';
 import { usePhrases } from '../../state/language';
 import { Button } from '../../ui/button';
+import { keepTogether } from '../../ui/keep-together';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-layout';
 import { Bubble } from './bubble';
 import { ask } from './conversation';
 import { problemText } from './problem-text';
@@ -15,10 +17,12 @@ import { ReplyChart } from './reply-chart';
 import { SpeakerButton } from './voice/speaker-button';
 
 function ReplyText({ text, lead = '', lang }: ChatReply) {
+  // In large text a line may be too short for a figure with its words.
+  const shown = useHasLargeText() ? String : keepTogether;
   return (
     <Text selectable lang={lang} accessibilityLanguage={lang} direction={directionOf(lang)}>
-      <Text weight="bold">{text.slice(0, lead.length)}</Text>
-      {text.slice(lead.length)}
+      <Text weight="bold">{shown(text.slice(0, lead.length))}</Text>
+      {shown(text.slice(lead.length))}
     </Text>
   );
 }
@@ -54,6 +58,7 @@ function Outcome({ id, question, inputMode, reply, failure }: Exchange) {
 
 export const ExchangeBubbles = memo(function ExchangeBubbles({ exchange }: { exchange: Exchange }) {
   const { question, reply } = exchange;
+  const hasLargeText = useHasLargeText();
   // A declined question may be in a language that we lack. Its first letter then sets the direction.
   const lang = reply?.kind === 'declined' ? undefined : reply?.lang;
   return (
@@ -69,7 +74,7 @@ export const ExchangeBubbles = memo(function ExchangeBubbles({ exchange }: { exc
           {question}
         </Text>
       </Bubble>
-      <View style={styles.outcome}>
+      <View style={hasLargeText ? styles.stacked : styles.inLine}>
         <Outcome {...exchange} />
       </View>
     </View>
@@ -78,6 +83,7 @@ export const ExchangeBubbles = memo(function ExchangeBubbles({ exchange }: { exc
 
 const styles = StyleSheet.create({
   exchange: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  outcome: { flexDirection: 'row', alignItems: 'flex-end' },
-  wide: { flexGrow: 1 },
+  inLine: { flexDirection: 'row', alignItems: 'flex-end' },
+  stacked: { alignItems: 'flex-start' },
+  wide: { flexGrow: 1, alignSelf: 'stretch' },
 });

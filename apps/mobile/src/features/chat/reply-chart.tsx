@@ -1,4 +1,4 @@
-import { type ChatChart, dateOf, type Formatter, type LocalTime } from '@weather/core';
+import { type ChatChart, dateOf, type Formatter, hourOf, type LocalTime } from '@weather/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter, usePhrases } from '../../state/language';
 import { BarChart } from '../../ui/bar-chart';
@@ -9,6 +9,7 @@ import { useHasLargeText } from '../../ui/use-layout';
 
 const WIDTH_FOR_SEVEN_NAMES = 375;
 const FEWEST_WITH_A_MIDDLE = 7;
+const DAYTIME = { from: 7, to: 21 };
 
 interface Scale {
   /** The values of an empty and a full bar. They are far enough apart that a trifle never fills the chart. */
@@ -24,6 +25,17 @@ const SCALES: Record<ChatChart['measure'], Scale> = {
   uvIndex: { range: (_, most) => [0, Math.max(most, 8)], write: (format, index) => format.number(Math.round(index)) },
 };
 
+const COLORS = { precipProb: 'low', precipMm: 'low', tempC: 'high', windKmh: 'outline', uvIndex: 'outline' } as const;
+
+/** A whole day is drawn without its night, unless the reply or the peak is there. */
+function worthDrawing({ step, points }: ChatChart, peak: number) {
+  const isWholeDay = step === 'hour' && points.every(({ time }, index) => hourOf(time) === index);
+  const daytime = points.slice(DAYTIME.from, DAYTIME.to + 1);
+  const holdsAll = points.every((point) => !point.highlight || daytime.includes(point));
+  const holdsPeak = daytime.some(({ value }) => value === peak);
+  return isWholeDay && points.length > DAYTIME.to && holdsAll && holdsPeak ? daytime : points;
+}
+
 function DayNames({ names }: { names: string[] }) {
   return (
     <View aria-hidden style={styles.days}>
@@ -37,7 +49,8 @@ function DayNames({ names }: { names: string[] }) {
 }
 
 /** Its labels are in the interface's language and direction, like the charts on Main. */
-export function ReplyChart({ measure, step, points }: ChatChart) {
+export function ReplyChart(chart: ChatChart) {
+  const { measure, step } = chart;
   const format = useFormatter();
   const { chat } = usePhrases();
   const { width } = useWindowDimensions();
@@ -45,8 +58,9 @@ export function ReplyChart({ measure, step, points }: ChatChart) {
   const { range, write } = SCALES[measure];
   const nameOf = (time: LocalTime) => (step === 'day' ? format.shortWeekday(dateOf(time)) : format.time(time));
 
-  const values = points.flatMap(({ value }) => value ?? []);
+  const values = chart.points.flatMap(({ value }) => value ?? []);
   const most = Math.max(...values);
+  const points = worthDrawing(chart, most);
   const [empty, full] = range(Math.min(...values), most);
   const bars = points.map(({ time, value, highlight }) => ({
     key: time,
@@ -66,7 +80,7 @@ export function ReplyChart({ measure, step, points }: ChatChart) {
       <Text size="caption" color="muted">
         {dotted(chat.measures[measure], chat.upTo(write(format, most)))}
       </Text>
-      <BarChart label={figures.join(', ')} bars={bars} ticks={isEachNamed ? [] : ticks} />
+      <BarChart label={figures.join(', ')} bars={bars} color={COLORS[measure]} ticks={isEachNamed ? [] : ticks} />
       {isEachNamed && <DayNames names={names} />}
     </View>
   );

@@ -10,6 +10,7 @@ import { dotted } from '../../ui/dotted';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/theme';
+import { Title } from '../../ui/title';
 import { Touchable } from '../../ui/touchable';
 import { useHasLargeText } from '../../ui/use-layout';
 import { fetchTimeOf } from './fetch-time';
@@ -17,6 +18,7 @@ import { useWording } from './wording';
 
 /** Holds the line's height until there is something to say. */
 const BLANK = '\u00a0';
+const ICONS_WIDTH = 76;
 
 function useProvenance(place: Place): string {
   const { format, phrases } = useWording();
@@ -45,9 +47,9 @@ export function PlaceHeader({ place, onChangePlace, children }: PropsWithChildre
         <View role="heading" aria-level={1} style={styles.heading}>
           <Touchable aria-label={listed(name, phrases.changePlace)} onPress={onChangePlace} style={styles.place}>
             {place.source === 'gps' && <Icon icon={Navigation} size={15} color="onSky" filled />}
-            <Text size="title" color="onSky" style={styles.name}>
+            <Title beside={ICONS_WIDTH} color="onSky" style={styles.name}>
               {name}
-            </Text>
+            </Title>
             <Icon icon={ChevronDown} color="onSky" />
           </Touchable>
         </View>
@@ -61,7 +63,7 @@ export function PlaceHeader({ place, onChangePlace, children }: PropsWithChildre
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.xs, paddingBottom: space.sm },
+  header: { paddingTop: space.sm, paddingBottom: space.sm },
   inLine: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   stacked: { flexDirection: 'column-reverse' },
   heading: { flexDirection: 'row', flexShrink: 1 },
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   provenance: { marginTop: -space.xs, paddingHorizontal: space.sm, pointerEvents: 'none' },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
 });

@@ -2,14 +2,29 @@ import { type Day, isWet, rainLikelihood } from '@weather/core';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../state/language';
 import { Text } from '../../ui/text';
+import { useFont } from '../../ui/text-scale';
 import { GAP, known } from './wording';
 
-/** Blue when rain is to be reckoned with, and grey otherwise. */
+const UNIT_SIZE = 0.8;
+
+function Amount({ mm }: { mm: number }) {
+  const text = useFormatter().rain(mm);
+  const fontSize = useFont('caption').fontSize * UNIT_SIZE;
+  const unitStart = text.search(/\D*$/);
+  return (
+    <>
+      {text.slice(0, unitStart)}
+      <Text style={{ fontSize }}>{text.slice(unitStart)}</Text>
+    </>
+  );
+}
+
+/** The chance, or else the amount. Blue when rain is to be reckoned with, and grey otherwise. */
 export function RainFigure({ rain }: { rain: Pick<Day, 'precipProbMax' | 'precipMm'> }) {
   const format = useFormatter();
   const { precipProbMax, precipMm } = rain;
   const standsOut = isWet(rainLikelihood(precipProbMax, precipMm));
-  const chanceOrAmount = known(precipProbMax, format.percent) ?? known(precipMm, format.rain);
+  const amount = precipMm === null ? GAP : <Amount mm={precipMm} />;
   return (
     <Text
       size="caption"
@@ -18,7 +33,7 @@ export function RainFigure({ rain }: { rain: Pick<Day, 'precipProbMax' | 'precip
       align="center"
       style={styles.tight}
     >
-      {chanceOrAmount ?? GAP}
+      {known(precipProbMax, format.percent) ?? amount}
     </Text>
   );
 }

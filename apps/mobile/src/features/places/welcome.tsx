@@ -10,6 +10,7 @@ import { usePhrases } from '../../state/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { MainRegion } from '../../ui/main-region';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
 import { WeatherSymbol } from '../../ui/weather-symbol';
@@ -29,7 +30,8 @@ export function Welcome({ onSearch }: { onSearch(): void }) {
   }
 
   return (
-    <LinearGradient role="main" colors={skies.clear} style={styles.sky}>
+    <MainRegion style={styles.sky}>
+      <LinearGradient colors={skies.clear} style={StyleSheet.absoluteFill} />
       <StatusBar style="light" />
       <ScrollView contentContainerStyle={styles.page}>
         <SafeAreaView style={styles.column}>
@@ -59,7 +61,7 @@ export function Welcome({ onSearch }: { onSearch(): void }) {
           </Card>
         </SafeAreaView>
       </ScrollView>
-    </LinearGradient>
+    </MainRegion>
   );
 }
 

@@ -4,6 +4,7 @@ import { usePhrases } from '../../state/language';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, space, TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHasLargeText } from '../../ui/use-layout';
 
 interface Props {
   label: string;
@@ -14,10 +15,11 @@ interface Props {
 export function WeekdayPicker({ label, value, onChange }: Props) {
   const styles = useStyles();
   const { terms } = usePhrases();
+  const hasLargeText = useHasLargeText();
   const toggle = (pressed: Weekday) =>
     onChange(EVERY_WEEKDAY.filter((day) => value.includes(day) !== (day === pressed)));
   return (
-    <View role="group" aria-label={label} style={styles.week}>
+    <View role="group" aria-label={label} style={[styles.week, hasLargeText && styles.spaced]}>
       {EVERY_WEEKDAY.map((day) => {
         const isOn = value.includes(day);
         return (
@@ -49,6 +51,7 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.sm,
     paddingVertical: space.md,
   },
+  spaced: { justifyContent: 'center', columnGap: space.md, rowGap: space.md },
   day: {
     justifyContent: 'center',
     minWidth: TOUCH_SIZE,

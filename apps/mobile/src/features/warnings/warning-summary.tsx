@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text, type TextProps } from '../../ui/text';
 import { makeStyles, space } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-layout';
 
 interface Props extends Pick<TextProps, 'heading' | 'lang'> {
   title: string;
@@ -13,9 +14,10 @@ interface Props extends Pick<TextProps, 'heading' | 'lang'> {
 /** A warning's name and times on red. Children go at its end. */
 export function WarningSummary({ title, detail, heading, lang, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.summary}>
-      <Icon icon={TriangleAlert} size={22} color="danger" />
+      {!hasLargeText && <Icon icon={TriangleAlert} size={22} color="danger" />}
       <View style={styles.texts}>
         <Text weight="bold" color="danger" heading={heading} lang={lang}>
           {title}

@@ -1,9 +1,9 @@
 import { type Day, FORECAST_DAYS, type Hour, type LocalDate } from '@weather/core';
 import { Fragment, useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { usePhrases } from '../../../state/language';
 import { Card } from '../../../ui/card';
 import { useTextScale } from '../../../ui/text-scale';
+import { TOUCH_SIZE } from '../../../ui/theme';
 import { useCardWidth } from '../../../ui/use-layout';
 import { HoursCard } from '../hours/hours-card';
 import { WEEK_INSET } from './day-button';
@@ -12,6 +12,7 @@ import { WeekChart } from './week-chart';
 
 /** The narrowest column that holds a weekday or "-25°" at the usual text size. */
 const LEAST_COLUMN_WIDTH = 38;
+const TIGHT_INSET = 2;
 
 interface Props {
   days: readonly Day[];
@@ -25,8 +26,9 @@ interface Props {
 export function Week({ days, hourly, today, now, openOn }: Props) {
   const { forecast: phrases } = usePhrases();
   const cardWidth = useCardWidth();
-  const innerWidth = cardWidth - 2 * WEEK_INSET;
-  const columnsFit = innerWidth / FORECAST_DAYS >= LEAST_COLUMN_WIDTH * useTextScale();
+  const inset = cardWidth - 2 * WEEK_INSET >= FORECAST_DAYS * TOUCH_SIZE ? WEEK_INSET : TIGHT_INSET;
+  const innerWidth = cardWidth - 2 * inset;
+  const columnsFit = innerWidth / FORECAST_DAYS >= Math.max(TOUCH_SIZE, LEAST_COLUMN_WIDTH * useTextScale());
   const [chosenDate, choose] = useState(openOn);
   const chosen = days.find(({ date }) => date === chosenDate) ?? days[0];
   // The mark moves in the frame after a tap, and the hours, which take longer to draw, follow it.
@@ -38,7 +40,7 @@ export function Week({ days, hourly, today, now, openOn }: Props) {
     role: 'group',
     'aria-label': phrases.week,
     padded: false,
-    style: styles.card,
+    style: { padding: inset },
   } as const;
   const hours = { hourly, today, now };
 
@@ -64,5 +66,3 @@ export function Week({ days, hourly, today, now, openOn }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: WEEK_INSET } });

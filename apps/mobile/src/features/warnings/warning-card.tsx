@@ -7,7 +7,6 @@ import { dotted } from '../../ui/dotted';
 import { ExternalLink } from '../../ui/external-link';
 import { Text, type TextProps } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { useOfficialWarnings } from './use-official-warnings';
 import { useWarningTimes } from './use-warning-times';
 import { WarningSummary } from './warning-summary';
 
@@ -15,7 +14,7 @@ import { WarningSummary } from './warning-summary';
 const IssuerText = (props: TextProps) =>
   props.children ? <Text selectable accessibilityLanguage={props.lang} {...props} /> : null;
 
-function WarningCard({ warning, place }: { warning: Warning; place: Place }) {
+export function WarningCard({ warning, place }: { warning: Warning; place: Place }) {
   const { periodOf, issueTimeOf } = useWarningTimes(place);
   const { warnings: phrases } = usePhrases();
   const { lang, severity } = warning;
@@ -51,11 +50,6 @@ function WarningCard({ warning, place }: { warning: Warning; place: Place }) {
       </View>
     </Card>
   );
-}
-
-export function WarningList({ place }: { place: Place }) {
-  const { warnings } = useOfficialWarnings(place);
-  return warnings.map((warning) => <WarningCard key={warning.id} warning={warning} place={place} />);
 }
 
 const styles = StyleSheet.create({ body: { gap: space.md, padding: space.lg } });
