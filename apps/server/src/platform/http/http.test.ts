@@ -24,6 +24,7 @@ let metricsPort;
 beforeAll(async () => {
   webRoot = await mkdtemp(join(tmpdir(), 'weather-'));
   await writeFile(join(webRoot, 'index.html'), '<!doctype html><title>Weather</title>');
+  await writeFile(join(webRoot, 'app.js.map'), '{}');
   app = await startTestApp({ webRoot, time: 0, env: { PUBLIC_URL: 'https://weather.example', TRUST_PROXY: 'none' } });
   metricsPort = await freePort();
   serveMetrics(app.server, app.metrics.registry, { ...LOOPBACK, port: metricsPort });
@@ -37,6 +38,7 @@ const askMany = (count, remoteAddress) =>
 describe('refusals', () => {
   test.each([
     ['an unknown route', 'GET', '/nothing', {}, 404, 'not_found'],
+    ['a source map', 'GET', '/app.js.map', {}, 404, 'not_found'],
     ['a wrong method', 'PUT', '/forecast?lat=1&lon=1', {}, 405, 'method_not_allowed'],
     ['a broken escape', 'GET', '/places/%E0%A4%A', {}, 400, 'invalid_request'],
     ['a NUL in a file name', 'GET', '/%00', {}, 403, 'invalid_request'],

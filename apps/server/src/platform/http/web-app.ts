@@ -33,6 +33,8 @@ export async function serveWebApp(server: FastifyInstance, { root }: { root: str
   });
   await server.register(fastifyStatic, {
     root,
+    // Source maps are for the operator.
+    allowedPath: (path) => !/\.map\b/i.test(path),
     preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, path) =>
