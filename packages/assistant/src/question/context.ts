@@ -28,11 +28,16 @@ function standAlone(askings: Asking[]): boolean {
 }
 
 /** The latest question, completed from as many earlier ones as it needs. `undefined` for a fragment that follows none. */
-export function inContext(latest: Asking, history: Turn[], readTurn: (turn: Turn) => Reading): Question | undefined {
+export function inContext(
+  latest: Asking,
+  history: Turn[],
+  readTurn: (turn: Turn, reply: Turn | undefined) => Reading,
+): Question | undefined {
   const askings = [latest];
-  const unread = history.filter(({ role }) => role === 'user');
-  for (let turn = unread.pop(); turn && !standAlone(askings); turn = unread.pop()) {
-    const reading = readTurn(turn);
+  for (let index = history.length - 1; index >= 0 && !standAlone(askings); index--) {
+    const turn = history[index] as Turn;
+    if (turn.role !== 'user') continue;
+    const reading = readTurn(turn, history[index + 1]);
     if ('question' in reading && !isAside(reading)) askings.unshift(reading);
   }
   return askings.reduce<Question | undefined>((earlier, asking) => completed(asking, earlier), undefined);

@@ -67,7 +67,13 @@ export function understand(
   const { language } = reading;
   if (reading.standing === 'courtesy') return { language, kind: 'courtesy', courtesy: reading.courtesy };
 
-  const readTurn = (turn: Turn) => readUnlessAName(tokensOf(turn.text, languages, expected), expected, finder);
+  const readTurn = (turn: Turn, reply: Turn | undefined) => {
+    // A reply was in its question's language, which therefore need not be found again.
+    const known = reply?.role === 'assistant' && languages.find(({ terms }) => terms.lang === reply.lang);
+    return known
+      ? read(tokensOf(turn.text, [], known), finder)
+      : readUnlessAName(tokensOf(turn.text, languages, expected), expected, finder);
+  };
   const question = reading.standing !== 'other' && inContext(reading, history, readTurn);
   if (!question) return { language, kind: seemsForeign(tokenised, languages) ? 'otherLanguage' : 'otherTopic' };
   const isTimeAssumed =

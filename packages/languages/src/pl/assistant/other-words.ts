@@ -7,7 +7,7 @@ export const otherWords: OtherWords = {
   placeCues:
     'w?, we?, na?, dla?, do?, pod?, nad?, koło?, pogoda?, w (okolicy|okolicach|pobliżu|mieście)?, w miejscowości, dla (miasta|miejscowości)',
   placeForms: `-ie>a, -ie>, -iu>, -u>e, -u>, -u>o, -ie>o, -ach>e, -ach>y, -ach>i, -i>ia, -i>, -i>a, -y>a, -y>, -cie>t, -cie>ta, -dzie>d, -dzie>da, -dze>ga, -ce>ka,
-    -rze>ra, -rze>r, -e>a, -cu>iec, -cu>ec, -(niu|nia)>eń, -ku>ek, -ej>a, -iej>a, -em>e, -ym>y, -im>i, -im>ie, -ego>e, -ego>y, -a>, -ia>, -a>e, -em>, -iem>, -ami>e, -ek>ki, ->e, ->y`,
+    -rze>ra, -rze>r, -e>a, -e>o, -cu>iec, -cu>ec, -(niu|nia)>eń, -ku>ek, -ej>a, -iej>a, -em>e, -ym>y, -im>i, -im>ie, -ego>e, -ego>y, -a>, -ia>, -a>e, -em>, -iem>, -ami>e, -ek>ki, ->e, ->y`,
   placeNicknames: `(wawa|wwa|warszawka|stolica)>warsaw, krk>krakow, (wrocek|wro)>wroclaw, (trójmiasto|trójmieście|trójmiasta)>gdansk, biał(ymstoku|egostoku)>bialystok,
     zakopc(u|a)>zakopane, majorka>palma, teneryfa>santa cruz de tenerife, bali>denpasar,
     (mazowsze|mazowieckie)>warsaw, (małopolska|małopolskie)>krakow, (wielkopolska|wielkopolskie)>poznan, (śląsk|śląskie)>katowice, (dolny śląsk|dolnośląskie)>wroclaw,
