@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { UNKNOWN_ELEVATION } from '../../src/features/places/list-file';
+import { CORRECTED_POPULATIONS } from './corrected-populations';
 import { readRows } from './rows';
 
 // The columns are described in https://download.geonames.org/export/dump/readme.txt
@@ -50,7 +51,7 @@ function toTown(row: string[]) {
     lon: Number(lon),
     feature,
     regionKey: `${countryCode}.${regionCode}`,
-    population: Number(population),
+    population: CORRECTED_POPULATIONS[Number(id)] ?? Number(population),
     elevation: Number(surveyedElevation || modelledElevation || UNKNOWN_ELEVATION),
     zone,
   };
