@@ -31,6 +31,7 @@ test('a new user who refuses location searches instead', async ({ page, context 
 
 test('places are saved, ordered, removed, brought back and opened offline', async ({ page, context }) => {
   await openApp(page, { saved: [MADRID] });
+  await page.getByTestId('forecast-credit').scrollIntoViewIfNeeded();
   await placeButton(page).click();
   await page.getByRole('textbox').fill('oslo');
   await button(page, /^Save Oslo$/)
@@ -50,7 +51,7 @@ test('places are saved, ordered, removed, brought back and opened offline', asyn
   await context.setOffline(true);
   await button(page, /^Oslo/).click();
   await expect(placeButton(page)).toContainText('Oslo');
-  await expect(page.getByTestId('week')).toBeVisible();
+  await expect(page.getByTestId('current-weather')).toBeInViewport();
 });
 
 test('a shared link opens the place for someone new', async ({ page, context, browser }) => {

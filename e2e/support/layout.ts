@@ -26,8 +26,25 @@ export const clippedTexts = (page) =>
       .map((text) => text.data);
   });
 
-/** Does what the browser's own text size setting does. */
-export const doubleTextSize = (page) => page.addStyleTag({ content: 'html { font-size: 200% }' });
+/** The controls that are under 44 points wide or high. */
+export const smallTargets = (page) =>
+  page
+    .locator('button, a, input, [role=button], [role=radio], [role=switch], [role=checkbox]')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map(
+          (control) => `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth}x${control.offsetHeight}`,
+        ),
+    );
+
+/** Changes the browser's own text size setting. */
+export async function doubleTextSize(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.enable');
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
 
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
