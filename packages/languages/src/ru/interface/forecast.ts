@@ -11,7 +11,7 @@ export const forecast: ForecastPhrases = {
   expired: 'Сохранённый прогноз устарел',
 
   comma: ', ',
-  feelsLike: 'Ощущается как',
+  feelsLike: 'Ощущается',
   humidity: 'Влажность',
   wind: 'Ветер',
   gusts: 'Порывы',
