@@ -1,7 +1,6 @@
 import { LANGUAGE_NAMES } from '@weather/languages/names';
 import Database from 'lucide-react-native/icons/database';
 import Languages from 'lucide-react-native/icons/languages';
-import { Fragment } from 'react';
 import { AccountRows } from '../features/account/account-rows';
 import { VoiceSettings } from '../features/chat/voice/voice-settings';
 import { MeasureSettings } from '../features/settings/measure-settings';
@@ -16,18 +15,16 @@ export default function SettingsScreen({ navigation: { navigate } }: ScreenProps
   const { settings, terms } = usePhrases();
   return (
     <Screen title={settings.title} columns>
-      <Fragment key="first-column">
-        <Section>
-          <NotificationsRow onPress={() => navigate('Notifications')} />
-          <Row
-            title={settings.language}
-            value={LANGUAGE_NAMES[terms.lang]}
-            icon={Languages}
-            onPress={() => navigate('Language')}
-          />
-        </Section>
-        <MeasureSettings />
-      </Fragment>
+      <Section>
+        <NotificationsRow onPress={() => navigate('Notifications')} />
+        <Row
+          title={settings.language}
+          value={LANGUAGE_NAMES[terms.lang]}
+          icon={Languages}
+          onPress={() => navigate('Language')}
+        />
+      </Section>
+      <MeasureSettings />
       <VoiceSettings />
       <AccountRows onOpen={(screen) => navigate(screen)} />
       <Section>

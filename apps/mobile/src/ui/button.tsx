@@ -5,6 +5,7 @@ import { Spinner } from './spinner';
 import { Text } from './text';
 import { space } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
+import { useHasLargeText } from './use-layout';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -18,6 +19,8 @@ const HEIGHT = 48;
 
 export function Button({ label, variant = 'primary', icon, busy, onPress, style, ...props }: Props) {
   const { backgroundColor, content } = useButtonColors(variant);
+  const hasLargeText = useHasLargeText();
+  const picture = icon && !hasLargeText && <Icon icon={icon} color={content} />;
   return (
     <Touchable
       aria-busy={busy}
@@ -25,7 +28,7 @@ export function Button({ label, variant = 'primary', icon, busy, onPress, style,
       style={[styles.button, { backgroundColor }, style]}
       {...props}
     >
-      {busy ? <Spinner color={content} /> : icon && <Icon icon={icon} color={content} />}
+      {busy ? <Spinner color={content} /> : picture}
       <Text weight="medium" color={content} align="center" style={styles.label}>
         {label}
       </Text>

@@ -11,7 +11,7 @@ export function PlatformRoot({ children }: PropsWithChildren) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         {children}
-        <Toaster position="top-center" offset={top + TOAST_TOP} theme="system" />
+        <Toaster position="top-center" offset={top + TOAST_TOP} theme="system" invert />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -25,9 +25,11 @@ export function PlatformRoot({ children }: PropsWithChildren) {
       direction,
       fontFamily,
       fontSize,
-      color: colors.text,
-      background: colors.card,
-      borderColor: colors.border,
+      gap: space.md,
+      // Inverted, or it would pass for part of the card that it covers.
+      color: colors.card,
+      background: colors.text,
+      borderColor: colors.text,
       borderRadius: radius.control,
     },
     actionButtonStyle: {
@@ -49,6 +51,7 @@ export function PlatformRoot({ children }: PropsWithChildren) {
           offset={offset}
           mobileOffset={offset}
           theme="system"
+          invert
           dir="ltr"
           toastOptions={toastOptions}
         />

@@ -41,7 +41,7 @@ function MeasureRow<Name extends keyof Measures>({ name, icon, values, labelOf }
         {!hasLargeText && <Icon icon={icon} color="link" />}
         <Text style={styles.shrinking}>{title}</Text>
       </View>
-      <View style={[styles.control, { flexBasis: values.length * SEGMENT_WIDTH }]}>
+      <View style={[styles.control, { flexBasis: hasLargeText ? '100%' : values.length * SEGMENT_WIDTH }]}>
         <Segmented
           label={title}
           options={values.map((value) => ({ value, label: labelOf(value) }))}
