@@ -1,4 +1,5 @@
-import { MINUTE, type Position, positionKey, roundPosition } from '@weather/core';
+import { latitude, longitude, MINUTE, type Position, positionKey, roundPosition } from '@weather/core';
+import * as v from 'valibot';
 import type { WebcamSources } from '../../src/features/webcams';
 import type { Camera, Entry } from '../../src/features/webcams/camera';
 import type { Clock } from '../../src/platform/clock';
@@ -8,7 +9,7 @@ const FRAME_STEP_MS = 30 * MINUTE;
 /** About three kilometres. */
 const DEGREES_AWAY = 0.03;
 /** An id, or a past frame's address. */
-const ADDRESS = /^sample:(?<lat>-?[1-8]?\d(\.\d+)?),(?<lon>-?\d+(\.\d+)?)(@(?<time>\d+))?$/;
+const ADDRESS = /^sample:(?<lat>-?\d+(\.\d+)?),(?<lon>-?\d+(\.\d+)?)(@(?<time>\d+))?$/;
 
 interface Steering {
   present: boolean;
@@ -20,7 +21,9 @@ interface Steering {
 
 function parse(address: string) {
   const { lat, lon, time } = ADDRESS.exec(address)?.groups ?? {};
-  return lat ? { position: { lat: Number(lat), lon: Number(lon) }, time: time ? Number(time) : undefined } : undefined;
+  const position = { lat: Number(lat), lon: Number(lon) };
+  const isOnGlobe = v.is(latitude, position.lat) && v.is(longitude, position.lon);
+  return isOnGlobe ? { position, time: time ? Number(time) : undefined } : undefined;
 }
 
 /** One drawn camera, which stands near wherever the caller is. */
