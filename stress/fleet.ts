@@ -23,6 +23,8 @@ export async function startFleet() {
     ...gateways.env,
     DATABASE_URL: databaseRelay.url,
     SMTP_URL: `smtp://${smtpRelay.host}`,
+    // The free plan's day without its minute, whose end would decide which source an outage meets.
+    OPEN_METEO_CALLS_PER_DAY: '9600',
     TRUST_PROXY: '127.0.0.1',
     NODE_EXTRA_CA_CERTS: join(folder, 'loopback.pem'),
   };

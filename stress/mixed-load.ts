@@ -6,7 +6,7 @@ import { atOnce, call, isOk, QUESTION, somewhereNew } from './callers';
 
 const ACCOUNTS = 10;
 const PAUSE_MS = 100;
-/** Slow enough for the free plan's quota. */
+/** Well within the providers' quotas. */
 const NEW_PLACE_PAUSE_MS = 500;
 
 /** Each kind of request goes out at its own steady pace, whether or not the last one was answered. */
