@@ -6,7 +6,7 @@ const WEBCAM_RECENT_MS = 2 * HOUR;
 /** Clocks differ a little. A picture from further ahead than this is wrongly dated. */
 export const WEBCAM_CLOCK_SKEW_MS = 2 * MINUTE;
 
-export type Freshness = 'live' | 'recent' | 'stale' | 'unknown';
+type Freshness = 'live' | 'recent' | 'stale' | 'unknown';
 
 export function freshnessOf(capturedAt: number | null, now: number): Freshness {
   if (capturedAt === null || capturedAt > now + WEBCAM_CLOCK_SKEW_MS) return 'unknown';

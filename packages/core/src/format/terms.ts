@@ -8,7 +8,7 @@ import type { Hazard } from '../weather/hazards';
 import type { UvBand } from '../weather/uv';
 import type { CompassPoint } from '../weather/wind';
 
-export type PluralCategory = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
+type PluralCategory = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 
 /** A phrase for each CLDR plural category that the language has. `#` stands for the number. */
 export type Plural = Partial<Record<PluralCategory, string>> & { other: string };

@@ -5,7 +5,7 @@ import { CreditSchema } from './forecast';
 export const POLLENS = ['alder', 'birch', 'grass', 'mugwort', 'olive', 'ragweed'] as const;
 export type Pollen = (typeof POLLENS)[number];
 
-export const AirHourSchema = v.object({
+const AirHourSchema = v.object({
   time: timestamp,
   index: orNull(v.number()),
   /** Grains per cubic metre of each plant in the air, or `null` where pollen is not forecast. */

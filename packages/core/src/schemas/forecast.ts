@@ -61,7 +61,7 @@ const SunSchema = v.object({
 });
 export type Sun = v.InferOutput<typeof SunSchema>;
 
-export const DaySchema = v.object({
+const DaySchema = v.object({
   date: localDate,
   maxC: celsius,
   minC: celsius,

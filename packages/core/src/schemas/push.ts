@@ -19,7 +19,7 @@ export type PushTarget = v.InferOutput<typeof PushTargetSchema>;
 
 /** What a tap needs. `date` is the day described. */
 export const PushDataSchema = v.object({ placeId: PlaceIdSchema, kind: ScheduleKindSchema, date: localDate });
-export type PushData = v.InferOutput<typeof PushDataSchema>;
+type PushData = v.InferOutput<typeof PushDataSchema>;
 
 export interface PushMessage {
   notification: { title: string; body: string };

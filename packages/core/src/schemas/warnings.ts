@@ -35,7 +35,7 @@ const WarningTextSchema = v.object({
 });
 export type WarningText = v.InferOutput<typeof WarningTextSchema>;
 
-export const WarningSchema = v.object({
+const WarningSchema = v.object({
   id: v.string(),
   kind: v.picklist(WARNING_KINDS),
   severity: v.picklist(SEVERITIES),

@@ -22,7 +22,6 @@ export const WebcamSchema = v.object({
 export type Webcam = v.InferOutput<typeof WebcamSchema>;
 
 const FrameSchema = v.object({ imageUrl: webAddress, capturedAt: timestamp });
-export type TimelapseFrame = v.InferOutput<typeof FrameSchema>;
 
 /** The oldest frame comes first. */
 export const TimelapseSchema = v.object({ frames: v.array(FrameSchema) });

@@ -27,7 +27,7 @@ const TABLE = {
 } satisfies Record<string, { family: Family; codes: number[] }>;
 
 export type Condition = keyof typeof TABLE;
-export const CONDITIONS = Object.keys(TABLE) as Condition[];
+const CONDITIONS = Object.keys(TABLE) as Condition[];
 
 const BY_CODE = new Map(
   CONDITIONS.flatMap((condition) => TABLE[condition].codes.map((code) => [code, condition] as const)),

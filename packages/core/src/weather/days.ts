@@ -4,7 +4,7 @@ import { placeTime, rowAt, rowsAhead, rowsOn } from './rows';
 import { summarise } from './summarise';
 import { beaufortOf } from './wind';
 
-export const FORECAST_FRESH_MS = 30 * MINUTE;
+const FORECAST_FRESH_MS = 30 * MINUTE;
 
 /** The high and low are the whole day's. Every other figure is that of the hours still ahead. */
 function buildDay(hourly: readonly Hour[], date: LocalDate, sun: Sun, now: number): Day {

@@ -23,12 +23,14 @@ test.each([
   ['rrr.......', 0, { change: 'stops', inMinutes: 45 }],
   ['rrrrrrrrrr', 5, { change: 'continues' }],
   ['........rr', 0, { change: 'dry' }],
+  ['..........', -1, { change: 'dry' }],
 ])('%s is counted from now, %d minutes on', (letters, minutes, outlook) => {
   expect(rainSoon(nowcastOf(letters), fetched + minutes * MINUTE)).toMatchObject(outlook);
 });
 
 test.each([
   ['is over 15 minutes old', nowcastOf('...........'), 16],
+  ['starts a while from now', nowcastOf('..........'), -3],
   ['has a gap', nowcastOf('....?.....'), 0],
   ['ends within two hours', nowcastOf('........'), 5],
   ['is not truly by the quarter hour', { ...nowcastOf('..........'), covered: false }, 0],

@@ -4,6 +4,8 @@ import { ageOf } from './days';
 
 export const NOWCAST_MAX_AGE_MS = 15 * MINUTE;
 export const QUARTER_MS = 15 * MINUTE;
+/** A screen reads the time once a minute, so data that has just come can start after its "now". */
+const CLOCK_LAG_MS = 2 * MINUTE;
 const HORIZON_MS = 2 * HOUR;
 const WET_QUARTER_MM = 0.1;
 const ROUND_TO_MINUTES = 5;
@@ -24,7 +26,7 @@ export function rainSoon(nowcast: Nowcast, now: number): RainSoon | undefined {
   const [first] = quarters;
   if (!first || quarters.some((quarter) => quarter.precipMm === null)) return undefined;
   const start = Date.parse(first.time);
-  if (start > now || start + quarters.length * QUARTER_MS < now + HORIZON_MS) return undefined;
+  if (start > now + CLOCK_LAG_MS || start + quarters.length * QUARTER_MS < now + HORIZON_MS) return undefined;
 
   const snow = quarters.find(isWetQuarter)?.snow ?? false;
   const wetNow = isWetQuarter(first);

@@ -40,15 +40,8 @@ export type Summary = ReturnType<typeof summarise>;
 /** When rain or snow falls, in time order: the runs of rows that earn the span its verdict. */
 export function wetSpells(rows: readonly Hour[]): Hour[][] {
   const chance = highest(rows, (row) => row.precipProb);
-  if (
-    !isWet(
-      rainLikelihood(
-        chance,
-        total(rows, (row) => row.precipMm),
-      ),
-    )
-  )
-    return [];
+  const mm = total(rows, (row) => row.precipMm);
+  if (!isWet(rainLikelihood(chance, mm))) return [];
   const floor = [LIKELY_PERCENT, POSSIBLE_PERCENT].find((percent) => (chance ?? 0) >= percent);
   return spellsOf(rows, ({ precipProb, precipMm }) =>
     floor && precipProb !== null ? precipProb >= floor : (precipMm ?? 0) > 0,

@@ -1,4 +1,4 @@
-export const UV_BANDS = ['low', 'moderate', 'high', 'veryHigh', 'extreme'] as const;
+const UV_BANDS = ['low', 'moderate', 'high', 'veryHigh', 'extreme'] as const;
 export type UvBand = (typeof UV_BANDS)[number];
 
 /** Where the World Health Organization's bands above "low" begin. */

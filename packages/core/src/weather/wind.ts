@@ -19,7 +19,7 @@ export function beaufortRange(force: number) {
   return { fromKmh: FORCE_STARTS_KMH[force - 1] ?? 0, toKmh: next === undefined ? null : next - 1 };
 }
 
-export const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export const compassPointOf = (degrees: number): CompassPoint => COMPASS_POINTS[Math.round(degrees / 45) % 8] ?? 'n';
