@@ -146,6 +146,9 @@ describe('bounces', () => {
   test.each([
     ['FAILED', '5.1.2 (no such domain)', true],
     ['failed', '5.2.1', true],
+    ['failed', '5.0.0\nDiagnostic-Code: smtp; 550-5.1.1 No such account', true],
+    ['failed', '5.0.0\nDiagnostic-Code: smtp; 550 5.7.1 Refused by policy', false],
+    ['failed', '5.0.0', false],
     ['delayed', '4.1.1', false],
     ['failed', '5.2.2', false],
     ['failed', '5.7.1', false],
