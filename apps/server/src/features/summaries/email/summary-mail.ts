@@ -1,5 +1,5 @@
 import { directionOf, LINKS, placeLink } from '@weather/core';
-import { allSummaryMail } from '@weather/languages/all-summary-mail';
+import { allMail } from '@weather/languages/all-mail';
 import { html } from '../../../platform/mail/html';
 import { MUTED, mailPage, PANEL, RULE } from '../../../platform/mail/layout';
 import type { Summary } from '../writer';
@@ -9,7 +9,7 @@ const LINK = 'color:#155fc0;';
 const MAIN_LINK = `display:block;margin-top:20px;padding:12px;text-align:center;font-weight:700;text-decoration:none;${LINK}${PANEL}`;
 
 function courseTable({ course, lang }: Summary) {
-  const phrases = allSummaryMail[lang];
+  const phrases = allMail[lang].summary;
   // Mail programs do not know `start` and `end`.
   const [start, end] = directionOf(lang) === 'rtl' ? ['right', 'left'] : ['left', 'right'];
   const columns = (['temperature', 'rain', 'wind'] as const).filter((column) => course.some((part) => part[column]));
@@ -31,7 +31,7 @@ ${columns.map((column) => html`<td class="rule" style="${figure}${RULE}">${part[
 
 export function renderSummaryMail(summary: Summary, publicUrl: string, unsubscribeUrl: string) {
   const { title, body, details, course, credit, lang } = summary;
-  const phrases = allSummaryMail[lang];
+  const phrases = allMail[lang].summary;
   const dayUrl = publicUrl + placeLink(summary.placeId, summary.date);
   const settingsUrl = publicUrl + LINKS.notifications;
   const source = credit && phrases.credit([credit.name, credit.licence].filter(Boolean).join(', '));

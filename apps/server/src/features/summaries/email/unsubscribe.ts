@@ -1,5 +1,5 @@
 import { type Lang, LINKS, routes } from '@weather/core';
-import { allSummaryMail } from '@weather/languages/all-summary-mail';
+import { allMail } from '@weather/languages/all-mail';
 import type { FastifyReply } from 'fastify';
 import { createApi } from '../../../platform/http/api';
 import { type Html, html } from '../../../platform/mail/html';
@@ -19,7 +19,7 @@ const PAGE_HEADERS = {
 };
 
 function sendPage(reply: FastifyReply, lang: Lang, phrase: 'confirmStop' | 'stopped' | 'brokenLink', form?: Html) {
-  const phrases = allSummaryMail[lang];
+  const phrases = allMail[lang].summary;
   const body = html`<h1 style="${HEADING}">${phrases[phrase]}</h1>${form}`;
   const footer = html`<a href="${LINKS.notifications}">${phrases.change}</a>`;
   return reply.headers(PAGE_HEADERS).send(mailPage({ lang, title: phrases.unsubscribe, body, footer }));
@@ -37,7 +37,7 @@ export function handleUnsubscribing({ api: { server }, db, now, appSecret }: Pla
 
     api.handle(routes.unsubscribePage, ({ params, query: { lang }, reply }) => {
       if (!tokens.read(params.token)) return sendPage(reply.code(404), lang, 'brokenLink');
-      const form = html`<form method="post"><button style="${BUTTON}">${allSummaryMail[lang].unsubscribe}</button></form>`;
+      const form = html`<form method="post"><button style="${BUTTON}">${allMail[lang].summary.unsubscribe}</button></form>`;
       return sendPage(reply, lang, 'confirmStop', form);
     });
 
