@@ -18,6 +18,7 @@ import { createHttpServer } from './platform/http/server';
 import { refuseUnknownRoute } from './platform/http/unknown-route';
 import { serveWebApp } from './platform/http/web-app';
 import type { Jobs } from './platform/jobs';
+import { createNetworkLimits } from './platform/limits';
 import type { Log } from './platform/log';
 import { createMetrics } from './platform/metrics';
 import type { Platform } from './platform/platform';
@@ -47,7 +48,8 @@ export async function buildApp({ settings, db, log, webRoot, stopping, now, ...a
   });
   const sessions = createSessions({ db, now, appSecret });
   const api = createApi(server, sessions.authenticate);
-  const platform: Platform = { api, db, now, log, metrics, publicUrl, appSecret };
+  const limitNetworks = createNetworkLimits(settings.ADDRESS_LIMIT_PER_MINUTE, now);
+  const platform: Platform = { api, db, now, log, metrics, limitNetworks, publicUrl, appSecret };
 
   const places = createPlaces(platform);
   const providers = createProviders(platform, settings.ADDRESS_MISSES_PER_HOUR);

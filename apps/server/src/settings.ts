@@ -7,6 +7,7 @@ import { summarySettings } from './features/summaries/settings';
 import { voiceSettings } from './features/voice/settings';
 import { warningSettings } from './features/warnings/settings';
 import { webcamSettings } from './features/webcams/settings';
+import { USUAL_ADDRESS_LIMIT } from './platform/limits';
 import { mailSettings } from './platform/mail/settings';
 import { providerSettings } from './platform/providers/settings';
 import { listSetting, originSetting, portSetting, urlSetting, wholeNumberSetting } from './platform/setting-types';
@@ -31,7 +32,7 @@ const SettingsSchema = v.pipe(
     METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
     METRICS_PORT: v.optional(portSetting),
     DRAIN_SECONDS: v.optional(wholeNumberSetting(0, 300), '0'),
-    ADDRESS_LIMIT_PER_MINUTE: v.optional(wholeNumberSetting(1), '1200'),
+    ADDRESS_LIMIT_PER_MINUTE: v.optional(wholeNumberSetting(1), String(USUAL_ADDRESS_LIMIT)),
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'), 'info'),
     ...providerSettings,
     ...forecastSettings,

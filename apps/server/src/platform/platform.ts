@@ -1,6 +1,7 @@
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Api } from './http/api';
+import type { LimitNetworks } from './limits';
 import type { Log } from './log';
 import type { Metrics } from './metrics';
 
@@ -11,6 +12,8 @@ export interface Platform {
   now: Clock;
   log: Log;
   metrics: Metrics;
+  /** Gives a guard that holds each network address to a limit. */
+  limitNetworks: LimitNetworks;
   /** An origin, with no last slash. */
   publicUrl: string;
   appSecret: string;

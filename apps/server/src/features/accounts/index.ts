@@ -1,6 +1,4 @@
 import { HOUR, routes } from '@weather/core';
-import { rateLimited } from '../../platform/http/errors';
-import { createLimiter } from '../../platform/limits';
 import type { Mailer } from '../../platform/mail/mailer';
 import type { Platform } from '../../platform/platform';
 import { deleteAccount, readAccount, toAccount } from './account-rows';
@@ -19,21 +17,14 @@ export { createSessions } from './sessions/sessions';
 interface AccountNeeds {
   sessions: Sessions;
   mailer: Mailer | undefined;
-  settings: AccountSettings & { ADDRESS_LIMIT_PER_MINUTE: number };
+  settings: AccountSettings;
 }
 
-/** Sign-ins that one network may start in an hour, as a share of the requests that it may make in a minute. */
-const SIGN_IN_SHARE = 1 / 4;
+const SIGN_INS_PER_NETWORK = { uses: 300, windowMs: HOUR };
 
 export function createAccounts(platform: Platform, { sessions, mailer, settings }: AccountNeeds) {
-  const { api, db, now, appSecret } = platform;
-
-  const uses = Math.ceil(settings.ADDRESS_LIMIT_PER_MINUTE * SIGN_IN_SHARE);
-  const networks = createLimiter({ uses, windowMs: HOUR, now });
-  function admit(network: string) {
-    const wait = networks.spend(network);
-    if (wait) throw rateLimited(wait);
-  }
+  const { api, db, appSecret, limitNetworks } = platform;
+  const admit = limitNetworks(SIGN_INS_PER_NETWORK);
 
   const signInNeeds = { sessions, deviceProofs: createDeviceProofs(appSecret), admit };
   serveEmailSignIn(platform, signInNeeds, mailer);

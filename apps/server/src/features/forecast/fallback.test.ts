@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, rowAt } from '@weather/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { hang, refuse, startProviderApp } from '../../../test/weather/provider-app';
 import { metNorwayReply, openMeteoReply } from '../../../test/weather/replies';
-import { BERLIN, LONDON, MADRID, OSLO, PARIS } from '../../../test/weather/towns';
+import { BERLIN, LONDON, PARIS } from '../../../test/weather/towns';
 
 let app;
 const forecast = (position = LONDON) => app.read('forecast', position);
@@ -96,11 +96,14 @@ describe('Open-Meteo', () => {
   });
 
   test.each([
-    [500, 3],
-    [400, 5],
-  ])('when it answers %d to five places, is asked %d times', async (status, times) => {
+    [500, 10],
+    [400, 12],
+  ])('when it answers %d to twelve places, is asked %d times', async (status, times) => {
     app.answers.openMeteo = refuse(status);
-    for (const town of [LONDON, PARIS, BERLIN, MADRID, OSLO]) await forecast(town);
+    for (let lon = 0; lon < 12; lon++) {
+      await forecast({ lat: -50, lon });
+      app.clock.advance(200);
+    }
     expect(app.requestsTo('openMeteo')).toHaveLength(times);
   });
 

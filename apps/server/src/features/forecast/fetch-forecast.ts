@@ -2,7 +2,7 @@ import { type Credit, DAY, HOUR, MINUTE } from '@weather/core';
 import type { Clock } from '../../platform/clock';
 import type { Providers } from '../../platform/providers';
 import type { Asker } from '../../platform/providers/asker';
-import { ProviderError } from '../../platform/providers/errors';
+import { isOutage, ProviderError, ProviderOutage } from '../../platform/providers/errors';
 import type { Fetched } from '../../platform/providers/shelf';
 import { within } from '../../platform/within';
 import type { Point } from '../places';
@@ -47,7 +47,8 @@ export function createForecastFetch(sources: ForecastSource[], { gateOf }: Provi
       const fetched = await within(patience, Promise.any(attempts));
       if (fetched) return fetched;
     }
-    return Promise.any(attempts).catch(() => {
+    return Promise.any(attempts).catch(({ errors }: AggregateError) => {
+      if (errors.every(isOutage)) throw new ProviderOutage('No source answers');
       throw new ProviderError('No source has a forecast');
     });
   };

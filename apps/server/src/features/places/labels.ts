@@ -2,7 +2,7 @@ import { PLACE_LANGS, type PlaceLang } from './types';
 
 /** A label holds a place's name in each language, parted by tabs. An empty one stands for the first. */
 const SLOTS = ['main', ...PLACE_LANGS, 'home'] as const;
-export type LabelSlot = PlaceLang | 'main' | 'home';
+type LabelSlot = PlaceLang | 'main' | 'home';
 
 export function writeLabel(main: string, nameFor: (slot: PlaceLang | 'home') => string | undefined): string {
   const names = SLOTS.map((slot) => {

@@ -16,7 +16,7 @@ export interface Area {
 }
 
 /** A town is a row number in these columns. The most populous comes first. */
-export interface TownColumns {
+interface TownColumns {
   id: Uint32Array;
   lat: Int32Array;
   lon: Int32Array;

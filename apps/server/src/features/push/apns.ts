@@ -3,7 +3,7 @@ import type { PushMessage } from '@weather/core';
 import type { Clock } from '../../platform/clock';
 import { GATEWAY_DEADLINE_MS, type Gateway, PUSH_LIFE_SECONDS, type PushOutcome, SENT } from './push-sender';
 
-export interface ApnsOptions {
+interface ApnsOptions {
   credentials: apn.ProviderToken;
   bundleId: string;
   url: string;
@@ -23,8 +23,8 @@ function outcomeOf(failure: apn.ResponseFailure): PushOutcome {
   if (!failure.response) return { status: 'transient', reason: 'no reply' };
   const { reason, timestamp } = failure.response;
   if (DEAD_TOKEN_REASONS.includes(reason)) return { status: 'dead_token', since: Number(timestamp) || undefined };
-  const passes = reason === 'IdleTimeout' || failure.status === 429 || Number(failure.status) >= 500;
-  return { status: passes ? 'transient' : 'fault', reason };
+  const isTransient = reason === 'IdleTimeout' || failure.status === 429 || Number(failure.status) >= 500;
+  return { status: isTransient ? 'transient' : 'fault', reason };
 }
 
 export function createApnsGateway({ credentials, bundleId, url, sandboxUrl, now, ca }: ApnsOptions): Gateway {

@@ -2,12 +2,13 @@ import { MINUTE, type PushMessage, SUMMARY_CHANNEL_ID } from '@weather/core';
 import { request } from 'undici';
 import * as v from 'valibot';
 import type { Clock } from '../../platform/clock';
+import { retryAfterMs } from '../../platform/retry-after';
 import { createGoogleAccess } from './google-access';
-import { createGatewayAgent, failureOf, type Reply, retryAfterMs } from './http-gateway';
+import { createGatewayAgent, failureOf, type Reply } from './http-gateway';
 import { type Gateway, PUSH_LIFE_SECONDS, type PushOutcome, SENT } from './push-sender';
 import type { ServiceAccount } from './settings';
 
-export interface FcmOptions {
+interface FcmOptions {
   account: ServiceAccount;
   url: string;
   now: Clock;
@@ -33,9 +34,9 @@ function refusalOf(reply: Reply, body: string, now: number): PushOutcome {
     /not a valid FCM registration token/i.test(message) ||
     details.some((detail) => detail.fieldViolations.some(({ field }) => field === 'message.token'));
   if (code === 'UNREGISTERED' || (reply.statusCode === 400 && namesToken)) return { status: 'dead_token' };
-  if (reply.statusCode === 429)
-    return { status: 'transient', reason: 'QUOTA_EXCEEDED', retryAfterMs: retryAfterMs(reply, now) ?? MINUTE };
-  return failureOf(reply, now, code);
+  if (reply.statusCode !== 429) return failureOf(reply, now, code);
+  const wait = retryAfterMs(reply.headers['retry-after'], now) ?? MINUTE;
+  return { status: 'transient', reason: 'QUOTA_EXCEEDED', retryAfterMs: wait };
 }
 
 const payloadOf = (token: string, { notification, data, collapseId: tag }: PushMessage) => ({

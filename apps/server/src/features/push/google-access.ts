@@ -4,6 +4,7 @@ import { SignJWT } from 'jose';
 import { type Dispatcher, request } from 'undici';
 import * as v from 'valibot';
 import type { Clock } from '../../platform/clock';
+import { createSingleFlight } from '../../platform/single-flight';
 import { failureOf } from './http-gateway';
 import type { PushOutcome } from './push-sender';
 import type { ServiceAccount } from './settings';
@@ -20,8 +21,8 @@ type Access = { until: number } & ({ token: string } | { refusal: PushOutcome })
 /** Trades a service account's signature for an OAuth token, which all sends share until it is nearly over. */
 export function createGoogleAccess(account: ServiceAccount, dispatcher: Dispatcher, now: Clock) {
   const key = createPrivateKey(account.private_key);
+  const grants = createSingleFlight<Access>();
   let held: Access | undefined;
-  let asking: Promise<Access> | undefined;
 
   async function ask(): Promise<Access> {
     const assertion = await new SignJWT({ scope: SCOPE })
@@ -48,10 +49,7 @@ export function createGoogleAccess(account: ServiceAccount, dispatcher: Dispatch
   return {
     async get(): Promise<Access> {
       if (held && held.until > now()) return held;
-      asking ??= ask().finally(() => {
-        asking = undefined;
-      });
-      held = await asking;
+      held = await grants.run('token', ask);
       return held;
     },
     /** For a token that was refused: it is soon replaced, but not once for every push. */

@@ -7,7 +7,7 @@ import { type Gateway, PUSH_LIFE_SECONDS, SENT } from './push-sender';
 import type { Vapid } from './vapid';
 import { isOnCurve, readSubscription } from './web-subscription';
 
-export interface WebPushOptions {
+interface WebPushOptions {
   vapid: Vapid;
   /** The push services that may be called. */
   origins: string[];

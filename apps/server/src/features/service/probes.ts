@@ -2,7 +2,7 @@ import { routes } from '@weather/core';
 import { sql } from 'kysely';
 import { HttpError } from '../../platform/http/errors';
 import type { Platform } from '../../platform/platform';
-import { createSingleFlight } from '../../platform/providers/single-flight';
+import { createSingleFlight } from '../../platform/single-flight';
 import { within } from '../../platform/within';
 
 /** Inside the second after which Kubernetes, by default, takes a probe to have failed. */

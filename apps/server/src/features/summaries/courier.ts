@@ -16,7 +16,7 @@ export interface Recipient {
   userId: string | null;
 }
 
-export interface Occasion {
+interface Occasion {
   kind: ScheduleKind;
   /** Names the day's delivery, so that a repeat of it is known for one. "Send one now" has none. */
   deliveryId?: string;

@@ -1,8 +1,8 @@
 import { type Channel, completeMeasures, dateOf, HOUR, routes } from '@weather/core';
 import type { Database } from '../../platform/database';
 import type { Caller } from '../../platform/http/api';
-import { HttpError, notFound, rateLimited } from '../../platform/http/errors';
-import { createLimiter } from '../../platform/limits';
+import { HttpError, notFound } from '../../platform/http/errors';
+import { createGuard } from '../../platform/limits';
 import type { Platform } from '../../platform/platform';
 import { timeIn } from '../../platform/zones';
 import type { Courier, Recipient } from './courier';
@@ -35,7 +35,7 @@ async function recipientsFor(db: Database, { deviceId, userId }: Caller, channel
 
 /** The preview and "Send one now". Neither touches the ledger, so the day's own summary still goes out. */
 export function handleSamples({ api, db, now }: Platform, { places }: SummaryNeeds, writer: Writer, courier: Courier) {
-  const sends = createLimiter({ uses: SENDS_AN_HOUR, windowMs: HOUR, now });
+  const admitSend = createGuard({ uses: SENDS_AN_HOUR, windowMs: HOUR, now });
 
   api.handle(routes.previewSummary, async ({ params: { kind }, body: draft, network }) => {
     const { id: placeId, timezone } = requirePlace(places, draft);
@@ -59,8 +59,7 @@ export function handleSamples({ api, db, now }: Platform, { places }: SummaryNee
     const recipients = await recipientsFor(db, caller, schedule.channels);
     if (recipients.length === 0)
       throw new HttpError(409, 'no_recipient', 'There is no push token or address to send to.');
-    const wait = sends.spend(caller.userId ?? caller.deviceId);
-    if (wait) throw rateLimited(wait);
+    admitSend(caller.userId ?? caller.deviceId);
 
     const date = describedDate(kind, dateOf(timeIn(schedule.timezone, now())));
     const summary = await writer.writeFor(network, subjectOf(schedule, date));

@@ -46,7 +46,7 @@ async function weatherAt(needs: SummaryNeeds, place: Place, asker: Asker) {
   const forecast = await within(FORECAST_WAIT_MS, needs.forecasts.at(place, asker));
   if (!forecast) return undefined;
   const [warnings, air] = await Promise.all([within(EXTRAS_WAIT_MS, askedWarnings), within(EXTRAS_WAIT_MS, askedAir)]);
-  return { forecast, warnings, air };
+  return { forecast, warnings: warnings ?? needs.warnings.lastKnown(place), air: air ?? needs.air.lastKnown(place) };
 }
 type WeatherLookUp = ReturnType<typeof weatherAt>;
 

@@ -1,8 +1,7 @@
 import { CHAT_LIMITS, MINUTE, routes } from '@weather/core';
 import type { FastifyRequest } from 'fastify';
 import { type Call, createApi } from '../../platform/http/api';
-import { HttpError, rateLimited } from '../../platform/http/errors';
-import { createLimiter, networkOf } from '../../platform/limits';
+import { HttpError } from '../../platform/http/errors';
 import type { Platform } from '../../platform/platform';
 import { unlessLate } from '../../platform/within';
 import { MOST_CLIP_BYTES, readClip } from './clip';
@@ -15,6 +14,7 @@ export { realTranscriber } from './whisper';
 
 /** Just inside the time after which the app gives up. It includes the wait in the queue. */
 export const DEADLINE_MS = CHAT_LIMITS.timeoutMs - 2000;
+const CLIPS_PER_NETWORK = { uses: 20, windowMs: MINUTE };
 
 const turnedOff = () => new HttpError(503, 'transcription_off', 'This server does not transcribe speech.');
 const notAudio = () => new HttpError(415, 'not_audio', 'Send a WebM, MP4, Ogg, WAV, MP3 or FLAC clip as the body.');
@@ -27,14 +27,13 @@ interface Needs {
   settings: VoiceSettings;
 }
 
-export function createVoice({ api, now, log }: Platform, { transcriber, settings }: Needs): void {
-  const clips = createLimiter({ uses: settings.ADDRESS_CLIPS_PER_MINUTE, windowMs: MINUTE, now });
+export function createVoice({ api, log, limitNetworks }: Platform, { transcriber, settings }: Needs): void {
+  const admitClip = limitNetworks(CLIPS_PER_NETWORK);
   const queue = createClipQueue(settings.TRANSCRIBER_CONCURRENCY);
 
   /** Runs before the body is read, so that a refused clip takes no memory. */
   async function admit(request: FastifyRequest) {
-    const waitSeconds = clips.spend(networkOf(request.ip));
-    if (waitSeconds > 0) throw rateLimited(waitSeconds);
+    admitClip(request.network);
     queue.refuseIfFull();
   }
 

@@ -5,6 +5,5 @@ export const voiceSettings = {
   TRANSCRIBER_URL: v.optional(originSetting),
   TRANSCRIBER_MODEL: v.optional(v.string(), 'whisper-1'),
   TRANSCRIBER_CONCURRENCY: v.optional(wholeNumberSetting(1), '2'),
-  ADDRESS_CLIPS_PER_MINUTE: v.optional(wholeNumberSetting(1), '20'),
 };
 export type VoiceSettings = v.InferOutput<v.ObjectSchema<typeof voiceSettings, undefined>>;

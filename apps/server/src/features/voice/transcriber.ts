@@ -1,7 +1,7 @@
 import type { Lang } from '@weather/core';
 import type { Clip } from './clip';
 
-export interface Transcript {
+interface Transcript {
   /** Empty when nothing was said. */
   text: string;
   lang: Lang;

@@ -13,7 +13,7 @@ export const MOST_CANDIDATES = WAVE_SIZES.reduce((sum, size) => sum + size);
 const WAVE_PATIENCE_MS = 2000;
 const COMPARISON_PATIENCE_MS = 1000;
 
-export interface Chosen {
+interface Chosen {
   camera: Camera;
   still: Still;
 }

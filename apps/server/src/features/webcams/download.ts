@@ -3,7 +3,7 @@ import https from 'node:https';
 import axios from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 
-export interface DownloadOptions {
+interface DownloadOptions {
   /** The deployer named this address, so its origin may be a private one. No other origin ever may. */
   trusted?: boolean;
   mostBytes: number;

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Clock } from '../../platform/clock';
 import { createLimiter } from '../../platform/limits';
 import { LoggableError } from '../../platform/log';
-import { createSingleFlight } from '../../platform/providers/single-flight';
+import { createSingleFlight } from '../../platform/single-flight';
 import type { Operator, Site } from './camera';
 import type { Download, Downloaded } from './download';
 

@@ -1,10 +1,8 @@
 import { distanceKm, freshnessOf, MINUTE, type Position, positionKey, roundPosition } from '@weather/core';
 import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
-import { rateLimited } from '../../platform/http/errors';
-import { createLimiter } from '../../platform/limits';
 import type { Platform } from '../../platform/platform';
-import { createSingleFlight } from '../../platform/providers/single-flight';
+import { createSingleFlight } from '../../platform/single-flight';
 import { type Operator, REACH_KM, type Site } from './camera';
 import { instant } from './operators/fields';
 import { believable } from './pictures/capture-time';
@@ -63,10 +61,10 @@ function viewOf({ images, location, ...webcam }: v.InferOutput<typeof WebcamSche
 }
 
 /** Windy's best camera for a position. Its terms forbid relaying or keeping its pictures, so none is probed. */
-export function createWindy({ now, log }: Platform, site: Site) {
+export function createWindy({ now, log, limitNetworks }: Platform, site: Site) {
   const answers = new LRUCache<string, { view?: View; askedAt: number }>({ max: MOST_ANSWERS });
   const searches = createSingleFlight<View | undefined>();
-  const budgets = createLimiter({ ...PER_NETWORK, now });
+  const admitSearch = limitNetworks(PER_NETWORK);
 
   async function search(position: Position): Promise<View | undefined> {
     const views: View[] = [];
@@ -92,8 +90,7 @@ export function createWindy({ now, log }: Platform, site: Site) {
     const key = positionKey(position);
     const known = answers.get(key);
     if (known && now() - known.askedAt < ANSWER_FRESH_MS) return known.view;
-    const wait = searches.has(key) ? 0 : budgets.spend(network);
-    if (wait) throw rateLimited(wait);
+    if (!searches.has(key)) admitSearch(network);
     return searches.run(key, () => search(position));
   };
 }

@@ -13,7 +13,7 @@ export interface Caller {
 export type AccountCaller = Caller & { userId: string };
 
 /** `undefined` for a token that is not ours, has expired or has been ended. */
-export type Authenticate = (token: string) => Promise<Caller | undefined>;
+type Authenticate = (token: string) => Promise<Caller | undefined>;
 
 type CallerOf<R extends Route> = R extends { access: 'anonymous' }
   ? undefined

@@ -7,7 +7,7 @@ import { admitRequests } from './admission';
 import { createListener, endIdleConnectionsOnClose, refuseUnreadable } from './connections';
 import { sendError, toHttpError } from './errors';
 
-export interface HttpOptions {
+interface HttpOptions {
   log: Log;
   now: Clock;
   publicUrl: string;

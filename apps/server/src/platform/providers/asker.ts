@@ -13,4 +13,6 @@ export const EXTRAS_WAIT_MS = 300;
 export interface Reports<Report> {
   /** Rejects with a 429 once the asker's miss budget is spent, and with a 503 if there is nothing to give. */
   at(position: Position, asker: Asker): Promise<Report>;
+  /** What this server already holds, even if it is due for renewal. For a caller who cannot wait for `at`. */
+  lastKnown(position: Position): Report | undefined;
 }

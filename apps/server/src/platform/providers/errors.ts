@@ -3,7 +3,10 @@ import { LoggableError } from '../log';
 /** A provider gave nothing that we can use. The message never holds an address, which would hold a position. */
 export class ProviderError extends LoggableError {}
 
-export class ProviderTimeout extends ProviderError {}
+/** The provider gave no answer at all, or was not asked. */
+export class ProviderOutage extends ProviderError {}
+
+export class ProviderTimeout extends ProviderOutage {}
 
 export class ProviderRefusal extends ProviderError {
   constructor(
@@ -13,9 +16,12 @@ export class ProviderRefusal extends ProviderError {
   ) {
     super(`The provider answered ${status}`);
   }
-
-  /** The provider is well, and has nothing for this one place. */
-  get isAboutThePlace() {
-    return [400, 404, 422].includes(this.status);
-  }
 }
+
+/** The provider is well, and has nothing for this one place. */
+export const isAboutThePlace = (error: unknown) =>
+  error instanceof ProviderRefusal && [400, 404, 422].includes(error.status);
+
+/** Any other place would have failed too. */
+export const isOutage = (error: unknown) =>
+  error instanceof ProviderOutage || (error instanceof ProviderRefusal && !isAboutThePlace(error));

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ProviderError, ProviderRefusal, ProviderTimeout } from './errors';
+import { ProviderError, ProviderOutage, ProviderRefusal, ProviderTimeout } from './errors';
 
 export const PROVIDER_DEADLINE_MS = 4000;
 const MOST_BYTES = 4 * 1024 * 1024;
@@ -13,7 +13,7 @@ interface Options {
   headers?: Record<string, string>;
 }
 
-export interface ProviderReply {
+interface ProviderReply {
   status: number;
   headers: Headers;
   body: Buffer;
@@ -46,7 +46,7 @@ export function createProviderFetch({ userAgent }: { userAgent: string }): Provi
     } catch (cause) {
       if (cause instanceof ProviderError) throw cause;
       if (signal.aborted) throw new ProviderTimeout('The provider did not answer in time');
-      throw new ProviderError('The provider cannot be reached', { cause });
+      throw new ProviderOutage('The provider cannot be reached', { cause });
     }
   };
 }

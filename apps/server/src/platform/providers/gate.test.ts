@@ -37,12 +37,16 @@ test('a provider counts as hanging from one timeout until its next answer', asyn
   expect(gate.isHanging()).toBe(false);
 });
 
-test('however long it has been failing, it is tried again after a minute', async () => {
-  for (let day = 0; day < 3; day++) {
-    time += DAY;
+test.each([
+  [0, 2000],
+  [90_000, 9000],
+  [9 * DAY, MINUTE],
+])('after ten failures in %d ms, it is tried again %d ms later', async (failingFor, rest) => {
+  for (let count = 0; count < 10; count++) {
+    time += failingFor / 9;
     await fail(new ProviderRefusal(500));
   }
-  time += MINUTE - 1;
+  time += rest - 1;
   expect(await isAsked()).toBe(false);
   time += 1;
   expect(await isAsked()).toBe(true);

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import type { Platform } from '../platform';
 import type { Asker } from './asker';
-import { ProviderError } from './errors';
+import { ProviderOutage } from './errors';
 import { createHealth } from './health';
 import type { Quota, QuotaTerms } from './quota';
 
@@ -41,7 +41,7 @@ export function createGate(terms: ProviderTerms, { now, log, quota, count }: Nee
 
   function holdBack(outcome: CallOutcome): never {
     count(outcome);
-    throw new ProviderError(`The provider was not asked: ${outcome}`);
+    throw new ProviderOutage(`The provider was not asked: ${outcome}`);
   }
 
   async function admit(cost: number, asker: Asker, latest: number): Promise<void> {

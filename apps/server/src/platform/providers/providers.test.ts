@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@weather/core';
+import { DAY, HOUR, MINUTE } from '@weather/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { onDatabaseServer } from '../../../dev/databases';
 import { refuse, startProviderApp } from '../../../test/weather/provider-app';
@@ -93,6 +93,26 @@ describe('a caller who sweeps coordinates', () => {
       app.clock.advance(HOUR);
     }
     expect(served).toEqual([3, 3, 3, 3, 0, 0]);
+  });
+});
+
+describe('a caller who keeps asking while a provider', () => {
+  const statusOf = async (route, position) => (await app.ask(route, position, SWEEPER)).statusCode;
+
+  test.each(['forecast', 'air'])('is down gets the %s as soon as it is back', async (route) => {
+    Object.assign(app.answers, { openMeteo: refuse(500), metNorway: refuse(500), air: refuse(500) });
+    for (let count = 0; count <= MISSES_PER_HOUR; count++) expect(await statusOf(route, LONDON)).toBe(503);
+    app.heal();
+    expect([await statusOf(route, LONDON), await statusOf(route, PARIS)]).toEqual([200, 200]);
+  });
+
+  test('has nothing for the place costs it one call in five minutes', async () => {
+    app.answers.air = refuse(404);
+    for (let count = 0; count <= MISSES_PER_HOUR; count++) expect(await statusOf('air', LONDON)).toBe(503);
+    expect(app.requestsTo('air')).toHaveLength(1);
+    app.heal();
+    app.clock.advance(5 * MINUTE);
+    expect(await statusOf('air', LONDON)).toBe(200);
   });
 });
 

@@ -76,8 +76,15 @@ export function serveReports<Route extends WeatherRoute, Point extends Position,
     return prepared(pointKey, entry.fetchedAt, () => present(entry, point, now()));
   }
 
+  function lastKnown(position: Position) {
+    const point = pointAt(position);
+    const supply = supplyFor(point);
+    const entry = 'uncovered' in supply ? undefined : shelf.lastGood(supply.key ?? positionKey(point));
+    return entry && present(entry, point, now())?.report;
+  }
+
   api.handle<WeatherRoute>(route, async ({ query, network, request, reply }) =>
     (await replyAt(query, network)).send(request, reply),
   );
-  return { at: async (position, asker) => (await replyAt(position, asker)).body.value() };
+  return { at: async (position, asker) => (await replyAt(position, asker)).body.value(), lastKnown };
 }

@@ -1,17 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { constants } from 'node:zlib';
+import { MINUTE } from '@weather/core';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
 import { Packed } from '../packed';
+import { createSingleFlight } from '../single-flight';
 import { unlessLate } from '../within';
 import type { Asker } from './asker';
 import { Entry } from './entry';
-import { ProviderTimeout } from './errors';
+import { isAboutThePlace, isOutage, ProviderTimeout } from './errors';
 import { LEASE_MS, type SharedStore } from './shared-store';
-import { createSingleFlight } from './single-flight';
 
 const POLL_MS = 50;
 const PATIENCE_MS = 10_000;
+/** How long a provider is believed when it says that it has nothing for a place. */
+const REFUSAL_STANDS_MS = 5 * MINUTE;
 
 export interface ShelfOptions {
   /** Change it along with the values' shape, so that a new release does not read an old one's. */
@@ -41,6 +44,7 @@ interface Needs {
 export function createShelf<Value extends object>(options: ShelfOptions, { store, now, chargeMiss }: Needs) {
   const { name, keepMs, most, patienceMs = PATIENCE_MS } = options;
   const memory = new LRUCache<string, Entry<Value>>({ max: most });
+  const failures = new LRUCache<string, { error: unknown; at: number }>({ max: most });
   const reads = createSingleFlight<void>();
   const fetches = createSingleFlight<Entry<Value>>();
   const rowKey = (key: string) => `${name}:${key}`;
@@ -75,17 +79,26 @@ export function createShelf<Value extends object>(options: ShelfOptions, { store
       const { value, freshForMs } = await fetch(lastGood(key));
       const entry = new Entry(Packed.of(value, constants.Z_BEST_SPEED), now(), now() + freshForMs);
       memory.set(key, entry);
+      failures.delete(key);
       await store.write(rowKey(key), entry, keepMs);
       return entry;
     } catch (error) {
+      failures.set(key, { error, at: now() });
       await store.release(rowKey(key));
       throw error;
     }
   }
 
+  /** Trying again in an outage costs no further miss, or callers would stay locked out after it. */
+  function admitFetch(key: string, asker: Asker) {
+    const failure = failures.get(key);
+    if (failure && isAboutThePlace(failure.error) && now() < failure.at + REFUSAL_STANDS_MS) throw failure.error;
+    if (!isOutage(failure?.error)) chargeMiss(asker);
+  }
+
   async function refresh(key: string, asker: Asker, fetch: Fetch<Value>) {
     try {
-      if (!fetches.has(key)) chargeMiss(asker);
+      if (!fetches.has(key)) admitFetch(key, asker);
       const flight = fetches.run(key, async () => (await fetchedByAnother(key)) ?? fetchHere(key, fetch));
       const entry = await unlessLate(patienceMs, flight);
       if (!entry) throw new ProviderTimeout('The fetch is still under way');
@@ -99,8 +112,9 @@ export function createShelf<Value extends object>(options: ShelfOptions, { store
 
   return {
     most,
-    /** From this server's memory alone. */
+    /** These two look in this server's memory alone. */
     fresh,
+    lastGood,
     /** Fetches whether or not the value is still fresh, for a job that keeps it so. */
     renew: (key: string, fetch: Fetch<Value>) => fetches.run(key, () => fetchHere(key, fetch)),
     async get(key: string, asker: Asker, fetch: Fetch<Value>): Promise<Entry<Value>> {

@@ -1,7 +1,7 @@
 import { CODE_RESEND_MS, DAY, HOUR, MINUTE } from '@weather/core';
 
 /** After its free uses, each further use doubles the wait, up to the longest. */
-export interface WaitRule {
+interface WaitRule {
   freeUses: number;
   shortestMs: number;
   longestMs: number;

@@ -108,10 +108,9 @@ test('the 31st device signs out the one that was used longest ago', async () => 
   expect([await standingOf(first.token), await standingOf(second.token)]).toEqual(['ok', 'unauthorised']);
 });
 
-test('one network can create only so many guest devices in an hour', async () => {
-  const strict = await startTestApp({ beside: app, env: { ADDRESS_LIMIT_PER_MINUTE: '8' } });
-  const outcomes = [];
-  for (let count = 0; count < 3; count++) outcomes.push(outcomeOf(await strict.request('POST', '/auth/guest')));
-  await strict.close();
-  expect(outcomes).toEqual(['ok', 'ok', 'rate_limited']);
+test('one network can create 300 guest devices in an hour, and more where its address limit is raised', async () => {
+  const roomy = await startTestApp({ beside: app, env: { ADDRESS_LIMIT_PER_MINUTE: '1220' } });
+  const replies = await Promise.all(Array.from({ length: 306 }, () => roomy.request('POST', '/auth/guest')));
+  await roomy.close();
+  expect(replies.map(outcomeOf).sort()).toEqual([...Array(305).fill('ok'), 'rate_limited']);
 });

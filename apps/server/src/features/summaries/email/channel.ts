@@ -5,7 +5,7 @@ import type { AccountCaller } from '../../../platform/http/api';
 import { setEmailBounced } from '../../accounts';
 import { saveSchedule, schedulesOf, toSchedule } from '../schedules/store';
 
-/** Later than the version that it changes, so that every device takes it. */
+/** `stampAfter` in SQL: later than the version that it changes, so that every device takes it. */
 const stamp = (now: number) => sql`greatest(${new Date(now)}::timestamptz, updated_at + interval '1 millisecond')`;
 
 /** Takes email off an account's schedules. One that had no other channel is turned off. */

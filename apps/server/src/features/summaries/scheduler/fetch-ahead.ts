@@ -10,7 +10,7 @@ const FETCHES_AT_ONCE = 6;
 const WORKS_FOR_MS = 50_000;
 
 /** Each is fetched late enough to be still fresh at the delivery, so that it is fetched once. */
-const LEAD_MS = { forecasts: 15 * MINUTE, air: 15 * MINUTE, warnings: 4 * MINUTE };
+const LEAD_MS = { forecasts: 15 * MINUTE, air: 15 * MINUTE, warnings: 2 * MINUTE };
 
 /** Fills the caches for the coming summaries, so that their own minute is spent on sending. */
 export async function fetchAhead({ db, now }: Platform, needs: SummaryNeeds, stopping: AbortSignal): Promise<void> {

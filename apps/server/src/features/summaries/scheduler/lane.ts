@@ -10,7 +10,7 @@ import { type Delivery, leaseDeliveries, settleDeliveries } from './ledger';
 import { createRecorder } from './recorder';
 import { type Skip, settlementOf } from './retries';
 
-export interface LaneParts {
+interface LaneParts {
   writer: Writer;
   courier: Courier;
   attempts: Counter<'carrier' | 'outcome'>;

@@ -26,8 +26,8 @@ export type Settlement = Pick<Delivery, 'schedule_id' | 'local_date' | 'recipien
 };
 
 /**
- * A limit that the planner cannot see. In a rush its figures are stale, and it would
- * sort all that is waiting for each batch instead of reading the start of the index.
+ * A `limit` whose size PostgreSQL's planner cannot see. Its statistics lag behind a minute's rush of rows, so with
+ * a plain one it would sort all that is waiting for each batch, instead of reading the start of the index.
  */
 export const firstOfIndex = (count: number) => sql`limit (select ${count}::int)`;
 

@@ -133,6 +133,14 @@ describe('the weather', () => {
     expect(await bodyAtSeven(await subscribedGuest({ placeId: TOWN_IDS.berlin }))).toContain('19°');
   });
 
+  test('a warning that is known stays in the summary while its feed is slow', async () => {
+    warningSource.warnings = [{ kind: 'wind' }];
+    await app.request('GET', '/warnings?lat=40.71&lon=-74.01');
+    warningSource.fault = 'hang';
+    const guest = await subscribedGuest({ placeId: TOWN_IDS.newYork, localTime: '01:00' });
+    expect(await bodyAtSeven(guest)).toMatch(/^Wind warning/);
+  });
+
   test("each place's forecast is fetched once, ahead of time", async () => {
     const changes = [{}, { lang: 'zh' }, { placeId: TOWN_IDS.lisbon, localTime: '06:00' }];
     const guests = await Promise.all(changes.map((change) => subscribedGuest(change)));
@@ -150,6 +158,17 @@ describe('the weather', () => {
     await tickAt(at(MON, '07:00'));
     expect(guests.flatMap(datesFor)).toHaveLength(3);
     expect(forecastSource.calls).toBe(2);
+  });
+
+  test('warnings are fetched ahead once, and are still fresh at the delivery', async () => {
+    const guest = await subscribedGuest();
+    for (const time of ['06:55:03', '06:56:02', '06:57:01', '06:58', '06:59']) {
+      app.clock.set(at(MON, time));
+      await app.runJobs(FETCH_AHEAD);
+    }
+    expect(warningSource.calls).toBe(1);
+    await bodyAtSeven(guest);
+    expect(warningSource.calls).toBe(1);
   });
 
   test('with the providers down, the last forecast that covers the day serves', async () => {

@@ -69,7 +69,7 @@ const toColumns = (edit: ZonedEdit) => ({
   updated_at: new Date(edit.updatedAt),
 });
 
-/** An owner's edits take turns, the first of which has no schedule to lock. Gives the owner's column. */
+/** The owner is locked, since a first edit has no schedule to lock yet. Gives the column that names them. */
 async function lockOwner(trx: Database, { userId, deviceId }: Caller) {
   const table = sql.table(userId ? 'accounts' : 'devices');
   const { rows } = await sql`select from ${table} where id = ${userId ?? deviceId} for no key update`.execute(trx);

@@ -11,7 +11,7 @@ const RowSchema = v.pipe(
   v.transform(({ id, title, lat, lon, imageUrl, operator }) => ({ key: id, title, lat, lon, imageUrl, operator })),
 );
 
-export type ListedEntry = Entry & { operator: string };
+type ListedEntry = Entry & { operator: string };
 
 const faultOf = (issue: v.BaseIssue<unknown>) =>
   `${v.getDotPath(issue) ?? 'the row'} ${issue.input === undefined ? 'is missing' : issue.message}`;

@@ -2,8 +2,6 @@ import { MINUTE } from '@weather/core';
 import { fileTypeFromBuffer } from 'file-type';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
-import { rateLimited } from '../../../platform/http/errors';
-import { createLimiter } from '../../../platform/limits';
 import type { Platform } from '../../../platform/platform';
 import type { Camera } from '../camera';
 import type { Download, Downloaded } from '../download';
@@ -29,8 +27,8 @@ export const createPictureCache = (mostBytes: number) =>
   new LRUCache<string, Picture>({ maxSize: mostBytes, sizeCalculation: ({ body }) => body.length });
 
 /** A fetch gives `undefined` if the camera fails, is slow, or sends too much or no picture. */
-export function createPictureFetcher({ now, metrics }: Platform, download: Download) {
-  const budgets = createLimiter({ ...PER_NETWORK, now });
+export function createPictureFetcher({ metrics, limitNetworks }: Platform, download: Download) {
+  const admitNetwork = limitNetworks(PER_NETWORK);
   const overall = new PQueue({ concurrency: MOST_AT_ONCE });
   const hosts = new LRUCache<string, PQueue>({
     max: MOST_HOSTS,
@@ -59,8 +57,7 @@ export function createPictureFetcher({ now, metrics }: Platform, download: Downl
     /** Comes before each fetch, and throws if the caller or this server has asked for too many. */
     admit(url: string, network: string) {
       if (queueOf(url).size >= PER_HOST.waiting) throw webcamsUnavailable();
-      const wait = budgets.spend(network);
-      if (wait) throw rateLimited(wait);
+      admitNetwork(network);
     },
     still: ({ imageUrl, operator }: Camera) => inTurn(imageUrl, { priority: 1, trusted: operator.trusted }),
     frame: (url: string) => inTurn(url, { priority: 0 }),

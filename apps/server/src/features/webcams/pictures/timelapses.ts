@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@weather/core';
 import { LRUCache } from 'lru-cache';
 import type { Platform } from '../../../platform/platform';
-import { createSingleFlight } from '../../../platform/providers/single-flight';
+import { createSingleFlight } from '../../../platform/single-flight';
 import type { Camera, PastFrame } from '../camera';
 import type { Sites } from '../site';
 import { webcamsUnavailable } from '../unavailable';

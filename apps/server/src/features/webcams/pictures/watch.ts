@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { MINUTE } from '@weather/core';
 import type { Platform } from '../../../platform/platform';
-import { createSingleFlight } from '../../../platform/providers/single-flight';
+import { createSingleFlight } from '../../../platform/single-flight';
 import type { Camera } from '../camera';
 import type { Sites } from '../site';
 import { createErrorCards } from './error-cards';
