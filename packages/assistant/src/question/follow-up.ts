@@ -22,7 +22,12 @@ function completeTime(when: When, earlier: When[]): When[] {
     return [when.days || when.until?.days ? when : { ...when, days: last.days, daysLater: last.daysLater }];
   const kept = earlier.filter((other) => hasHours(other) && (other.clock || !isToday(other)) && !other.until?.days);
   if (!when.days || !isOneDay(when) || isToday(when) || kept.length === 0) return [when];
-  return kept.map((other) => ({ ...other, days: when.days, daysLater: undefined }));
+  return kept.map((other) => ({
+    ...other,
+    days: when.days,
+    daysLater: undefined,
+    clock: other.clock && { isFromToday: isToday(other), ...other.clock },
+  }));
 }
 
 function timesOf(question: Question, matter: Matter, earlier: Question, isElliptical: boolean): When[] {

@@ -73,6 +73,10 @@ function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater }: When): b
 const acrossTheWeek = ({ ask }: Matter, when: When): When =>
   ask === 'most' && when.part && !when.days && !when.clock ? { ...when, ...THIS_WEEK } : when;
 
+/** "Is it freezing out?" */
+const isAboutNow = ({ ask, subjects }: Matter, tokens: Token[]) =>
+  ask === 'whether' && ['frost', 'ice', 'fog', 'sun', 'cloud'].includes(subjects[0] ?? '') && holds(tokens, 'outside');
+
 function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: Tokenised): Question {
   const { quantity, rest } = takeQuantity(tokens, ({ start }) =>
     MINUS_SIGNS.includes(text.typed[(text.origins[start] ?? 0) - 1]),
@@ -92,7 +96,7 @@ function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: To
     isReversed,
     byDay,
     quantity,
-    whens,
+    whens: whens.length === 0 && isAboutNow(matter, tokens) ? [{ moment: 'now' }] : whens,
     places: withHere(withoutOrigins(places, tokens), tokens),
     measures: measuresOf(tokens, matter),
     wantsReason: holds(tokens, 'why') && subjects.length === 0,

@@ -5,7 +5,7 @@ import { type Calendar, localTimeAt } from './calendar';
 import { type DayRun, runOf } from './dates';
 import { DAY_MINUTES, endAfter, readingsOf } from './hours';
 import { daySpan, daysSpan, type Span } from './span';
-import { aheadSpan, hoursOn, momentSpan, runningNight } from './within-a-day';
+import { aheadSpan, hoursOn, isMostlyOver, momentSpan, runningNight } from './within-a-day';
 
 const namesHours = (when: When | undefined) => (when?.part ?? when?.clock) !== undefined;
 
@@ -65,7 +65,8 @@ export function resolve(when: When, calendar: Calendar): Span | undefined {
   const spanOn = (day: Day | undefined) =>
     day && (hasHours ? hoursOn(calendar, day.date, when) : daySpan(calendar, day));
   const mayBeTomorrow = isToday && (!(when.days ?? when.until?.days) || when.part === 'earlyHours');
-  if (mayBeTomorrow) return spanOn(calendar.days[0]) ?? spanOn(calendar.days[1]);
+  if (mayBeTomorrow)
+    return (isMostlyOver(when, calendar) ? undefined : spanOn(calendar.days[0])) ?? spanOn(calendar.days[1]);
 
   const covered = calendar.days.slice(Math.max(0, first), Math.max(0, first + count));
   const [span, ...others] = covered.flatMap((day) => spanOn(day) ?? []);

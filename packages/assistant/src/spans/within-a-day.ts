@@ -46,7 +46,10 @@ export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span |
   const readings = readingsOf(when);
   const isLive = (minutes: number) =>
     until ? endAfter(minutes, until, false) > elapsed : minutes + GRACE_MINUTES >= elapsed;
-  const start = readings.find(isLive) ?? readings.at(-1) ?? partStart;
+  const asToday = clock?.isFromToday
+    ? readings.find((minutes) => minutes + GRACE_MINUTES >= minutesNow(calendar))
+    : undefined;
+  const start = asToday ?? readings.find(isLive) ?? readings.at(-1) ?? partStart;
   const from = instantAt(calendar, date, start);
   if (clock && !until && !onwards) return isLive(start) ? pointSpan(calendar, from) : undefined;
 
@@ -72,3 +75,8 @@ export function runningNight(calendar: Calendar, when: When): Span | undefined {
   if (when.clock) return span;
   return span && { ...span, name: { as: 'part', date: calendar.today, part: 'night' }, dates: [calendar.today] };
 }
+
+/** From then on, "in the morning" is tomorrow's. */
+const MID_MORNING_HOUR = 10;
+export const isMostlyOver = ({ part, clock }: When, calendar: Calendar) =>
+  part === 'morning' && !clock && minutesNow(calendar) >= MID_MORNING_HOUR * 60;

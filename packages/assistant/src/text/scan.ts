@@ -8,7 +8,9 @@ const TOKEN_COST = 0.4;
 /** Makes a listed word beat the same letters read as a stem and an affix. */
 const JOINT_COST = 0.5;
 /** Keeps "gust-s" level with a language that lists "gusts" whole. */
-const INFLECTION_REFUND = 0.8;
+const INFLECTION_REFUND = 0.4;
+/** Almost any name can be pieced together from some language's small words: Mi-ami. */
+const PIECED_FILLER_SHARE = 0.7;
 /** Shorter words would turn up inside any long one. */
 const LEAST_COMPOUND_WEIGHT = 3;
 const LEAST_STEM_WEIGHT = 2;
@@ -67,18 +69,18 @@ export function scan(text: PlainText, { phrases, tails, language }: Vocabulary):
   }
 
   function takePhrase({ stem, prefix, suffix }: Forms, end: number, weight: number) {
-    const gain = weight - TOKEN_COST;
     const opensWord = state <= STATES.afterPrefix;
     const isWholeWord = state === STATES.newWord && edges[end];
+    const gainOf = (senses: Senses) => weight * (isWholeWord || !senses.filler ? 1 : PIECED_FILLER_SHARE) - TOKEN_COST;
     if (stem && (isWholeWord || weight >= LEAST_STEM_WEIGHT)) {
       const joins = compounds && (weight >= LEAST_COMPOUND_WEIGHT || isNumeral(stem));
       if (opensWord || (joins && state === STATES.afterStem))
-        reach(end, joins ? STATES.afterStem : STATES.afterShortStem, stem, gain);
+        reach(end, joins ? STATES.afterStem : STATES.afterShortStem, stem, gainOf(stem));
     }
     if (prefix && opensWord && (isWholeWord || !edges[end] || isDigit(plain.charCodeAt(end))))
-      reach(end, STATES.afterPrefix, prefix, gain);
+      reach(end, STATES.afterPrefix, prefix, gainOf(prefix));
     if (suffix && (isWholeWord || !opensWord))
-      reach(end, state, suffix, gain + (previous.senses.subject && !isWholeWord ? INFLECTION_REFUND : 0));
+      reach(end, state, suffix, previous.senses.subject && !isWholeWord ? weight + INFLECTION_REFUND : gainOf(suffix));
   }
 
   function takeTail({ tail, stem }: Forms, end: number, weight: number) {

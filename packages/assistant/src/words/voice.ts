@@ -45,7 +45,7 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
     const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
     return [hours > 0 && format.count(hours, time.hours), rest > 0 && format.count(rest, time.minutes)]
       .filter(Boolean)
-      .join(join.space);
+      .join(join.hoursAnd ?? join.space);
   }
 
   function word(figure: Figure): string {

@@ -78,7 +78,7 @@ export interface TimeWords {
   /** Units may come before tens: "einundzwanzig". */
   unitsFirst?: boolean;
 
-  /** Numbered from today, which is 0. */
+  /** Numbered from today, which is 0. A weak one ("all day?") gives way to any other day. */
   days: Words;
   /** Numbered from Monday, which is 1. */
   weekdays: Words;

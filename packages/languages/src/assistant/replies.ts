@@ -54,6 +54,8 @@ export interface TimePhrases {
 export interface Joiners {
   /** What stands between sentences, and between hours and minutes: a space or nothing. */
   space: string;
+  /** Between hours and minutes, where more than `space` is needed: " y ". */
+  hoursAnd?: string;
   /** Two or more: "a, b and c". */
   list(items: string[]): string;
   /** "10° to 15°". It stands wherever one temperature can. */

@@ -24,6 +24,7 @@ test('the manual’s examples are what it replies', async () => {
 test('a time word, its typo or an everyday word is not taken for a town', async () => {
   expect(await chat.readingOf('weather tomorow')).toBe('weather Tue');
   expect(await chat.readingOf('is it nice in the evening')).toBe('weather Mon 18:00-00:00');
+  expect(await chat.readingOf('lloverá en la noche')).toBe('rain Mon 18:00-06:00');
   expect(await chat.readingOf('weather in March')).toBe('out_of_range');
 });
 
@@ -37,6 +38,14 @@ test('tomorrow is the place’s own, late in its evening too', async () => {
 test('in the small hours, tonight is the night that is running', async () => {
   const late = sampleChat({ now: Date.parse('2027-05-10T01:30:00+01:00') });
   expect(await late.readingOf('rain tonight?')).toBe('rain Mon 01:30-06:00');
+});
+
+test('a second hour that is earlier on the dial is in the afternoon', async () => {
+  expect(await chat.readingOf('rain tomorrow at 8:30 and at 6')).toBe('rain Tue 08:30, Tue 18:00');
+});
+
+test('an hour keeps its half of the day when the day changes', async () => {
+  expect(await chat.readingOf('rain at 7? > and tomorrow?')).toBe('rain Tue 19:00');
 });
 
 test('a zone of odd minutes uses the sample nearest to the asked time', async () => {

@@ -31,7 +31,7 @@ const ask = async (text, fields?) => v.parse(ChatReplySchema, (await post({ text
 test('acceptance 6: asked in Spanish about 80% tomorrow, it says in Spanish that rain is likely', async () => {
   const reply = await ask('¿Lloverá mañana?');
   expect(reply).toMatchObject({ lang: 'es', kind: 'answer', topics: ['rain'], place: AMSTERDAM });
-  expect(reply.text).toContain('Lluvia probable mañana (80%)');
+  expect(reply.text).toContain('Es probable que llueva mañana (80%)');
   expect(reply.dates).toEqual([sampleForecast({ now: app.clock.now() }).daily[1].date]);
   expect(reply.chart.points.filter(({ highlight }) => highlight).map(({ value }) => value)).toEqual([80, 80, 80, 80]);
 });
@@ -80,6 +80,14 @@ test('a warning leads any answer about its hours, and no other', async () => {
   const history = [{ role: 'user', text: 'rain on Friday?' }];
   expect((await ask('any warnings?', { history })).text).toMatch(/^Wind warning/);
   expect((await ask('rain on Friday?')).text).not.toContain('warning');
+});
+
+test('a known warning is still told while its feed is slow', async () => {
+  warningSource.warnings = [{ kind: 'wind' }];
+  await ask('any warnings in Lyon?');
+  app.clock.advance(HOUR / 6);
+  warningSource.fault = 'hang';
+  expect((await ask('wind in Lyon')).text).toContain('Wind warning');
 });
 
 test('“no warnings” is said only where a feed covers the place and answers', async () => {

@@ -11,8 +11,8 @@ import {
   type WarningReport,
 } from '@weather/core';
 import { assistantLanguages } from '@weather/languages/assistant/all';
-import { invalidRequest, rateLimited } from '../../platform/http/errors';
-import { createLimiter } from '../../platform/limits';
+import { invalidRequest } from '../../platform/http/errors';
+import { createGuard } from '../../platform/limits';
 import type { Platform } from '../../platform/platform';
 import { EXTRAS_WAIT_MS, type Reports } from '../../platform/providers/asker';
 import { within } from '../../platform/within';
@@ -32,8 +32,8 @@ interface ChatNeeds {
 
 const lookUpIn =
   <Report>(reports: Reports<Report>): LookUp<Report, string> =>
-  (place, { asker, isAsked }) =>
-    within(isAsked ? ASKED_WAIT_MS : EXTRAS_WAIT_MS, reports.at(place, asker));
+  async (place, { asker, isAsked }) =>
+    (await within(isAsked ? ASKED_WAIT_MS : EXTRAS_WAIT_MS, reports.at(place, asker))) ?? reports.lastKnown(place);
 
 export function createChat({ api, now }: Platform, { places, forecasts, warnings, air, nowcast }: ChatNeeds) {
   const languages = Object.values(assistantLanguages);
@@ -51,14 +51,13 @@ export function createChat({ api, now }: Platform, { places, forecasts, warnings
       await setImmediate();
     }
   });
-  const questions = createLimiter({ uses: CHAT_LIMITS.questionsPerHour, windowMs: HOUR, now });
+  const admitQuestion = createGuard({ uses: CHAT_LIMITS.questionsPerHour, windowMs: HOUR, now });
 
   api.handle(routes.chat, ({ body, request, network }) => {
     const chatId = request.headers[CHAT_ID_HEADER];
     if (chatId && chatId.length > LONGEST_CHAT_ID)
       throw invalidRequest(`X-Chat-Id must be at most ${LONGEST_CHAT_ID} characters.`);
-    const waitSeconds = questions.spend(chatId ? `chat ${chatId}` : network);
-    if (waitSeconds > 0) throw rateLimited(waitSeconds);
+    admitQuestion(chatId ? `chat ${chatId}` : network);
     return assistant.reply(body, now(), network);
   });
   return { assistant };

@@ -9,34 +9,43 @@ export interface Candidate {
   start: number;
   end: number;
   name: string;
+  /** Nothing follows it, or only a day. */
+  standsLast: boolean;
   cue: 'strong' | 'weak' | undefined;
 }
 
 const CITY = 100_000;
 const LARGE_CITY = 500_000;
 const TOWN = 30_000;
+const LONGEST_ARTICLE = 3;
 const SMALL_TOWN = 10_000;
 const SHORTEST_UNCUED_NAME = 4;
 
-export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Candidate {
+export function candidateOf(words: Word[], { text, tokens, vocabulary }: Tokenised): Candidate {
   const { start, cueBefore } = words[0] as Word;
   const { end, cueAfter } = words.at(-1) as Word;
   const name = text.plain.slice(start, end);
   const cues = [cueBefore, cueAfter, vocabulary.placeSpelling.cueIn(name)];
   const weakCue = cues.some(Boolean) ? 'weak' : undefined;
-  return { words, start, end, name, cue: cues.some(isStrong) ? 'strong' : weakCue };
+  const standsLast =
+    end === text.plain.length ||
+    (name.length <= LONGEST_ARTICLE &&
+      tokens.some((token) => token.start === end + 1 && token.senses.day && !token.senses.part));
+  return { words, start, end, name, standsLast, cue: cues.some(isStrong) ? 'strong' : weakCue };
 }
 
 export const isUnknown = ({ standing }: Word) => standing === 'unexplained';
 
 /** Everyday words are a place only with more to show for it: "in Nice", "Buenos Aires", "in Sun City", 成都. */
-function leastPopulationAmongKnownWords({ words, cue }: Candidate): number | undefined {
+function leastPopulationAmongKnownWords({ words, cue, name, standsLast }: Candidate): number | undefined {
   const isLong = words.length > 1;
   if (words.every(({ standing }) => standing === 'time')) return undefined;
   if (words.every(({ isCapitalised }) => isCapitalised) && (cue || isLong)) return 0;
   if (words.some(({ standing }) => standing === 'time')) return undefined;
   if (words[0]?.isUnspaced)
     return words[0].startsToken && words.every(({ standing }) => standing === 'minor') ? LARGE_CITY : undefined;
+  // "En la noche" is not Los Angeles.
+  if (name.length <= LONGEST_ARTICLE && /^[a-z]/.test(name) && !standsLast) return undefined;
   return cue === 'strong' || (cue && isLong) ? CITY : undefined;
 }
 

@@ -44,7 +44,9 @@ export function readNamedTime(cursor: Cursor): When | undefined {
   cursor.position++;
   const isPast = period?.name === 'past' && (!period.weak || cursor.tokens.some(({ senses }) => senses.pastTense));
   if (isPast) return OUT_OF_RANGE;
-  if (day) return { days: dayAhead(day.number) };
+  const givesWay =
+    day?.weak && cursor.tokens.some(({ senses }) => isStrong(senses.day) || senses.weekday || senses.month);
+  if (day && !givesWay) return { days: dayAhead(day.number) };
   if (!period || period.weak) return undefined;
   const { name } = period;
   if (name === 'dayAfter') return { daysLater: 1 };

@@ -69,9 +69,14 @@ function share(when: When, index: number, whens: When[]): When {
   if (whens.length === 1 || (!when.part && !when.clock)) return when;
   const neighbours = [...whens.slice(0, index).reverse(), ...whens.slice(index + 1)];
   const days = when.days ?? (when.until?.days ? undefined : neighbours.find((other) => other.days)?.days);
-  const isWholeDay =
-    when.clock && !when.clock.half && !when.part && neighbours.some((other) => other.clock?.half === 'day');
-  return { ...when, days, clock: isWholeDay && when.clock ? { ...when.clock, half: 'day' } : when.clock };
+
+  const { clock } = when;
+  if (!clock || clock.half || when.part) return { ...when, days };
+  // "Out at 8 and back at 6": the day runs forwards.
+  const comesRound =
+    index > 0 && !(when.days && whens[index - 1]?.days) && (whens[index - 1]?.clock?.minutes ?? 0) > clock.minutes;
+  const half = neighbours.some((other) => other.clock?.half === 'day') ? 'day' : undefined;
+  return { ...when, days, clock: { ...clock, half: comesRound ? 'pm' : half } };
 }
 
 /** With a past tense, no time or a bare weekday lies behind us. "Today" and "tomorrow" stay what they are. */

@@ -25,6 +25,8 @@ export interface Clock {
   minutes: number;
   /** `day` is a time on the 24-hour clock. Left out, either half of the day may be meant. */
   half?: 'am' | 'pm' | 'day';
+  /** It was first said of today, and keeps the half that it had then. */
+  isFromToday?: boolean;
 }
 
 /** A time as it was said. It is placed on the calendar only once the place is known. */
