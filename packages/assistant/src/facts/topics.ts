@@ -22,6 +22,7 @@ import { needFor } from './gear';
 import { answerByHour, answerWeather, toldApart, widened } from './overview';
 import { fallFact, howMuchFalls, whetherItFalls } from './rain';
 import { fallingSoon, whenItFalls, whetherItFallsNow } from './rain-timing';
+import { forceFact } from './reference';
 import type { Scene } from './scene';
 import { sunFact } from './sun';
 import { extremeFact, feelsLikeFact, highLowFact, temperatureFact } from './temperature';
@@ -48,7 +49,8 @@ const falling =
     if (ask === 'howMuch') return howMuchFalls(what, widened(span, calendar), calendar);
     if (ask === 'stops' || (ask === 'when' && !byDay))
       return whenItFalls(what, widened(span, calendar), scene, ask === 'stops');
-    const soon = span.from <= calendar.now ? fallingSoon(what, scene) : undefined;
+    const isImminent = span.from <= calendar.now || span.to <= calendar.now + NOWCAST_MS;
+    const soon = isImminent ? fallingSoon(what, scene) : undefined;
     if (span.shape === 'now') {
       const later = soon?.facts ?? [fallFact(what, widened(span, calendar), calendar)];
       const isWetNow = later[0]?.say === 'stops' || later[0]?.say === 'continues';
@@ -58,7 +60,8 @@ const falling =
         chart: soon?.chart,
       };
     }
-    if (soon && span.name.as === 'nextHours' && span.to <= calendar.now + NOWCAST_MS) return soon;
+    if (soon && (span.name.as === 'nextHours' || span.shape === 'point') && span.to <= calendar.now + NOWCAST_MS)
+      return soon;
     const answer = whetherItFalls(what, span, calendar);
     return soon?.chart && !span.days ? { ...answer, extras: soon.facts } : answer;
   };
@@ -154,7 +157,10 @@ export const TOPICS: Record<Topic, Answerer> = {
   cloud: sky,
   wind,
   calm: wind,
-  beaufort: wind,
+  beaufort: (span, scene, matter) => ({
+    ...wind(span, scene, matter),
+    extras: present(span.figures.beaufort !== null && forceFact(span.figures.beaufort)),
+  }),
   gusts: (span, scene, matter) => ({
     ...telling(gustsFact, 'windKmh')(span, scene, matter),
     ...(!gustsFact(span) && { extras: present(windFact(span)) }),

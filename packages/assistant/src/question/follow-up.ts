@@ -20,7 +20,9 @@ function completeTime(when: When, earlier: When[]): When[] {
     ];
   if (hasHours(when))
     return [when.days || when.until?.days ? when : { ...when, days: last.days, daysLater: last.daysLater }];
-  const kept = earlier.filter((other) => hasHours(other) && (other.clock || !isToday(other)) && !other.until?.days);
+  const kept = earlier.filter(
+    (other) => hasHours(other) && (other.clock || !other.days || !isToday(other)) && !other.until?.days,
+  );
   if (!when.days || !isOneDay(when) || isToday(when) || kept.length === 0) return [when];
   return kept.map((other) => ({
     ...other,

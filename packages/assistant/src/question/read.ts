@@ -90,9 +90,11 @@ function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: To
   const isWithinWeek =
     days?.kind === 'week' ? days.week === 0 : days?.kind === 'ahead' && days.first === 0 && days.count > 1;
   const { subjects, ask, isReversed, byDay } = matter;
+  const amongDays = isWithinWeek ? 'most' : ask;
+  const ranking = places.length > 1 && !byDay ? 'more' : amongDays;
   return {
     subjects,
-    ask: ask === 'more' && isWithinWeek && places.length < 2 ? 'most' : ask,
+    ask: ask === 'more' || ask === 'most' ? ranking : ask,
     isReversed,
     byDay,
     quantity,

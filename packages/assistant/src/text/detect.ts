@@ -73,7 +73,7 @@ const isLoose = (token: Token, { edges, plain }: PlainText) =>
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
 function isTelling({ start, end, senses }: Token, { plain }: PlainText): boolean {
   const isLong = (end - start) * weightOf(plain.charCodeAt(start)) >= SHORTEST_TELLING_STEM;
-  return isLong && (isStrong(senses.subject) || isStrong(senses.offTopic) || namesTime(senses));
+  return isLong && (senses.subject !== undefined || isStrong(senses.offTopic) || namesTime(senses));
 }
 
 /** Reads the text in the language that explains the most of it. `expected` wins where none stands out. */

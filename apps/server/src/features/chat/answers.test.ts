@@ -98,6 +98,7 @@ test('short turns keep the conversation’s language, whatever the interface’s
   const turns = ['llueve hoy', 'y el lunes', '18:00?'];
   for (const count of [1, 2, 3])
     expect(await chat.ask(turns.slice(0, count))).toMatchObject({ lang: 'es', kind: 'answer' });
+  expect((await chat.ask('wind in Lyon')).lang).toBe('en');
   expect((await chat.ask('18:00?', { lang: 'zh' })).lang).toBe('zh');
 });
 

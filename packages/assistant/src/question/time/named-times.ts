@@ -1,3 +1,4 @@
+import { isStrong } from '../../text/senses';
 import { type Cursor, leads } from './cursor';
 import { dayAhead, OUT_OF_RANGE, type When } from './when';
 

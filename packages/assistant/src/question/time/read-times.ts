@@ -79,11 +79,12 @@ function share(when: When, index: number, whens: When[]): When {
   return { ...when, days, clock: { ...clock, half: comesRound ? 'pm' : half } };
 }
 
-/** With a past tense, no time or a bare weekday lies behind us. "Today" and "tomorrow" stay what they are. */
+/** With a past tense, no time, a bare weekday or "this night" lies behind us. "Today" and "tomorrow" stay what they are. */
 function inTense(whens: When[], tokens: readonly Token[]): When[] {
   if (tokens.some(({ senses }) => senses.pastTense)) {
-    const looksBack = ({ days }: When) =>
-      (days?.kind === 'weekday' || days?.kind === 'weekend') && !days.notToday && !days.week;
+    const looksBack = ({ days, part }: When) =>
+      (part === 'night' && (!days || (days.kind === 'ahead' && days.first === 0))) ||
+      ((days?.kind === 'weekday' || days?.kind === 'weekend') && !days.notToday && !days.week);
     return whens.length === 0 ? [OUT_OF_RANGE] : whens.map((when) => (looksBack(when) ? OUT_OF_RANGE : when));
   }
   const isPresent = whens.length === 0 && tokens.some(({ senses }) => senses.period?.name === 'now');
