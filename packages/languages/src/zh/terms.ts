@@ -110,7 +110,7 @@ export const terms: Terms = {
     european: ['优', '良', '中等', '差', '很差', '极差'],
     us: ['优', '中等', '对敏感人群不健康', '不健康', '非常不健康', '危险'],
   },
-  pollens: { alder: '桤木', birch: '桦树', grass: '禾草', mugwort: '艾蒿', olive: '橄榄', ragweed: '豚草' },
+  pollens: { alder: '桤木', birch: '桦树', grass: '禾本科', mugwort: '艾蒿', olive: '油橄榄', ragweed: '豚草' },
   pollenLevels: { low: '低', moderate: '中等', high: '高', veryHigh: '很高' },
   hazards: { gale: '大风', thunder: '雷雨', heat: '高温', frost: '霜冻' },
   warningKinds: {
@@ -126,7 +126,7 @@ export const terms: Terms = {
     fire: '火险预警',
     cyclone: '热带气旋预警',
     tornado: '龙卷风预警',
-    coast: '沿海预警',
+    coast: '海浪风暴潮预警',
     avalanche: '雪崩预警',
     air: '空气污染预警',
     other: '气象预警',

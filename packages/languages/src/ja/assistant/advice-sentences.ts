@@ -57,9 +57,9 @@ const ACTIVITIES: Record<Activity, string> = {
   outdoors: 'お出かけ',
   walking: '散歩',
   running: 'ランニング',
-  cycling: 'サイクリング',
+  cycling: '自転車での外出',
   motorbike: 'バイクでの外出',
-  hiking: '山歩き',
+  hiking: '登山やハイキング',
   sport: '屋外のスポーツ',
   picnic: 'ピクニック',
   barbecue: 'バーベキュー',
@@ -82,12 +82,12 @@ const ACTIVITIES: Record<Activity, string> = {
 
 /** Each leads into ので. */
 const OBSTACLES: Record<Obstacle, string> = {
-  warning: '警報が出ている',
+  warning: '警報・注意報が出ている',
   thunder: '雷のおそれがある',
   ice: '凍結のおそれがある',
   fog: '霧が出る',
-  heat: '暑い',
-  cold: '寒い',
+  heat: '気温が高い',
+  cold: '気温が低い',
   calm: '風が弱い',
   cloud: '雲が多い',
   dark: '外が暗い',
@@ -106,7 +106,7 @@ const QUALITIES: Record<Quality, string> = {
   fine: '天気がよい',
 };
 
-const RATINGS = { good: 'によさそうです', fair: 'にはあまり向きません', poor: 'はおすすめできません' };
+const RATINGS = { good: 'に向いた天気です', fair: 'にはあまり向きません', poor: 'はおすすめできません' };
 
 function compared({ quality, gap, figure, other, otherFigure }: Comparison, first: string) {
   const verdict = quality

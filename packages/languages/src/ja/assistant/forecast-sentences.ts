@@ -5,8 +5,8 @@ import { asFor, at, of } from '../grammar';
 
 export const FALLS = { rain: '雨', snow: '雪' };
 const AMOUNTS = { rain: '雨量', snow: '降雪量' };
-const LEVELS = { low: '低め', moderate: 'ほどほど', high: '高め' };
-const KINDS_OF_DAY = { sunny: '晴れる', dry: '雨の降らない', warm: '暖かくなる' };
+const LEVELS = { low: '低め', moderate: 'ちょうどよいくらい', high: '高め' };
+const KINDS_OF_DAY = { sunny: '晴れる', dry: '雨が降らない', warm: '暖かくなる' };
 const FEELS: Record<Feel, string> = {
   freezing: '厳しい寒さ',
   cold: '寒い',
@@ -88,7 +88,7 @@ export const forecastSentences: ForecastSentences = {
   polar: ({ when, isDay }) => `${asFor(when)}${isDay ? '白夜で、日が沈みません' : '極夜で、日が昇りません'}。`,
   air: ({ when, band, index }) => `${of(when)}空気質は「${band}」で、指数は${index}です。`,
   pollen: ({ when, levels }) =>
-    levels ? `${of(when)}花粉は、${levels}です。` : `${asFor(when)}花粉の飛散はほとんどありません。`,
+    levels ? `${of(when)}花粉の飛散状況は、${levels}です。` : `${asFor(when)}花粉の飛散はほとんどありません。`,
   beaufort: ({ force, name, from, to }) =>
     `ビューフォート風力階級の風力${force}は「${name}」で、風速は${from}${to ? `から${to}` : '以上'}です。`,
   conversion: ({ from, to }) => `${from}は${to}です。`,

@@ -19,7 +19,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   },
   sunscreen: {
     yes: '선크림을 바르세요.',
-    maybe: '밖에 오래 있는다면 선크림을 바르세요.',
+    maybe: '밖에 오래 계신다면 선크림을 바르세요.',
     no: '선크림은 바르지 않아도 됩니다.',
   },
   sunglasses: { yes: '선글라스를 챙기세요.', maybe: '선글라스가 있으면 좋겠습니다.', no: '선글라스는 필요 없습니다.' },
@@ -50,7 +50,7 @@ const CLOTHES: Record<Feel, string> = {
 };
 
 const ACTIVITIES: Record<Activity, string> = {
-  outdoors: '야외 활동을 하기',
+  outdoors: '야외 활동하기',
   walking: '산책하기',
   running: '달리기',
   cycling: '자전거 타기',
@@ -72,7 +72,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '별 보기',
   driving: '운전하기',
   gardening: '밖에서 일하기',
-  laundry: '밖에 빨래 널기',
+  laundry: '빨래를 밖에 널기',
   carWash: '세차하기',
 };
 
@@ -81,8 +81,8 @@ const OBSTACLES: Record<Obstacle, string> = {
   thunder: '낙뢰 위험이 있어',
   ice: '길이 얼 수 있어',
   fog: '안개가 끼어',
-  heat: '더워서',
-  cold: '추워서',
+  heat: '기온이 높아',
+  cold: '기온이 낮아',
   calm: '바람이 약해서',
   cloud: '구름이 많아서',
   dark: '어두워서',

@@ -5,7 +5,7 @@ import { FALLS } from './forecast-sentences';
 
 const NOTES: Record<Note, string> = {
   greeting: '안녕하세요! 어떤 날씨가 궁금하세요?',
-  thanks: '도움이 되어 기쁩니다!',
+  thanks: '도움이 되었다니 다행입니다!',
   farewell: '또 찾아 주세요!',
   agreement: '날씨에 대해 더 궁금한 점이 있으세요?',
   help: '이 지역이나 다른 도시의 비, 기온, 바람, 햇빛, 대기질, 기상 특보를 7일 치까지 알려 드립니다. 옷차림이나 외출하기 좋은 시간도 물어보세요.',
@@ -29,7 +29,7 @@ const NOTES: Record<Note, string> = {
 export const conversationSentences: ConversationSentences = {
   note: ({ note }) => NOTES[note],
   outOfRange: ({ last }) => `예보는 지금부터 ${last}까지 7일간만 제공됩니다.`,
-  partly: ({ last }) => `예보가 ${last}까지 7일간만 있어 여기까지만 알 수 있습니다.`,
+  partly: ({ last }) => `예보는 7일 치만 있어 ${last} 이후는 아직 알 수 없습니다.`,
   missing: ({ when }) => `${when} 예보에는 그 정보가 없습니다.`,
   unknownPlace: ({ name }) => `‘${name}’ 지역을 찾지 못했습니다. 가까운 큰 도시로 물어봐 주세요.`,
   source: ({ name, updated }) => `${at(updated)} 업데이트된 ${maybe`${name} `}예보를 기준으로 합니다.`,

@@ -65,7 +65,7 @@ export const forecastSentences: ForecastSentences = {
     ];
     return `${when && `${when} 예보를 보면 `}${clauses.filter(Boolean).join('고, ')}습니다.`;
   },
-  fallNow: ({ what, isFalling }) => `지금 ${FALLING[what]} ${isFalling ? '오고 있습니다' : '오지 않습니다'}.`,
+  fallNow: ({ what, isFalling }) => `지금은 ${FALLING[what]} ${isFalling ? '오고 있습니다' : '오지 않습니다'}.`,
   amount: ({ what, when, amount }) => `${when} 예상 ${AMOUNTS[what]}은 약 ${amount}입니다.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${at(when)} ${FALLING[what]} ${isLikely ? '시작되겠' : '시작될 수 있'}${maybe`고, ${stops && at(stops)} 그치겠`}습니다.`,
@@ -84,9 +84,9 @@ export const forecastSentences: ForecastSentences = {
     return `${asFor(when)} ${limit} ${passes}${isMet ? '' : '지 않'}겠습니다. ${utmost} ${figure}입니다.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} ${maybe`바람은 ${direction}으로, `}풍력은 ${isPeak ? '최대 ' : ''}${force}(${name}), 풍속은 ${speed}${maybe`, 순간 최대 풍속은 ${gusts}`}입니다.`,
+    `${when} ${maybe`바람은 ${direction}으로, `}풍력은 ${isPeak ? '최대 ' : ''}${force}(${name}), 풍속은 ${speed}${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
   windDrops: ({ when, force }) => `${at(when)} 바람이 풍력 ${force}까지 약해지겠습니다.`,
-  gusts: ({ when, speed }) => `${when} 순간 최대 풍속은 ${speed}입니다.`,
+  gusts: ({ when, speed }) => `${when} 최대 순간 풍속은 ${speed}입니다.`,
   humidity: ({ when, isNow, percent, level }) =>
     `${when} 습도는 ${isNow ? '' : '약 '}${percent}로 ${LEVELS[level]}입니다.`,
   uv: ({ when, isPeak, index, band }) =>
@@ -96,9 +96,9 @@ export const forecastSentences: ForecastSentences = {
   polar: ({ when, isDay }) => `${asFor(when)} ${isDay ? '백야여서 해가 지지' : '극야여서 해가 뜨지'} 않습니다.`,
   air: ({ when, band, index }) => `${when} 대기질은 ‘${band}’ 수준이고, 지수는 ${index}입니다.`,
   pollen: ({ when, levels }) =>
-    levels ? `${when} 꽃가루 농도는 ${levels}입니다.` : `${asFor(when)} 꽃가루가 거의 없습니다.`,
+    levels ? `${when} 꽃가루 예보는 ${levels}입니다.` : `${asFor(when)} 꽃가루가 거의 없습니다.`,
   beaufort: ({ force, name, from, to }) =>
-    `보퍼트 풍력 계급 ${force}의 이름은 ‘${name}’이고, 풍속은 ${from}${to ? `에서 ${to}` : ' 이상'}입니다.`,
+    `보퍼트 풍력 ${force}등급은 ‘${name}’이고, 풍속은 ${from}${to ? `에서 ${to}` : ' 이상'}입니다.`,
   conversion: ({ from, to }) => `${from}는 ${to}입니다.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer}에서 발표한 ${asSubject(kind)} ${maybe`${starts}부터 `}${maybe`${ends}까지 `}${starts ? '발효됩니다' : '발효 중입니다'}.`,

@@ -36,7 +36,7 @@ export const join: Joiners = {
   space: ' ',
   list: listOf,
   range: (from, to) => `${from}에서 ${to}`,
-  brief: (sky, temperature) => `${sky}에 ${temperature}`,
+  brief: (sky, temperature) => `${sky}(${temperature})`,
   aside: (text, remark) => `${text}(${remark})`,
   label: (name, text) => `${name}: ${text}`,
   place: (town, area) => `${area} ${town}`,

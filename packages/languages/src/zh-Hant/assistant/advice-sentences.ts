@@ -47,7 +47,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '開車',
   gardening: '在戶外工作',
-  laundry: '曬衣服',
+  laundry: '曬衣被',
   carWash: '洗車',
 };
 
@@ -56,8 +56,8 @@ const OBSTACLES: Record<Obstacle, string> = {
   thunder: '可能會打雷',
   ice: '路面可能結冰',
   fog: '有霧',
-  heat: '天氣太熱',
-  cold: '天氣太冷',
+  heat: '氣溫偏高',
+  cold: '氣溫偏低',
   calm: '風太小',
   cloud: '雲太多',
   dark: '天色太暗',
@@ -91,7 +91,7 @@ export const adviceSentences: AdviceSentences = {
     `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
   goodHours: ({ activity, hours }) => `只有${hours}適合${ACTIVITIES[activity]}。`,
   bestTime: ({ activity, when }) => `${when}最適合${ACTIVITIES[activity]}。`,
-  extreme: ({ quality, when, best, figure }) => `${when}以${best}${QUALITIES[quality].join('最')}：${figure}。`,
+  extreme: ({ quality, when, best, figure }) => `${when}以${best}${QUALITIES[quality].join('最')}（${figure}）。`,
   compareTimes: (sides) => compared(sides, sides.when),
   comparePlaces: (sides) => `${sides.when}${compared(sides, sides.place)}`,
 };

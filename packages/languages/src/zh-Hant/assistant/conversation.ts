@@ -14,7 +14,7 @@ const NOTES: Record<Note, string> = {
   accuracy: '兩三天內的預報最可靠。',
   someSun: '看得到一些陽光。',
   noSun: '幾乎看不到太陽。',
-  overLand: '我只知道陸地上的風，沒有浪況資料。',
+  overLand: '以上是陸地上的風力，我沒有浪況資料。',
   noSnowDepth: '我不清楚雪場的積雪狀況。',
   warningsNotCovered: '我收不到這個地點的官方警特報，請以當地氣象單位的發布為準。',
   pollenNotCovered: '我沒有這個地點的花粉預報。',
@@ -27,8 +27,8 @@ const NOTES: Record<Note, string> = {
 
 export const conversationSentences: ConversationSentences = {
   note: ({ note }) => NOTES[note],
-  outOfRange: ({ last }) => `預報只涵蓋7天，從現在到${last}。`,
-  partly: ({ last }) => `我只看得到這些：預報只涵蓋7天，到${last}為止。`,
+  outOfRange: ({ last }) => `我只有7天的預報，從現在到${last}。`,
+  partly: ({ last }) => `預報只有7天，${last}之後的還查不到。`,
   missing: ({ when }) => `預報裡沒有${when}的這項資料。`,
   unknownPlace: ({ name }) => `我找不到叫「${name}」的地方，請試試附近較大的城鎮。`,
   source: ({ name, updated }) => `我依據的是${maybe`${name}在`}${updated}更新的預報。`,

@@ -65,7 +65,7 @@ export const forecastSentences: ForecastSentences = {
   threshold: ({ isAbove, isMet, limit, when, figure }) =>
     `${when}${isMet ? '會' : '不會'}${isAbove ? `超過${limit}，最高` : `低於${limit}，最低`}${figure}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when}${maybe`吹${direction}，`}風力${isPeak ? '最大' : ''}${force}級（${name}），風速${speed}${maybe`，陣風${gusts}`}。`,
+    `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}風力${force}級（${name}），風速${speed}${maybe`，陣風${gusts}`}。`,
   windDrops: ({ when, force }) => `預估${when}風力會減弱到${force}級。`,
   gusts: ({ when, speed }) => `${when}陣風可達${speed}。`,
   humidity: ({ when, isNow, percent, level }) => `${when}${LEVELS[level]}，相對濕度${isNow ? '' : '約'}${percent}。`,

@@ -2,32 +2,32 @@ import type { WeatherWords } from '../../assistant/lexicon';
 import { weatherWords as shared } from '../../zh/assistant/weather-words';
 import { addedTo } from './added-to';
 
-const WARMER = '回溫, 轉(暖|熱), (熱|暖)啲';
-const COOLER = '轉(涼|冷|凍), 變涼, (凍|涼)啲';
+const WARMER = '轉熱, (熱|暖)啲';
+const COOLER = '轉凍, (凍|涼)啲';
 
 export const weatherWords: WeatherWords = {
   topics: addedTo(shared.topics, {
-    weather: '氣象(預報|報告|署|局), 天文台?, 天色?, 預測?, 好天',
-    temperature: '幾多度, (早晚|日夜)溫差',
-    hot: `酷熱, 熱浪, 秋老虎, 熱唔熱, ${WARMER}`,
-    cold: `冷氣團, (濕|乾)冷, 涼意, 凍唔凍, ${COOLER}`,
-    rain: '(豪|豪大|梅|驟|西北|飄|微|細)雨, 雨勢, 在下雨, 有(沒有|冇|無)雨, 落(緊|大|唔落)雨, 落水?',
+    weather: '氣象(報告|署), 天文台?, 天色?, 預測?',
+    temperature: '幾多度',
+    low: '下探(|到)(幾|多少)度',
+    hot: `熱唔熱, ${WARMER}`,
+    cold: `涼意, 凍唔凍, ${COOLER}`,
+    rain: '(豪|豪大|驟|西北|微)雨, 雨勢, 有冇雨, 落(緊|大|唔落)雨, 落水?',
     dry: '(冇|唔落)雨',
-    snow: '落(|緊)雪, 在下雪',
+    snow: '落緊雪',
     thunder: '行雷, 雷擊, 落雹',
-    fog: '(起|濃|大)霧',
-    frost: '冰點, 寒害',
+    frost: '寒害',
     sun: '(大|好)太陽, 好曬',
     cloud: '密雲, 天陰, 陰陰',
-    wind: '(|東北|西南)季風, 季候風, 風勢, 風有幾級, 焚風, 落山風, 颳(|大)風, 大唔大風',
-    humidity: '(濕|溼)(度|氣|熱), 潮溼, 回南天, 反潮, 焗?',
+    wind: '季候風, 風勢, 風有幾級, 焚風, 落山風, 颳(|大)風, 大唔大風',
+    humidity: '(濕|溼)(度|氣|熱), 潮溼, 反潮, 焗?',
     sunrise: '天光',
-    sunset: '日沒, 夕陽',
+    sunset: '日沒',
     daylight: '永(晝|夜)',
     air: '空(品|汙), (|空氣)汙染, (|細)懸浮微粒, 紫爆, 空氣質素',
     warnings:
-      '警特報, 警告?, 警戒?, 颱風假, 打風, (掛|風)波?, (|一號|三號|八號|十號|8號)風球, (黃|紅|黑)(雨|色暴雨), 淹水?, 水浸?',
-    lacking: '(滿|乾)潮, 浪況, 長浪, 海溫, 雷達回波, 鋒面',
+      '警特報, 警告?, 警戒?, 颱風假, 打風, (掛|風)波?, (幾|一|三|八|十)號波, (|一號|三號|八號|十號|8號)風球, (黃|紅|黑)(雨|色暴雨), 淹水?, 水浸?',
+    lacking: '(滿|乾)潮, 浪況, 長浪, 海溫, 鋒面',
   }),
   gear: addedTo(shared.gear, {
     umbrella: '(帶|擔|把|雨)遮, 折(|疊)傘',
@@ -41,13 +41,13 @@ export const weatherWords: WeatherWords = {
     windows: '閂窗',
   }),
   activities: addedTo(shared.activities, {
-    outdoors: '出街, 行街, 踏青, 逛夜市',
+    outdoors: '出街, 行街, 逛夜市',
     walking: '放狗, 健走, 走路',
     running: '路跑',
     cycling: '(踩|騎)單車, 鐵馬, (u|you)bike',
     motorbike: '騎車, 電單車, 重機, 跑山',
     hiking: '健行, 行山',
-    sport: '(打|踢)波, 棒球',
+    sport: '(打|踢)波',
     barbecue: 'bbq, 燒嘢食',
     beach: '海水浴場, 玩水',
     swimming: '游水',
@@ -66,7 +66,7 @@ export const weatherWords: WeatherWords = {
     byHour: '逐時, 每個鐘',
     howMuch: '幾(大|多雨|公分|毫米), 累積',
     more: `${WARMER}, ${COOLER}, 好啲, 邊(個|度), 較`,
-    suitable: '看得(到|見), 睇(唔睇|)到, 去(唔去|)得, 啱, 得唔得, 可唔可以, 適唔適合, 好唔好',
+    suitable: '看得(到|見), 睇(唔睇|)到, 去(唔去|)得, 啱, 得唔得, 可唔可以, 適唔適合, 好唔好, 使唔使',
     outside: '出(面|邊), 街外',
     why: '點解, 為甚麼',
     followUp: '咁, 噉',

@@ -4,9 +4,13 @@ import { maybe } from '../../assistant/wording';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: '记得带伞。', maybe: '最好带把伞，以防万一。', no: '不用带伞。' },
-  raincoat: { yes: '记得穿好雨具。', maybe: '最好备上雨具。', no: '用不着雨具。' },
+  raincoat: { yes: '记得穿雨衣。', maybe: '最好备上雨具。', no: '用不着雨具。' },
   coat: { yes: '要穿厚外套。', maybe: '穿件薄外套或毛衣就行。', no: '不用穿外套。' },
-  gloves: { yes: '注意保暖，戴好帽子和手套。', maybe: '戴上帽子和手套会舒服些。', no: '用不着冬天的装备。' },
+  gloves: {
+    yes: '注意保暖，戴好帽子和手套。',
+    maybe: '戴上帽子和手套会舒服些。',
+    no: '用不着帽子、手套这些御寒衣物。',
+  },
   shorts: { yes: '可以穿夏装。', maybe: '可以穿夏装，但最好带件外套。', no: '穿夏装会冷。' },
   sunscreen: { yes: '记得涂防晒。', maybe: '在户外待得久就涂点防晒。', no: '不用涂防晒。' },
   sunglasses: { yes: '记得带墨镜。', maybe: '墨镜可能用得上。', no: '不用带墨镜。' },
@@ -59,8 +63,8 @@ const OBSTACLES: Record<Obstacle, string> = {
   heat: '气温偏高',
   cold: '气温偏低',
   calm: '风太小',
-  cloud: '云多',
-  dark: '天黑',
+  cloud: '云太多',
+  dark: '天色太暗',
   light: '天还亮着',
 };
 
@@ -88,7 +92,7 @@ export const adviceSentences: AdviceSentences = {
     `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
   goodHours: ({ activity, hours }) => `只有${hours}适合${ACTIVITIES[activity]}。`,
   bestTime: ({ activity, when }) => `${when}最适合${ACTIVITIES[activity]}。`,
-  extreme: ({ quality, when, best, figure }) => `${when}，${best}${QUALITIES[quality][1]}：${figure}。`,
+  extreme: ({ quality, when, best, figure }) => `${when}，${best}${QUALITIES[quality][1]}（${figure}）。`,
   compareTimes: (sides) =>
     `${more(sides, sides.when)}：${sides.when}${sides.figure}，${sides.other}${sides.otherFigure}。`,
   comparePlaces: (sides) =>

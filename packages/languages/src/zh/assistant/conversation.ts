@@ -3,7 +3,7 @@ import { maybe } from '../../assistant/wording';
 import { FALLS } from './forecast-sentences';
 
 const NOTES: Record<Note, string> = {
-  greeting: '你好！想了解什么天气？',
+  greeting: '你好！想问哪天、哪里的天气？',
   thanks: '不客气！',
   farewell: '再见！',
   agreement: '还想了解别的天气吗？',
@@ -12,26 +12,26 @@ const NOTES: Record<Note, string> = {
   lacking: '抱歉，我没有这项数据。我可以告诉你降雨、气温、风、日照、空气质量和预警。',
   complaint: '抱歉。预报会有偏差，我也可能理解错，可以换个问法试试。',
   accuracy: '两三天内的预报最可靠。',
-  someSun: '有些阳光。',
+  someSun: '能见到一些阳光。',
   noSun: '基本见不到太阳。',
-  overLand: '我只知道陆地上的风，不了解浪况。',
-  noSnowDepth: '我不了解雪道的积雪情况。',
+  overLand: '以上是陆地上的风力，我没有浪高数据。',
+  noSnowDepth: '我没有雪道的积雪数据。',
   warningsNotCovered: '我收不到这个地方的官方预警，请以当地气象部门的发布为准。',
   pollenNotCovered: '我没有这个地方的花粉预报。',
   warningsUnavailable: '暂时无法查询官方预警。',
   airUnavailable: '暂时无法获取空气质量和花粉数据。',
   forecastUnavailable: '暂时无法获取那里的最新预报，请稍后再试。',
-  placeOffline: '当前没有网络，我只能回答已保存地点的天气。',
+  placeOffline: '当前没有网络，我只能回答已收藏地点的天气。',
   dry: '无降水。',
 };
 
 export const conversationSentences: ConversationSentences = {
   note: ({ note }) => NOTES[note],
-  outOfRange: ({ last }) => `预报只涵盖7天，从现在到${last}。`,
-  partly: ({ last }) => `其余的我看不到：预报只涵盖7天，到${last}为止。`,
+  outOfRange: ({ last }) => `我只有7天的预报，从现在到${last}。`,
+  partly: ({ last }) => `预报只有7天，${last}之后的还查不到。`,
   missing: ({ when }) => `预报里没有${when}的这项数据。`,
   unknownPlace: ({ name }) => `我找不到叫“${name}”的地方，请试试附近较大的城市。`,
-  source: ({ name, updated }) => `我依据的是${name ?? ''}${updated}更新的预报。`,
+  source: ({ name, updated }) => `我依据的是${maybe`${name}在`}${updated}更新的预报。`,
   otherLanguage: ({ languages }) => `抱歉，我没看懂。我可以用${languages}回答天气问题。`,
   offline: ({ when }) => `当前没有网络，以上来自${when}保存的预报。`,
   summaryTitle: ({ weekday, place }) => `${place}${weekday}天气`,

@@ -13,7 +13,7 @@ const FEELS: Record<Feel, string> = {
   hot: '很热',
 };
 const EVENTS: Record<WeatherEvent, string> = {
-  storm: '风暴',
+  storm: '暴风雨',
   thunder: '雷雨',
   gale: '大风',
   fog: '雾',
@@ -21,7 +21,11 @@ const EVENTS: Record<WeatherEvent, string> = {
   ice: '结冰风险',
 };
 
-const KINDS_OF_DAY = { sunny: '晴天', dry: '不下雨的日子', warm: '暖和的日子' };
+const KINDS_OF_DAY = {
+  sunny: { found: '是晴天', none: '都没有晴天' },
+  dry: { found: '不下雨', none: '每天都可能有雨' },
+  warm: { found: '比较暖和', none: '都不太暖和' },
+};
 const BREEZES: Record<Breeze, string> = {
   calm: '几乎无风',
   light: '有微风',
@@ -36,7 +40,7 @@ export const forecastSentences: ForecastSentences = {
     `现在${sky}，气温${temperature}${maybe`，体感${feelsLike}`}${withWind(breeze, force)}。`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
     `${when}${maybe`${sky}，`}${isDry ? '无雨，' : ''}气温${temperature}${withWind(breeze, force)}。`,
-  days: ({ when, highs, low }) => `${when}最高气温${highs}，最低降到${low}。`,
+  days: ({ when, highs, low }) => `${when}最高气温${highs}，最低气温${low}。`,
   temperature: ({ when, feel, temperature, feelsLike }) =>
     `${when}${FEELS[feel]}，气温${temperature}${maybe`，体感${feelsLike}`}。`,
   high: ({ when, temperature }) => `${when}最高气温${temperature}。`,
@@ -58,11 +62,11 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `预计${when}没有${EVENTS[what]}。`,
   sky: ({ when, sky, cover, hours }) => `${when}${sky}${maybe`，云量${cover}`}${maybe`，${hours}最晴朗`}。`,
   clears: ({ isClearing, when }) => `预计${when}${isClearing ? '' : '不会'}转晴。`,
-  daysThatAre: ({ kind, isFound, when }) => `${when}${isFound ? '是' : '没有'}${KINDS_OF_DAY[kind]}。`,
+  daysThatAre: ({ kind, isFound, when }) => `${when}${KINDS_OF_DAY[kind][isFound ? 'found' : 'none']}。`,
   threshold: ({ isAbove, isMet, limit, when, figure }) =>
     `${when}${isMet ? '会' : '不会'}${isAbove ? `超过${limit}，最高` : `低于${limit}，最低`}${figure}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when}${maybe`吹${direction}，`}风力${isPeak ? '最大' : ''}${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
+    `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}风力${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
   windDrops: ({ when, force }) => `预计${when}风力减弱到${force}级。`,
   gusts: ({ when, speed }) => `${when}阵风可达${speed}。`,
   humidity: ({ when, isNow, percent, level }) => `${when}${LEVELS[level]}，相对湿度${isNow ? '' : '约'}${percent}。`,

@@ -21,7 +21,7 @@ export const time: TimePhrases = {
   weekdays: WEEKDAYS,
   weekend: '这个周末',
   sameTime: '',
-  part: ({ part, day }) => `${day}${PARTS[part]}`,
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 && part === 'night' ? '今晚' : `${day}${PARTS[part]}`),
   at: (clock) => clock,
   between: (from, to) => `${from}至${to}`,
   dayAndHours: (day, hours) => `${day}${hours}`,

@@ -10,8 +10,8 @@ export const account: AccountPhrases = {
   notSynced: '连上服务器后，你的更改会自动同步。',
 
   invitation: {
-    title: '在每台设备上看你的天气',
-    message: '同步地点、设置和每日摘要，还能通过邮件接收摘要。无需密码。',
+    title: '换台设备，天气照样看',
+    message: '同步地点、设置和每日简报，还能通过邮件接收简报。无需密码。',
   },
   confirmIdentity: { title: '请验证身份', message: '请再登录一次，以完成此更改。' },
   continueWithPasskey: '使用通行密钥继续',
@@ -42,7 +42,7 @@ export const account: AccountPhrases = {
 
   deleteAccount: '删除账号',
   cannotBeUndone: '此操作无法撤销',
-  whatIsDeleted: (email) => `账号 ${email} 及其通行密钥、收藏的地点、设置和每日摘要将被立即删除。`,
+  whatIsDeleted: (email) => `账号 ${email} 及其通行密钥、收藏的地点、设置和每日简报将被立即删除。`,
   typeToConfirm: (word) => `输入 ${word} 以确认`,
   deleted: '账号已删除',
 
@@ -64,11 +64,11 @@ export const account: AccountPhrases = {
   privacyTopics: {
     tracking: { title: '不追踪', text: '没有广告，不收集统计或诊断数据，也不必注册账号。' },
     location: { title: '你的位置', text: '位置在离开本设备前会模糊到约一公里，且绝不与你的身份关联。' },
-    questions: { title: '你的提问', text: '我们只作回答，不保存文字或录音。语音提问可能由设备的语音服务处理。' },
-    summaries: { title: '每日摘要', text: '为发送摘要，我们会保存它的城市、时间、语言和单位，以及本设备的推送地址。' },
+    questions: { title: '你的提问', text: '提问只用于回答，文字和录音都不会保存。语音提问可能由设备的语音服务处理。' },
+    summaries: { title: '每日简报', text: '为发送简报，我们会保存它的城市、时间、语言和单位，以及本设备的推送地址。' },
     account: {
       title: '你的账号',
-      text: '账号中存有邮箱地址、通行密钥、设置、收藏的城市和每日摘要。删除账号会立即清除这些内容。',
+      text: '账号中存有邮箱地址、通行密钥、设置、收藏的城市和每日简报。删除账号会立即清除这些内容。',
     },
   },
 };

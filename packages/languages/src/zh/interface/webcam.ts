@@ -3,7 +3,7 @@ import type { WebcamPhrases } from '../../en/interface/webcam';
 export const webcam: WebcamPhrases = {
   live: '实时',
   updatedAgo: { other: '#分钟前更新' },
-  stale: (when) => `已过时 – ${when}`,
+  stale: (when) => `较早画面 – ${when}`,
   dateAndTime: (date, time) => `${date} ${time}`,
   timeUnknown: '拍摄时间未知',
   away: (distance) => `距此${distance}`,
