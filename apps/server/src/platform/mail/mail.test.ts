@@ -1,5 +1,8 @@
+import { once } from 'node:events';
 import fc from 'fast-check';
+import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { LOOPBACK_CA, rsaKeys } from '../../../test/gateways/loopback-tls';
 import { freePort } from '../../../test/loopback';
 import { startSmtp } from '../../../test/smtp';
 import { createLog } from '../log';
@@ -59,6 +62,21 @@ describe('the SMTP mailer', () => {
     [530, 'Authentication required', 'failed'],
   ])('does not repeat after %i %s, which is %s', async (code, message, outcome) => {
     expect(await sendAgainst({ code, message })).toEqual({ outcome, tries: 1 });
+  });
+
+  test('sends through a relay on this machine whose certificate is self-signed', async () => {
+    const relay = new SMTPServer({
+      key: rsaKeys.privateKey,
+      cert: LOOPBACK_CA,
+      authOptional: true,
+      disableReverseLookup: true,
+      onMailFrom: (_address, { secure }, done) => done(secure ? null : new Error('Start TLS first')),
+    });
+    await once(relay.listen(0, '127.0.0.1'), 'listening');
+    const local = createSmtpMailer({ ...settings, SMTP_URL: `smtp://127.0.0.1:${relay.server.address().port}` }, log);
+    expect(await local.send(mail)).toBe('sent');
+    local.close();
+    relay.close();
   });
 
   test('tells a relay that is down from one that refuses', async () => {

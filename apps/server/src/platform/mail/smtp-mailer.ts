@@ -18,9 +18,13 @@ const MOST_CONNECTIONS = { urgent: 4, ordinary: 12 };
 /** The pools' own queues have no bound, and would grow for as long as the relay hangs. */
 const MOST_WAITING = 1000;
 
+/** Mail servers come with a self-signed certificate, and nobody can stand between us and one on this machine. */
+const isLoopback = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname);
+
 const openPool = (url: string, maxConnections: number) =>
   createTransport({
     url,
+    ...(isLoopback(url) && { tls: { rejectUnauthorized: false } }),
     pool: true,
     maxConnections,
     // Retrying is ours, so that it happens once.
