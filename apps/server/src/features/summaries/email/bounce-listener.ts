@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import type { Platform } from '../../../platform/platform';
 import { explainListenFailure } from '../../../platform/startup';
@@ -53,7 +52,10 @@ export function listenForBounces({ api, db, now, log, appSecret }: Platform, hos
   });
 
   api.server.addHook('onReady', async () => {
-    await once(listener.listen(port, host), 'listening').catch((error) => {
+    const listening = new Promise<void>((resolve, reject) =>
+      listener.once('error', reject).listen(port, host, resolve),
+    );
+    await listening.catch((error) => {
       throw explainListenFailure(error, port, 'BOUNCE_SMTP_PORT');
     });
     listener.on('error', (err) => log.warn({ err }, 'A connection to the bounce listener failed'));
