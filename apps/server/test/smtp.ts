@@ -4,26 +4,26 @@ import { SMTPServer } from 'smtp-server';
 import { createSmtpMailer } from '../src/platform/mail/smtp-mailer';
 
 /** A real SMTP server on a free loopback port, which keeps and parses what it is sent. */
-export async function startSmtp({ startTls = false } = {}) {
+export async function startSmtp() {
   const mails = [];
   const arrivals = new EventEmitter().setMaxListeners(0);
   let refusalOf = (_address) => undefined;
 
   const server = new SMTPServer({
     authOptional: true,
-    disabledCommands: startTls ? [] : ['STARTTLS'],
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
       const refusal = refusalOf(address);
       done(refusal && Object.assign(new Error(refusal.message), { responseCode: refusal.code }));
     },
-    async onData(stream, { envelope, secure }, done) {
+    async onData(stream, { envelope }, done) {
       const from = envelope.mailFrom.address;
       const to = envelope.rcptTo.map(({ address }) => address);
       const mail = await simpleParser(stream).catch(() => undefined);
       if (!mail) return done(new Error('The mail was cut short'));
-      mails.push({ ...mail, envelope: { from, to }, secure });
+      mails.push({ ...mail, envelope: { from, to } });
       arrivals.emit('mail');
       done();
     },
