@@ -21,6 +21,7 @@ export const examples: Examples = {
   '明天下雨吗 > 那上海呢 > 风大吗': 'wind Tue @Shanghai',
   明天有没有雨: 'rain Tue',
   哈尔滨现在零下多少度: 'temperature now @Harbin',
+  周六风力几级: 'wind Sat',
   明天是东北风吗: 'wind Tue',
   风什么时候变小: 'wind:stops Mon-Sun',
   '晚上九点下班，会赶上雨吗': 'rain Mon 21:00',
