@@ -118,7 +118,11 @@ function asksWithoutTopic(
   if (doubt > 0) return false;
   if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
   if (subjects.length > 0 && (ask === 'best' || (hasTime && ['more', 'most', 'when'].includes(ask)))) return true;
-  if (tokens.some(needsNoTopic) || (whens.length > 1 && (ask === 'more' || ask === 'best'))) return true;
+  if (
+    tokens.some(needsNoTopic) ||
+    (Math.max(whens.length, question.places.length) > 1 && (ask === 'more' || ask === 'best') && hasTime)
+  )
+    return true;
   const isPointed =
     whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));
   return (

@@ -1,6 +1,6 @@
 import { ACTIVITIES, type Activity, GEAR, type Gear, type Subject } from '@weather/languages/assistant/concepts';
 import { isStrong, type Kind, type Senses } from '../text/senses';
-import { holds, type Token } from '../text/token';
+import { holds, sensesAt, type Token } from '../text/token';
 import type { Ask, Matter, Quantity } from './question';
 
 const MOST_SUBJECTS = 3;
@@ -113,12 +113,18 @@ function speaksOfADay(tokens: readonly Token[]): boolean {
   return tokens.some(isDay) && !holds(tokens, 'day') && !holds(tokens, 'weekday');
 }
 
-/** "The next sunny day", "el próximo día seco". */
+const isKindOfDay = ({ subject, more, most }: Senses) =>
+  !!subject && !(more ?? most) && ['sun', 'dry', 'hot', 'rain'].includes(subject.name);
+
+/** "The next sunny day", "el próximo día seco", "any dry days". */
 const asksForNextOfAKind = (tokens: readonly Token[]) =>
   tokens.some(({ senses }, index) => {
+    const isPlural = senses.timeUnit?.name === 'day' && senses.timeUnit.weak;
+    if (isPlural && [-1, 1].some((offset) => isKindOfDay(sensesAt(tokens, index + offset))) && !holds(tokens, 'next'))
+      return true;
     const pair = senses.next ? tokens.slice(index + 1, index + 3).map((token) => token.senses) : [];
     const isOneDay = pair.some(({ timeUnit }) => timeUnit?.name === 'day' && timeUnit.number === 0);
-    return isOneDay && pair.some(({ subject }) => subject && ['sun', 'dry', 'hot', 'rain'].includes(subject.name));
+    return isOneDay && pair.some(isKindOfDay);
   });
 
 /** A number may say what it measures by its unit alone: "over 50 km/h", "above 20". */

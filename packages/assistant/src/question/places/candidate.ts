@@ -61,7 +61,7 @@ export function leastPopulation(candidate: Candidate): number | undefined {
     return name.length > SHORTEST_UNCUED_NAME ? SMALL_TOWN : CITY;
   if (cue) return name.length >= SHORTEST_UNCUED_NAME || words[0]?.isDense ? 0 : TOWN;
   if (!/^[a-z]/.test(name)) return name.length >= SHORTEST_UNCUED_NAME ? TOWN : CITY;
-  if (words.length > 1) return 0;
+  if (words.length > 1) return words.every(isUnknown) ? 0 : TOWN;
   return name.length >= SHORTEST_UNCUED_NAME ? CITY : LARGE_CITY;
 }
 
@@ -72,7 +72,8 @@ export function isCredible({ words, cue, name }: Candidate, least: number, { pop
   if (population < least && !isUncounted) return false;
   if (!alias) return true;
   if (!words.some(isUnknown)) return false;
-  if (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME) return true;
+  if (cue === 'strong' && name.length > SHORTEST_UNCUED_NAME)
+    return population >= TOWN || !!words[0]?.isCapitalised || !/^[a-z]/.test(name);
   const standsOut = cue !== undefined || !!words[0]?.isCapitalised;
   return standsOut ? population >= CITY : population >= LARGE_CITY && !/^[a-z]{1,5}$/.test(name);
 }

@@ -1,7 +1,12 @@
 import { isStrong } from '../../text/senses';
-import { type Cursor, leads } from './cursor';
+import { type Cursor, leads, trails } from './cursor';
 import { dayAhead, OUT_OF_RANGE, type When } from './when';
 
+/** "tomorrow pm" */
+const HALVES = [
+  ['am', 'morning'],
+  ['pm', 'afternoon'],
+] as const;
 const MODIFIERS = ['next', 'last', 'this'] as const;
 type Modifier = (typeof MODIFIERS)[number];
 
@@ -30,6 +35,11 @@ export function readWeekdays(cursor: Cursor): When | undefined {
 export function readPart(cursor: Cursor): When | undefined {
   const { day: dayBefore, weekday: weekdayBefore } = cursor.peek(-1);
   const before = takeModifier(cursor, leads);
+  const half =
+    (dayBefore ?? weekdayBefore) && cursor.position === cursor.tokens.length - 1 && !cursor.peek().part
+      ? HALVES.find(([kind]) => cursor.take(kind, trails))
+      : undefined;
+  if (half) return { part: half[1] };
   const { day } = cursor.peek();
   const part = cursor.take('part');
   if (!part || (part.weak && !before && !dayBefore && !weekdayBefore)) return undefined;

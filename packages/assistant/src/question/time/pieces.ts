@@ -57,6 +57,8 @@ const isTimeWord = (senses: Senses) =>
   senses.month ??
   senses.holiday ??
   senses.namedHour ??
+  senses.am ??
+  senses.pm ??
   senses.clockShift;
 
 /** A piece starts at a word of time, or at the link just before one. */
