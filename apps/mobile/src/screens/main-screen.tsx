@@ -21,8 +21,10 @@ import { usePhrases } from '../state/language';
 import { useRefresh } from '../state/weather';
 import { CardBoundaries } from '../ui/card-boundary';
 import { Columns } from '../ui/columns';
+import { Deferred } from '../ui/deferred';
 import { IconButton } from '../ui/icon-button';
 import { SkyScreen } from '../ui/sky-screen';
+import { useIsWide } from '../ui/use-layout';
 import type { ScreenProps } from './routes';
 
 /** Browsers have no pull to refresh. */
@@ -33,6 +35,7 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
   const dispatch = useAppDispatch();
   const place = useActivePlace();
   const sky = useSky(place);
+  const isWide = useIsWide();
   const { isRefreshing, refresh } = useRefresh(place);
 
   const header = (
@@ -89,7 +92,7 @@ export default function MainScreen({ navigation, route }: ScreenProps<'Main'>) {
     >
       <Columns>
         <Forecast place={place} date={route.params?.date} urgent={urgent} />
-        {furtherCards}
+        <Deferred startsInView={isWide}>{furtherCards}</Deferred>
       </Columns>
     </SkyScreen>
   );

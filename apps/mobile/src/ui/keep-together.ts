@@ -1,7 +1,7 @@
 const NO_BREAK_SPACE = '\u00a0';
 const WORD_JOINER = '\u2060';
 
-/** Units are short or have a slash in every language: "mm", "PM", "%", "किमी/घंटा". */
+/** Units are short or have a slash in every language: "mm", "PM", "%", "किमी/घंटा". Other short words do no harm. */
 const BEFORE_UNIT = /(\d) (?=[^\s\d.,;:)]{1,5}(?:[\s.,;:)]|$)|\S+\/)/g;
 /** A bare number up to 12 may be a Beaufort force, which belongs to the word before it. */
 const BEFORE_FORCE = / (?=(?:1[0-2]|\d)(?![\d%°]|[.,:]\d|\u00a0\S+\/))/g;

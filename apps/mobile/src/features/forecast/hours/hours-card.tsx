@@ -12,6 +12,7 @@ import {
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
+import { Deferred } from '../../../ui/deferred';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { isDry } from '../is-dry';
@@ -58,6 +59,7 @@ export const HoursCard = memo(function HoursCard({ day, hourly, today, now, widt
   const viewWidth = width - MARGIN_WIDTH;
   const layout = layOutHours(rows, { viewWidth, textScale, measures: format.measures });
   const opening = isToday ? undefined : layout.columns.find(({ row }) => reachesMorning(row));
+  const openAt = opening?.offset ?? 0;
   return (
     <Card testID="hours" title={title} detail={rain} padded={false}>
       <View style={styles.table}>
@@ -65,19 +67,15 @@ export const HoursCard = memo(function HoursCard({ day, hourly, today, now, widt
         <HoursScroller
           label={phrases.hours}
           subject={day.date}
-          openAt={opening?.offset ?? 0}
+          openAt={openAt}
           furthest={layout.stripWidth - viewWidth}
         >
           <HoursLine {...layout} />
           {layout.columns.map((column) => (
             // Keyed by position, so that another day fills the same columns instead of building new ones.
-            <HourColumn
-              key={column.offset}
-              {...column}
-              bands={layout.bands}
-              date={day.date}
-              opensNextDay={column.row === nightRows[0]}
-            />
+            <Deferred key={column.offset} startsInView={column.offset < openAt + viewWidth}>
+              <HourColumn {...column} bands={layout.bands} date={day.date} opensNextDay={column.row === nightRows[0]} />
+            </Deferred>
           ))}
         </HoursScroller>
       </View>
