@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ComponentType, type ReactNode, useMemo } from 'react';
 import type { Routes } from '../screens/routes';
@@ -13,8 +12,8 @@ import { createLinking } from './linking';
 import { PlaceGate } from './place-gate';
 import { ScreenBoundary } from './screen-boundary';
 import { SCREENS } from './screens';
+import { Stack } from './stack';
 
-const Stack = createNativeStackNavigator<Routes>();
 const NAMES = Object.keys(SCREENS) as (keyof Routes)[];
 
 const screenLayout = ({ route, children }: { route: { name: keyof Routes }; children: ReactNode }) => (
