@@ -1,3 +1,5 @@
+export const SESSION_KEY = 'v1.session';
+
 /** One small record that is kept where other apps, and backups, cannot read it. */
 export interface SecretStore {
   read(): Promise<string | null>;

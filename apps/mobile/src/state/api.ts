@@ -4,8 +4,6 @@ import type { Failure, Input, Reply, Result } from '../services/http';
 import { type SendOptions, send } from './send';
 import type { AppDispatch } from './types';
 
-export type { Input, Reply };
-
 /** Features inject their own endpoints. */
 export const api = createApi({ baseQuery: fakeBaseQuery<Failure>(), endpoints: () => ({}) });
 

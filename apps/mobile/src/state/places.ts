@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { soundItems, stored } from './stored';
 
 /** A place, and the language that its names are in. */
-const NamedPlaceSchema = v.object({ place: PlaceSchema, lang: v.picklist(LANGS) });
+export const NamedPlaceSchema = v.object({ place: PlaceSchema, lang: v.picklist(LANGS) });
 export type NamedPlace = v.InferOutput<typeof NamedPlaceSchema>;
 
 const HereSchema = v.object({ ...NamedPlaceSchema.entries, isApproximate: v.boolean() });

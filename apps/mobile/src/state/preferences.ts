@@ -26,7 +26,7 @@ const PreferencesSchema = v.object({
   activePlaceId: choice(v.union([v.literal(MY_LOCATION), PlaceIdSchema])),
   updatedAt: choice(timestamp),
 });
-export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+type Preferences = v.InferOutput<typeof PreferencesSchema>;
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

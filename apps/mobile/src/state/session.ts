@@ -16,7 +16,7 @@ export const SessionSchema = v.object({
   /** The code that is on its way. The system may end the app while its user reads their mail. */
   challenge: orNull(v.object({ id: v.string(), email: v.string(), sentAt: v.number() })),
 });
-export type Session = v.InferOutput<typeof SessionSchema>;
+type Session = v.InferOutput<typeof SessionSchema>;
 export type Challenge = NonNullable<Session['challenge']>;
 
 const guest = v.parse(SessionSchema, {});

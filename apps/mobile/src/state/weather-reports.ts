@@ -24,10 +24,12 @@ export interface Reports {
 export type ReportKind = keyof Reports;
 export type Report = Reports[ReportKind];
 
+export const CHECK_AGE_EVERY_MS = MINUTE;
+
 const IS_OLD: { [Kind in ReportKind]: (report: Reports[Kind], now: number) => boolean } = {
   forecast: isStale,
-  // MeteoAlarm's terms allow no longer a delay.
-  warnings: (report, now) => ageOf(report, now) > 10 * MINUTE,
+  // MeteoAlarm's terms allow no longer a delay, so the last check before it has passed renews them.
+  warnings: (report, now) => ageOf(report, now) + CHECK_AGE_EVERY_MS > 10 * MINUTE,
   air: (report, now) => ageOf(report, now) > 3 * HOUR,
   nowcast: (report, now) => ageOf(report, now) > (report.covered ? 12 * MINUTE : 6 * HOUR),
 };

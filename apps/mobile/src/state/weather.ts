@@ -1,10 +1,10 @@
-import { MINUTE, type Position } from '@weather/core';
+import type { Position } from '@weather/core';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { refreshRequested } from './events';
 import type { Failure } from './failure';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { ensureReport, refreshReport } from './weather-cache';
-import { REPORT_KINDS, type ReportKind, type Reports, reportKey } from './weather-reports';
+import { CHECK_AGE_EVERY_MS, REPORT_KINDS, type ReportKind, type Reports, reportKey } from './weather-reports';
 
 export interface Saved<Report> {
   /** The saved copy, whatever its age. */
@@ -27,7 +27,7 @@ function useRenewal(kind: ReportKind, place: Position | undefined): void {
     if (!place || !isInFront) return;
     const check = () => void dispatch(ensureReport(kind, place));
     check();
-    const timer = setInterval(check, MINUTE);
+    const timer = setInterval(check, CHECK_AGE_EVERY_MS);
     return () => clearInterval(timer);
   }, [dispatch, kind, place, isInFront, isOnline, clock]);
 }

@@ -1,3 +1,4 @@
+import { within } from '../within';
 import type { Heard, ListeningProblem } from './listening';
 
 const LAST_WORDS_WAIT_MS = 5000;
@@ -16,6 +17,9 @@ export function followRecognition(denied: ListeningProblem) {
   let problem: ListeningProblem | undefined;
   let hasEnded = false;
   let stopWaiting = () => {};
+  const ended = new Promise<void>((resolve) => {
+    stopWaiting = resolve;
+  });
 
   return {
     onWords(words: string) {
@@ -31,12 +35,7 @@ export function followRecognition(denied: ListeningProblem) {
     hasEnded: () => hasEnded,
     /** A recogniser that never ends gives the words that it has so far. */
     async heard(): Promise<Heard> {
-      if (!hasEnded) {
-        await new Promise<void>((resolve) => {
-          stopWaiting = resolve;
-          setTimeout(resolve, LAST_WORDS_WAIT_MS);
-        });
-      }
+      await within(LAST_WORDS_WAIT_MS, ended);
       return problem ? { problem } : { text };
     },
   };

@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { PlaceSchema } from '@weather/core';
 import * as v from 'valibot';
+import { NamedPlaceSchema } from '../places';
 import { signedOut } from '../session';
 import { stored } from '../stored';
 
 const NotesSchema = v.object({
-  /** The town that the schedules name, and the language of its name. */
-  town: v.fallback(v.nullable(v.object({ place: PlaceSchema, lang: v.string() })), null),
+  /** The town that the schedules name. */
+  town: v.fallback(v.nullable(NamedPlaceSchema), null),
   /** The measures as they last were. Only a change is passed on, or two devices with their own would never settle. */
   measuresKey: v.fallback(v.nullable(v.string()), null),
   hasAskedTraveller: v.fallback(v.boolean(), false),

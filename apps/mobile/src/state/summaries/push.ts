@@ -1,13 +1,14 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { type PushTarget, routes } from '@weather/core';
-import type { Push, PushPermission } from '../../services/push';
+import type { PushPermission } from '../../services/push';
+import { within } from '../../services/within';
 import type { Failure } from '../failure';
 import { send } from '../send';
 import { selectHeldToken, sessionRestored, signedIn, signedOut } from '../session';
 import type { AppThunk } from '../types';
 
 /** Whether this device may be pushed to, or else why not. */
-export type PushAccess = PushPermission | 'unsupported' | 'notServed';
+type PushAccess = PushPermission | 'unsupported' | 'notServed';
 
 interface PushState {
   access?: PushAccess;
@@ -45,15 +46,6 @@ export const checkPushAccess =
     return access;
   };
 
-const targetInTime = (push: Push, webPushKey: string | null) =>
-  new Promise<PushTarget | 'late' | 'none'>((resolve) => {
-    const timer = setTimeout(() => resolve('late'), TOKEN_DEADLINE_MS);
-    push
-      .target(webPushKey)
-      .then(resolve, () => resolve('none'))
-      .finally(() => clearTimeout(timer));
-  });
-
 /** A token that is merely late fails the round, so that it is asked for again soon. */
 const findTarget =
   (): AppThunk<Promise<PushTarget | undefined>> =>
@@ -61,9 +53,9 @@ const findTarget =
     const { capabilities } = getState();
     const { data, error } = capabilities ? { data: capabilities } : await dispatch(send(routes.capabilities, {}));
     if (!data) throw error;
-    const target = await targetInTime(push, data.webPushKey);
-    dispatch(pushChanged({ lacksToken: target === 'late' || target === 'none' }));
-    if (target === 'late') throw { kind: 'timeout' } satisfies Failure;
+    const target = await within(TOKEN_DEADLINE_MS, push.target(data.webPushKey)).catch(() => 'none' as const);
+    dispatch(pushChanged({ lacksToken: !target || target === 'none' }));
+    if (!target) throw { kind: 'timeout' } satisfies Failure;
     return target === 'none' ? undefined : target;
   };
 
