@@ -5,13 +5,18 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { buildServiceWorker } from './build-service-worker';
 import { MOBILE, QUIET_EXPO, run } from './run';
 
+/** Babel and React make much short-lived garbage, which a larger nursery collects less often. */
+export const FEWER_COLLECTIONS = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64` };
+
 export const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
 
-export async function exportWeb(folder: string): Promise<void> {
+/** Shrinking takes most of the time, on one core, and Metro caches none of it. */
+export async function exportWeb(folder: string, { shrink = true } = {}): Promise<void> {
   // The source maps tell the service worker's build which scripts belong to which language.
-  await run('expo', ['export', '--platform', 'web', '--source-maps', '--output-dir', folder], {
+  const options = ['--platform', 'web', '--source-maps', '--output-dir', folder];
+  await run('expo', ['export', ...options, ...(shrink ? [] : ['--no-minify'])], {
     cwd: MOBILE,
-    env: { ...QUIET_EXPO, ...TREE_SHAKING },
+    env: { ...QUIET_EXPO, ...FEWER_COLLECTIONS, ...(shrink && TREE_SHAKING) },
   });
   await buildServiceWorker(folder);
 }

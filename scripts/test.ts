@@ -1,20 +1,22 @@
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import concurrently from 'concurrently';
 import { onDatabaseServer } from '../apps/server/dev/databases';
-import { runEntry } from '../apps/server/src/platform/startup';
-import { exportWeb } from './build-web';
+import { runEntry, StartupError } from '../apps/server/src/platform/startup';
+import { FEWER_COLLECTIONS } from './build-web';
 import { findChromium } from './chromium';
-import { MOBILE, ROOT, run } from './run';
+import { MOBILE, ROOT } from './run';
 
-const BUILD_FOLDER = join(ROOT, '.cache/test-build');
+const SUITES = [
+  { name: 'packages and server', command: 'vitest run' },
+  { name: 'screens', command: 'jest', cwd: MOBILE, env: FEWER_COLLECTIONS },
+  { name: 'flows', command: 'tsx scripts/test-flows.ts' },
+];
 
 await runEntry(async () => {
   findChromium();
   await onDatabaseServer((client) => client.query('select 1'));
 
-  await run('vitest', ['run']);
-  await run('jest', [], { cwd: MOBILE });
-  await rm(BUILD_FOLDER, { recursive: true, force: true });
-  await exportWeb(join(BUILD_FOLDER, 'web'));
-  await run('playwright', ['test'], { env: { BUILD_FOLDER } });
+  // Side by side, since on a small machine each keeps only one core busy.
+  await concurrently(SUITES, { cwd: ROOT, group: true, timings: true }).result.catch(() => {
+    throw new StartupError('Tests failed. The table above says in which suite.');
+  });
 });
