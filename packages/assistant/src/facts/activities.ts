@@ -103,6 +103,7 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
   const isMinor =
     !hindrance?.isGrave &&
     hindrance?.obstacle !== 'wet' &&
+    !(LIMITS[activity].isTravel && ['wind', 'ice', 'fog'].includes(hindrance?.obstacle ?? '')) &&
     hours.filter((hour) => hour.hindrance).length * 3 <= hours.length;
   if (!hindrance || isMinor) return withReasons({ say: 'activity', activity, rating: 'good' }, activity, span, scene);
 

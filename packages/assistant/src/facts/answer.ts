@@ -32,8 +32,7 @@ function answerTopic(topic: Topic, span: Span, scene: Scene, matter: Matter): An
 export function answerAbout(asked: Subject, span: Span, scene: Scene, matter: Question): Answer {
   const { ask, byDay, isReversed, whens } = matter;
   const wantsBest = ask === 'best' || ask === 'most';
-  const subject =
-    asked === 'weather' && !isReversed && (wantsBest || (ask === 'when' && span.days)) ? 'outdoors' : asked;
+  const subject = asked === 'weather' && !isReversed && (wantsBest || (ask === 'when' && byDay)) ? 'outdoors' : asked;
   if (isActivity(subject)) {
     const chooses = span.days || wantsBest || ask === 'when';
     return chooses

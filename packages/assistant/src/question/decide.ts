@@ -128,7 +128,12 @@ function asksWithoutTopic(
   return (
     isPointed &&
     Math.max(question.places.length, whens.length) <= 1 + Number(holds(tokens, 'and')) &&
-    tokens.every(({ senses }) => senses.subject ?? isPlaceWord(senses) ?? (hasTime && isTimeWord(senses)))
+    tokens.every(
+      ({ senses }) =>
+        senses.subject ??
+        isPlaceWord(senses) ??
+        (hasTime && (isTimeWord(senses) ?? senses.between ?? senses.from ?? senses.until)),
+    )
   );
 }
 

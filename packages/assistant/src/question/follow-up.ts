@@ -61,8 +61,7 @@ function matterOf(question: Question, earlier: Question, isFollowUp: boolean): M
     : { ...question, subjects: earlier.subjects, quantity: isPlain ? earlier.quantity : undefined };
 }
 
-/** Fills what a question leaves unsaid from the one before it. */
-export function completeFrom(earlier: Question, question: Question, isFollowUp: boolean): Question {
+function filledFrom(earlier: Question, question: Question, isFollowUp: boolean): Question {
   const matter = matterOf(question, earlier, isFollowUp);
   const { subjects, ask, isReversed, byDay, quantity } = matter;
   const isElliptical = isFollowUp || question.subjects.length === 0;
@@ -83,5 +82,18 @@ export function completeFrom(earlier: Question, question: Question, isFollowUp: 
     places: question.places.length > 0 ? [...question.places, ...rival] : earlierPlaces,
     measures: isElliptical ? { ...earlier.measures, ...question.measures } : question.measures,
     wantsReason: question.wantsReason,
+    replaced: {
+      whens: question.whens.length > 0 ? earlier.whens : [],
+      places: question.places.length > 0 ? earlier.places : [],
+    },
   };
+}
+
+/** Fills what a question leaves unsaid from the one before it. */
+export function completeFrom(earlier: Question, question: Question, isFollowUp: boolean): Question {
+  const filled = filledFrom(earlier, question, isFollowUp);
+  const { whens = [], places = [] } = earlier.replaced ?? {};
+  const asksWhich = question.ask === 'more' && question.whens.length + question.places.length === 0;
+  if (asksWhich && places[0]?.kind === 'listed') return { ...filled, places: [places[0], ...filled.places] };
+  return asksWhich && whens[0] ? { ...filled, whens: [whens[0], ...filled.whens] } : filled;
 }

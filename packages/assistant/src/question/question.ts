@@ -35,4 +35,6 @@ export interface Question extends Matter {
   places: Mention[];
   measures: Partial<Measures>;
   wantsReason: boolean;
+  /** What a follow-up set aside, for a "which is warmer?" after it. */
+  replaced?: Pick<Question, 'whens' | 'places'>;
 }

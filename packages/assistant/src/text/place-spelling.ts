@@ -69,9 +69,9 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
     hasSuffixCues: affixes.some(({ atEnd }) => atEnd),
     isNickname: (name) => nicknames.has(name),
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
-    spellingsOf: (name) =>
-      (name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name)).map(
-        (spelling) => nicknames.get(spelling) ?? spelling,
-      ),
+    spellingsOf(name) {
+      const forms = name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name);
+      return (nicknames.has(name) ? [name] : forms).map((spelling) => nicknames.get(spelling) ?? spelling);
+    },
   };
 }

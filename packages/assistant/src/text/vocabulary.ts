@@ -82,7 +82,8 @@ function withSense(known: Senses, [kind, , name]: List, { form, number = 0, weak
 /** A short word with other uses is one slip away from too many words that are no slips. */
 const SHORTEST_WEAK_GUESS = 7;
 const isWorthGuessing = (word: string, senses: Senses) =>
-  namesTime(senses) || (senses.subject && (!senses.subject.weak || word.length >= SHORTEST_WEAK_GUESS));
+  (namesTime(senses) && senses.period?.name !== 'beyond') ||
+  (senses.subject && (!senses.subject.weak || word.length >= SHORTEST_WEAK_GUESS));
 
 /** "llovió" is listed as a past tense, and is rain by the stem `llov*`. */
 function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {

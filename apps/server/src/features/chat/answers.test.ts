@@ -42,10 +42,16 @@ test('in the small hours, tonight is the night that is running', async () => {
 
 test('a second hour that is earlier on the dial is in the afternoon', async () => {
   expect(await chat.readingOf('rain tomorrow at 8:30 and at 6')).toBe('rain Tue 08:30, Tue 18:00');
+  expect(await chat.readingOf('rain 9am-1pm Saturday')).toBe('rain Sat 09:00-13:00');
 });
 
 test('an hour keeps its half of the day when the day changes', async () => {
   expect(await chat.readingOf('rain at 7? > and tomorrow?')).toBe('rain Tue 19:00');
+});
+
+test('“which is warmer?” compares the last two days or places', async () => {
+  expect(await chat.readingOf('weather on Friday > and Saturday > which is warmer')).toBe('hot:more Fri, Sat');
+  expect(await chat.readingOf('weather in Rome > and Oslo > which is warmer')).toBe('hot:more now @Rome, Oslo');
 });
 
 test('a zone of odd minutes uses the sample nearest to the asked time', async () => {
