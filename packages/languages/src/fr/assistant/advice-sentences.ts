@@ -76,7 +76,7 @@ const ACTIVITIES: Record<Activity, string> = {
   swimming: 'se baigner',
   sailing: 'faire de la voile',
   watersports: 'sortir sur l’eau',
-  surfing: 'les sports de vent',
+  surfing: 'la planche à voile ou le kite',
   fishing: 'pêcher',
   skiing: 'skier',
   kite: 'faire du cerf-volant',
@@ -113,7 +113,11 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['il fait plus beau', 'il fait le plus beau'],
 };
 
-const RATINGS = { good: 'Les conditions sont bonnes', fair: 'Ce n’est pas idéal', poor: 'Ce n’est pas un temps' };
+const RATINGS = {
+  good: 'Les conditions sont bonnes',
+  fair: 'Ce n’est pas idéal',
+  poor: 'Les conditions sont mauvaises',
+};
 
 /** `first` and `second` are the two times or places, as adverbials. */
 function compared({ quality, gap, figure, otherFigure }: Comparison, first: string, second: string): string {
@@ -127,7 +131,7 @@ export const adviceSentences: AdviceSentences = {
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} pour ${ACTIVITIES[activity]}${maybe`\u00a0: ${obstacle && OBSTACLES[obstacle]}`}.`,
   goodHours: ({ activity, hours }) => `${RATINGS.good} pour ${ACTIVITIES[activity]}, mais seulement ${hours}.`,
-  bestTime: ({ activity, when }) => `Le meilleur moment pour ${ACTIVITIES[activity]} est ${when}.`,
+  bestTime: ({ activity, when }) => `Le meilleur moment pour ${ACTIVITIES[activity]}, c’est ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when}, c’est ${best} qu’${QUALITIES[quality][1]}\u00a0: ${figure}.`,
   compareTimes: (sides) => compared(sides, sides.when, sides.other),
   comparePlaces: (sides) => `${sides.when}, ${compared(sides, inTown(sides.place), inTown(sides.other))}`,

@@ -35,6 +35,9 @@ const withWind = (breeze?: Breeze, force?: string) => maybe`, ${breeze && BREEZE
 /** Inside a sentence, a label that is an adjective needs a noun: "temps couvert". */
 const skyPhrase = (sky: string) => lower(/(ensoleillé|nuageux|couvert)$/i.test(sky) ? `temps ${sky}` : sky);
 
+/** A range brings its own preposition: "de 10° à 15°". */
+const ofDegrees = (degrees: string) => (degrees.startsWith('de ') ? degrees : `de ${degrees}`);
+
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `${skyPhrase(sky)} et ${temperature} en ce moment${maybe` (ressenti ${feelsLike})`}${withWind(breeze, force)}.`,
@@ -42,18 +45,19 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when}, ${skyPhrase(sky)}${isDry ? ' et pas de pluie' : ''}, ${temperature}${withWind(breeze, force)}.`
       : `${when}, il fera ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${when}, les maximales seront de ${highs} et les minimales descendront à ${low}.`,
+  days: ({ when, highs, low }) =>
+    `${when}, les maximales seront ${ofDegrees(highs)} et les minimales descendront à ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
-    `${when}, il ${isNow ? 'fait' : 'fera'} ${FEELS[feel]}\u00a0: ${temperature}${maybe`, avec un ressenti de ${feelsLike}`}.`,
+    `${when}, il ${isNow ? 'fait' : 'fera'} ${FEELS[feel]}\u00a0: ${temperature}${maybe`, avec un ressenti ${feelsLike && ofDegrees(feelsLike)}`}.`,
   high: ({ when, temperature }) => `${when}, la maximale est de ${temperature}.`,
   highLow: ({ when, high, low }) => `${when}, la maximale est de ${high} et la minimale de ${low}.`,
   low: ({ when, temperature }) => `${when}, la minimale est de ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
-    `${when}, le ressenti ${isNow ? 'est' : 'sera'} de ${feelsLike}, pour ${temperature} au thermomètre.`,
+    `${when}, le ressenti ${isNow ? 'est' : 'sera'} ${ofDegrees(feelsLike)}, pour une température ${ofDegrees(temperature)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
     `${FALLS[what]} ${isLikely ? 'probable' : 'possible'} ${when}${maybe` (${chance})`}${maybe`, surtout ${hours}`}${maybe`, avec environ ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
-    chance ? `Peu de risque de ${FALLS[what]} ${when} (${chance}).` : `Pas de ${FALLS[what]} prévue ${when}.`,
+    chance ? `Faible risque de ${FALLS[what]} ${when} (${chance}).` : `Pas de ${FALLS[what]} prévue ${when}.`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when}, la ${FALLS[what]} est ${[maybe`probable ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', et ')}.`,
   fallNow: ({ what, isFalling }) => `Il ${isFalling ? FALLING[what] : `ne ${FALLING[what]} pas`} en ce moment.`,
@@ -79,7 +83,7 @@ export const forecastSentences: ForecastSentences = {
     return `${when}, on ${isMet ? goes : `ne ${goes} pas`} ${beyond} ${limit}\u00a0: ${figure} au ${utmost}.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when}, le vent${maybe` ${direction}`} ${isPeak ? 'atteint' : 'souffle à'} force ${force} (${lower(name)}), soit ${speed}${maybe`, avec des rafales à ${gusts}`}.`,
+    `${when}, le vent${maybe` ${direction}`} ${isPeak ? 'atteint la' : 'est de'} force ${force} (${lower(name)}), soit ${speed}${maybe`, avec des rafales à ${gusts}`}.`,
   windDrops: ({ when, force }) => `Le vent devrait retomber à force ${force} ${when}.`,
   gusts: ({ when, speed }) => `Les rafales atteignent ${speed} ${when}.`,
   humidity: ({ when, isNow, percent, level }) =>
@@ -100,7 +104,7 @@ export const forecastSentences: ForecastSentences = {
   conversion: ({ from, to }) => `${from}, cela fait ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} émise par ${issuer}\u00a0: elle ${starts ? `débute ${starts}` : 'est en cours'}${maybe` et prend fin ${ends}`}.`,
-  noWarnings: ({ when }) => `Aucune alerte officielle ${when}, à ce stade.`,
+  noWarnings: ({ when }) => `Pour l’instant, aucune alerte officielle ${when}.`,
   hazard: ({ when, hazards }) =>
     `${lower(hazards)} à surveiller ${when}, d’après les prévisions (ce n’est pas une alerte officielle).`,
 };

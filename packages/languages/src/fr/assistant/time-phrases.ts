@@ -35,7 +35,7 @@ export const time: TimePhrases = {
 export const join: Joiners = {
   space: ' ',
   list: listWith(', ', ' et '),
-  range: (from, to) => `${from} à ${to}`,
+  range: (from, to) => `de ${from} à ${to}`,
   brief: (sky, temperature) => `${temperature} (${lower(sky)})`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}\u00a0: ${text}`,

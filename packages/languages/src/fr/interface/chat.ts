@@ -13,7 +13,7 @@ export const chat: ChatPhrases = {
   startOver: 'Nouvelle conversation',
   suggestions: 'Questions suggérées',
   answering: 'Je consulte les prévisions',
-  busy: 'Service occupé, réessayez bientôt.',
+  busy: 'Service saturé, réessayez dans un instant.',
   measures: {
     precipProb: 'Risque de précipitations',
     precipMm: 'Précipitations',

@@ -14,7 +14,7 @@ export const common: CommonPhrases = {
     offline: 'Pas de connexion. Vérifiez votre réseau.',
     timeout: 'Le service a mis trop de temps à répondre.',
     unavailable: 'Le service est indisponible pour le moment.',
-    busy: 'Le service est occupé. Réessayez dans un instant.',
+    busy: 'Le service est saturé. Réessayez dans un instant.',
     refused: 'Cela n’a pas fonctionné. Veuillez réessayer.',
   },
 };

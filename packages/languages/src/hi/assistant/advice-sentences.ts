@@ -32,7 +32,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   windscreen: {
     yes: 'गाड़ी के शीशे से बर्फ़ खुरचनी पड़ेगी।',
     maybe: 'गाड़ी के शीशे पर बर्फ़ जम सकती है।',
-    no: 'गाड़ी का शीशा साफ़ रहना चाहिए।',
+    no: 'गाड़ी के शीशे पर बर्फ़ जमने के आसार नहीं हैं।',
   },
 };
 
@@ -99,7 +99,7 @@ const QUALITIES: Record<Quality, { subject: string; state: string; present: stri
   fine: { subject: 'मौसम', state: 'अच्छा', present: 'है', future: 'रहेगा' },
 };
 
-const RATINGS = { good: 'अच्छा है', fair: 'बहुत अच्छा नहीं है', poor: 'ठीक नहीं है' };
+const RATINGS = { good: 'अच्छा है', fair: 'कुछ खास अच्छा नहीं है', poor: 'ठीक नहीं है' };
 
 function more({ quality, gap, when }: Comparison): string {
   const { subject, state, present, future } = QUALITIES[quality ?? 'fine'];

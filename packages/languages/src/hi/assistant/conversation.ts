@@ -23,7 +23,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'वायु गुणवत्ता और पराग कणों के आँकड़े अभी नहीं मिल पा रहे हैं।',
   forecastUnavailable: 'उस जगह का ताज़ा पूर्वानुमान नहीं मिल पा रहा है। थोड़ी देर में फिर पूछें।',
   placeOffline: 'आप ऑफ़लाइन हैं, इसलिए अभी सिर्फ़ सेव की गई जगहों का मौसम मिल सकता है।',
-  dry: 'बारिश नहीं।',
+  dry: 'बारिश के आसार नहीं।',
 };
 
 export const conversationSentences: ConversationSentences = {

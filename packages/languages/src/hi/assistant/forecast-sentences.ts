@@ -90,7 +90,7 @@ export const forecastSentences: ForecastSentences = {
     isLikely
       ? `${FALLS[what]} ${when} शुरू होने${maybe` और ${stops} रुकने`} के आसार हैं।`
       : `${FALLS[what]} ${when} शुरू हो सकती है${maybe` और ${stops} रुक सकती है`}।`,
-  stops: ({ what, when, starts }) => `${FALLS[what]} ${maybe`${starts} शुरू होकर `}${when} रुक जानी चाहिए।`,
+  stops: ({ what, when, starts }) => `${FALLS[what]} ${maybe`${starts} शुरू होकर `}${when} रुकने के आसार हैं।`,
   continues: ({ what, when }) => `${when} ${FALLS[what]} रुकने के आसार नहीं हैं।`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what]} के आसार हैं${maybe`, खासकर ${mainly}`}।`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what]} के आसार नहीं हैं।`,
@@ -107,7 +107,7 @@ export const forecastSentences: ForecastSentences = {
     const blows = when === time.now ? 'चल रही है' : 'चलेगी';
     return `${when} हवा ${maybe`${direction} `}${speed} ${isPeak ? 'तक ' : ''}की रफ़्तार से ${blows}, यानी स्तर ${force} (${name})।${maybe` झोंके ${gusts} तक पहुँच सकते हैं।`}`;
   },
-  windDrops: ({ when, force }) => `हवा ${when} धीमी होकर स्तर ${force} पर आ जानी चाहिए।`,
+  windDrops: ({ when, force }) => `हवा ${when} धीमी होकर स्तर ${force} पर आने के आसार हैं।`,
   gusts: ({ when, speed }) => `${when} हवा के झोंके ${speed} तक पहुँच सकते हैं।`,
   humidity: ({ when, isNow, percent, level }) =>
     isNow
@@ -123,7 +123,7 @@ export const forecastSentences: ForecastSentences = {
     levels ? `${when} पराग कणों का स्तर: ${levels}।` : `${when} हवा में पराग कणों की मात्रा न के बराबर ${isExpected(when)}।`,
   beaufort: ({ force, name, from, to }) =>
     `ब्यूफ़ोर्ट पैमाने पर स्तर ${force} का मतलब है “${name}”: ${from} ${to ? `से ${to} तक` : 'या उससे ज़्यादा'} की रफ़्तार।`,
-  conversion: ({ from, to }) => `${from} का मतलब है ${to}।`,
+  conversion: ({ from, to }) => `${from} यानी ${to}।`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer} की ओर से ${kind} ${starts ? `${starts} लागू होगी` : 'अभी लागू है'}${maybe` और ${ends} खत्म होगी`}।`,
   noWarnings: ({ when }) => `ताज़ा जानकारी के मुताबिक ${when} कोई आधिकारिक चेतावनी नहीं है।`,

@@ -13,6 +13,7 @@ export const placeNicknames: Words = `
   बड़ौदा>vadodara, राजकोट>rajkot, गांधीनगर>gandhinagar, ठाणे>thane, लोनावला>lonavla, (मैंगलोर|मंगलौर)>mangaluru,
   कोचीन>kochi, कोयंबटूर>coimbatore, विशाखापट्टनम>visakhapatnam, पुरी>puri, दार्जिलिंग>darjeeling,
   (पांडिचेरी|पुडुचेरी)>puducherry, गया>gaya,
+  (गोवा|goa)>panaji, (केरल|केरला|kerala|keral)>thiruvananthapuram, (झारखंड|jharkhand)>ranchi, सागर>saugor, बस्ती>basti,
   (यूपी|up)>uttar pradesh, (एमपी|mp)>madhya pradesh, (हिमाचल|himachal)>himachal pradesh,
   (ओडिशा|उड़ीसा)>odisha, बंगाल>west bengal, (इंडिया|हिंदुस्तान|bharat)>india, (अमेरिका|अमरीका)>united states,
   (ब्रिटेन|यूके)>united kingdom, पेरिस>paris, (न्यूयॉर्क|न्यू यॉर्क)>new york, बैंकॉक>bangkok, टोकियो>tokyo,

@@ -63,7 +63,7 @@ export const timeWords: TimeWords = {
     workweek: 'कामकाजी दिन(|ों), वीकडेज़, weekdays',
     dayAfter: 'उसके (अगले|बाद वाले) दिन, uske (agle|baad wale) din',
     past: `${ONE_DAY_OFF}?, ${TWO_DAYS_OFF}?, ${THREE_DAYS_OFF}?, (बीते|बीता|बीते हुए|गुज़रे|पिछले) कल, (beete|bite) kal, हाल ही में,
-      आज कल (से|के मुकाबले), (aaj|aj) kal (se|ke mukable), yesterday`,
+      आज कल (से|के मुकाबले), (aaj|aj) kal (se|ke mukable), कल (के मुकाबले|की तुलना में) आज, kal ke mukable (aaj|aj), yesterday`,
     beyond: `दिवाली, दीवाली, दीपावली, होली, दशहर(ा|े), ईद, बकरीद, रमज़ान, नवरात्र(|ि), रक्षा(| )बंधन, जन्माष्टमी, छठ, करवा चौथ, गणेश चतुर्थी, शिवरात्रि, ईस्टर,
       (गर्मियों|सर्दियों|सावन|वसंत|बसंत) में, di(w|v)ali, holi, dussehra, eid, navratri, (garmiyo|sardiyo)(|n) (me|mein)`,
   },

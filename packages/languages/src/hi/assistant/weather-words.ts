@@ -31,8 +31,9 @@ const CLEARS = `छंटे(ंगे|गा), छटे(ंगे|गा), chh
 const AT_WHAT_TIME = '(कब|कितने बजे|किस समय|kab|kitne baje)';
 /** The subjunctive asks "shall I?", and these futures "will it work?", so each names an activity and asks if it suits. */
 const SHALL_I = {
-  goOut: `${OUTSIDE} (जाऊं|जाएं|निकलूं|निकलें|j(a|aa)(u|un|ye)|nikl(u|un|e))`,
-  dryClothes: `(|${CLOTHES} )(|बाहर |bahar )(सूखेंगे|सूख जाएंगे|सुखाऊं|सुखा दूं|s(u|oo)khenge|s(u|oo)kh jayenge|sukhau), ${CLOTHES} (धोऊं|dhou)`,
+  goOut: `${OUTSIDE} (जाऊं|जाएं|निकलूं|निकलें|j(a|aa)(u|un|ye)|nikl(u|un|e)), (पार्क|park) (|ले |le )(जाऊं|जाएं|jau|jaun|jaye)`,
+  dryClothes: `(|${CLOTHES} )(|बाहर |bahar )(सूखेंगे|सूख जाएंगे|सुखाऊं|सुखा (दूं|लूं|दें)|s(u|oo)khenge|s(u|oo)kh jayenge|sukhau|sukha (d|l)(u|un|oon)),
+    ${CLOTHES} (धोऊं|dhou|(बाहर|छत पर) डाल(ूं| दूं)|bahar d(a|aa)l(u| du))`,
   seeStars: '(तारे|सितारे|t(a|aa)re) (दिखेंगे|dikhenge)',
 };
 const NEEDED = '(चाहिए|की ज़रूरत|की आवश्यकता|पहन(ना|नी|ने|ूं)|ले (जाऊं|जाना|जानी|जाने)|लूं|chahiye|p(e|a)hnu)';
@@ -47,10 +48,10 @@ export const weatherWords: WeatherWords = {
     high: `(अधिकतम|उच्चतम|मैक्सिमम|adhiktam|maximum|max) ${TEMPERATURE}, (अधिकतम|उच्च|मैक्सिमम|adhiktam|maximum|max|high)?, उच्चतम (क्या|कितना)?`,
     low: `(न्यूनतम|निम्नतम|मिनिमम|nyuntam|minimum|min) ${TEMPERATURE}, (न्यूनतम|निम्नतम|मिनिमम|nyuntam|minimum)?`,
     feelsLike:
-      '(महसूस|फ़ील) (हो|होगा|होगी|होता|होने)?, फ़ील्स लाइक, हीट इंडेक्स, (m(e|a)hs(oo|u)s|feel) (ho|hoga|hogi)?, feels like?, real feel, heat index',
+      '(महसूस|फ़ील) (|कितना |कैसा )(हो|होगा|होगी|होता|होने)?, फ़ील्स लाइक, हीट इंडेक्स, (m(e|a)hs(oo|u)s|feel) (|kitna |kaisa )(ho|hoga|hogi)?, feels like?, real feel, heat index',
     hot: `गर्मी, गरमी, ${WARM}?, ${WARMER}?, गर्माहट?, लू?, (लू|loo|lu) ${BLOWS}, तपिश, तपेगा, हीट(| )वेव, उष्ण लहर, पसीना?,
       garmi, garami, garmee, warm?, hot?, हॉट?, वार्म?, loo?, heat(| )wave`,
-    cold: `ठंड, ठण्ड, ठन्ड, ठंढ, ठंडक, ${COOL}?, ठंडे?, ${COLDER}?, सर्दी?, सर्द?, जाड़ा, ठिठुरन, गलन?, शीत(| )लहर,
+    cold: `ठंड, ठण्ड, ठन्ड, ठंढ, ठंडक, ${COOL}?, ठंडे?, ${COLDER}?, सर्दी?, सर्द?, जाड़ा, ठिठुरन, (रज़ाई|क(ं|म्)बल|ra(z|j)ai|kambal)?, गलन?, शीत(| )लहर,
       thand, thandak, thandh, thnd, thande?, sardi?, कोल्ड?, chilly?, jaada?, sh(ee|i)t(| )l(a|e)har, cold?`,
     rain: `${RAIN}, वर्षा, बरस(े|न|ा)*, बरस रह(ा|ी|े), (पानी|बादल|मेघ) बरस*, (पानी|p(a|aa)ni) ${FALLS}, बूंदा(| )बा(ं|)दी, बूंदें?, बौछार*, फुहार*, रिमझिम?, छींटे?, झड़ी?, मानसून, रेन?, भीग*?, गील(ा|ी)?,
       varsha?, barse(ga|gi|nge), (pani|paani|badal) (bars|baras)*, b(oo|u)nda(| )b(a|aa)ndi, bauch(|h)ar, bh(ee|i)g(|unga|ungi|enge)?, m(o|a)ns(oo|u)n, rain, rainy, रेनी, raining, rainfall`,
@@ -68,10 +69,10 @@ export const weatherWords: WeatherWords = {
     gusts: 'झोंक(ा|े|ों|ेदार), jhonk(a|e), jhoke, gust(|s)',
     calm: 'हवा शांत, hawa shant',
     humidity: 'नमी, उमस, आर्द्रता, आद्रता, आर्द्र, नम?, चिपचिप*?, ह्यूमिडिटी, nami?, umas?, humid(|ity), chipchip*?',
-    uv: 'यू(| )वी, पराबैंगनी, अल्ट्रावायलेट',
+    uv: `यू(| )वी, पराबैंगनी, अल्ट्रावायलेट, ${SUNSHINE} (कितनी|kitni) (तेज़|कड़ी|te(z|j))`,
     sunrise: `सूर्योदय, सूर्य उदय, सन(| )राइज़, ${SUN} (|${AT_WHAT_TIME} )(उग|ug)*, ${SUN} (निकलने|nikalne),
       (${SUN} ${AT_WHAT_TIME}|${AT_WHAT_TIME} ${SUN}) (निकलेगा|निकलता|nik(|a)lega|nikalta), पौ फट*, उजाला (कब|कितने बजे), s(u|oo)ryoday(|a), sunrise`,
-    sunset: `सूर्यास्त, सन(| )सेट, ${SUN} (|${AT_WHAT_TIME} )(डूब|ढल|छिप|अस्त|doob|dub|dhal|chhip)*, दिन कब ढल*, s(u|oo)ryast(|a),
+    sunset: `सूर्यास्त, सन(| )सेट, ${SUN} (|${AT_WHAT_TIME} )(डूब|ढल|छिप|अस्त|doob|dub|dhal|chhip)*, (दिन|din) ${AT_WHAT_TIME} (ढल|छिप|डूब|dhal|chhip|chip)*, s(u|oo)ryast(|a),
       (अंधेरा|अन्धेरा|andhera) (कब|कितने बजे|होगा|हो जाएगा|kab|kitne baje|hoga), sunset`,
     daylight:
       'दिन की (लंबाई|लम्बाई|अवधि|रोशनी), दिन कितना (लंबा|लम्बा|बड़ा|छोटा), दिन कितने घंटे का, din kitna (lamba|bada), din ki lambai',
@@ -96,12 +97,13 @@ export const weatherWords: WeatherWords = {
     sunscreen: 'सन(| )(स्क्रीन|ब्लॉक|बर्न|क्रीम|लोशन), सनस्क्रीम, टैनिंग?, sun(| )(screen|cream|block), tanning?',
     sunglasses: `धूप (का|के) चश्म(ा|े), सन(| )ग्लास*, (|काला |काले )चश्म(ा|े)?, गॉगल्स?, dh(oo|u)p ka chashma, chashm(a|e)?, sunglasses?, goggles?`,
     watering:
-      '(पौधों|पौधे|गमलों|बगीचे|लॉन|खेत|फ़सल) (को|में) पानी?, सिंचाई?, सींच*?, (p(au|o)dh(o|on|e)|khet|fasal) (ko|me|mein) p(a|aa)ni?, sinchai?',
+      '(पौधों|पौधे|पेड़ों|गमल(ों|े)|क्यार(ी|ियों)|बगीचे|लॉन|खेत|खेतों|फ़सल|गेहूं|धान) (को|में) पानी?, सिंचाई?, सींच*?, (p(au|o)dh(o|on|e)|gaml(o|on|e)|khet|fasal) (ko|me|mein) p(a|aa)ni?, sinchai?',
     windows: 'खिड़क(ी|ियां|ियों)(| बंद कर)?, khi(d|r)ki(|yan|ya)(| band kar)?',
     windscreen: 'विंड(| )(स्क्रीन|शील्ड)?, (गाड़ी|कार) के शीशे?, wind(screen|shield)?',
   },
   activities: {
-    outdoors: `${SHALL_I.goOut}, ${OUTSIDE} (जा|निकल|बैठ)(|ना|ने), ${OUTSIDE} (ja|jaa|nikal|baith)(|na|ne), (जाना|j(a|aa)na) ${GOOD}, घूम*, आउटिंग, सैर सपाटा, gh(oo|u)m(|ne|na), outing`,
+    outdoors: `${SHALL_I.goOut}, ${OUTSIDE} (जा|निकल|बैठ)(|ना|ने), ${OUTSIDE} (ja|jaa|nikal|baith)(|na|ne), (पार्क|park) (|ले |le )(जा|जाने|ja|jane),
+      (जाना|j(a|aa)na) ${GOOD}, घूम*, आउटिंग, सैर सपाटा, gh(oo|u)m(|ne|na), outing`,
     walking: 'सैर, टहल*, वॉक, पैदल, sair, t(e|a)h(|a|e)l(|ne|na), walk, walking, paidal',
     running: 'दौड़*, जॉगिंग, रनिंग, मैराथन, d(au|o)d(ne|na), daud, jogging, running',
     cycling: 'साइकिल, साईकिल, सायकल, साइकल, साइ(कि|क्)लिंग, cycle, cycling, saikil',
@@ -144,7 +146,7 @@ export const weatherWords: WeatherWords = {
     less: `${THAN} ${LESS}, राहत, r(a|aa)hat, कम (होगी|होगा), घटे(गा|गी), kam hog(i|a), ghat(ega|egi)`,
     than: `${COMPARED}, तुलना, फ़र्क, tulna`,
     suitable: `सक(ता|ती|ते|ेंगे|ूंगा|ूंगी), खेल सक(ता|ती|ते), ${GOOD}, (जाना|j(a|aa)na) ${GOOD}, अच्छा (रहेगा|रहने वाला), सुरक्षित, सेफ़, लायक, उचित, उपयुक्त, अनुकूल, पर्याप्त, पा(ऊंगा|ऊंगी|एंगे), 
-      जाऊं, लूं, चलें, चलाऊं, उड़ाऊं, (जाना|करनी|चलानी) चाहिए, lu, lun, chale, (jana|karni) chahiye, ${Object.values(SHALL_I).join(', ')},
+      जाऊं, लूं, चलें, चलाऊं, उड़ाऊं, (जाना|करनी|चलानी|रखनी|देनी) चाहिए, (खुली|बंद) रखूं, (khuli|band) rakh(u|un), lu, lun, chale, (jana|karni) chahiye, ${Object.values(SHALL_I).join(', ')},
       s(a|)k(ta|ti|te), safe, l(a|aa)yak, j(a|aa)(u|un|oon)`,
     outside: `${OUTSIDE}, बाहरी?, खुले में, छत पर?, outside`,
     why: 'क्यों, क्यूं, क्यो, किसलिए, वजह, पक्का, ky(u|un|on|o|oon), pakka',

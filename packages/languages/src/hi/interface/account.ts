@@ -22,7 +22,7 @@ export const account: AccountPhrases = {
   codeSentTo: (email) => `हमने ${email} पर कोड भेजा है। यह 10 मिनट तक मान्य है।`,
   code: '6 अंकों का कोड',
   resend: 'नया कोड भेजें',
-  resendIn: (countdown) => `${countdown} बाद नया कोड भेजें`,
+  resendIn: (countdown) => `${countdown} के बाद नया कोड भेजें`,
   otherWay: 'दूसरा पता या पासकी इस्तेमाल करें',
   unavailable: 'साइन इन उपलब्ध नहीं है, फिर कोशिश करें',
   tryAgainAt: (time) => `बहुत बार कोशिश हो चुकी है। ${oClock(time)} फिर कोशिश करें।`,
@@ -72,7 +72,7 @@ export const account: AccountPhrases = {
     },
     location: {
       title: 'आपकी लोकेशन',
-      text: 'यह इस डिवाइस से सिर्फ़ करीब एक किलोमीटर की सटीकता के साथ भेजी जाती है, और कभी आपकी पहचान से नहीं जोड़ी जाती।',
+      text: 'इस डिवाइस से सिर्फ़ करीब एक किलोमीटर के दायरे की अनुमानित लोकेशन भेजी जाती है, जो कभी आपकी पहचान से नहीं जोड़ी जाती।',
     },
     questions: {
       title: 'आपके सवाल',

@@ -74,9 +74,9 @@ const ACTIVITIES: Record<Activity, string> = {
   camping: 'il campeggio',
   beach: 'andare in spiaggia',
   swimming: 'fare il bagno',
-  sailing: 'andare a vela',
-  watersports: 'uscire in acqua',
-  surfing: 'gli sport di vento',
+  sailing: 'uscire in barca a vela',
+  watersports: 'uscire in barca o in canoa',
+  surfing: 'windsurf e kitesurf',
   fishing: 'pescare',
   skiing: 'sciare',
   kite: 'far volare un aquilone',
@@ -84,7 +84,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'guardare le stelle',
   driving: 'guidare',
   gardening: 'lavorare all’aperto',
-  laundry: 'stendere fuori',
+  laundry: 'stendere il bucato',
   carWash: 'lavare l’auto',
 };
 

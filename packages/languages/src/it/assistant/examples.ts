@@ -20,6 +20,12 @@ export const examples: Examples = {
   'pioverà domani? > e a Londra?': 'rain Tue @London',
   'meteo a Roccacannuccia': 'unknown_place',
   'meteo dal 10 all’11 maggio': 'weather Mon-Tue',
+  'cosa mettono per domenica': 'weather Sun',
+  'ci vuole l’impermeabile?': 'raincoat Mon',
+  'domani vado in bici?': 'cycling Tue',
+  'dove fa più caldo, Roma o Napoli?': 'hot:more now @Rome, Naples',
+  'piove a dirotto, quanto dura?': 'rain:stops Mon-Sun',
+  'come si dice neve in inglese': 'declined',
   'grazie mille': 'small_talk',
   'quanto tempo ci vuole per cuocere un uovo': 'declined',
 };

@@ -11,7 +11,7 @@ const FEELS: Record<Feel, [now: string, later: string]> = {
   freezing: ['fa molto freddo', 'farà molto freddo'],
   cold: ['fa freddo', 'farà freddo'],
   cool: ['fa fresco', 'farà fresco'],
-  mild: ['il clima è mite', 'il clima sarà mite'],
+  mild: ['la temperatura è mite', 'la temperatura sarà mite'],
   warm: ['fa piuttosto caldo', 'farà piuttosto caldo'],
   hot: ['fa molto caldo', 'farà molto caldo'],
 };
@@ -36,12 +36,18 @@ const withWind = (breeze?: Breeze, force?: string) => maybe`, con vento ${breeze
 /** A range brings its own preposition: "di 15°", but "tra 10° e 15°". */
 const ofDegrees = (degrees: string) => (degrees.startsWith('tra ') ? degrees : `di ${degrees}`);
 
+/** Inside a sentence, a label that is an adjective needs a noun: "cielo coperto". */
+function skyPhrase(sky: string): string {
+  if (/soleggiato$/i.test(sky)) return lower(`tempo ${sky}`);
+  return lower(/(sereno|nuvoloso|coperto)$/i.test(sky) ? `cielo ${sky}` : sky);
+}
+
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
-    `In questo momento ${lower(sky)} e ${temperature}${maybe` (percepiti ${feelsLike})`}${withWind(breeze, force)}.`,
+    `In questo momento ${skyPhrase(sky)} e ${temperature}${maybe` (percepiti ${feelsLike})`}${withWind(breeze, force)}.`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
     sky
-      ? `${when} ${lower(sky)}${isDry ? ' e senza pioggia' : ''}, ${temperature}${withWind(breeze, force)}.`
+      ? `${when} ${skyPhrase(sky)}${isDry ? ' e niente pioggia' : ''}, ${temperature}${withWind(breeze, force)}.`
       : `${when} la temperatura sarà ${ofDegrees(temperature)}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `${when} massime ${ofDegrees(highs)} e minime fino a ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
@@ -52,7 +58,7 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} la temperatura percepita ${isNow ? 'è' : 'sarà'} ${ofDegrees(feelsLike)}, quella reale ${ofDegrees(temperature)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${FALLS[what]} ${isLikely ? 'probabile' : 'possibile'} ${when}${maybe` (${chance})`}${maybe`, soprattutto ${hours}`}${maybe`, per circa ${amount}`}.`,
+    `${FALLS[what]} ${isLikely ? 'probabile' : 'possibile'} ${when}${maybe` (${chance})`}${maybe`, soprattutto ${hours}`}${maybe`, con circa ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `${when} la ${FALLS[what]} è poco probabile (${chance}).` : `${when} non è prevista ${FALLS[what]}.`,
   fallDays: ({ what, when, likely, possible }) =>
@@ -67,7 +73,7 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what]}${maybe`, soprattutto ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} non ${what === 'ice' ? 'è previsto ghiaccio' : EVENTS[what]}.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${maybe` (nuvolosità ${cover})`}${maybe`, con più schiarite ${hours}`}.`,
+    `${when} ${skyPhrase(sky)}${maybe` (nuvolosità ${cover})`}${maybe`, con più schiarite ${hours}`}.`,
   clears: ({ isClearing, when }) => `Il cielo ${isClearing ? '' : 'non '}dovrebbe rasserenarsi ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
@@ -92,7 +98,7 @@ export const forecastSentences: ForecastSentences = {
   pollen: ({ when, levels }) =>
     levels ? `Livello dei pollini ${when}: ${lower(levels)}.` : `${when} i pollini sono quasi assenti.`,
   beaufort: ({ force, name, from, to }) =>
-    `Forza ${force} nella scala Beaufort è «${lower(name)}»: vento da ${from} ${to ? `a ${to}` : 'in su'}.`,
+    `Nella scala Beaufort, forza ${force} significa «${lower(name)}»: da ${from} ${to ? `a ${to}` : 'in su'}.`,
   conversion: ({ from, to }) => `Una temperatura di ${from} equivale a ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} emessa da ${issuer}: ${starts ? `inizia ${starts}` : 'è in corso'}${maybe` e termina ${ends}`}.`,

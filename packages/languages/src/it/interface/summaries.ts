@@ -45,7 +45,7 @@ export const summaries: SummariesPhrases = {
   savedHere: 'Salvato. Avrà effetto appena l’app potrà connettersi.',
   leftOff: 'Il riepilogo resta disattivato, perché questo dispositivo non può ricevere notifiche.',
   unsaved: 'Le modifiche non sono salvate.',
-  discard: 'Scarta',
+  discard: 'Non salvare',
 
   travel: {
     title: 'In viaggio?',

@@ -6,7 +6,7 @@ export const warnings: WarningPhrases = {
   until: (end) => `Fine: ${end}`,
   from: (start) => `Inizio: ${start}`,
   untilFurtherNotice: 'Fino a nuovo avviso',
-  more: (count) => `Ancora ${count}`,
+  more: (count) => `${count} in più`,
   severities: { minor: 'Lieve', moderate: 'Moderata', severe: 'Grave', extreme: 'Estrema' },
   whatToDo: 'Cosa fare',
   issuedBy: (issuer) => `Emessa da ${issuer}`,

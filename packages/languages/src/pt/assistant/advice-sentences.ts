@@ -55,7 +55,7 @@ const CLOTHES: Record<Feel, string> = {
   freezing: 'Use casaco pesado, gorro e luvas.',
   cold: 'Use um casaco quente, com blusa de frio por baixo.',
   cool: 'Use uma jaqueta ou um moletom.',
-  mild: 'Manga comprida ou um casaco leve já resolve.',
+  mild: 'Manga comprida ou um casaco leve já resolvem.',
   warm: 'Uma camiseta já resolve.',
   hot: 'Use roupas leves e soltas, e leve água.',
 };
@@ -75,7 +75,7 @@ const ACTIVITIES: Record<Activity, string> = {
   swimming: 'nadar ao ar livre',
   sailing: 'velejar',
   watersports: 'remar ou sair de barco',
-  surfing: 'esportes de vento',
+  surfing: 'windsurfe ou kitesurfe',
   fishing: 'pescar',
   skiing: 'esquiar',
   kite: 'soltar pipa',

@@ -22,6 +22,12 @@ export const examples: Examples = {
   'tempo em Cafundolândia': 'unknown_place',
   'vai chover em Natal amanhã?': 'rain Tue @Natal',
   'chove hoje no rio de janeiro': 'rain Mon @Rio de Janeiro',
+  'preciso passar protetor?': 'sunscreen Mon',
+  'sábado tá bom pra pescaria?': 'fishing Sat',
+  'a roupa seca amanhã?': 'laundry Tue',
+  'chove amanhã em Minas?': 'rain Tue @Belo Horizonte',
+  'vai chover hoje rs': 'rain Mon',
+  'previsão pro signo de leão': 'declined',
   'muito obrigada': 'small_talk',
   'quanto tempo demora para cozinhar um ovo': 'declined',
 };

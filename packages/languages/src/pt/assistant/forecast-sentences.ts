@@ -36,23 +36,26 @@ const withWind = (breeze?: Breeze, force?: string) => maybe`, ${breeze && BREEZE
 /** Inside a sentence, a label that is an adjective needs a noun: "tempo nublado". */
 const skyPhrase = (sky: string) => lower(sky.endsWith('ado') ? `tempo ${sky}` : sky);
 
+/** A range brings its own preposition: "de 10° a 15°". */
+const ofDegrees = (degrees: string) => (degrees.startsWith('de ') ? degrees : `de ${degrees}`);
+
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `Agora, ${skyPhrase(sky)} e ${temperature}${maybe` (sensação de ${feelsLike})`}${withWind(breeze, force)}.`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
     sky
       ? `${when}, ${skyPhrase(sky)}${isDry ? ' e sem chuva' : ''}, ${temperature}${withWind(breeze, force)}.`
-      : `${when}, a temperatura será de ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${when}, as máximas serão de ${highs} e as mínimas chegam a ${low}.`,
+      : `${when}, a temperatura será ${ofDegrees(temperature)}${withWind(breeze, force)}.`,
+  days: ({ when, highs, low }) => `${when}, as máximas serão ${ofDegrees(highs)} e as mínimas chegam a ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
-    `${when} ${isNow ? 'está' : 'vai estar'} ${FEELS[feel]}: ${temperature}${maybe`, com sensação de ${feelsLike}`}.`,
+    `${when} ${isNow ? 'está' : 'vai estar'} ${FEELS[feel]}: ${temperature}${maybe`, com sensação ${feelsLike && ofDegrees(feelsLike)}`}.`,
   high: ({ when, temperature }) => `A máxima ${when} é de ${temperature}.`,
   highLow: ({ when, high, low }) => `${when}, a máxima é de ${high} e a mínima, de ${low}.`,
   low: ({ when, temperature }) => `A mínima ${when} é de ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
-    `${when}, a sensação térmica ${isNow ? 'é' : 'será'} de ${feelsLike}, com temperatura de ${temperature}.`,
+    `${when}, a sensação térmica ${isNow ? 'é' : 'será'} ${ofDegrees(feelsLike)}, com temperatura ${ofDegrees(temperature)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${isLikely ? 'Deve' : 'Pode'} ${TO_FALL[what]} ${when}${maybe` (${chance} de chance)`}${maybe`, principalmente ${hours}`}${maybe`, cerca de ${amount}`}.`,
+    `${isLikely ? 'Deve' : 'Pode'} ${TO_FALL[what]} ${when}${maybe` (${chance} de chance)`}${maybe`, principalmente ${hours}`}${maybe`, com cerca de ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `Não deve ${TO_FALL[what]} ${when} (${chance} de chance).` : `Não há previsão de ${FALLS[what]} ${when}.`,
   fallDays: ({ what, when, likely, possible }) =>
@@ -92,7 +95,7 @@ export const forecastSentences: ForecastSentences = {
   pollen: ({ when, levels }) =>
     levels ? `Nível de pólen ${when}: ${lower(levels)}.` : `Quase não há pólen no ar ${when}.`,
   beaufort: ({ force, name, from, to }) =>
-    `A força ${force} na escala Beaufort é “${lower(name)}”: vento de ${from} ${to ? `a ${to}` : 'ou mais'}.`,
+    `Na escala Beaufort, força ${force} significa “${lower(name)}”: de ${from} ${to ? `a ${to}` : 'ou mais'}.`,
   conversion: ({ from, to }) => `${from} é o mesmo que ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${kind} emitido por ${issuer}: ${starts ? `começa ${starts}` : 'está em vigor'}${maybe` e termina ${ends}`}.`,

@@ -36,7 +36,7 @@ export const time: TimePhrases = {
 export const join: Joiners = {
   space: ' ',
   list: listWith(', ', ' e '),
-  range: (from, to) => `${from} a ${to}`,
+  range: (from, to) => `de ${from} a ${to}`,
   brief: (sky, temperature) => `${temperature} (${lower(sky)})`,
   aside: (text, remark) => `${text} (${remark})`,
   label: (name, text) => `${name}: ${text}`,

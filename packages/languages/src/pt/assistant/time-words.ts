@@ -14,9 +14,9 @@ export const timeWords: TimeWords = {
   months: `1 janeiro?, 2 fevereiro, 3 março, 4 abril, 5 maio, 6 junho, 7 julho, 8 agosto, 9 setembro, 10 outubro,
     11 novembro, 12 dezembro`,
   // "No Natal" is Christmas, and "em Natal" the city.
-  holidays: `101 ano novo, 421 (dia|feriado) de tiradentes, 1031 halloween, 1102 finados,
-    1224 (véspera de natal|consoada), 1225 (o|no|do|pro|neste|nesse|dia de) natal,
-    1231 (réveillon|virada do ano|passagem de ano)`,
+  holidays: `101 ano novo, 106 dia de reis, 501 dia do trabalh(o|ador), 907 dia da independência,
+    421 (dia|feriado) de tiradentes, 1031 halloween, 1102 finados, 1224 (véspera de natal|consoada),
+    1225 (o|no|do|pro|neste|nesse|dia de) natal, 1231 (réveillon|virada do ano|passagem de ano)`,
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'madrugada',
@@ -34,7 +34,7 @@ export const timeWords: TimeWords = {
     second: 'segundos',
     minute: 'minuto, min, 30 meia hora',
     hour: 'hora, h, hs, hrs, 6 horas?',
-    day: 'dia, 3 dias?, 7 (semanal|estendida), 15 quinzena',
+    day: 'dia, 3 dias?, 7 (semanal|e(s|x)tendid(a|o)), 15 quinzena',
     week: 'semana',
     month: 'mês, meses, 1 mensal',
     year: 'ano',
@@ -49,7 +49,7 @@ export const timeWords: TimeWords = {
     dayAfter: 'dia (seguinte|a seguir|depois), no outro dia',
     past: 'ontem, anteontem, ultimamente',
     beyond: `(no|na|neste|nesse|nesta|nessa|este|esse|próximo|próxima) (verão|inverno|outono|primavera), páscoa,
-      carnaval, semana santa, corpus christi`,
+      carnaval, festa(|s) junina, dia d(as mães|os pais), semana santa, corpus christi`,
   },
   links: {
     this: '(|n|d)(este|esta|estes|estas|esse|essa|esses|essas)',

@@ -25,7 +25,7 @@ export const summaries: SummariesPhrases = {
   pushHere: 'Este aparelho recebe a notificação',
   noPushHere: 'Este aparelho não vai receber a notificação',
   pushObstacles: {
-    unasked: 'Antes ele precisa da sua permissão.',
+    unasked: 'Primeiro é preciso dar permissão.',
     denied: 'As notificações estão bloqueadas nas configurações dele.',
     unsupported: 'Este navegador não recebe notificações. No iPhone, adicione antes o app à Tela de Início.',
     notServed: 'Este servidor não envia notificações para este tipo de aparelho.',

@@ -1,0 +1,36 @@
+import type { Words } from '../../assistant/lexicon';
+
+/** The place list has regions only. Départements that share a name with a town or an everyday word are left out. */
+const DEPARTMENTS = `ain>bourg-en-bresse, aisne>laon, allier>moulins, alpes-de-haute-provence>digne-les-bains,
+  hautes-alpes>gap, alpes-maritimes>nice, ardèche>privas, ardennes>charleville-mézières, ariège>foix, aude>carcassonne,
+  aveyron>rodez, bouches-du-rhône>marseille, calvados>caen, cantal>aurillac, charente>angoulême,
+  charente-maritime>la rochelle, corrèze>tulle, corse-du-sud>ajaccio, haute-corse>bastia, côte-d’or>dijon,
+  côtes-d’armor>saint-brieuc, creuse>guéret, dordogne>périgueux, doubs>besançon, drôme>montélimar, eure>évreux,
+  eure-et-loir>chartres, finistère>quimper, gard>nîmes, haute-garonne>toulouse, gers>auch, gironde>bordeaux,
+  hérault>montpellier, ille-et-vilaine>rennes, indre>châteauroux, indre-et-loire>tours, isère>grenoble,
+  jura>lons-le-saunier, landes>mont-de-marsan, loir-et-cher>blois, loire>saint-étienne, haute-loire>le puy-en-velay,
+  loire-atlantique>nantes, loiret>orléans, lot>cahors, lot-et-garonne>agen, lozère>mende, maine-et-loire>angers,
+  marne>reims, haute-marne>chaumont, meurthe-et-moselle>nancy, meuse>bar-le-duc, morbihan>vannes, moselle>metz,
+  nièvre>nevers, oise>beauvais, orne>alençon, pas-de-calais>arras, puy-de-dôme>clermont-ferrand,
+  pyrénées-atlantiques>pau, hautes-pyrénées>tarbes, pyrénées-orientales>perpignan, bas-rhin>strasbourg,
+  haut-rhin>colmar, rhône>lyon, haute-saône>vesoul, saône-et-loire>mâcon, sarthe>le mans, savoie>chambéry,
+  haute-savoie>annecy, seine-maritime>rouen, seine-et-marne>melun, yvelines>versailles, deux-sèvres>niort,
+  somme>amiens, tarn>albi, tarn-et-garonne>montauban, var>toulon, vaucluse>avignon, vendée>la roche-sur-yon,
+  haute-vienne>limoges, vosges>épinal, yonne>auxerre, essonne>corbeil-essonnes, hauts-de-seine>nanterre,
+  seine-saint-denis>bobigny, val-de-marne>créteil, val-d’oise>cergy`;
+
+const PROVINCES = `côte d’azur>nice, provence>marseille, camargue>arles, languedoc>montpellier, roussillon>perpignan,
+  alsace>strasbourg, lorraine>metz, bourgogne>dijon, franche-comté>besançon, auvergne>clermont-ferrand,
+  limousin>limoges, picardie>amiens, aquitaine>bordeaux, périgord>périgueux, pays basque>bayonne, béarn>pau,
+  poitou>poitiers, touraine>tours, (|l’)île de ré>saint-martin-de-ré, (|l’île d’|île d’)oléron>saint-pierre-d’oléron,
+  tahiti>papeete, canaries>santa cruz de tenerife, (baléares|majorque)>palma de mallorca,
+  gaspésie>gaspé, estrie>sherbrooke, outaouais>gatineau, mauricie>trois-rivières`;
+
+const TOWNS = `paname>paris, roissy>roissy-en-france,
+  barcelonne>barcelona, (bxl|bx)>bruxelles, mtl>montréal, havre>le havre, mans>le mans, caire>le caire, cap>le cap,
+  aix>aix-en-provence, clermont>clermont-ferrand, chamonix>chamonix-mont-blanc, puy(|-en-velay)>le puy-en-velay,
+  (|le )touquet>le touquet-paris-plage, sables-d’olonne>les sables-d’olonne, creusot>le creusot,
+  lavandou>le lavandou, grau-du-roi>le grau-du-roi, croisic>le croisic, tréport>le tréport`;
+
+export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS},
+  (alpes|pyrénées|cévennes|massif central|méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;
