@@ -1,33 +1,22 @@
 import { chromium, expect as expectOnPage } from '@playwright/test';
 import { afterAll, beforeAll, test } from 'vitest';
-import { createTestDatabase } from '../apps/server/test/database';
-import { startProductionServer } from '../apps/server/test/production-server';
 import { ask } from '../e2e/support/chat';
 import { chromiumOptions } from '../scripts/chromium';
-import { startReplay } from './reference';
+import { startReplayedServer } from './replayed-server';
 
 const NEW_YORK = '5128581';
 const LONDON = '2643743';
 const expect = expectOnPage.configure({ timeout: 20_000 });
 
 let browser;
-let replay;
-let database;
 let server;
 
 beforeAll(async () => {
-  [browser, replay, database] = await Promise.all([
-    chromium.launch(chromiumOptions()),
-    startReplay(),
-    createTestDatabase(),
-  ]);
-  server = await startProductionServer({ ...replay.env, DATABASE_URL: database.url });
+  [browser, server] = await Promise.all([chromium.launch(chromiumOptions()), startReplayedServer()]);
 });
 afterAll(async () => {
   await browser.close();
-  replay.close();
   await server.stop();
-  await database.drop();
 });
 
 /** Gives the text of each day that Main showed on the way. */
@@ -49,7 +38,7 @@ test("the chat answers about New York's recorded week with the screen's figures,
     const [force] = days[ahead].match(/\d+\s*$/);
     const temperature = await ask(page, `What is the temperature in ${ahead} days?`);
     await expect(temperature.locator('[lang]')).toContainText(new RegExp(`(?=.*\\b${high})(?=.*\\b${low})`));
-    await expect(await ask(page, 'And the wind?')).toContainText(new RegExp(`force ${force.trim()}\\b`, 'i'));
+    await expect(await ask(page, 'And the wind?')).toContainText(new RegExp(`force\\s${force.trim()}\\b`, 'i'));
   }
 });
 

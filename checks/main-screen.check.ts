@@ -1,17 +1,13 @@
 import { chromium, expect as expectOnPage } from '@playwright/test';
 import { afterAll, afterEach, beforeAll, beforeEach, test } from 'vitest';
-import { createTestDatabase } from '../apps/server/test/database';
-import { startProductionServer } from '../apps/server/test/production-server';
 import { chromiumOptions } from '../scripts/chromium';
-import { startReplay } from './reference';
+import { startReplayedServer } from './replayed-server';
 
 const NEW_YORK = '5128581';
 const LONDON = '2643743';
 const expect = expectOnPage.configure({ timeout: 20_000 });
 
 let browser;
-let replay;
-let database;
 let server;
 let page;
 
@@ -21,15 +17,12 @@ beforeAll(async () => {
 afterAll(() => browser.close());
 
 beforeEach(async () => {
-  [replay, database] = await Promise.all([startReplay(), createTestDatabase()]);
-  server = await startProductionServer({ ...replay.env, DATABASE_URL: database.url });
+  server = await startReplayedServer();
   page = await browser.newPage({ baseURL: server.url, locale: 'en-GB', viewport: { width: 390, height: 844 } });
 });
 afterEach(async () => {
   await page.close();
-  replay.close();
   await server.stop();
-  await database.drop();
 });
 
 async function expectWeekOnScreen(placeId, source) {
@@ -54,7 +47,7 @@ test('London is not told that it has no warnings', async () => {
 });
 
 test.each(['500', '429', 'hang', 'cut'])("with Open-Meteo's fault %s, Main shows MET Norway's week", async (fault) => {
-  replay.faults['open-meteo'] = fault;
+  server.faults['open-meteo'] = fault;
   await expectWeekOnScreen(NEW_YORK, 'MET Norway');
   await page.getByTestId('week').getByRole('button').nth(5).click();
   await expect(page.getByTestId('hour').nth(1)).toHaveAccessibleName(/^\d\d:00–\d\d:00/);

@@ -1,10 +1,8 @@
 import { appendFileSync } from 'node:fs';
 import { HOUR, MINUTE } from '@weather/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createTestDatabase } from '../apps/server/test/database';
 import { picture, startCameras } from '../apps/server/test/loopback-cameras';
-import { startProductionServer } from '../apps/server/test/production-server';
-import { startReplay } from './reference';
+import { startReplayedServer } from './replayed-server';
 
 const ALONE = ['fresh', 'old', 'undated', 'frozen', 'hanging', 'endless', 'huge', 'page'];
 const streets = {
@@ -15,17 +13,15 @@ const streets = {
 };
 
 let cameras;
-let database;
-let replay;
 let server;
 beforeAll(async () => {
-  [cameras, database, replay] = await Promise.all([startCameras(streets), createTestDatabase(), startReplay()]);
+  cameras = await startCameras(streets);
   appendFileSync(cameras.env.WEBCAM_LIST, '\n{"id": "half a row"}\n');
-  server = await startProductionServer({ DATABASE_URL: database.url, ...replay.env, ...cameras.env });
+  server = await startReplayedServer(cameras.env);
 });
 afterAll(async () => {
   await server.stop();
-  await Promise.all([cameras.close(), database.drop(), replay.close()]);
+  await cameras.close();
 });
 
 const nearest = async (street) => (await fetch(server.url + cameras.nearestPath(street))).json();
