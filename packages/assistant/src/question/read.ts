@@ -2,6 +2,7 @@ import type { Courtesy } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
+import { isStrong } from '../text/senses';
 import { holds, isUnexplained, type Token } from '../text/token';
 import { decide, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
@@ -35,7 +36,10 @@ const MINUS_SIGNS: (string | undefined)[] = ['-', '−'];
 const MOST_TOKENS_IN_A_NAME = 8;
 
 /** Most texts that are not ours are told so before any place is looked up. */
-function isPlainlyOther(tokens: readonly Token[]): boolean {
+function isPlainlyOther(tokens: readonly Token[], plain: string): boolean {
+  // One word of another domain may yet be part of a town's name, but a whole phrase is not.
+  if (tokens.some(({ start, end, senses }) => isStrong(senses.offTopic) && plain.slice(start, end).includes(' ')))
+    return true;
   if (holds(tokens, 'subject')) return false;
   return holds(tokens, 'offTopic') || tokens.filter(isUnexplained).length > MOST_TOKENS_IN_A_NAME;
 }
@@ -109,7 +113,7 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   const { language } = tokenised.vocabulary;
   const { plain } = tokenised.text;
   const mended = mendTypos(tokenised);
-  if (isPlainlyOther(mended)) return { language, standing: 'other' };
+  if (isPlainlyOther(mended, plain)) return { language, standing: 'other' };
 
   const explained = explainPlaces(tokenised, mended, finder);
   const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));

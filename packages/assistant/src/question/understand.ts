@@ -34,7 +34,10 @@ function readUnlessAName(tokenised: Tokenised, expected: AssistantLanguage, find
   const { text, tokens, vocabulary } = tokenised;
   if (
     vocabulary.language.lexicon !== expected.lexicon &&
-    !tokens.some(({ senses, end }) => senses.subject ?? senses.courtesy ?? (namesTime(senses) && text.edges[end]))
+    !tokens.some(
+      ({ senses, end }) =>
+        senses.subject ?? senses.courtesy ?? (namesTime(senses) && !senses.holiday && text.edges[end]),
+    )
   ) {
     const reading = read(tokenise(text, [], expected), finder);
     const sharesScript = vocabulary.language.lexicon.scripts.some((script) =>
