@@ -21,6 +21,15 @@ const MINUTES = counted('دقيقة', 'دقيقتين', 'دقائق');
 const minutesPast = (minute: number) =>
   FRACTIONS[minute] ?? ` و${(MINUTES[ar(minute)] ?? MINUTES.other).replace('#', String(minute))}`;
 
+/** What follows a spoken hour, by the hour at which it ends. */
+const PERIODS = [
+  { until: 3, name: 'ليلًا' },
+  { until: 12, name: 'صباحًا' },
+  { until: 15, name: 'ظهرًا' },
+  { until: 17, name: 'عصرًا' },
+];
+const periodOf = (hour: number) => PERIODS.find(({ until }) => hour < until)?.name ?? 'مساءً';
+
 export const terms: Terms = {
   lang: 'ar',
   pluralOf: ar,
@@ -65,7 +74,7 @@ export const terms: Terms = {
   },
   spokenBelowZero: (degrees) => `${degrees} تحت الصفر`,
   twelveHourTime: (time, hour) => `${time} ${hour < 12 ? 'ص' : 'م'}`,
-  spokenTime: (hour, minute) => `${HOURS[hour % 12]}${minutesPast(minute)} ${hour < 12 ? 'صباحًا' : 'مساءً'}`,
+  spokenTime: (hour, minute) => `${HOURS[hour % 12]}${minutesPast(minute)} ${periodOf(hour)}`,
   today: 'اليوم',
   tomorrow: 'غدًا',
   weekdays: ['الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت', 'الأحد'],
@@ -147,7 +156,7 @@ export const terms: Terms = {
     grass: 'الأعشاب',
     mugwort: 'الشيح',
     olive: 'الزيتون',
-    ragweed: 'الرجيد',
+    ragweed: 'الأمبروزيا',
   },
   pollenLevels: { low: 'منخفض', moderate: 'متوسط', high: 'مرتفع', veryHigh: 'مرتفع جدًا' },
   hazards: { gale: 'رياح عاتية', thunder: 'عواصف رعدية', heat: 'حرارة شديدة', frost: 'صقيع' },
@@ -158,8 +167,8 @@ export const terms: Terms = {
     thunder: 'تحذير من العواصف الرعدية',
     snow: 'تحذير من الثلوج',
     ice: 'تحذير من الجليد',
-    heat: 'تحذير من الحرارة',
-    cold: 'تحذير من البرد',
+    heat: 'تحذير من الحر الشديد',
+    cold: 'تحذير من البرودة الشديدة',
     fog: 'تحذير من الضباب',
     fire: 'تحذير من الحرائق',
     cyclone: 'تحذير من عاصفة مدارية',

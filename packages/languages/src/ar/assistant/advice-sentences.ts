@@ -18,7 +18,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     no: 'لن تحتاج إلى واقي الشمس.',
   },
   sunglasses: { yes: 'خذ نظارتك الشمسية.', maybe: 'قد تفيدك النظارة الشمسية.', no: 'لن تحتاج إلى نظارة شمسية.' },
-  watering: { yes: 'اسقِ النباتات إن كانت التربة جافة.', maybe: 'يكفي ريّ خفيف.', no: 'اترك الريّ للمطر.' },
+  watering: { yes: 'اسقِ النباتات إن كانت التربة جافة.', maybe: 'يكفي ريّ خفيف.', no: 'لا حاجة إلى الريّ، فالمطر يكفي.' },
   windows: {
     yes: 'الأفضل أن تُبقي النوافذ مغلقة.',
     maybe: 'أغلق النوافذ إن لم تكن قريبًا منها.',
@@ -57,9 +57,9 @@ const ACTIVITIES: Record<Activity, string> = {
   sailing: 'للإبحار',
   watersports: 'لركوب القوارب',
   surfing: 'لرياضات الرياح',
-  fishing: 'للصيد',
+  fishing: 'لصيد السمك',
   skiing: 'للتزلج',
-  kite: 'للطائرة الورقية',
+  kite: 'لتطيير طائرة ورقية',
   drone: 'لتطيير الدرون',
   stargazing: 'لرصد النجوم',
   driving: 'للقيادة',
@@ -108,5 +108,7 @@ export const adviceSentences: AdviceSentences = {
   compareTimes: (sides) =>
     `الطقس ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} ${sides.other}.`,
   comparePlaces: (sides) =>
-    `الطقس في ${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} في ${sides.other}.`,
+    sides.quality
+      ? `الطقس في ${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} في ${sides.other}.`
+      : `الطقس ${sides.when} متقارب: ${sides.figure} في ${sides.place}، و${sides.otherFigure} في ${sides.other}.`,
 };

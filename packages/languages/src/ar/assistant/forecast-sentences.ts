@@ -3,7 +3,7 @@ import type { ForecastSentences } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
 
 export const FALLS = { rain: 'أمطار', snow: 'ثلوج' };
-const FALLING = { rain: 'هطول المطر', snow: 'تساقط الثلج' };
+const FALLING = { rain: 'هطول الأمطار', snow: 'تساقط الثلوج' };
 const LEVELS = { low: 'منخفضة', moderate: 'معتدلة', high: 'مرتفعة' };
 const FEELS: Record<Feel, string> = {
   freezing: 'شديد البرودة',
@@ -30,7 +30,7 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'قوية',
   gale: 'عاتية',
 };
-const withWind = (breeze?: Breeze, force?: string) => maybe`، مع رياح ${breeze && BREEZES[breeze]} (القوة ${force})`;
+const withWind = (breeze?: Breeze, force?: string) => maybe`، مع رياح ${breeze && BREEZES[breeze]} (${force} بوفورت)`;
 
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
@@ -64,12 +64,12 @@ export const forecastSentences: ForecastSentences = {
   clears: ({ isClearing, when }) => `${isClearing ? '' : 'لا '}يُتوقع أن تصفو السماء ${when}.`,
   daysThatAre: ({ kind, isFound, when }) => `${isFound ? 'يُتوقع طقس' : 'لا يُتوقع يوم'} ${KINDS_OF_DAY[kind]} ${when}.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
-    const [passing, utmost] = isAbove ? ['تجاوز', 'الأقصى'] : ['النزول عن', 'الأدنى'];
+    const [passing, utmost] = isAbove ? ['تجاوز', 'الأقصى'] : ['الانخفاض دون', 'الأدنى'];
     return `${isMet ? '' : 'لا '}يُتوقع ${passing} ${limit} ${when}، والحد ${utmost} ${figure}.`;
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${isPeak ? `تصل قوة الرياح ${when} إلى` : `تبلغ قوة الرياح ${when}`} ${force} بوفورت (${name})، بسرعة ${speed}${maybe` ${direction}`}${maybe`، مع هبّات تبلغ ${gusts}`}.`,
-  windDrops: ({ when, force }) => `يُتوقع أن تهدأ الرياح إلى القوة ${force} ${when}.`,
+    `${when} ${isPeak ? 'تصل قوة الرياح إلى' : 'تبلغ قوة الرياح'} ${force} بوفورت (${name})، بسرعة ${speed}${maybe` ${direction}`}${maybe`، مع هبّات تبلغ ${gusts}`}.`,
+  windDrops: ({ when, force }) => `يُتوقع أن تهدأ الرياح إلى ${force} بوفورت ${when}.`,
   gusts: ({ when, speed }) => `تصل هبّات الرياح ${when} إلى ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>
     `الرطوبة ${when} ${LEVELS[level]}، وتبلغ ${isNow ? '' : 'نحو '}${percent}.`,

@@ -35,6 +35,7 @@ export const time: TimePhrases = {
 
 export const join: Joiners = {
   space: ' ',
+  hoursAnd: ' و',
   list: listWith(' و', ' و'),
   range: (from, to) => `بين ${from} و${to}`,
   brief: (sky, temperature) => `${sky} و${temperature}`,

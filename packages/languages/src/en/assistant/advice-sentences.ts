@@ -120,5 +120,7 @@ export const adviceSentences: AdviceSentences = {
   compareTimes: (sides) =>
     `It’s ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} ${sides.other}.`,
   comparePlaces: (sides) =>
-    `${sides.place} is ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} in ${sides.other}.`,
+    sides.quality
+      ? `${sides.place} is ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} in ${sides.other}.`
+      : `It’s ${more(sides)} ${sides.when}: ${sides.figure} in ${sides.place}, and ${sides.otherFigure} in ${sides.other}.`,
 };

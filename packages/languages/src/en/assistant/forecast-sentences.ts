@@ -16,7 +16,7 @@ const itIs = (isNow: boolean) => (isNow ? 'It’s' : 'It will be');
 const BREEZES: Record<Breeze, string> = {
   calm: 'hardly any wind',
   light: 'a light breeze',
-  moderate: 'a fair breeze',
+  moderate: 'moderate wind',
   strong: 'strong wind',
   gale: 'gales',
 };
@@ -57,7 +57,7 @@ export const forecastSentences: ForecastSentences = {
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `It should be ${kind} ${when}.` : `There’s no ${kind} day in sight ${when}.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
-    const [past, reaching, utmost] = isAbove ? ['more', 'up', 'most'] : ['less', 'down', 'least'];
+    const [past, reaching, utmost] = isAbove ? ['more', 'up', 'most'] : ['less', 'down', 'the lowest'];
     return isMet
       ? `Expect ${past} than ${limit} ${when}, ${reaching} to ${figure}.`
       : `Don’t expect ${past} than ${limit} ${when}: ${figure} at ${utmost}.`;

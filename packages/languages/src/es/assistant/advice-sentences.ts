@@ -63,14 +63,14 @@ const ACTIVITIES: Record<Activity, string> = {
   cycling: 'ir en bici',
   motorbike: 'ir en moto',
   hiking: 'hacer senderismo',
-  sport: 'hacer deporte fuera',
+  sport: 'hacer deporte al aire libre',
   picnic: 'ir de pícnic',
   barbecue: 'hacer una barbacoa',
   camping: 'acampar',
   beach: 'ir a la playa',
   swimming: 'bañarse',
   sailing: 'navegar a vela',
-  watersports: 'salir al agua',
+  watersports: 'remar o salir en barca',
   surfing: 'los deportes de viento',
   fishing: 'pescar',
   skiing: 'esquiar',
@@ -78,7 +78,7 @@ const ACTIVITIES: Record<Activity, string> = {
   drone: 'volar un dron',
   stargazing: 'ver las estrellas',
   driving: 'conducir',
-  gardening: 'trabajar fuera',
+  gardening: 'trabajar al aire libre',
   laundry: 'tender la ropa',
   carWash: 'lavar el coche',
 };
@@ -120,9 +120,11 @@ export const adviceSentences: AdviceSentences = {
     `${RATINGS[rating]} para ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
   goodHours: ({ activity, hours }) => `Buen tiempo para ${ACTIVITIES[activity]}, pero solo ${hours}.`,
   bestTime: ({ activity, when }) => `El mejor momento para ${ACTIVITIES[activity]} es ${when}.`,
-  extreme: ({ quality, when, best, figure }) => `${when}, cuando ${QUALITIES[quality]} es ${best}: ${figure}.`,
+  extreme: ({ quality, when, best, figure }) => `${when}, ${best} es cuando ${QUALITIES[quality]}: ${figure}.`,
   compareTimes: (sides) =>
     `${sides.when} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} ${sides.other}.`,
   comparePlaces: (sides) =>
-    `${sides.when} en ${sides.place} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} en ${sides.other}.`,
+    sides.quality
+      ? `${sides.when} en ${sides.place} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} en ${sides.other}.`
+      : `${sides.when} ${more(sides)}: ${sides.figure} en ${sides.place}, y ${sides.otherFigure} en ${sides.other}.`,
 };

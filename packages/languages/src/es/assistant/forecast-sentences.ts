@@ -4,6 +4,7 @@ import { lower, maybe } from '../../assistant/wording';
 
 export const FALLS = { rain: 'lluvia', snow: 'nieve' };
 const TO_FALL = { rain: 'llover', snow: 'nevar' };
+const MAY_FALL = { rain: 'llueva', snow: 'nieve' };
 const FALLING = { rain: 'lloviendo', snow: 'nevando' };
 const LEVELS = { low: 'baja', moderate: 'moderada', high: 'alta' };
 const FEELS: Record<Feel, string> = {
@@ -40,7 +41,7 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when}, ${lower(sky)}${isDry ? ' y sin lluvia' : ''}, ${temperature}${withWind(breeze, force)}.`
       : `${when} habrá ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${when} habrá máximas de ${highs}, y mínimas de hasta ${low}.`,
+  days: ({ when, highs, low }) => `${when} habrá máximas de ${highs} y mínimas de hasta ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} ${isNow ? 'hace' : 'hará'} ${FEELS[feel]}: ${temperature}${maybe`, con sensación de ${feelsLike}`}.`,
   high: ({ when, temperature }) => `${when}, la máxima es de ${temperature}.`,
@@ -49,22 +50,24 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} la sensación térmica ${isNow ? 'es' : 'será'} de ${feelsLike}, con una temperatura real de ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${FALLS[what]} ${isLikely ? 'probable' : 'posible'} ${when}${maybe` (${chance})`}${maybe`, sobre todo ${hours}`}${maybe`, con cerca de ${amount}`}.`,
+    `${isLikely ? 'Es probable' : 'Puede'} que ${MAY_FALL[what]} ${when}${maybe` (${chance})`}${maybe`, sobre todo ${hours}`}${maybe`: alrededor de ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     `${when} no se espera ${FALLS[what]}${maybe` (solo un ${chance} de probabilidad)`}.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when}, la ${FALLS[what]} es ${[maybe`probable ${likely}`, maybe`posible ${possible}`].filter(Boolean).join(', y ')}.`,
+    `${when}, ${[maybe`es probable que ${MAY_FALL[what]} ${likely}`, maybe`puede que ${likely ? 'también' : MAY_FALL[what]} ${possible}`].filter(Boolean).join(', y ')}.`,
   fallNow: ({ what, isFalling }) => `Ahora mismo ${isFalling ? '' : 'no '}está ${FALLING[what]}.`,
   amount: ({ what, when, amount }) => `${when} se esperan cerca de ${amount} de ${FALLS[what]}.`,
   starts: ({ what, isLikely, when, stops }) =>
-    `${isLikely ? 'Debería' : 'Podría'} empezar a ${TO_FALL[what]} ${when}${maybe` y parar ${stops}`}.`,
-  stops: ({ what, when, starts }) => `Debería dejar de ${TO_FALL[what]} ${when}${maybe`, tras empezar ${starts}`}.`,
+    `${isLikely ? 'Se espera' : 'Puede'} que empiece a ${TO_FALL[what]} ${when}${maybe` y pare ${stops}`}.`,
+  stops: ({ what, when, starts }) =>
+    `Se espera que deje de ${TO_FALL[what]} ${when}${maybe`, tras empezar ${starts}`}.`,
   continues: ({ what, when }) => `No parece que vaya a dejar de ${TO_FALL[what]} ${when}.`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what]}${maybe`, sobre todo ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} no ${EVENTS[what]}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when}, ${lower(sky)}${maybe`, con un ${cover} de nubosidad`}${maybe` y más claros ${hours}`}.`,
-  clears: ({ isClearing, when }) => `${isClearing ? 'Debería despejarse' : 'No parece que vaya a despejarse'} ${when}.`,
+  clears: ({ isClearing, when }) =>
+    `${isClearing ? 'Se espera que se despeje' : 'No parece que vaya a despejarse'} ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `Habrá tiempo ${KINDS_OF_DAY[kind]} ${when}.` : `No se espera ningún día ${KINDS_OF_DAY[kind]} ${when}.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
@@ -73,7 +76,7 @@ export const forecastSentences: ForecastSentences = {
   },
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
-  windDrops: ({ when, force }) => `El viento debería amainar a fuerza ${force} ${when}.`,
+  windDrops: ({ when, force }) => `Se espera que el viento amaine a fuerza ${force} ${when}.`,
   gusts: ({ when, speed }) => `${when} las rachas llegan a ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>
     `${when} la humedad ${isNow ? 'es' : 'será'} ${LEVELS[level]}, en torno al ${percent}.`,
@@ -90,7 +93,7 @@ export const forecastSentences: ForecastSentences = {
     `La fuerza ${force} de la escala Beaufort es «${lower(name)}»: viento de ${from} ${to ? `a ${to}` : 'o más'}.`,
   conversion: ({ from, to }) => `${from} equivalen a ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
-    `${kind} de ${issuer}: ${starts ? `empieza ${starts}` : 'está en vigor'}${maybe` y termina ${ends}`}.`,
+    `${kind}, emitido por ${issuer}: ${starts ? `empieza ${starts}` : 'está en vigor'}${maybe` y termina ${ends}`}.`,
   noWarnings: ({ when }) => `De momento no hay avisos oficiales ${when}.`,
   hazard: ({ when, hazards }) => `El pronóstico indica ${lower(hazards)} ${when} (no es un aviso oficial).`,
 };

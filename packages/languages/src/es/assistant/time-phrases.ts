@@ -35,6 +35,7 @@ export const time: TimePhrases = {
 
 export const join: Joiners = {
   space: ' ',
+  hoursAnd: ' y ',
   list: listWith(', ', ' y '),
   range: (from, to) => `entre ${from} y ${to}`,
   brief: (sky, temperature) => `${lower(sky)} y ${temperature}`,

@@ -10,7 +10,7 @@ export const account: AccountPhrases = {
   notSynced: 'Tus cambios se sincronizarán cuando haya conexión con el servidor.',
 
   invitation: {
-    title: 'Tu tiempo en todos tus dispositivos',
+    title: 'El tiempo en todos tus dispositivos',
     message: 'Sincroniza lugares, ajustes y resúmenes, y recibe los resúmenes por correo. Sin contraseña.',
   },
   confirmIdentity: { title: 'Confirma que eres tú', message: 'Vuelve a iniciar sesión para hacer este cambio.' },
@@ -39,7 +39,7 @@ export const account: AccountPhrases = {
   remove: 'Quitar',
   removeNamed: (provider) => `Quitar ${provider}`,
   removeQuestion: 'Ya no podrás iniciar sesión con esta llave.',
-  passkeyRemoved: 'Llave quitada. Los dispositivos que la usaron siguen con la sesión abierta.',
+  passkeyRemoved: 'Se quitó la llave. Los dispositivos que la usaron siguen con la sesión abierta.',
   signOutOthers: 'Cerrar las demás sesiones',
   othersSignedOut: 'Se han cerrado las demás sesiones',
 

@@ -3,7 +3,7 @@ import type { ChatPhrases } from '../../en/interface/chat';
 export const chat: ChatPhrases = {
   title: 'Pregunta',
   askBar: 'Pregunta por el tiempo',
-  forecastFrom: (when) => `previsión: ${when}`,
+  forecastFrom: (when) => `pronóstico: ${when}`,
   welcome: '¿Qué quieres saber?',
   scope: 'Lluvia, viento, qué ponerte o la mejor hora para salir, aquí o en cualquier ciudad.',
   conversation: 'Conversación',
@@ -12,7 +12,7 @@ export const chat: ChatPhrases = {
   send: 'Enviar',
   startOver: 'Nueva conversación',
   suggestions: 'Preguntas sugeridas',
-  answering: 'Consultando la previsión',
+  answering: 'Consultando el pronóstico',
   busy: 'Servicio ocupado. Inténtalo en un rato.',
   measures: {
     precipProb: 'Prob. de precipitación',

@@ -24,7 +24,7 @@ export const places: PlacesPhrases = {
   saved: 'Guardados',
   recent: 'Recientes',
   noneSaved: 'Aún no hay lugares guardados',
-  noneSavedHint: 'Toca la estrella de un lugar para tener aquí su tiempo, incluso sin conexión.',
+  noneSavedHint: 'Toca la estrella de un lugar para tener aquí su pronóstico, incluso sin conexión.',
   listFull: 'Tu lista está llena. Quita un lugar para guardar otro.',
   edit: 'Editar',
   done: 'Listo',

@@ -11,7 +11,7 @@ export const summaries: SummariesPhrases = {
   noPreview: 'Ahora mismo no hay vista previa.',
   next: (weekday, time, zone) => `Próximo: ${weekday.toLowerCase()}, ${time} (${zone})`,
   sendNow: 'Enviar uno ahora',
-  sent: 'Ya va de camino',
+  sent: 'Ya está en camino',
   sentTooOften: 'Has llegado al límite de esta hora. Inténtalo más tarde.',
 
   sendBy: 'Enviar por',

@@ -6,7 +6,7 @@ export const sun: SunPhrases = {
   peakTomorrow: (index) => `Hasta ${index} mañana`,
   missing: 'No figura en este pronóstico.',
   title: 'Sol',
-  sunrise: 'Salida',
-  sunset: 'Puesta',
+  sunrise: 'Amanecer',
+  sunset: 'Atardecer',
   polar: { day: 'Hoy el sol no se pone.', night: 'Hoy no sale el sol.' },
 };
