@@ -25,7 +25,7 @@ export const weatherWords: WeatherWords = {
       o tempo (vai|está|tá|estará), clima, previs(ão|ões)?, (previsão|previsões) (do|de) tempo, meteo, meteorol*,
       metereol*, climátic*, boletim?, condições?, agradável?, dia (bonito|lindo|feio)?, mais bonito?, tempo (no|na)?,
       como (vai ser|vai estar|vai ficar|estará|fica|será) o dia?, como (vai ser|vai estar|vai ficar|estará|fica)?,
-      (melhor|pior) dia?, (tá|está) (marcando|dando|previsto)?,
+      (melhor|pior) dia?, (tá|está) (marcando|dando)?,
       tempo (|vai )(ajuda|ajudar|segura|segurar|colabora|colaborar), ${IMPROVING}?, ${WORSENING}?, gostoso?,
       como (vai tá|vai tar|que vai tá|que fica)?, instáve(l|is)?, instabilidade?, tempinho?,
       o que (dão|dizem|prometem) para?, (dão|dá) (bom|mau) tempo`,
