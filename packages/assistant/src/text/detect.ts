@@ -1,12 +1,13 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Script } from '@weather/languages/assistant/lexicon';
 import { bridgeGaps } from './gaps';
-import { isUnspaced, type PlainText, weightOf, wordEnd } from './normalise';
+import { isUnspaced, type PlainText, weightOf } from './normalise';
+import { rivalTest, TELLING_WORD_WEIGHT } from './rivals';
 import { scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
 import { isStrong, namesTime } from './senses';
-import { isUnexplained, type Token } from './token';
-import { type Forms, type Vocabulary, vocabularyOf } from './vocabulary';
+import type { Token } from './token';
+import { type Vocabulary, vocabularyOf } from './vocabulary';
 
 /** The text as one language reads it. */
 export interface Tokenised {
@@ -18,12 +19,9 @@ export interface Tokenised {
 const OWN_LETTER_WEIGHT = 1.5;
 /** Folding hides how a Han character was written, so among those languages the spelling outweighs the words. */
 const DECISIVE = 20;
-const TELLING_WORD_WEIGHT = 2;
 /** What another language must explain beyond the conversation's, so that "no" or "ok" does not switch it. */
 const SWITCH_MARGIN = 0.45;
 
-/** A text of fewer words is tried in every language. */
-const FEWEST_TELLING_WORDS = 3;
 const SHORTEST_TELLING_STEM = 4;
 
 /** What a letter of each script counts for. Names and brands are written in Latin letters in every language. */
@@ -45,30 +43,6 @@ function spellingScore(language: AssistantLanguage, { lowered, scripts, unusual 
     if (lexicon.letters.includes(letter)) score += isUnspaced(letter.charCodeAt(0)) ? DECISIVE : OWN_LETTER_WEIGHT;
   return score;
 }
-
-/**
- * Spares most scans. Another language can win only if the words that it knows, of those that this one lacks, pieces
- * together or doubts, outweigh the words of this one that it lacks.
- */
-function mayExplainMore({ phrases }: Vocabulary, text: PlainText, tokens: Token[]): boolean {
-  if (tokens.length < FEWEST_TELLING_WORDS) return true;
-  let lead = 0;
-  for (const token of tokens) {
-    if (isLoose(token, text) && phrases.holdsWordAt(text, token.start, isPrefix))
-      lead += wordEnd(text, token.start) - token.start + TELLING_WORD_WEIGHT;
-  }
-  for (const token of tokens) {
-    if (lead <= 0) break;
-    if (text.edges[token.start] && !isLoose(token, text) && !phrases.holdsWordAt(text, token.start, isPrefix))
-      lead -= wordEnd(text, token.start) - token.start - 1;
-  }
-  return lead > 0;
-}
-
-const isPrefix = ({ prefix }: Forms) => prefix !== undefined;
-const isLoose = (token: Token, { edges, plain }: PlainText) =>
-  edges[token.start] &&
-  (isUnexplained(token) || token.senses.subject?.weak || (token.end < plain.length && plain[token.end] !== ' '));
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
 function isTelling({ start, end, senses }: Token, { plain }: PlainText): boolean {
@@ -102,14 +76,17 @@ export function tokenise(
 
   let best = readIn(expected, spellingScore(expected, asTyped));
   best.score += SWITCH_MARGIN / 2;
+  let mayExplainMore = rivalTest(text, best.tokens);
   const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
   for (const language of languages) {
     if (language === expected || !language.lexicon.scripts.some((script) => scripts.has(script))) continue;
     const spelling = spellingScore(language, asTyped);
     if (looksAlikeInHan && spelling > 0 && spelling <= best.spelling) continue;
-    if (spelling <= best.spelling && !mayExplainMore(vocabularyOf(language), text, best.tokens)) continue;
+    if (spelling <= best.spelling && !mayExplainMore(vocabularyOf(language))) continue;
     const rival = readIn(language, spelling);
-    if (rival.score > best.score + SWITCH_MARGIN / 2) best = rival;
+    if (rival.score <= best.score + SWITCH_MARGIN / 2) continue;
+    best = rival;
+    mayExplainMore = rivalTest(text, best.tokens);
   }
   const { vocabulary, tokens } = best;
   return { text, vocabulary, tokens: bridgeGaps(tokens, text.plain, vocabulary.gapped) };

@@ -35,6 +35,12 @@ function fits(word: string, { atEnd, from }: Omit<Rewrite, 'to'>): boolean {
 const rewritten = (word: string, { atEnd, from, to }: Rewrite) =>
   atEnd ? word.slice(0, word.length - from.length) + to : to + word.slice(from.length);
 
+/** Finds any word that a rewrite may fit, or a last word of one letter. Most names hold neither. */
+function inflectionPattern(rewrites: Rewrite[]): RegExp {
+  const affixes = rewrites.map(({ atEnd, from }) => (atEnd ? `${from}(?: |$)` : `(?:^| )${from}`));
+  return new RegExp([' .$', ...new Set(affixes)].join('|'));
+}
+
 export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexicon): PlaceSpelling {
   const nicknames = new Map(pairsOf(placeNicknames).map(([from = '', to = '']) => [fold(from), fold(to)]));
   const affixes = entriesOf(placeCues)
@@ -48,6 +54,7 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
       to: fold(to),
     })),
   ];
+  const inflection = inflectionPattern(rewrites);
 
   function formsOf(word: string): string[] {
     const forms = [word];
@@ -70,8 +77,10 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
     isNickname: (name) => nicknames.has(name),
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
     spellingsOf(name) {
+      const listed = nicknames.get(name);
+      if (listed !== undefined || !inflection.test(name)) return [listed ?? name];
       const forms = name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name);
-      return (nicknames.has(name) ? [name] : forms).map((spelling) => nicknames.get(spelling) ?? spelling);
+      return forms.map((spelling) => nicknames.get(spelling) ?? spelling);
     },
   };
 }

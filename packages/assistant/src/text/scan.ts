@@ -33,6 +33,9 @@ export interface Scan {
 
 const isNumeral = (senses: Senses) => senses.number ?? senses.multiplier ?? senses.timeUnit ?? senses.clock;
 
+const gainOf = (senses: Senses, weight: number, isWholeWord: boolean) =>
+  weight * (isWholeWord || !senses.filler ? 1 : PIECED_FILLER_SHARE) - TOKEN_COST;
+
 function digitSenses(digits: string): Senses {
   const sense = plainSense(Number(digits));
   return sensesOf({ digits: sense, number: /^\d+$/.test(digits) ? sense : undefined });
@@ -70,17 +73,21 @@ export function scan(text: PlainText, { phrases, tails, language }: Vocabulary):
 
   function takePhrase({ stem, prefix, suffix }: Forms, end: number, weight: number) {
     const opensWord = state <= STATES.afterPrefix;
-    const isWholeWord = state === STATES.newWord && edges[end];
-    const gainOf = (senses: Senses) => weight * (isWholeWord || !senses.filler ? 1 : PIECED_FILLER_SHARE) - TOKEN_COST;
+    const isWholeWord = state === STATES.newWord && edges[end] === true;
     if (stem && (isWholeWord || weight >= LEAST_STEM_WEIGHT)) {
       const joins = compounds && (weight >= LEAST_COMPOUND_WEIGHT || isNumeral(stem));
       if (opensWord || (joins && state === STATES.afterStem))
-        reach(end, joins ? STATES.afterStem : STATES.afterShortStem, stem, gainOf(stem));
+        reach(end, joins ? STATES.afterStem : STATES.afterShortStem, stem, gainOf(stem, weight, isWholeWord));
     }
     if (prefix && opensWord && (isWholeWord || !edges[end] || isDigit(plain.charCodeAt(end))))
-      reach(end, STATES.afterPrefix, prefix, gainOf(prefix));
+      reach(end, STATES.afterPrefix, prefix, gainOf(prefix, weight, isWholeWord));
     if (suffix && (isWholeWord || !opensWord))
-      reach(end, state, suffix, previous.senses.subject && !isWholeWord ? weight + INFLECTION_REFUND : gainOf(suffix));
+      reach(
+        end,
+        state,
+        suffix,
+        previous.senses.subject && !isWholeWord ? weight + INFLECTION_REFUND : gainOf(suffix, weight, isWholeWord),
+      );
   }
 
   function takeTail({ tail, stem }: Forms, end: number, weight: number) {

@@ -1,17 +1,16 @@
+import { Branches, ROOT } from './branches';
 import { type PlainText, SPACE, weightOf, wordEnd } from './normalise';
 import { ANY_ENDING } from './notation';
 
-const CODES = 0x10000;
-const ROOT = 0;
 const SHORTEST_STEM = 4;
 /** An ending that is merely allowed explains less than one that is listed. */
 const OPEN_ENDING_WEIGHT = 0.5;
 
 type Visit<Value> = (value: Value, end: number, weight: number) => void;
 
-/** Phrases by their characters. Nodes are numbers and all branches share one map, which keeps it small. */
+/** Phrases by their characters. Nodes are numbers and all branches share one table, which keeps it small. */
 export class Trie<Value> {
-  private readonly branches = new Map<number, number>();
+  private readonly branches = new Branches();
   private readonly values: (Value | undefined)[] = [undefined];
   private readonly openEndings: number[] = [ROOT];
 
@@ -19,8 +18,8 @@ export class Trie<Value> {
   ensure(phrase: string, create: () => Value): Value {
     let node = ROOT;
     for (let index = 0; index < phrase.length; index++) {
-      const key = node * CODES + phrase.charCodeAt(index);
-      const child = this.branches.get(key) ?? this.addNode(key);
+      const code = phrase.charCodeAt(index);
+      const child = this.branches.childOf(node, code) || this.addNode(node, code);
       if (phrase[index] === ANY_ENDING) this.openEndings[node] = child;
       node = child;
     }
@@ -31,9 +30,9 @@ export class Trie<Value> {
 
   /** Visits every phrase that the text holds from `start`, with how much of the text it explains. */
   match(text: PlainText, start: number, visit: Visit<Value>, from = ROOT, weightSoFar = 0) {
-    let node: number | undefined = from;
+    let node = from;
     let weight = weightSoFar;
-    for (let position = start; node !== undefined; position++) {
+    for (let position = start; ; position++) {
       const value = this.values[node];
       if (value) visit(value, position, weight);
       const open = this.openEndings[node];
@@ -43,28 +42,29 @@ export class Trie<Value> {
       }
       if (position === text.plain.length) return;
       const code = text.plain.charCodeAt(position);
-      node = this.branches.get(node * CODES + code);
+      node = this.branches.childOf(node, code);
+      if (node === ROOT) return;
       if (code !== SPACE) weight += weightOf(code);
     }
   }
 
   /** Whether the word that starts there is listed, or begins with a long enough phrase or with one that `opensAny`. */
   holdsWordAt({ plain, edges }: PlainText, start: number, opensAny: (value: Value) => boolean): boolean {
-    let node: number | undefined = ROOT;
+    let node = ROOT;
     for (let position = start; position < plain.length; position++) {
-      node = this.branches.get(node * CODES + plain.charCodeAt(position));
-      if (node === undefined) return false;
+      node = this.branches.childOf(node, plain.charCodeAt(position));
+      if (node === ROOT) return false;
       const value = this.values[node];
       if (value && (edges[position + 1] || position + 1 - start >= SHORTEST_STEM || opensAny(value))) return true;
     }
     return false;
   }
 
-  private addNode(key: number): number {
+  private addNode(parent: number, code: number): number {
     const node = this.values.length;
     this.values.push(undefined);
     this.openEndings.push(ROOT);
-    this.branches.set(key, node);
+    this.branches.add(parent, code, node);
     return node;
   }
 }

@@ -130,7 +130,9 @@ function compile(language: AssistantLanguage): Vocabulary {
 const compiled = new WeakMap<Lexicon, Vocabulary>();
 
 export function vocabularyOf(language: AssistantLanguage): Vocabulary {
-  const vocabulary = compiled.get(language.lexicon) ?? compile(language);
+  const known = compiled.get(language.lexicon);
+  if (known) return known;
+  const vocabulary = compile(language);
   compiled.set(language.lexicon, vocabulary);
   return vocabulary;
 }
