@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { between, localDate, orNull, shortText, timestamp, webAddress } from './fields';
+import { between, localDate, orNull, shortText, tableRow, timestamp, webAddress } from './fields';
 
 export const FORECAST_DAYS = 7;
 
@@ -39,7 +39,7 @@ const conditions = {
 export const CurrentSchema = v.object({ ...conditions, beaufort });
 export type Current = v.InferOutput<typeof CurrentSchema>;
 
-export const HourSchema = v.object({
+export const HourSchema = tableRow({
   time: timestamp,
   /** How many hours the row covers from `time`. Its rain, snow, gusts and symbol are those of that span. */
   hours: v.optional(between(1, 12), 1),
@@ -61,7 +61,7 @@ const SunSchema = v.object({
 });
 export type Sun = v.InferOutput<typeof SunSchema>;
 
-const DaySchema = v.object({
+const DaySchema = tableRow({
   date: localDate,
   maxC: celsius,
   minC: celsius,
