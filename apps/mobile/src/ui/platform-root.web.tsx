@@ -33,6 +33,7 @@ export function PlatformRoot({ children }: PropsWithChildren) {
       borderRadius: radius.control,
     },
     actionButtonStyle: {
+      fontFamily,
       fontSize,
       minHeight: TOUCH_SIZE,
       marginInline: 'auto 0',

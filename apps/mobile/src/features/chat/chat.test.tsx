@@ -33,7 +33,7 @@ const lastSent = () => requestsTo(routes.chat).at(-1).json();
 test('acceptance 6: asked in Spanish about rain tomorrow, it says in Spanish that rain is likely', async () => {
   await openChat();
   const text = textOf(await ask('¿Va a llover mañana?'));
-  expect(text).toHaveTextContent(/[Ll]luvia.*probable.*80\s?%/);
+  expect(text).toHaveTextContent(/Es probable que llueva.*80\s?%/);
   expect(text).toHaveProp('accessibilityLanguage', 'es');
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[expect.stringContaining('80 por ciento')]]);
 });
