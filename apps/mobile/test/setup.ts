@@ -6,6 +6,8 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 configure({ asyncUtilTimeout: 5000 });
+// React takes a stack trace for every element, and Jest would make each 100 frames deep.
+Error.stackTraceLimit = 6;
 
 beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 afterAll(() => server.close());
