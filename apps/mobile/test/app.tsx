@@ -24,7 +24,8 @@ function fakeLinks(link) {
     });
 }
 
-async function mount(services, link?) {
+/** Starts the app on a device as it stands. */
+export async function mount(services, link?) {
   const followLink = fakeLinks(link);
   const starting = start(services);
   const { store } = await starting;

@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, routes } from '@weather/core';
 import { sampleForecast } from '@weather/core/dev';
 import { HttpResponse } from 'msw';
 import {
+  mount,
   NOW,
   openApp,
   pass,
@@ -14,8 +15,18 @@ import {
   server,
   unreachable,
 } from '../../test/app';
+import frozen from '../../test/frozen/v1/device.json';
+import { createFakeServices } from '../../test/services';
 import { MADRID, OSLO } from '../../test/towns';
 import { request } from '../services/http';
+import { restoreWeather } from '../state/weather-cache';
+import { start } from './start';
+
+const mockPolishEvaluated = jest.fn();
+jest.mock('@weather/languages/pl/terms', () => {
+  mockPolishEvaluated();
+  return jest.requireActual('@weather/languages/pl/terms');
+});
 
 const steady = (tempC, now = NOW) => sampleForecast({ now, change: () => ({ tempC }) });
 const button = (name) => screen.findByRole('button', { name });
@@ -51,6 +62,16 @@ describe('the saved forecast', () => {
   });
 });
 
+test('warnings are renewed before they are ten minutes old, for as long as the app is open', async () => {
+  const fetchedAt = new Date(NOW - 7.5 * MINUTE).toISOString();
+  await openApp({ weather: { warnings: { fetchedAt, covered: true, warnings: [] } } });
+  expect(requestsTo(routes.warnings)).toHaveLength(0);
+  await pass(2.4 * MINUTE);
+  expect(requestsTo(routes.warnings)).toHaveLength(1);
+  await pass(10 * MINUTE);
+  expect(requestsTo(routes.warnings)).toHaveLength(2);
+});
+
 describe('settings', () => {
   test('a change of units converts the saved figures at once, offline, and lasts', async () => {
     server.use(unreachable());
@@ -73,6 +94,15 @@ describe('settings', () => {
     expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
     for (const name of ['°F', /^(mph|mi\/h)/, /^2:30/]) expect(await radio(name)).toBeChecked();
   });
+});
+
+test("a phone's bundle holds every language, but runs one only once it is chosen", async () => {
+  const { user, followLink } = await openApp({ link: '/chat' });
+  await followLink('/language');
+  const polish = await radio('Polski');
+  expect(mockPolishEvaluated).not.toHaveBeenCalled();
+  await user.press(polish);
+  expect(mockPolishEvaluated).toHaveBeenCalled();
 });
 
 describe('links', () => {
@@ -103,6 +133,29 @@ describe('links', () => {
     await followLink(`/place/${OSLO.id}`);
     expect(await mainFor('Oslo')).toBeOnTheScreen();
   });
+});
+
+test('a device in format version 1 opens whole, offline', async () => {
+  jest.setSystemTime(frozen.deviceTime);
+  server.use(unreachable());
+  const services = createFakeServices();
+  for (const [key, text] of Object.entries(frozen.storage)) await services.storage.setItem(key, text);
+  await services.secrets.write(frozen.secureStore);
+
+  const { store } = await start(services);
+  await store.dispatch(restoreWeather(OSLO));
+  const { weather, session, ...slices } = store.getState();
+  expect(session).toMatchObject(JSON.parse(frozen.secureStore));
+  for (const [key, text] of Object.entries(frozen.storage)) {
+    const opened = weather[key]?.data ?? slices[key.replace('v1/', '')];
+    expect({ [key]: opened }).toMatchObject({ [key]: JSON.parse(text) });
+  }
+
+  const { followLink } = await mount(services);
+  expect(current()).toHaveTextContent(/^61°.*16.kn/);
+  expect(screen.getByTestId('warning-banner')).toHaveTextContent(/Heat warning/);
+  await followLink('/notifications');
+  expect(await screen.findByText('ada@example.com')).toBeOnTheScreen();
 });
 
 describe('a faulty device', () => {
