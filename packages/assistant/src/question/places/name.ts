@@ -22,8 +22,9 @@ const MARKED_ENDING = /['’](?!s\b)\p{L}{1,4}\P{L}*$/u;
 
 /** The most prominent place that these words can credibly name, under any of their spellings. */
 export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, finder: PlaceFinder): Name | undefined {
-  // In a script without capitals, a nickname is how a lexicon vouches for a name: 堺, 日照.
-  const isVouchedFor = candidate.words[0]?.isDense && vocabulary.placeSpelling.isNickname(candidate.name);
+  // A nickname is how a lexicon vouches for a name made of everyday words: 日照, "lake district".
+  const isDistinct = candidate.words[0]?.isDense || candidate.words.length > 1;
+  const isVouchedFor = isDistinct && vocabulary.placeSpelling.isNickname(candidate.name);
   const least = isVouchedFor ? 0 : leastPopulation(candidate);
   if (least === undefined) return undefined;
   const { start, end, cue } = candidate;

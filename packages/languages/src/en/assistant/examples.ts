@@ -7,6 +7,7 @@ export const examples: Examples = {
   'what’s 20 celsius in fahrenheit': 'conversion 20',
   'not today, tomorrow - will it rain?': 'rain Tue',
   'flying from London to Rome on Saturday, what should I pack?': 'clothes Sat @Rome',
+  'will I need a brolly on the way home': 'umbrella Mon',
   'what’s it like in the alps': 'unknown_place',
   'how accurate is this forecast': 'small_talk',
   'What’s the weather like?': 'weather now',
