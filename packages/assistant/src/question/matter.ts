@@ -66,8 +66,8 @@ function subjectsOf(tokens: readonly Token[]): Subject[] {
     said.add('temperature');
   }
   const all = [...said];
-  const covered = all.flatMap((subject) => COVERS[subject] ?? []);
-  const left = all.filter((subject) => subject !== 'weather' && !covered.includes(subject));
+  const isCovered = (subject: Subject) => all.some((other) => COVERS[other]?.includes(subject));
+  const left = all.filter((subject) => subject !== 'weather' && !isCovered(subject));
 
   // In "an umbrella for my walk" or "will it rain on my run", the activity is only the occasion.
   const others = left.filter((subject) => !isActivity(subject));

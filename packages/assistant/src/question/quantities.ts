@@ -1,6 +1,6 @@
 import type { Measures } from '@weather/core';
 import { isStrong } from '../text/senses';
-import { SPENT, sensesAt, type Token } from '../text/token';
+import { holds, SPENT, sensesAt, type Token } from '../text/token';
 import type { Matter, Quantity } from './question';
 
 const STRONGEST_FORCE = 12;
@@ -41,6 +41,7 @@ function quantityAt(tokens: readonly Token[], index: number, hasMinusSign: boole
   );
   if (isBesideForce && value >= 0 && value <= STRONGEST_FORCE) return { kind: 'force', value };
 
+  if (!holds(tokens, 'unit')) return undefined;
   const scales = tokens.flatMap(({ senses: { unit } }, at) =>
     unit?.name === 'metric' || unit?.name === 'imperial'
       ? [{ from: unit.name, distance: Math.abs(at - index - 0.5) }]

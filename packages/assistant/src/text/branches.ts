@@ -1,9 +1,11 @@
 const FIRST_BITS = 8;
+const LEAST_SLOTS_PER_BRANCH = 3;
 /** A slot holds a parent, a character and the child that they lead to. */
 const SLOT_SIZE = 3;
 /** Odd numbers with well-mixed bits, which spread neighbouring keys over the table. */
 const PARENT_MIX = 0x9e3779b1 | 0;
 const CODE_MIX = 0x85ebca6b | 0;
+const NO_CODE = -1;
 
 /** No branch leads to the root, so its number also stands for "none". */
 export const ROOT = 0;
@@ -13,15 +15,24 @@ export class Branches {
   private bits = FIRST_BITS;
   private slots = new Int32Array(SLOT_SIZE << FIRST_BITS);
   private count = 0;
+  /** For each node, the character that leads to the next-numbered one. Most branches do, and need no slot. */
+  private readonly onward: number[] = [NO_CODE];
 
   childOf(parent: number, code: number): number {
+    if (this.onward[parent] === code) return parent + 1;
     return this.slots[this.slotOf(parent, code) + 2] as number;
   }
 
-  add(parent: number, code: number, child: number) {
-    this.count++;
-    if (this.count * 2 > 1 << this.bits) this.grow();
-    this.put(parent, code, child);
+  /** Gives the new child. */
+  add(parent: number, code: number): number {
+    const child = this.onward.push(NO_CODE) - 1;
+    if (child === parent + 1) this.onward[parent] = code;
+    else {
+      this.count++;
+      if (this.count * LEAST_SLOTS_PER_BRANCH > 1 << this.bits) this.grow();
+      this.put(parent, code, child);
+    }
+    return child;
   }
 
   /** Where the branch is, or else the empty slot where it belongs. */
@@ -29,7 +40,7 @@ export class Branches {
     const { slots } = this;
     let slot = ((Math.imul(parent, PARENT_MIX) ^ Math.imul(code, CODE_MIX)) >>> (32 - this.bits)) * SLOT_SIZE;
     while (slots[slot + 2] !== ROOT && (slots[slot] !== parent || slots[slot + 1] !== code))
-      slot = (slot + SLOT_SIZE) % slots.length;
+      slot = (slot || slots.length) - SLOT_SIZE;
     return slot;
   }
 

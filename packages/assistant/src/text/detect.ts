@@ -35,13 +35,19 @@ interface Spelling {
   unusual: string[];
 }
 
-function spellingScore(language: AssistantLanguage, { lowered, scripts, unusual }: Spelling): number {
-  const { lexicon } = language;
-  let score = lexicon.ownSpellings && vocabularyOf(language).ownSpellings?.test(lowered) ? OWN_LETTER_WEIGHT : 0;
-  for (const script of lexicon.scripts) score += (scripts.get(script) ?? 0) * (SCRIPT_WEIGHTS[script] ?? SCRIPT_WEIGHT);
+function spellingScore(vocabulary: Vocabulary, { lowered, scripts, unusual }: Spelling): number {
+  let score = vocabulary.ownSpellings?.test(lowered) ? OWN_LETTER_WEIGHT : 0;
+  if (unusual.length === 0) return score;
+  for (const script of vocabulary.scripts)
+    score += (scripts.get(script) ?? 0) * (SCRIPT_WEIGHTS[script] ?? SCRIPT_WEIGHT);
   for (const letter of unusual)
-    if (lexicon.letters.includes(letter)) score += isUnspaced(letter.charCodeAt(0)) ? DECISIVE : OWN_LETTER_WEIGHT;
+    if (vocabulary.letters.includes(letter)) score += isUnspaced(letter.charCodeAt(0)) ? DECISIVE : OWN_LETTER_WEIGHT;
   return score;
+}
+
+function writesAny({ lexicon }: AssistantLanguage, scripts: ScriptCounts): boolean {
+  for (const script of lexicon.scripts) if (scripts.has(script)) return true;
+  return false;
 }
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
@@ -63,8 +69,7 @@ export function tokenise(
   const tellingWeight =
     scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_WEIGHT;
 
-  function readIn(language: AssistantLanguage, spelling: number) {
-    const vocabulary = vocabularyOf(language);
+  function readIn(vocabulary: Vocabulary, spelling: number) {
     const { tokens, score } = scan(text, vocabulary);
     return {
       vocabulary,
@@ -74,16 +79,18 @@ export function tokenise(
     };
   }
 
-  let best = readIn(expected, spellingScore(expected, asTyped));
+  const usual = vocabularyOf(expected);
+  let best = readIn(usual, spellingScore(usual, asTyped));
   best.score += SWITCH_MARGIN / 2;
   let mayExplainMore = rivalTest(text, best.tokens);
   const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
   for (const language of languages) {
-    if (language === expected || !language.lexicon.scripts.some((script) => scripts.has(script))) continue;
-    const spelling = spellingScore(language, asTyped);
+    if (language === expected || !writesAny(language, scripts)) continue;
+    const vocabulary = vocabularyOf(language);
+    const spelling = spellingScore(vocabulary, asTyped);
     if (looksAlikeInHan && spelling > 0 && spelling <= best.spelling) continue;
-    if (spelling <= best.spelling && !mayExplainMore(vocabularyOf(language))) continue;
-    const rival = readIn(language, spelling);
+    if (spelling <= best.spelling && !mayExplainMore(vocabulary)) continue;
+    const rival = readIn(vocabulary, spelling);
     if (rival.score <= best.score + SWITCH_MARGIN / 2) continue;
     best = rival;
     mayExplainMore = rivalTest(text, best.tokens);

@@ -8,8 +8,20 @@ export interface GappedPhrase {
   senses: Senses;
 }
 
+export interface Gapped {
+  phrases: GappedPhrase[];
+  /** Finds any of their openings, which few texts hold. */
+  openings: RegExp;
+}
+
+export function gappedOf(phrases: GappedPhrase[]): Gapped {
+  const openings = new Set(phrases.map(({ opening }) => `${opening} `));
+  return { phrases, openings: new RegExp([...openings].join('|')) };
+}
+
 /** Gives the opening of such a phrase its senses, where its closing word ends the clause. */
-export function bridgeGaps(tokens: Token[], plain: string, phrases: GappedPhrase[]): Token[] {
+export function bridgeGaps(tokens: Token[], plain: string, { phrases, openings }: Gapped): Token[] {
+  if (!openings.test(plain)) return tokens;
   for (const { opening, closing, senses } of phrases) {
     const start = plain.indexOf(opening);
     if (start < 0 || !tokens.some((token) => token.start === start) || plain[start + opening.length] !== ' ') continue;

@@ -39,35 +39,47 @@ export const weightOf = (code: number) => (isUnspaced(code) || isHangul(code) ? 
 const plainOf = (character: string) => SIGNS[character] ?? foldCharacter(character);
 const PLAIN_ASCII = Array.from({ length: 128 }, (_, code) => plainOf(String.fromCharCode(code)));
 
+const isPlainAlready = (code: number) => code === SPACE || (code >= 0x61 && code <= 0x7a);
+const MAY_COMPOSE = /[\u0300-\uffff]/;
+
 function isEdge(before: number, after: number): boolean {
   if (before === SPACE || after === SPACE || isUnspaced(before) || isUnspaced(after)) return true;
   return isNumeric(before) !== isNumeric(after);
 }
 
 export function normalise(text: string): PlainText {
-  const typed = text.normalize('NFC');
-  const codes: number[] = [];
-  const origins: number[] = [];
-  const edges: boolean[] = [];
-  let index = 0;
+  const typed = MAY_COMPOSE.test(text) ? text.normalize('NFC') : text;
+  // Sized ahead, since growing them would take as long as filling them.
+  const codes = new Array<number>(typed.length);
+  const origins = new Array<number>(typed.length + 1);
+  const edges = new Array<boolean>(typed.length + 1);
+  let length = 0;
   let last = SPACE;
-  for (const character of typed) {
-    const joiner = isDigit(last) && NUMBER_JOINERS[character];
-    const joinsNumber = joiner && isDigit(foldCharacter(typed.charAt(index + 1)).charCodeAt(0));
-    const letters = joinsNumber ? joiner : (PLAIN_ASCII[character.charCodeAt(0)] ?? plainOf(character));
-    for (let at = 0; at < letters.length; at++) {
-      const code = letters.charCodeAt(at);
-      if (code === SPACE && last === SPACE) continue;
-      codes.push(code);
-      origins.push(index);
-      edges.push(isEdge(last, code));
-      last = code;
-    }
-    index += character.length;
+
+  function append(code: number, origin: number) {
+    if (code === SPACE && last === SPACE) return;
+    codes[length] = code;
+    origins[length] = origin;
+    edges[length] = isEdge(last, code);
+    length++;
+    last = code;
   }
-  if (last === SPACE) codes.pop();
-  origins.push(index);
-  edges.push(true);
+
+  for (let index = 0; index < typed.length; index++) {
+    const code = typed.charCodeAt(index);
+    if (isPlainAlready(code)) append(code, index);
+    else {
+      const character = String.fromCodePoint(typed.codePointAt(index) as number);
+      const joiner = isDigit(last) && NUMBER_JOINERS[character];
+      const joinsNumber = joiner && isDigit(foldCharacter(typed.charAt(index + 1)).charCodeAt(0));
+      const letters = joinsNumber ? joiner : (PLAIN_ASCII[code] ?? plainOf(character));
+      for (let at = 0; at < letters.length; at++) append(letters.charCodeAt(at), index);
+      index += character.length - 1;
+    }
+  }
+  origins[length] = typed.length;
+  edges[length] = true;
+  codes.length = last === SPACE ? Math.max(0, length - 1) : length;
 
   return { typed, plain: String.fromCharCode(...codes), origins, edges };
 }

@@ -35,6 +35,12 @@ function fits(word: string, { atEnd, from }: Omit<Rewrite, 'to'>): boolean {
 const rewritten = (word: string, { atEnd, from, to }: Rewrite) =>
   atEnd ? word.slice(0, word.length - from.length) + to : to + word.slice(from.length);
 
+function phrasesOf(starts: string[], ends: string[]): string[] {
+  const phrases: string[] = [];
+  for (const start of starts) for (const end of ends) phrases.push(`${start} ${end}`);
+  return phrases;
+}
+
 /** Finds any word that a rewrite may fit, or a last word of one letter. Most names hold neither. */
 function inflectionPattern(rewrites: Rewrite[]): RegExp {
   const affixes = rewrites.map(({ atEnd, from }) => (atEnd ? `${from}(?: |$)` : `(?:^| )${from}`));
@@ -67,9 +73,7 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
     if (words.at(-1)?.length === 1) return [words.join(' '), words.join(' ').replace(/\b([a-z]) (?=[a-z]\b)/g, '$1')];
     const choices = words.length <= MOST_INFLECTED_WORDS ? words.map(formsOf) : [];
     if (choices.every((forms) => forms.length === 1)) return [words.join(' ')];
-    return choices
-      .reduce((starts, forms) => starts.flatMap((start) => forms.map((form) => `${start} ${form}`)))
-      .slice(0, MOST_SPELLINGS);
+    return choices.reduce(phrasesOf).slice(0, MOST_SPELLINGS);
   }
 
   return {

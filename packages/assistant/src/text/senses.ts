@@ -30,8 +30,8 @@ export interface Sense<K extends Kind = Kind> {
 
 export type Senses = { [K in Kind]: Sense<K> | undefined };
 
-/** Every word's senses start from this, because objects of one shape are read several times as fast. */
-export const NO_SENSES: Senses = {
+/** Every word's senses start from this literal, because objects of one shape are read several times as fast. */
+const noSenses = (): Senses => ({
   subject: undefined,
   unit: undefined,
   courtesy: undefined,
@@ -90,9 +90,11 @@ export const NO_SENSES: Senses = {
   date: undefined,
   not: undefined,
   pastTense: undefined,
-};
+});
 
-export const sensesOf = (some: Partial<Senses>): Senses => Object.assign({ ...NO_SENSES }, some);
+export const NO_SENSES = noSenses();
+
+export const sensesOf = (some: Partial<Senses>): Senses => Object.assign(noSenses(), some);
 
 export const plainSense = (number = 0, weak = false) => ({ name: undefined, number, weak, leads: true, trails: false });
 

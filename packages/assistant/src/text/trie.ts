@@ -61,10 +61,8 @@ export class Trie<Value> {
   }
 
   private addNode(parent: number, code: number): number {
-    const node = this.values.length;
     this.values.push(undefined);
     this.openEndings.push(ROOT);
-    this.branches.add(parent, code, node);
-    return node;
+    return this.branches.add(parent, code);
   }
 }

@@ -1,10 +1,10 @@
 import { commonWords } from '@weather/languages/assistant/common-words';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
-import type { GappedPhrase } from './gaps';
+import { type Gapped, type GappedPhrase, gappedOf } from './gaps';
 import { ANY_ENDING, type Entry, entriesOf, type Form, GAP, itemsOf } from './notation';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
-import { type Kind, NO_SENSES, namesTime, type Senses, sensesOf } from './senses';
+import { type Kind, NO_SENSES, namesTime, type Sense, type Senses, sensesOf } from './senses';
 import { SPENT } from './token';
 import { Trie } from './trie';
 import { Typos } from './typos';
@@ -12,12 +12,12 @@ import { Typos } from './typos';
 export type Forms = Record<Form, Senses | undefined>;
 
 /** A lexicon made ready for matching. */
-export interface Vocabulary {
+export interface Vocabulary extends Pick<Lexicon, 'scripts' | 'letters'> {
   language: AssistantLanguage;
   phrases: Trie<Forms>;
   /** Finds the entries that may end an unknown word. */
   tails: RegExp | undefined;
-  gapped: GappedPhrase[];
+  gapped: Gapped;
   ownSpellings: RegExp | undefined;
   typos: Typos;
   placeSpelling: PlaceSpelling;
@@ -66,6 +66,16 @@ function variantsOf(entry: Entry): Entry[] {
 /** Words with the same senses share one object, which keeps a lexicon small. */
 const widened = new Map<Senses, Map<string, Senses>>();
 
+type SenseSoFar = Omit<Sense, 'name' | 'leads' | 'trails'> & { name?: string; leads?: boolean; trails?: boolean };
+
+const onSide = ({ name, number, weak, leads, trails }: SenseSoFar, isTrailing: boolean) => ({
+  name,
+  number,
+  weak,
+  leads: leads || !isTrailing,
+  trails: trails || isTrailing,
+});
+
 /** The first list of a kind to hold a phrase gives its meaning. A later one can only add a side. */
 function withSense(known: Senses, [kind, , name]: List, { form, number = 0, weak, trails }: Entry): Senses {
   const isAffix = form === 'prefix' || form === 'suffix';
@@ -73,8 +83,8 @@ function withSense(known: Senses, [kind, , name]: List, { form, number = 0, weak
 
   const results = widened.get(known) ?? new Map<string, Senses>();
   const key = `${kind} ${name} ${number} ${weak} ${trails}`;
-  const sense = known[kind] ?? { name, number, weak, leads: false, trails: false };
-  const senses = results.get(key) ?? sensesOf({ ...known, [kind]: { ...sense, [trails ? 'trails' : 'leads']: true } });
+  const senses =
+    results.get(key) ?? sensesOf({ ...known, [kind]: onSide(known[kind] ?? { name, number, weak }, trails) });
   widened.set(known, results.set(key, senses));
   return senses;
 }
@@ -124,7 +134,9 @@ function compile(language: AssistantLanguage): Vocabulary {
   const tails = endings.length > 0 ? new RegExp(endings.join('|')) : undefined;
   const spellings = itemsOf(language.lexicon.ownSpellings ?? '').join('|');
   const ownSpellings = spellings ? new RegExp(`(^| )(${spellings})($|[ ,.?!])`) : undefined;
-  return { language, ownSpellings, phrases, tails, gapped, typos, placeSpelling: placeSpellingOf(language.lexicon) };
+  const { scripts, letters } = language.lexicon;
+  const placeSpelling = placeSpellingOf(language.lexicon);
+  return { language, scripts, letters, ownSpellings, phrases, tails, gapped: gappedOf(gapped), typos, placeSpelling };
 }
 
 const compiled = new WeakMap<Lexicon, Vocabulary>();

@@ -89,9 +89,9 @@ export function joinNumbers(cursor: Cursor): Token[] {
     const senses = isWord && (cursor.attempt(readYearByDigits) ?? cursor.attempt(readSpokenNumber));
     if (senses) joined.push({ start: token.start, end: (cursor.tokens[cursor.position - 1] as Token).end, senses });
     else {
-      joined.push(
-        ...((digits && !cursor.peek(-1).date?.leads ? splitRange(token, cursor.plain) : undefined) ?? [token]),
-      );
+      const range = digits && !cursor.peek(-1).date?.leads && splitRange(token, cursor.plain);
+      if (range) joined.push(...range);
+      else joined.push(token);
       cursor.position++;
     }
   }

@@ -34,23 +34,26 @@ function narrow(a: Days, b: Days): Days | undefined {
   return (a.kind === 'date' || a.kind === 'outOfRange') && b.kind === 'weekday' ? a : undefined;
 }
 
+/** A spread that adds fields gives each result a shape of its own, which slows every later read of it. */
+const merged = (...whens: When[]): When => Object.assign({}, ...whens);
+
 /** `undefined` if both fill the same field, and so are two times. */
 function combine(a: When, b: When): When | undefined {
   if ((a.part && b.part && a.part !== b.part) || (a.clock && b.clock) || (a.ahead && b.ahead)) return undefined;
-  if (!a.days || !b.days) return { ...a, ...b };
+  if (!a.days || !b.days) return merged(a, b);
   const isRepeat = JSON.stringify(a.days) === JSON.stringify(b.days);
   const days = isRepeat ? a.days : (narrow(a.days, b.days) ?? narrow(b.days, a.days));
-  return days && { ...a, ...b, days };
+  return days && merged(a, b, { days });
 }
 
 function extend(current: When, { when, role, isAnother }: LinkedPiece): When | undefined {
   if (isAnother) return undefined;
   if (current.until || role === 'until') {
     const until = combine(current.until ?? {}, when);
-    return until && { ...current, until };
+    return until && merged(current, { until });
   }
-  const combined = combine(current, role === 'from' ? { ...when, onwards: true } : when);
-  return combined ?? (current.onwards ? { ...current, until: when } : undefined);
+  const combined = combine(current, role === 'from' ? merged(when, { onwards: true }) : when);
+  return combined ?? (current.onwards ? merged(current, { until: when }) : undefined);
 }
 
 function group(pieces: LinkedPiece[]): When[] {
@@ -59,7 +62,7 @@ function group(pieces: LinkedPiece[]): When[] {
     const current = whens.at(-1);
     const extended = current && extend(current, piece);
     if (extended) whens[whens.length - 1] = extended;
-    else whens.push(extend({}, { ...piece, isAnother: false }) as When);
+    else whens.push(piece.role ? (extend({}, { ...piece, isAnother: false }) as When) : piece.when);
   }
   return whens;
 }
