@@ -3,6 +3,9 @@ import { completeFrom } from './follow-up';
 import type { Question } from './question';
 import type { Reading } from './read';
 
+/** Twice what ten ordinary questions hold. It bounds what a history of the longest messages can cost. */
+const MOST_CHARACTERS_READ = 1200;
+
 type Asking = Extract<Reading, { question: Question }>;
 
 function completed({ question, standing, isFollowUp }: Asking, earlier: Question | undefined): Question | undefined {
@@ -34,9 +37,12 @@ export function inContext(
   readTurn: (turn: Turn, reply: Turn | undefined) => Reading,
 ): Question | undefined {
   const askings = [latest];
+  let charactersRead = 0;
   for (let index = history.length - 1; index >= 0 && !standAlone(askings); index--) {
     const turn = history[index] as Turn;
     if (turn.role !== 'user') continue;
+    if (charactersRead > MOST_CHARACTERS_READ) break;
+    charactersRead += turn.text.length;
     const reading = readTurn(turn, history[index + 1]);
     if ('question' in reading && !isAside(reading)) askings.unshift(reading);
   }

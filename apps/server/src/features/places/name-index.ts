@@ -49,7 +49,9 @@ export class NameIndex {
   }
 
   equalTo(name: string, visit: Visit): void {
-    this.visitAll(this.wholeNames(this.follow(this.root, name)), visit);
+    const { owner, use, length } = this.columns;
+    for (let row = this.firstFrom(name); length[row] === name.length && this.compare(row, 0, name) === 0; row++)
+      visit(owner[row] as number, use[row] as number, true);
   }
 
   startingWith(text: string, visit: Visit): void {
@@ -91,11 +93,26 @@ export class NameIndex {
 
   /** Below zero if the row sorts before the text, and zero if it goes on with it from this depth. */
   private compare(row: number, depth: number, text: string): number {
+    const { names } = this.columns;
+    const start = (this.starts[row] as number) + depth;
+    const left = (this.starts[row + 1] as number) - start;
     for (let at = 0; at < text.length; at++) {
-      const difference = this.letterAt(row, depth + at) - text.charCodeAt(at);
+      const difference = (at < left ? names.charCodeAt(start + at) : NO_LETTER) - text.charCodeAt(at);
       if (difference !== 0) return difference;
     }
     return 0;
+  }
+
+  /** The first row that does not sort before the text. Every question waits for this, so it calls nothing back. */
+  private firstFrom(text: string): number {
+    let low = 0;
+    let high = this.root.end;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (this.compare(middle, 0, text) >= 0) high = middle;
+      else low = middle + 1;
+    }
+    return low;
   }
 
   /** The rows of a branch that go on with the text. */

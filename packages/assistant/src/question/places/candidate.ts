@@ -21,16 +21,13 @@ const LONGEST_ARTICLE = 3;
 const SMALL_TOWN = 10_000;
 const SHORTEST_UNCUED_NAME = 4;
 
-export function candidateOf(words: Word[], { text, tokens, vocabulary }: Tokenised): Candidate {
+export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Candidate {
   const { start, cueBefore } = words[0] as Word;
-  const { end, cueAfter } = words.at(-1) as Word;
+  const { end, cueAfter, precedesDay } = words.at(-1) as Word;
   const name = text.plain.slice(start, end);
   const cues = [cueBefore, cueAfter, vocabulary.placeSpelling.cueIn(name)];
   const weakCue = cues.some(Boolean) ? 'weak' : undefined;
-  const standsLast =
-    end === text.plain.length ||
-    (name.length <= LONGEST_ARTICLE &&
-      tokens.some((token) => token.start === end + 1 && token.senses.day && !token.senses.part));
+  const standsLast = end === text.plain.length || (name.length <= LONGEST_ARTICLE && precedesDay);
   return { words, start, end, name, standsLast, cue: cues.some(isStrong) ? 'strong' : weakCue };
 }
 

@@ -37,12 +37,13 @@ export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, fi
   let best: Name | undefined;
   let bestWeight = -1;
   for (const spelling of spellings) {
+    const named = finder.named(spelling);
+    if (named.length === 0) continue;
     const isAsTyped = spelling === candidate.name;
     // With nothing pointing to a name, undoing an ending must not reach some village.
-    const matches = finder
-      .named(spelling)
+    const matches = named
       .filter((match) => isCredible(candidate, least, match) && (isAsTyped || cue || isWellKnown(match)))
-      .map((match) => (countries?.includes(match.countryCode ?? '') ? { ...match, isAtHome: true } : match));
+      .map((match) => (countries?.includes(match.countryCode ?? '') ? { isAtHome: true, ...match } : match));
     const weight = Math.max(...matches.map(prominenceOf)) * (isAsTyped === hasEnding ? 1 : AS_TYPED_WEIGHT);
     if (weight <= bestWeight) continue;
     best = { start, end, cue, matches, spelling, length };

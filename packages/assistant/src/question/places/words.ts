@@ -20,6 +20,7 @@ export interface Word {
   startsToken: boolean;
   /** It has a capital that its place in the sentence does not explain. */
   isCapitalised: boolean;
+  precedesDay: boolean;
   cueBefore: Sense<'placeCue'> | undefined;
   cueAfter: Sense<'placeCue'> | undefined;
 }
@@ -63,6 +64,9 @@ function cueBefore(tokens: Token[], index: number) {
   return at === index - 1 || !(placeCue ?? subject) ? sensesAt(tokens, index - 1).placeCue : FAINT_CUE;
 }
 
+const isDayAt = (token: Token | undefined, start: number) =>
+  token?.start === start && !!token.senses.day && !token.senses.part;
+
 export function wordsOf(tokenised: Tokenised): Word[] {
   const { text, tokens } = tokenised;
   const isCapitalised = capitalTest(tokenised);
@@ -86,6 +90,7 @@ export function wordsOf(tokenised: Tokenised): Word[] {
       isDense: weightOf(text.plain.charCodeAt(start)) > 1,
       startsToken: head.start === start,
       isCapitalised: isCapitalised(start),
+      precedesDay: isDayAt(tokens[last + 1], end + 1) || isDayAt(tokens[last + 2], end + 1),
       cueBefore: before?.leads ? before : undefined,
       cueAfter: after?.trails ? after : undefined,
     });
