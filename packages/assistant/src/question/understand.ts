@@ -50,12 +50,19 @@ function readUnlessAName(tokenised: Tokenised, expected: AssistantLanguage, find
 }
 
 /** That of the last reply, else of the questions before, else of the interface. A question's own tag may be a guess. */
-function languageSoFar(history: Turn[], lang: Lang, languages: readonly AssistantLanguage[]): AssistantLanguage {
+function languageSoFar(
+  history: Turn[],
+  lang: Lang,
+  languages: readonly AssistantLanguage[],
+  finder: PlaceFinder,
+): AssistantLanguage {
   const last = history.at(-1);
   const wanted = last ? last.role === 'assistant' && last.lang && matchLang(last.lang) : lang;
   if (wanted) return languages.find(({ terms }) => terms.lang === wanted) ?? (languages[0] as AssistantLanguage);
-  const before = languageSoFar(history.slice(0, -1), lang, languages);
-  return last?.role === 'user' ? tokensOf(last.text, languages, before).vocabulary.language : before;
+  const before = languageSoFar(history.slice(0, -1), lang, languages, finder);
+  return last?.role === 'user'
+    ? readUnlessAName(tokensOf(last.text, languages, before), before, finder).language
+    : before;
 }
 
 /** Reads a message in the light of those before it. */
@@ -64,7 +71,7 @@ export function understand(
   languages: readonly AssistantLanguage[],
   finder: PlaceFinder,
 ): Understanding {
-  const expected = languageSoFar(history, lang, languages);
+  const expected = languageSoFar(history, lang, languages, finder);
   const tokenised = tokensOf(text, languages, expected);
   const reading = readUnlessAName(tokenised, expected, finder);
   const { language } = reading;

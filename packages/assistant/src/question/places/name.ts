@@ -24,8 +24,8 @@ const MARKED_ENDING = /['’](?!s\b)\p{L}{1,4}\P{L}*$/u;
 export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, finder: PlaceFinder): Name | undefined {
   // A nickname is how a lexicon vouches for a name made of everyday words: 日照, "lake district".
   const isDistinct = candidate.words[0]?.isDense || candidate.words.length > 1;
-  const isVouchedFor = isDistinct && vocabulary.placeSpelling.isNickname(candidate.name);
-  const least = isVouchedFor ? 0 : leastPopulation(candidate);
+  const isNickname = vocabulary.placeSpelling.isNickname(candidate.name);
+  const least = isNickname && isDistinct ? 0 : leastPopulation(candidate);
   if (least === undefined) return undefined;
   const { start, end, cue } = candidate;
   const { length } = candidate.words;
@@ -42,7 +42,7 @@ export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, fi
     const isAsTyped = spelling === candidate.name;
     // With nothing pointing to a name, undoing an ending must not reach some village.
     const matches = named
-      .filter((match) => isCredible(candidate, least, match) && (isAsTyped || cue || isWellKnown(match)))
+      .filter((match) => isCredible(candidate, least, match) && (isAsTyped || isNickname || cue || isWellKnown(match)))
       .map((match) => (countries?.includes(match.countryCode ?? '') ? { isAtHome: true, ...match } : match));
     const weight = Math.max(...matches.map(prominenceOf)) * (isAsTyped === hasEnding ? 1 : AS_TYPED_WEIGHT);
     if (weight <= bestWeight) continue;

@@ -42,7 +42,7 @@ function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[]): boo
   return listed.length === 0 && (run.cue === 'strong' || (run.cue === 'weak' && standsOut));
 }
 
-/** Among the words that nothing explains, finds misspelt cities, and names that we do not have. */
+/** Among the words that nothing explains, finds small towns, misspelt cities, and names that we do not have. */
 export function findUnlisted(
   words: Word[],
   isLeft: (word: Word) => boolean,
@@ -65,6 +65,9 @@ export function findUnlisted(
         looksLikeName(run, runs.length === 1 && (closesPhrase(run, words) || endsInCue(run)), listed),
     )
     .map(({ start, end, name, cue }) => {
+      // Too small to be noticed unprompted, but these words are now known to be a name.
+      const small = listed.length === 0 ? finder.named(name).filter(({ alias }) => !alias) : [];
+      if (small.length > 0) return { start, end, cue, matches: small };
       const mayBeMisspelt = cue && name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
       return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
     });

@@ -14,7 +14,7 @@ export const otherWords: OtherWords = {
     nj>new jersey, nm>new mexico, nv>nevada, pa>pennsylvania, ri>rhode island, sc>south carolina, tn>tennessee,
     tx>texas, ut>utah, va>virginia, vt>vermont, wi>wisconsin, wv>west virginia, wy>wyoming,
     (alps|pyrenees|rockies|andes|himalayas|highlands|sahara|mediterranean|caribbean|atlantic|pacific|arctic|antarctica|europe|asia|africa|scandinavia)>,
-    cornwall>truro, lake district>kendal, cotswolds>cirencester,
+    cornwall>truro, lake district>kendal, peak district>buxton, cotswolds>cheltenham,
     (brissie|brissy|brisvegas)>brisbane, (melbs|melb)>melbourne, (syd|bondi|bondi beach)>sydney, (tassie|tas)>hobart,
     freo>fremantle, nsw>new south wales, qld>queensland, brum>birmingham, (manc|mcr)>manchester, (ldn|stansted)>london,
     (blr|bglr)>bengaluru, hyd>hyderabad, (ncr|delhi ncr)>delhi, vizag>visakhapatnam, trichy>tiruchirappalli,
