@@ -1,15 +1,13 @@
 import * as v from 'valibot';
 import { DEFAULT_LANG, matchLang } from '../lang';
 
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
-const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+// Whatever matches these, Date.parse reads.
+const DATE = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const CLOCK = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+const ISO_TIME = new RegExp(String.raw`^${DATE}T${CLOCK}(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-]${CLOCK})$`);
+const ISO_DATE = new RegExp(`^${DATE}$`);
 
-const calendarText = (shape: RegExp, message: string) =>
-  v.pipe(
-    v.string(message),
-    v.regex(shape, message),
-    v.check((text) => !Number.isNaN(Date.parse(text)), message),
-  );
+const calendarText = (shape: RegExp, message: string) => v.pipe(v.string(message), v.regex(shape, message));
 
 export const timestamp = calendarText(ISO_TIME, 'must be an ISO 8601 time with an offset');
 export const localDate = calendarText(ISO_DATE, 'must be a date such as 2027-03-28');

@@ -1,5 +1,6 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
+const GATHER_MS = 20;
 const TRIES = 8;
 const PAUSE_MS = 1000;
 
@@ -22,7 +23,7 @@ export function createRecorder<Result>(write: (results: Result[]) => Promise<voi
   }
 
   async function writeWaiting() {
-    await setImmediate();
+    await setTimeout(GATHER_MS);
     await insist(waiting.splice(0), TRIES);
   }
 
