@@ -6,21 +6,26 @@ import { asFor } from '../grammar';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: '傘をお持ちください。', maybe: '折りたたみ傘があると安心です。', no: '傘はいりません。' },
   raincoat: { yes: '雨具を身に着けてお出かけください。', maybe: '雨具があると安心です。', no: '雨具はいりません。' },
-  coat: { yes: '暖かいコートが必要です。', maybe: '薄手の上着かセーターで十分です。', no: '上着はいりません。' },
+  boots: { yes: '長靴や防水の靴がおすすめです。', maybe: '濡れてもよい靴だと安心です。', no: '普段の靴で大丈夫です。' },
+  coat: {
+    yes: '暖かいコートが必要です。',
+    maybe: 'ジャケットやカーディガンなど、軽めの上着があるとよいでしょう。',
+    no: '上着はいりません。',
+  },
   gloves: {
     yes: '帽子と手袋でしっかり防寒してください。',
     maybe: '帽子と手袋があると安心です。',
     no: '防寒具はいりません。',
   },
   shorts: {
-    yes: '夏の服装で過ごせます。',
-    maybe: '夏の服装で大丈夫ですが、羽織るものがあると安心です。',
-    no: '夏の服装では寒そうです。',
+    yes: '半袖などの薄着で過ごせます。',
+    maybe: '半袖などの薄着でも大丈夫ですが、羽織るものがあると安心です。',
+    no: '薄着では寒そうです。長袖がおすすめです。',
   },
   sunscreen: {
-    yes: '日焼け止めを塗ってください。',
-    maybe: '長く外にいるなら日焼け止めを塗ってください。',
-    no: '日焼け止めはなくても大丈夫です。',
+    yes: '日焼け止めや日傘で紫外線対策をしてください。',
+    maybe: '長く外にいるなら、日焼け止めや日傘があると安心です。',
+    no: '日焼け止めや日傘はなくても大丈夫です。',
   },
   sunglasses: {
     yes: 'サングラスをお持ちください。',
@@ -34,7 +39,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   },
   windows: {
     yes: '窓は閉めておいたほうがよさそうです。',
-    maybe: 'そばを離れるときは窓を閉めてください。',
+    maybe: '寝るときや出かけるときは、窓を閉めておくと安心です。',
     no: '窓は開けたままで大丈夫です。',
   },
   windscreen: {
@@ -47,7 +52,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
 const CLOTHES: Record<Feel, string> = {
   freezing: '冬のコートに、帽子と手袋も必要です。',
   cold: 'セーターに暖かいコートがおすすめです。',
-  cool: 'ジャケットかセーターがおすすめです。',
+  cool: '長袖に、ジャケットかセーターがおすすめです。',
   mild: '長袖か、薄手の羽織りもので十分です。',
   warm: '半袖で過ごせます。',
   hot: '風通しのよい服装で、飲み物も忘れずにお持ちください。',
@@ -76,7 +81,9 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '星空観察',
   driving: '車の運転',
   gardening: '屋外の作業',
-  laundry: '洗濯物の外干し',
+  painting: '塗装など乾燥が必要な作業',
+  spraying: '薬剤の散布',
+  laundry: '外干し',
   carWash: '洗車',
 };
 
@@ -92,6 +99,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: '雲が多い',
   dark: '外が暗い',
   light: '空が明るい',
+  rainAfter: 'あとで雨が降りそうな',
 };
 
 const QUALITIES: Record<Quality, string> = {
@@ -104,6 +112,18 @@ const QUALITIES: Record<Quality, string> = {
   sunny: '日差しが多い',
   cloudy: '雲が多い',
   fine: '天気がよい',
+};
+
+const TURNS: Record<Quality, string> = {
+  warm: '暖かくなる',
+  cold: '気温が下がる',
+  wet: '雨が増える',
+  dry: '雨が落ち着く',
+  windy: '風が強まる',
+  calm: '風が弱まる',
+  sunny: '晴れてくる',
+  cloudy: '雲が増える',
+  fine: '天気がよくなる',
 };
 
 const RATINGS = { good: 'に向いた天気です', fair: 'にはあまり向きません', poor: 'はおすすめできません' };
@@ -120,10 +140,14 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${maybe`${obstacle && OBSTACLES[obstacle]}ので、`}${ACTIVITIES[activity]}${RATINGS[rating]}。`,
-  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}は、${hours}の間なら大丈夫です。`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}なら、${hours}がねらい目です。`,
   bestTime: ({ activity, when }) => `${ACTIVITIES[activity]}なら、${when || 'そのころ'}がいちばんのおすすめです。`,
   extreme: ({ quality, when, best, figure }) =>
     `${when && `${when}で`}いちばん${QUALITIES[quality]}のは${best}です（${figure}）。`,
+  turn: ({ quality, isFound, when }) =>
+    isFound
+      ? `${at(when)}${when && 'は'}${TURNS[quality]}見込みです。`
+      : `${asFor(when)}${TURNS[quality]}見込みはありません。`,
   compareTimes: (sides) => compared(sides, sides.when),
   comparePlaces: (sides) => `${asFor(sides.when)}${compared(sides, sides.place)}`,
 };

@@ -6,7 +6,12 @@ import { asFor, at, of } from '../grammar';
 export const FALLS = { rain: '雨', snow: '雪' };
 const AMOUNTS = { rain: '雨量', snow: '降雪量' };
 const LEVELS = { low: '低め', moderate: 'ちょうどよいくらい', high: '高め' };
-const KINDS_OF_DAY = { sunny: '晴れる', dry: '雨が降らない', warm: '暖かくなる' };
+const KINDS_OF_DAY = { sunny: '晴れる', dry: '雨が降らない', warm: '暖かくなる', calm: '風が穏やかな' };
+const STRENGTHS = {
+  light: '弱い雨でしょう。',
+  moderate: '本降りになりそうですが、大雨ではありません。',
+  heavy: '強い雨になりそうです。',
+};
 const FEELS: Record<Feel, string> = {
   freezing: '厳しい寒さ',
   cold: '寒い',
@@ -22,6 +27,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: '霧が出る',
   frost: '霜が降りる',
   ice: '路面が凍結する',
+  heat: '厳しい暑さになる',
 };
 const BREEZES: Record<Breeze, string> = {
   calm: '穏やか',
@@ -58,14 +64,17 @@ export const forecastSentences: ForecastSentences = {
     `${when && `${when}の予報では、`}${maybe`${likely}は${FALLS[what]}になりそうです。`}${maybe`${possible}${likely ? 'も' : 'は'}${FALLS[what]}の可能性があります。`}`,
   fallNow: ({ what, isFalling }) => `現在、${FALLS[what]}${isFalling ? 'が降っています' : 'は降っていません'}。`,
   amount: ({ what, when, amount }) => `${of(when)}${AMOUNTS[what]}は約${amount}の見込みです。`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${FALLS[what]}は${at(when)}降り始める${isLikely ? '見込みです' : 'かもしれません'}。${maybe`やむのは${stops}でしょう。`}`,
-  stops: ({ what, when, starts }) => `${FALLS[what]}は${at(when)}やむ見込みです${maybe`（降り始めは${starts}）`}。`,
+  stops: ({ what, when, starts }) =>
+    `${FALLS[what]}は${maybe`${starts && at(starts)}降り始め、`}${at(when)}やむ見込みです。`,
   continues: ({ what, when }) => `${asFor(when)}${FALLS[what]}が降り続く見込みです。`,
   event: ({ what, when, mainly }) => `${asFor(when)}${maybe`${mainly}を中心に`}${EVENTS[what]}おそれがあります。`,
   noEvent: ({ what, when }) => `${asFor(when)}${EVENTS[what]}心配はなさそうです。`,
   sky: ({ when, sky, cover, hours }) =>
     `${asFor(when)}${sky}${maybe`で、雲の量は${cover}`}です。${maybe`いちばん晴れるのは${hours}です。`}`,
+  sunHours: ({ when, length }) => `${of(when)}日照時間は約${length}の見込みです。`,
   clears: ({ isClearing, when }) =>
     isClearing ? `${at(when)}晴れてくる見込みです。` : `${asFor(when)}晴れそうにありません。`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -76,8 +85,9 @@ export const forecastSentences: ForecastSentences = {
       ? `${asFor(when)}${limit}を${passes}り、${figure}まで${moves}見込みです。`
       : `${asFor(when)}${limit}を${passes}らず、${utmost}${figure}の見込みです。`;
   },
-  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${asFor(when)}${maybe`${direction}で、`}風力は${isPeak ? '最大' : ''}${force}（${name}）、風速は${speed}${maybe`、最大瞬間風速は${gusts}`}です。`,
+  breeze: ({ breeze }) => `風は${BREEZES[breeze]}です。`,
+  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
+    `${asFor(when)}${maybe`${direction}で、`}風速は${isPeak ? '最大' : ''}${speed}（風力${force}）${maybe`、最大瞬間風速は${gusts}`}です。`,
   windDrops: ({ when, force }) => `風は${at(when)}風力${force}まで弱まる見込みです。`,
   gusts: ({ when, speed }) => `${of(when)}最大瞬間風速は${speed}です。`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -3,11 +3,14 @@ import type { Joiners, TimePhrases } from '../../assistant/replies';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: '未明',
+  earlyMorning: '朝',
   morning: '午前中',
   midday: '昼ごろ',
   afternoon: '午後',
-  evening: '夕方以降',
+  lateAfternoon: '夕方',
+  evening: '晩',
   night: '夜',
+  lateNight: '深夜',
   daytime: '日中',
 };
 
@@ -19,9 +22,10 @@ export const time: TimePhrases = {
   weekdays: ['月曜日', '火曜日', '水曜日', '木曜日', '金曜日', '土曜日', '日曜日'],
   weekend: '今週末',
   sameTime: '',
-  part: ({ part, day, daysAhead }) => (daysAhead === 0 && part === 'night' ? '今夜' : `${day}の${PARTS[part]}`),
+  part: ({ part, day, daysAhead }) =>
+    daysAhead === 0 && (part === 'night' || part === 'evening') ? `今${PARTS[part]}` : `${day}の${PARTS[part]}`,
   at: (clock) => clock,
-  between: (from, to) => `${from}から${to}`,
+  between: (from, to) => `${from}から${to === '00:00' ? '24:00' : to}`,
   dayAndHours: (day, hours) => `${day}の${hours}`,
   dayRange: (first, last, labels) => `${labels[first]}から${labels[last]}`,
   inMinutes: { other: '約#分後' },

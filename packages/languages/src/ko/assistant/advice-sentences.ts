@@ -5,8 +5,17 @@ import { asFor } from '../grammar';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: '우산을 챙기세요.', maybe: '혹시 모르니 우산을 챙기세요.', no: '우산은 필요 없습니다.' },
-  raincoat: { yes: '비옷을 입으세요.', maybe: '혹시 모르니 비옷을 챙기세요.', no: '비옷이나 장화는 필요 없습니다.' },
-  coat: { yes: '따뜻한 외투를 입으세요.', maybe: '얇은 겉옷이나 스웨터면 충분합니다.', no: '겉옷은 필요 없습니다.' },
+  raincoat: { yes: '비옷을 입으세요.', maybe: '혹시 모르니 비옷을 챙기세요.', no: '비옷은 필요 없습니다.' },
+  boots: {
+    yes: '장화나 방수 신발을 신으세요.',
+    maybe: '젖어도 괜찮은 신발이 좋겠습니다.',
+    no: '평소 신던 신발이면 됩니다.',
+  },
+  coat: {
+    yes: '따뜻한 외투를 입으세요.',
+    maybe: '재킷이나 카디건 정도의 겉옷이 알맞습니다.',
+    no: '겉옷은 필요 없습니다.',
+  },
   gloves: {
     yes: '모자와 장갑까지 단단히 챙기세요.',
     maybe: '모자와 장갑이 있으면 좋겠습니다.',
@@ -72,6 +81,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '별 보기',
   driving: '운전하기',
   gardening: '밖에서 일하기',
+  painting: '칠이나 건조 작업을 하기',
+  spraying: '약을 치기',
   laundry: '빨래를 밖에 널기',
   carWash: '세차하기',
 };
@@ -87,6 +98,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: '구름이 많아서',
   dark: '어두워서',
   light: '하늘이 밝아서',
+  rainAfter: '이후에 비 소식이 있어',
 };
 
 /** 더 or 가장 goes between the two. */
@@ -102,6 +114,18 @@ const QUALITIES: Record<Quality, [subject: string, predicate: string]> = {
   fine: ['날씨가', '좋습니다'],
 };
 
+const TURNS: Record<Quality, string> = {
+  warm: '따뜻해지',
+  cold: '기온이 내려가',
+  wet: '비가 잦아지',
+  dry: '비가 잦아들',
+  windy: '바람이 강해지',
+  calm: '바람이 약해지',
+  sunny: '맑아지',
+  cloudy: '흐려지',
+  fine: '날씨가 좋아지',
+};
+
 const RATINGS = { good: ' 좋은 날씨입니다', fair: '에 썩 좋지는 않습니다', poor: '에 좋지 않습니다' };
 
 const verdict = ({ quality, gap }: Comparison, first: string) =>
@@ -112,10 +136,11 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${maybe`${obstacle && OBSTACLES[obstacle]} `}${ACTIVITIES[activity]}${RATINGS[rating]}.`,
-  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}에는 ${hours}만 괜찮습니다.`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}에는 ${hours}가 낫겠습니다.`,
   bestTime: ({ activity, when }) => `${ACTIVITIES[activity]}에 가장 좋은 때는 ${when || '그때'}입니다.`,
   extreme: ({ quality, when, best, figure }) =>
     `${asFor(when)} ${best} ${QUALITIES[quality].join(' 가장 ')}(${figure}).`,
+  turn: ({ quality, isFound, when }) => `${asFor(when)} ${TURNS[quality]}${isFound ? '' : '지 않'}겠습니다.`,
   compareTimes: (sides) =>
     `${verdict(sides, sides.when)}. ${asFor(sides.when)} ${sides.figure}, ${asFor(sides.other)} ${sides.otherFigure}입니다.`,
   comparePlaces: (sides) =>

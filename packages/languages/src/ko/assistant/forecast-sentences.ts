@@ -10,13 +10,19 @@ const LEVELS = { low: '건조한 편', moderate: '적당한 편', high: '습한 
 const KINDS_OF_DAY = {
   sunny: { found: '맑겠습니다', none: '맑은 날이 없겠습니다' },
   dry: { found: '비가 오지 않겠습니다', none: '비가 안 오는 날이 없겠습니다' },
+  calm: { found: '바람이 약하겠습니다', none: '바람이 약한 날이 없겠습니다' },
   warm: { found: '따뜻하겠습니다', none: '따뜻한 날이 없겠습니다' },
+};
+const STRENGTHS = {
+  light: '비는 약하게 오겠습니다.',
+  moderate: '비가 제법 오겠지만 폭우는 아닙니다.',
+  heavy: '비가 강하게 오겠습니다.',
 };
 const FEELS: Record<Feel, { now: string; ahead: string }> = {
   freezing: { now: '매우 춥습니다', ahead: '매우 춥겠습니다' },
   cold: { now: '춥습니다', ahead: '춥겠습니다' },
   cool: { now: '쌀쌀합니다', ahead: '쌀쌀하겠습니다' },
-  mild: { now: '온화합니다', ahead: '온화하겠습니다' },
+  mild: { now: '선선합니다', ahead: '선선하겠습니다' },
   warm: { now: '따뜻합니다', ahead: '따뜻하겠습니다' },
   hot: { now: '덥습니다', ahead: '덥겠습니다' },
 };
@@ -27,6 +33,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: '안개',
   frost: '서리',
   ice: '빙판길',
+  heat: '폭염',
 };
 const BREEZES: Record<Breeze, { now: string; ahead: string }> = {
   calm: { now: '거의 없습니다', ahead: '거의 없겠습니다' },
@@ -36,14 +43,22 @@ const BREEZES: Record<Breeze, { now: string; ahead: string }> = {
   gale: { now: '매우 강합니다', ahead: '매우 강하겠습니다' },
 };
 
+/** A label of the sky as a clause that leads on: 맑음 gives 맑고, and 소나기 gives 소나기가 오고. */
+function skyAnd(sky: string): string {
+  if (sky.endsWith('음')) return `${sky.slice(0, -1)}고`;
+  if (sky === '흐림') return '흐리고';
+  if (sky === '안개') return '안개가 끼고';
+  return sky.includes('뇌우') ? `${asSubject(sky)} 있을 수 있고` : `${asSubject(sky)} 오고`;
+}
+
 const endWithWind = (tense: 'now' | 'ahead', breeze?: Breeze, force?: string) =>
   breeze ? `이고 바람은 ${BREEZES[breeze][tense]}(풍력 ${force}).` : '입니다.';
 
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
-    `현재 날씨는 ${sky}, 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
+    `현재 ${skyAnd(sky)}, 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${when} ${maybe`날씨는 ${sky}, `}${isDry ? '비 소식은 없으며 ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
+    `${sky ? `${asFor(when)} ${skyAnd(sky)}` : when} ${isDry ? '비 소식은 없으며, ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
   days: ({ when, highs, low }) => `${when} 최고 기온은 ${highs}이고, 최저 기온은 ${low}까지 내려가겠습니다.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}로 ${FEELS[feel][isNow ? 'now' : 'ahead']}.`,
@@ -67,15 +82,18 @@ export const forecastSentences: ForecastSentences = {
   },
   fallNow: ({ what, isFalling }) => `지금은 ${FALLING[what]} ${isFalling ? '오고 있습니다' : '오지 않습니다'}.`,
   amount: ({ what, when, amount }) => `${when} 예상 ${AMOUNTS[what]}은 약 ${amount}입니다.`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${at(when)} ${FALLING[what]} ${isLikely ? '시작되겠' : '시작될 수 있'}${maybe`고, ${stops && at(stops)} 그치겠`}습니다.`,
-  stops: ({ what, when, starts }) => `${at(when)} ${FALLING[what]} 그치겠습니다${maybe`(시작은 ${starts})`}.`,
+  stops: ({ what, when, starts }) =>
+    `${FALLING[what]} ${maybe`${starts && at(starts)} 시작해 `}${at(when)} 그치겠습니다.`,
   continues: ({ what, when }) => `${asFor(when)} ${FALLING[what]} 그치지 않고 이어지겠습니다.`,
   event: ({ what, when, mainly }) =>
     `${asFor(when)} ${maybe`주로 ${mainly && at(mainly)} `}${asSubject(EVENTS[what])} 예상됩니다.`,
   noEvent: ({ what, when }) => `${asFor(when)} ${EVENTS[what]} 예보가 없습니다.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} 날씨는 ${sky}${maybe`, 구름양은 ${cover}`}입니다.${maybe` ${hours} 가장 맑겠습니다.`}`,
+    `${cover ? `${asFor(when)} ${skyAnd(sky)}, 구름양은 ${cover}` : `${when} 날씨는 ‘${sky}’`}입니다.${maybe` ${hours} 가장 맑겠습니다.`}`,
+  sunHours: ({ when, length }) => `${when} 일조 시간은 약 ${length}입니다.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `${at(when)} 날이 개겠습니다.` : `${asFor(when)} 날이 개지 않겠습니다.`,
   daysThatAre: ({ kind, isFound, when }) => `${asFor(when)} ${KINDS_OF_DAY[kind][isFound ? 'found' : 'none']}.`,
@@ -83,8 +101,9 @@ export const forecastSentences: ForecastSentences = {
     const [passes, utmost] = isAbove ? ['위로 올라가', '최고'] : ['아래로 내려가', '최저'];
     return `${asFor(when)} ${limit} ${passes}${isMet ? '' : '지 않'}겠습니다. ${utmost} ${figure}입니다.`;
   },
-  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} ${maybe`바람은 ${direction}으로, `}풍력은 ${isPeak ? '최대 ' : ''}${force}(${name}), 풍속은 ${speed}${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
+  breeze: ({ breeze }) => `바람이 ${BREEZES[breeze].now}.`,
+  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
+    `${when} ${maybe`풍향은 ${direction}, `}풍속은 ${isPeak ? '최대 ' : ''}${speed}(풍력 ${force})${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
   windDrops: ({ when, force }) => `${at(when)} 바람이 풍력 ${force}까지 약해지겠습니다.`,
   gusts: ({ when, speed }) => `${when} 최대 순간 풍속은 ${speed}입니다.`,
   humidity: ({ when, isNow, percent, level }) =>

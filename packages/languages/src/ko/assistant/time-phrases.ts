@@ -4,11 +4,14 @@ import { listOf } from '../grammar';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: '새벽',
+  earlyMorning: '아침',
   morning: '오전',
   midday: '점심 무렵',
   afternoon: '오후',
+  lateAfternoon: '늦은 오후',
   evening: '저녁',
   night: '밤',
+  lateNight: '늦은 밤',
   daytime: '낮',
 };
 
@@ -22,7 +25,7 @@ export const time: TimePhrases = {
   sameTime: '',
   part: ({ part, day }) => `${day} ${PARTS[part]}`,
   at: (clock) => clock,
-  between: (from, to) => `${from}부터 ${to}까지`,
+  between: (from, to) => `${from}부터 ${to === '00:00' ? '자정' : to}까지`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `${labels[first]}부터 ${labels[last]}까지`,
   inMinutes: { other: '약 #분 후' },
