@@ -5,13 +5,18 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'Weź parasol.', maybe: 'Weź parasol na wszelki wypadek.', no: 'Parasol nie będzie potrzebny.' },
   raincoat: {
-    yes: 'Załóż coś nieprzemakalnego.',
+    yes: 'Przyda się coś nieprzemakalnego.',
     maybe: 'Weź ze sobą coś od deszczu.',
     no: 'Ubranie przeciwdeszczowe nie będzie potrzebne.',
   },
+  boots: {
+    yes: 'Potrzebne będą kalosze albo nieprzemakalne buty.',
+    maybe: 'Lepiej wybrać buty, które nie przemokną.',
+    no: 'Wystarczą zwykłe buty.',
+  },
   coat: {
-    yes: 'Załóż ciepłą kurtkę lub płaszcz.',
-    maybe: 'Wystarczy lekka kurtka albo sweter.',
+    yes: 'Potrzebna będzie ciepła kurtka lub płaszcz.',
+    maybe: 'Przyda się lekka kurtka albo sweter.',
     no: 'Kurtka nie będzie potrzebna.',
   },
   gloves: {
@@ -52,20 +57,20 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
 };
 
 const CLOTHES: Record<Feel, string> = {
-  freezing: 'Załóż zimową kurtkę, czapkę i rękawiczki.',
-  cold: 'Załóż sweter i ciepłą kurtkę.',
-  cool: 'Załóż kurtkę albo sweter.',
+  freezing: 'Potrzebne będą zimowa kurtka, czapka i rękawiczki.',
+  cold: 'Potrzebne będą sweter i ciepła kurtka.',
+  cool: 'Przyda się kurtka albo sweter.',
   mild: 'Wystarczy długi rękaw albo lekka bluza.',
   warm: 'Wystarczy koszulka.',
-  hot: 'Załóż coś lekkiego i przewiewnego, weź też wodę.',
+  hot: 'Najlepsze będzie coś lekkiego i przewiewnego, weź też wodę.',
 };
 
 /** In the accusative, to follow „na”. */
 const ACTIVITIES: Record<Activity, string> = {
-  outdoors: 'wyjście na dwór',
+  outdoors: 'spędzanie czasu na dworze',
   walking: 'spacer',
   running: 'bieganie',
-  cycling: 'rower',
+  cycling: 'rower czy hulajnogę',
   motorbike: 'motocykl',
   hiking: 'wędrówkę',
   sport: 'sport na dworze',
@@ -83,7 +88,9 @@ const ACTIVITIES: Record<Activity, string> = {
   drone: 'lot dronem',
   stargazing: 'oglądanie gwiazd',
   driving: 'jazdę samochodem',
-  gardening: 'prace w ogrodzie',
+  gardening: 'prace na zewnątrz',
+  painting: 'prace wymagające schnięcia',
+  spraying: 'oprysk',
   laundry: 'suszenie prania na dworze',
   carWash: 'mycie samochodu',
 };
@@ -99,6 +106,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'za dużo chmur',
   dark: 'będzie ciemno',
   light: 'będzie za jasno',
+  rainAfter: 'niedługo potem może padać',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -113,6 +121,18 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['ładniej', 'najładniej'],
 };
 
+const TURNS: Record<Quality, [found: string, none: string]> = {
+  warm: ['zrobi się cieplej', 'nie widać wyraźnego ocieplenia'],
+  cold: ['zrobi się chłodniej', 'nie widać wyraźnego ochłodzenia'],
+  wet: ['opadów będzie więcej', 'opadów raczej nie przybędzie'],
+  dry: ['opadów będzie mniej', 'opadów raczej nie ubędzie'],
+  windy: ['wiatr się nasili', 'wiatr raczej się nie nasili'],
+  calm: ['wiatr osłabnie', 'wiatr raczej nie osłabnie'],
+  sunny: ['będzie więcej słońca', 'słońca raczej nie przybędzie'],
+  cloudy: ['będzie więcej chmur', 'chmur raczej nie przybędzie'],
+  fine: ['pogoda się poprawi', 'nie widać wyraźnej poprawy pogody'],
+};
+
 const RATINGS = { good: 'To dobra', fair: 'To nie najlepsza', poor: 'To nie jest' };
 
 const more = ({ quality, gap }: Comparison) => (quality ? `${maybe`o ${gap} `}${QUALITIES[quality][0]}` : 'podobnie');
@@ -122,9 +142,10 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} pogoda na ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `Pogoda na ${ACTIVITIES[activity]} dopisze, ale tylko ${hours}.`,
+  goodHours: ({ activity, hours }) => `Najlepsza pogoda na ${ACTIVITIES[activity]} będzie ${hours}.`,
   bestTime: ({ activity, when }) => `Najlepsza pora na ${ACTIVITIES[activity]} wypada ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality][1]} będzie ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) => `${when} ${TURNS[quality][isFound ? 0 : 1]}.`,
   compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, a ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
     sides.quality

@@ -15,8 +15,10 @@ const NOTES: Record<Note, string> = {
   accuracy: 'Najpewniejsza jest na dwa, trzy najbliższe dni.',
   someSun: 'Trochę słońca.',
   noSun: 'Słońca mało albo wcale.',
-  overLand: 'Mam dane tylko o wietrze nad lądem, o falach nie.',
+  overLand: 'Na otwartej wodzie może wiać mocniej, a danych o falach nie mam.',
   noSnowDepth: 'Nie wiem, ile śniegu leży na stokach.',
+  noHail: 'Grad jest mało prawdopodobny.',
+  maybeHail: 'Nie można wykluczyć gradu.',
   warningsNotCovered:
     'Nie dostaję oficjalnych ostrzeżeń dla tego miejsca, więc sprawdź je w tamtejszej służbie meteorologicznej.',
   pollenNotCovered: 'Nie mam prognozy pylenia dla tego miejsca.',

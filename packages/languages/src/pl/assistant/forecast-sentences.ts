@@ -6,12 +6,13 @@ export const FALL = { rain: 'deszcz', snow: 'śnieg' };
 const OF_FALL = { rain: 'deszczu', snow: 'śniegu' };
 
 const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
-  storm: ['zapowiada się gwałtowna pogoda', 'burz ani wichur'],
-  thunder: ['prognozowane są burze', 'burz'],
+  storm: ['możliwe są burze lub wichury', 'burz ani wichur'],
+  thunder: ['możliwe są burze', 'burz'],
   gale: ['prognozowana jest wichura', 'wichury'],
   fog: ['prognozowana jest mgła', 'mgły'],
-  frost: ['prognozowany jest mróz', 'mrozu'],
+  frost: ['prognozowany jest mróz', 'mrozu ani przymrozków'],
   ice: ['może być ślisko', 'oblodzenia'],
+  heat: ['prognozowany jest upał', 'upałów'],
 };
 
 const FEELS: Record<Feel, string> = {
@@ -27,6 +28,7 @@ const DAYS: Record<KindOfDay, [found: string, none: string]> = {
   sunny: ['słonecznie', 'słoneczny dzień'],
   dry: ['sucho', 'dzień bez opadów'],
   warm: ['ciepło', 'ciepły dzień'],
+  calm: ['prawie bezwietrznie', 'bezwietrzny dzień'],
 };
 
 const HUMIDITY = { low: 'niska', moderate: 'umiarkowana', high: 'wysoka' };
@@ -38,7 +40,10 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'wiatr silny',
   gale: 'wichura',
 };
-const withWind = (breeze?: Breeze, force?: string) => maybe`, ${breeze && BREEZES[breeze]} (siła ${force})`;
+const RAIN_STRENGTHS = { light: 'słaby', moderate: 'umiarkowany', heavy: 'intensywny' };
+
+const withWind = (breeze?: Breeze, force?: string) =>
+  maybe`, ${breeze && BREEZES[breeze]} (${force} w skali Beauforta)`;
 const itIs = (isNow: boolean) => (isNow ? 'jest' : 'będzie');
 
 /** Spoken figures come in the nominative, so no sentence puts one after a preposition that needs another case. */
@@ -65,15 +70,17 @@ export const forecastSentences: ForecastSentences = {
     `${when} ${FALL[what]} jest ${[maybe`prawdopodobny ${likely}`, maybe`możliwy ${possible}`].filter(Boolean).join(', a ')}.`,
   fallNow: ({ what, isFalling }) => `W tej chwili ${isFalling ? `pada ${FALL[what]}` : `${FALL[what]} nie pada`}.`,
   amount: ({ what, when, amount }) => `${when} prognoza przewiduje mniej więcej ${amount} ${OF_FALL[what]}.`,
+  rainStrength: ({ strength }) => `Deszcz raczej ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
-    `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć padać ${when}${maybe` i ustać ${stops}`}.`,
+    `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć się ${when}${maybe`, a skończyć ${stops}`}.`,
   stops: ({ what, when, starts }) =>
-    `${FALL[what]} powinien ${starts ? `zacząć padać ${starts} i ustać` : 'przestać padać'} ${when}.`,
+    `${FALL[what]} powinien ${starts ? `zacząć się ${starts}, a skończyć` : 'przestać padać'} ${when}.`,
   continues: ({ what, when }) => `${when} ${FALL[what]} raczej nie przestanie padać.`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, głównie ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} nie powinno być ${EVENTS[what][1]}.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${maybe`, chmury zakrywają ${cover} nieba`}${maybe`, najpogodniej ${hours}`}.`,
+    `${when} ${lower(sky)}${maybe`, zachmurzenie ${cover}`}${maybe`, najpogodniej ${hours}`}.`,
+  sunHours: ({ when, length }) => `Czas ze słońcem ${when}: mniej więcej ${length}.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Powinno się przejaśnić ${when}.` : `${when} raczej się nie przejaśni.`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -82,8 +89,9 @@ export const forecastSentences: ForecastSentences = {
     const [past, utmost] = isAbove ? ['więcej', 'maksymalnie'] : ['mniej', 'minimalnie'];
     return `${when} ${isMet ? '' : 'nie '}powinno być ${past} niż ${limit}: ${utmost} ${figure}.`;
   },
-  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} wiatr ${isPeak ? 'osiągnie' : 'ma'} siłę ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, w porywach ${gusts}`}.`,
+  breeze: ({ breeze }) => `${BREEZES[breeze]}.`,
+  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
+    `${when} wiatr${maybe` ${direction}`} ${isPeak ? 'osiągnie' : 'ma prędkość'} ${speed} (${force} w skali Beauforta)${maybe`, w porywach ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} wiatr powinien osłabnąć do ${force} w skali Beauforta.`,
   gusts: ({ when, speed }) => `Najsilniejsze porywy ${when} to ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -5,11 +5,14 @@ import { counted } from '../grammar';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: 'nad ranem',
+  earlyMorning: 'wcześnie rano',
   morning: 'rano',
   midday: 'około południa',
   afternoon: 'po południu',
+  lateAfternoon: 'późnym popołudniem',
   evening: 'wieczorem',
   night: 'wieczorem i w nocy',
+  lateNight: 'w nocy',
   daytime: 'w ciągu dnia',
 };
 

@@ -5,13 +5,18 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'Возьмите зонт.', maybe: 'Возьмите зонт на всякий случай.', no: 'Зонт не понадобится.' },
   raincoat: {
-    yes: 'Наденьте что-нибудь непромокаемое.',
+    yes: 'Понадобится что-нибудь непромокаемое.',
     maybe: 'Захватите что-нибудь непромокаемое.',
     no: 'Защита от дождя не понадобится.',
   },
+  boots: {
+    yes: 'Нужна непромокаемая обувь.',
+    maybe: 'Лучше выбрать обувь, которая не промокнет.',
+    no: 'Подойдёт обычная обувь.',
+  },
   coat: {
-    yes: 'Наденьте тёплую куртку или пальто.',
-    maybe: 'Хватит лёгкой куртки или свитера.',
+    yes: 'Нужна тёплая куртка или пальто.',
+    maybe: 'Пригодится лёгкая куртка или свитер.',
     no: 'Верхняя одежда не понадобится.',
   },
   gloves: {
@@ -52,22 +57,22 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
 };
 
 const CLOTHES: Record<Feel, string> = {
-  freezing: 'Наденьте зимнюю куртку, шапку и перчатки.',
-  cold: 'Наденьте свитер и тёплую куртку.',
-  cool: 'Наденьте куртку или свитер.',
+  freezing: 'Нужны зимняя куртка, шапка и перчатки.',
+  cold: 'Нужны свитер и тёплая куртка.',
+  cool: 'Понадобится куртка или свитер.',
   mild: 'Хватит лёгкой кофты или ветровки.',
   warm: 'Можно идти в футболке.',
-  hot: 'Наденьте что-нибудь лёгкое и свободное и возьмите воду.',
+  hot: 'Подойдёт лёгкая свободная одежда, и не забудьте воду.',
 };
 
 /** In the genitive, to follow «для». */
 const ACTIVITIES: Record<Activity, string> = {
-  outdoors: 'отдыха на улице',
+  outdoors: 'планов на свежем воздухе',
   walking: 'прогулки',
   running: 'пробежки',
-  cycling: 'поездки на велосипеде',
+  cycling: 'велосипеда или самоката',
   motorbike: 'поездки на мотоцикле',
-  hiking: 'похода',
+  hiking: 'похода или вылазки на природу',
   sport: 'спорта на улице',
   picnic: 'пикника',
   barbecue: 'шашлыков',
@@ -75,7 +80,7 @@ const ACTIVITIES: Record<Activity, string> = {
   beach: 'пляжа',
   swimming: 'купания',
   sailing: 'выхода под парусом',
-  watersports: 'выхода на воду',
+  watersports: 'прогулки по воде',
   surfing: 'виндсёрфинга и кайта',
   fishing: 'рыбалки',
   skiing: 'катания на лыжах',
@@ -83,7 +88,9 @@ const ACTIVITIES: Record<Activity, string> = {
   drone: 'запуска дрона',
   stargazing: 'наблюдения за звёздами',
   driving: 'поездки на машине',
-  gardening: 'работы на участке',
+  gardening: 'работы на улице',
+  painting: 'наружных работ с просушкой',
+  spraying: 'опрыскивания',
   laundry: 'сушки белья на улице',
   carWash: 'мытья машины',
 };
@@ -99,6 +106,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'слишком облачно',
   dark: 'будет темно',
   light: 'будет слишком светло',
+  rainAfter: 'следом может пойти дождь',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -113,6 +121,18 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['погода лучше', 'самая хорошая погода'],
 };
 
+const TURNS: Record<Quality, [found: string, none: string]> = {
+  warm: ['потеплеет', 'заметного потепления не ожидается'],
+  cold: ['похолодает', 'заметного похолодания не ожидается'],
+  wet: ['осадков станет больше', 'осадков больше не станет'],
+  dry: ['станет суше', 'суше не станет'],
+  windy: ['ветер усилится', 'ветер заметно не усилится'],
+  calm: ['ветер ослабнет', 'ветер заметно не ослабнет'],
+  sunny: ['солнца станет больше', 'солнца больше не станет'],
+  cloudy: ['облаков станет больше', 'облаков больше не станет'],
+  fine: ['погода улучшится', 'погода заметно не улучшится'],
+};
+
 const RATINGS = { good: 'хорошая', fair: 'не самая удачная', poor: 'неподходящая' };
 
 const more = ({ quality, gap }: Comparison) =>
@@ -123,9 +143,10 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `Для ${ACTIVITIES[activity]} погода ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `Для ${ACTIVITIES[activity]} погода подходит, но только ${hours}.`,
+  goodHours: ({ activity, hours }) => `Для ${ACTIVITIES[activity]} лучше всего подойдёт время ${hours}.`,
   bestTime: ({ activity, when }) => `Лучшее время для ${ACTIVITIES[activity]} — ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality][1]} будет ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) => `${when} ${TURNS[quality][isFound ? 0 : 1]}.`,
   compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, а ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
     sides.quality

@@ -6,12 +6,13 @@ export const FALL = { rain: 'дождь', snow: 'снег' };
 const OF_FALL = { rain: 'дождя', snow: 'снега' };
 
 const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
-  storm: ['ожидается штормовая погода', 'ни гроз, ни штормового ветра'],
-  thunder: ['ожидается гроза', 'грозы'],
+  storm: ['возможны гроза или шквалы', 'ни гроз, ни штормового ветра'],
+  thunder: ['возможна гроза', 'грозы'],
   gale: ['ожидается штормовой ветер', 'штормового ветра'],
   fog: ['ожидается туман', 'тумана'],
-  frost: ['ожидается мороз', 'мороза'],
+  frost: ['ожидается температура ниже нуля', 'заморозков'],
   ice: ['возможна гололедица', 'гололедицы'],
+  heat: ['ожидается сильная жара', 'сильной жары'],
 };
 
 const FEELS: Record<Feel, string> = {
@@ -27,6 +28,7 @@ const DAYS: Record<KindOfDay, [found: string, none: string]> = {
   sunny: ['солнечно', 'солнечных'],
   dry: ['сухо', 'сухих'],
   warm: ['тепло', 'тёплых'],
+  calm: ['почти безветренно', 'безветренных'],
 };
 
 const HUMIDITY = { low: 'низкая', moderate: 'умеренная', high: 'высокая' };
@@ -38,6 +40,8 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'ветер сильный',
   gale: 'ветер штормовой',
 };
+
+const RAIN_STRENGTHS = { light: 'небольшой', moderate: 'умеренный', heavy: 'сильный' };
 
 const POINTS: Record<string, string> = { 1: 'балл', 2: 'балла', 3: 'балла', 4: 'балла' };
 const points = (force: string) => `${force} ${POINTS[force] ?? 'баллов'}`;
@@ -66,9 +70,10 @@ export const forecastSentences: ForecastSentences = {
   noFall: ({ what, when, chance }) =>
     chance ? `${when} ${FALL[what]} маловероятен (${chance}).` : `${when} ${OF_FALL[what]} не ожидается.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when} ${FALL[what]} ${[maybe`ожидается ${likely}`, maybe`возможен ${possible}`].filter(Boolean).join(', а также ')}.`,
+    `${when} ${FALL[what]} ${[maybe`ожидается ${likely}`, maybe`возможен ${possible}`].filter(Boolean).join(' и ещё ')}.`,
   fallNow: ({ what, isFalling }) => (isFalling ? `Сейчас идёт ${FALL[what]}.` : `Сейчас ${OF_FALL[what]} нет.`),
   amount: ({ what, when, amount }) => `${when} выпадет примерно ${amount} ${what === 'rain' ? 'осадков' : 'снега'}.`,
+  rainStrength: ({ strength }) => `Дождь ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'должен' : 'может'} начаться ${when}${maybe` и закончиться ${stops}`}.`,
   stops: ({ what, when, starts }) => `${FALL[what]} должен ${maybe`начаться ${starts} и `}закончиться ${when}.`,
@@ -76,17 +81,19 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, в основном ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what][1]} не ожидается.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${maybe`, небо закрыто облаками на ${cover}`}${maybe`, яснее всего ${hours}`}.`,
+    `${when} ${lower(sky)}${maybe`, облачность ${cover}`}${maybe`, яснее всего ${hours}`}.`,
+  sunHours: ({ when, length }) => `${when} солнечного времени — примерно ${length}.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Небо должно проясниться ${when}.` : `${when} прояснений не ожидается.`,
   daysThatAre: ({ kind, isFound, when }) =>
-    isFound ? `${DAYS[kind][0]} должно быть ${when}.` : `${when} ${DAYS[kind][1]} дней не ожидается.`,
+    isFound ? `${DAYS[kind][0]} будет ${when}.` : `${when} ${DAYS[kind][1]} дней не ожидается.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
     const [past, utmost] = isAbove ? ['больше', 'максимум'] : ['меньше', 'минимум'];
     return `${when} будет ${isMet ? '' : 'не '}${past} чем ${limit}: ${utmost} ${figure}.`;
   },
-  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} ветер${maybe` ${direction},`} ${isPeak ? upTo(force) : points(force)} (${lower(name)}): ${speed}${maybe`, в порывах ${gusts}`}.`,
+  breeze: ({ breeze }) => `${BREEZES[breeze]}.`,
+  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
+    `${when} ветер${maybe` ${direction},`} ${isPeak ? 'максимум ' : ''}${speed} (${points(force)})${maybe`, в порывах ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} ветер должен ослабнуть ${upTo(force)}.`,
   gusts: ({ when, speed }) => `Самые сильные порывы ${when} — ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

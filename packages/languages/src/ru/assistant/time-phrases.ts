@@ -5,11 +5,14 @@ import { counted, genitive, masculine } from '../grammar';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: 'под утро',
+  earlyMorning: 'рано утром',
   morning: 'утром',
   midday: 'около полудня',
   afternoon: 'во второй половине дня',
+  lateAfternoon: 'ближе к вечеру',
   evening: 'вечером',
   night: 'вечером и ночью',
+  lateNight: 'ночью',
   daytime: 'днём',
 };
 
@@ -23,6 +26,21 @@ const FROM_DAY = [
   'с воскресенья',
 ] as const;
 const THROUGH_DAY = ['понедельник', 'вторник', 'среду', 'четверг', 'пятницу', 'субботу', 'воскресенье'] as const;
+const ON_DAY = [
+  'в понедельник',
+  'во вторник',
+  'в среду',
+  'в четверг',
+  'в пятницу',
+  'в субботу',
+  'в воскресенье',
+] as const;
+
+/** «В среду ночью» could be either of two nights, so forecasts say «в ночь со среды на четверг». */
+function nightAfter(day: string): string | undefined {
+  const index = (ON_DAY as readonly string[]).indexOf(day);
+  return index < 0 ? undefined : `в ночь ${FROM_DAY[index]} на ${THROUGH_DAY[(index + 1) % 7]}`;
+}
 
 /** A spoken span names its unit once, at the end: «от 2 до 5 градусов». */
 const withoutUnit = (figure: string) => figure.replace(/ градус.*/, '');
@@ -32,10 +50,11 @@ export const time: TimePhrases = {
   today: 'сегодня',
   restOfToday: 'до конца дня',
   tomorrow: 'завтра',
-  weekdays: ['в понедельник', 'во вторник', 'в среду', 'в четверг', 'в пятницу', 'в субботу', 'в воскресенье'],
+  weekdays: [...ON_DAY],
   weekend: 'в выходные',
   sameTime: '',
-  part: ({ part, day }) => `${day} ${PARTS[part]}`,
+  part: ({ part, day, daysAhead }) =>
+    (part === 'lateNight' && daysAhead > 1 && nightAfter(day)) || `${day} ${PARTS[part]}`,
   at: (clock) => `в ${clock}`,
   between: (from, to) => `с ${genitive(from)} до ${genitive(to)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,

@@ -5,13 +5,18 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'Şemsiyenizi alın.', maybe: 'Ne olur ne olmaz, şemsiyenizi alın.', no: 'Şemsiyeye gerek yok.' },
   raincoat: {
-    yes: 'Su geçirmez bir şey giyin.',
+    yes: 'Su geçirmez bir şey giymek gerekir.',
     maybe: 'Yanınıza su geçirmez bir şey alın.',
     no: 'Yağmurluğa gerek yok.',
   },
+  boots: {
+    yes: 'Bot ya da su geçirmez ayakkabı gerekir.',
+    maybe: 'Su almayan bir ayakkabı iyi olur.',
+    no: 'Normal ayakkabı yeter.',
+  },
   coat: {
-    yes: 'Kalın bir mont giyin.',
-    maybe: 'İnce bir ceket ya da kazak yeter.',
+    yes: 'Kalın bir mont gerekir.',
+    maybe: 'İnce bir ceket ya da kazak iyi olur.',
     no: 'Monta ya da cekete gerek yok.',
   },
   gloves: {
@@ -52,9 +57,9 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
 };
 
 const CLOTHES: Record<Feel, string> = {
-  freezing: 'Kışlık mont giyin, bere ve eldiven takın.',
-  cold: 'Kazağın üstüne kalın bir mont giyin.',
-  cool: 'Ceket ya da kazak giyin.',
+  freezing: 'Kışlık mont, bere ve eldiven gerekir.',
+  cold: 'Kazak ve kalın bir mont gerekir.',
+  cool: 'Ceket ya da kazak iyi olur.',
   mild: 'Uzun kollu bir üst ya da ince bir hırka yeter.',
   warm: 'Tişört yeter.',
   hot: 'İnce ve bol giyinin, yanınıza su alın.',
@@ -83,7 +88,9 @@ const ACTIVITIES: Record<Activity, string> = {
   drone: 'dron uçurmak',
   stargazing: 'yıldızları izlemek',
   driving: 'araba kullanmak',
-  gardening: 'bahçe işleri',
+  gardening: 'dışarıda çalışmak',
+  painting: 'kuru hava isteyen işler',
+  spraying: 'ilaçlama',
   laundry: 'dışarıda çamaşır kurutmak',
   carWash: 'araba yıkamak',
 };
@@ -99,6 +106,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'fazla bulutlu',
   dark: 'karanlık olacak',
   light: 'yeterince karanlık olmayacak',
+  rainAfter: 'ardından yağmur gelebilir',
 };
 
 const QUALITIES: Record<Quality, string> = {
@@ -113,6 +121,18 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'güzel',
 };
 
+const TURNS: Record<Quality, string> = {
+  warm: 'havanın ısınması',
+  cold: 'havanın serinlemesi',
+  wet: 'yağışın artması',
+  dry: 'yağışın azalması',
+  windy: 'rüzgârın kuvvetlenmesi',
+  calm: 'rüzgârın hafiflemesi',
+  sunny: 'havanın açması',
+  cloudy: 'bulutların artması',
+  fine: 'havanın düzelmesi',
+};
+
 const RATINGS = { good: 'uygun görünüyor', fair: 'pek elverişli değil', poor: 'uygun değil' };
 
 const more = ({ quality, gap }: Comparison) =>
@@ -123,9 +143,10 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `Hava ${ACTIVITIES[activity]} için ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `Hava ${ACTIVITIES[activity]} için yalnızca ${hours} uygun.`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]} için en uygun zaman ${hours}.`,
   bestTime: ({ activity, when }) => `${ACTIVITIES[activity]} için en iyi zaman ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} en ${QUALITIES[quality]} hava ${best} bekleniyor: ${figure}.`,
+  turn: ({ quality, isFound, when }) => `${when} ${TURNS[quality]} ${isFound ? 'bekleniyor' : 'pek beklenmiyor'}.`,
   compareTimes: (sides) =>
     `${sides.when} hava ${more(sides)}: ${sides.figure}, ${sides.other} ise ${sides.otherFigure}.`,
   comparePlaces: (sides) =>

@@ -12,6 +12,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: 'sis',
   frost: 'don',
   ice: 'buzlanma',
+  heat: 'aşırı sıcak',
 };
 
 const FEELS: Record<Feel, string> = {
@@ -19,11 +20,11 @@ const FEELS: Record<Feel, string> = {
   cold: 'soğuk',
   cool: 'serin',
   mild: 'ılık',
-  warm: 'sıcak',
-  hot: 'çok sıcak',
+  warm: 'oldukça ılık',
+  hot: 'sıcak',
 };
 
-const DAYS: Record<KindOfDay, string> = { sunny: 'güneşli', dry: 'yağışsız', warm: 'sıcak' };
+const DAYS: Record<KindOfDay, string> = { sunny: 'güneşli', dry: 'yağışsız', warm: 'sıcak', calm: 'sakin' };
 const HUMIDITY = { low: 'düşük', moderate: 'orta düzeyde', high: 'yüksek' };
 
 const BREEZES: Record<Breeze, string> = {
@@ -33,6 +34,8 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'kuvvetli',
   gale: 'fırtına şiddetinde',
 };
+const RAIN_STRENGTHS = { light: 'hafif', moderate: 'orta şiddette', heavy: 'kuvvetli' };
+
 const withWind = (breeze?: Breeze, force?: string) => maybe`, rüzgâr ${breeze && BREEZES[breeze]} (${force} bofor)`;
 const willBe = (isNow: boolean) => (isNow ? '' : ' olacak');
 
@@ -58,6 +61,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}, ${[maybe`${likely} ${FALL[what]} bekleniyor`, maybe`${possible} ${FALL[what]} yağabilir`].filter(Boolean).join('; ')}.`,
   fallNow: ({ what, isFalling }) => `Şu anda ${FALL[what]} ${isFalling ? 'yağıyor' : 'yağmıyor'}.`,
   amount: ({ what, when, amount }) => `${when} yaklaşık ${amount} ${FALL[what]} bekleniyor.`,
+  rainStrength: ({ strength }) => `Yağış ${RAIN_STRENGTHS[strength]} görünüyor.`,
   starts: ({ what, isLikely, when, stops }) =>
     stops
       ? `${FALL[what]} ${when} başlayıp ${stops} ${isLikely ? 'dinecek gibi görünüyor' : 'dinebilir'}.`
@@ -65,10 +69,11 @@ export const forecastSentences: ForecastSentences = {
   stops: ({ what, when, starts }) => `${FALL[what]} ${maybe`${starts} başlayıp `}${when} dinecek gibi görünüyor.`,
   continues: ({ what, when }) => `${FALL[what]} ${when} dinecek gibi görünmüyor.`,
   event: ({ what, when, mainly }) =>
-    `${when} ${maybe`özellikle ${mainly} `}${EVENTS[what]} ${what === 'ice' ? 'görülebilir' : 'bekleniyor'}.`,
+    `${when} ${maybe`özellikle ${mainly} `}${EVENTS[what]} ${what === 'ice' || what === 'thunder' ? 'görülebilir' : 'bekleniyor'}.`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what]} beklenmiyor.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} hava ${lower(sky)}${maybe`, bulut oranı ${cover}`}${maybe`; en açık zaman ${hours}`}.`,
+  sunHours: ({ when, length }) => `${when} güneşlenme süresi yaklaşık ${length}.`,
   clears: ({ isClearing, when }) => `Havanın ${when} açması ${isClearing ? 'bekleniyor' : 'beklenmiyor'}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `${when} havanın ${DAYS[kind]} olması bekleniyor.` : `${when} ${DAYS[kind]} bir gün görünmüyor.`,
@@ -76,10 +81,11 @@ export const forecastSentences: ForecastSentences = {
     const [past, utmost] = isAbove ? ['üzeri', 'yüksek'] : ['altı', 'düşük'];
     return `${when} ${limit} ${past} ${isMet ? 'bekleniyor' : 'beklenmiyor'}: en ${utmost} değer ${figure}.`;
   },
-  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${force} kuvvetinde (${lower(name)}); hızı ${speed}${maybe`, hamlelerde ${gusts}`}.`,
+  breeze: ({ breeze }) => `Rüzgâr ${BREEZES[breeze]}.`,
+  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
+    `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${speed} hızında (${force} bofor)${maybe`, ani esintilerde ${gusts}`}.`,
   windDrops: ({ when, force }) => `Rüzgârın ${when} hafifleyip ${force} kuvvetine inmesi bekleniyor.`,
-  gusts: ({ when, speed }) => `${when} rüzgâr hamleleri ${speed} hıza ulaşıyor.`,
+  gusts: ({ when, speed }) => `${when} rüzgâr zaman zaman ${speed} hıza ulaşıyor.`,
   humidity: ({ when, isNow, percent, level }) =>
     `${when} nem ${HUMIDITY[level]}${willBe(isNow)}: ${isNow ? '' : 'yaklaşık '}${percent}.`,
   uv: ({ when, isPeak, index, band }) => `${when} UV indeksi ${isPeak ? 'en çok ' : ''}${index} (${lower(band)}).`,

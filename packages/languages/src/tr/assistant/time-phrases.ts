@@ -4,11 +4,14 @@ import { atTime, lower } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, tomorrow: string, afterWeekday: string]> = {
   earlyHours: ['bugün sabaha karşı', 'yarın sabaha karşı', 'sabaha karşı'],
+  earlyMorning: ['bu sabah erken saatlerde', 'yarın sabah erken saatlerde', 'sabahı erken saatlerde'],
   morning: ['bu sabah', 'yarın sabah', 'sabahı'],
   midday: ['bugün öğle saatlerinde', 'yarın öğle saatlerinde', 'öğle saatlerinde'],
   afternoon: ['bugün öğleden sonra', 'yarın öğleden sonra', 'öğleden sonra'],
+  lateAfternoon: ['bugün akşamüstü', 'yarın akşamüstü', 'akşamüstü'],
   evening: ['bu akşam', 'yarın akşam', 'akşamı'],
-  night: ['bu gece', 'yarın gece', 'gecesi'],
+  night: ['bu akşam ve gece', 'yarın akşam ve gece', 'akşamı ve gecesi'],
+  lateNight: ['bu gece', 'yarın gece', 'gecesi'],
   daytime: ['bugün gündüz', 'yarın gündüz', 'gündüz'],
 };
 

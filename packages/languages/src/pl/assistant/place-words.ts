@@ -1,0 +1,28 @@
+import type { PlaceWords } from '../../assistant/lexicon';
+
+export const placeWords: PlaceWords = {
+  placeCues: `w?, we?, na?, dla?, do?, pod?, nad?, koło?, pogoda?, w (okolicy|okolicach|pobliżu|mieście)?,
+    w miejscowości, dla (miasta|miejscowości)`,
+  placeForms: `-ie>a, -ie>, -iu>, -u>e, -u>, -u>o, -ie>o, -ach>e, -ach>y, -ach>i, -i>ia, -i>, -i>a, -y>a, -y>, -cie>t,
+    -cie>ta, -dzie>d, -dzie>da, -dze>ga, -ce>ka, -rze>ra, -rze>r, -e>a, -e>o, -cu>iec, -cu>ec, -(niu|nia)>eń, -ku>ek,
+    -ej>a, -iej>a, -em>e, -ym>y, -im>i, -im>ie, -ego>e, -ego>y, -a>, -ia>, -a>e, -em>, -iem>, -ami>e, -ek>ki, ->e, ->y`,
+  placeNicknames: `(wawa|wwa|warszawka|stolica)>warsaw, krk>krakow, (wrocek|wro)>wroclaw,
+    (trójmiasto|trójmieście|trójmiasta)>gdansk, biał(ymstoku|egostoku)>bialystok, zakopc(u|a)>zakopane, majorka>palma,
+    teneryfa>santa cruz de tenerife, bali>denpasar, (mazowsze|mazowieckie)>warsaw, (małopolska|małopolskie)>krakow,
+    (wielkopolska|wielkopolskie)>poznan, (śląsk|śląskie)>katowice, (dolny śląsk|dolnośląskie)>wroclaw,
+    (pomorze|pomorskie)>gdansk, zachodniopomorskie>szczecin, łódzkie>lodz, (lubelszczyzna|lubelskie)>lublin,
+    (podlasie|podlaskie)>bialystok, (podkarpacie|podkarpackie)>rzeszow, świętokrzyskie>kielce, opolskie>opole,
+    lubuskie>zielona gora, kujawsko pomorskie>bydgoszcz, (warmia|warmińsko mazurskie)>olsztyn,
+    (niemczech|niemiec)>germany, (włoszech|włoch)>italy, (węgrzech|węgier)>hungary, czechach>czechia,
+    stan(y|ach|ów)>united states,
+    (tatry|bieszczady|karkonosze|beskidy|sudety|bałtyk|alpy|europa|azja|afryka|skandynawia|arktyka|antarktyda)>,
+    mazury>olsztyn, kaszuby>kartuzy, podhale>zakopane, kujawy>wloclawek, gorzów>gorzow wielkopolski, wawel>krakow,
+    krupówki>zakopane, (kasprowy wierch|giewont|śnieżka|morskie oko)>, bielsko>bielsko biala,
+    piotrków>piotrkow trybunalski, krynica>krynica zdroj`,
+  countries: ['PL'],
+  here: `tu, tutaj, u (mnie|nas), w domu, lokaln*, w (okolicy|centrum), (miasto|mieście) rodzinn*, rodzinnym mieście,
+    na miejscu, gdzie (jestem|mieszkam),
+    (moj(ej|ego|a|e)|moim|nasz(ej|ym|ego)|tej|tym|obecnej|bieżącej|aktualnej) (okolicy|mieście|miejscu|miast*|miejscowoś*|lokalizacj*|region*|rejon*)`,
+  spots: '',
+  ordinaryEndings: '',
+};
