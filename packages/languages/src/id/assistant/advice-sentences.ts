@@ -9,11 +9,16 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'Bawa jas hujan untuk jaga-jaga.',
     no: 'Tidak perlu jas hujan.',
   },
+  boots: {
+    yes: 'Pakai sepatu bot atau alas kaki tahan air.',
+    maybe: 'Pakai alas kaki yang aman kalau basah.',
+    no: 'Sepatu biasa sudah cukup.',
+  },
   coat: { yes: 'Pakai jaket tebal.', maybe: 'Jaket tipis atau sweter sudah cukup.', no: 'Tidak perlu pakai jaket.' },
   gloves: {
     yes: 'Pakai kupluk dan sarung tangan.',
     maybe: 'Kupluk dan sarung tangan bisa berguna.',
-    no: 'Tidak perlu pakaian musim dingin.',
+    no: 'Tidak perlu kupluk, syal, atau sarung tangan.',
   },
   shorts: {
     yes: 'Udara cukup hangat untuk kaus dan celana pendek.',
@@ -71,7 +76,7 @@ const ACTIVITIES: Record<Activity, string> = {
   swimming: 'berenang di luar',
   sailing: 'berlayar',
   watersports: 'berperahu',
-  surfing: 'selancar angin',
+  surfing: 'berselancar',
   fishing: 'memancing',
   skiing: 'bermain ski',
   kite: 'bermain layang-layang',
@@ -79,6 +84,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'melihat bintang',
   driving: 'berkendara',
   gardening: 'bekerja di luar',
+  painting: 'pekerjaan luar yang perlu waktu kering',
+  spraying: 'menyemprot',
   laundry: 'menjemur',
   carWash: 'mencuci kendaraan',
 };
@@ -94,6 +101,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'awannya terlalu tebal',
   dark: 'langit gelap',
   light: 'langit masih terang',
+  rainAfter: 'setelahnya berpotensi hujan',
 };
 
 const QUALITIES: Record<Quality, string> = {
@@ -118,9 +126,11 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `Cuacanya ${RATINGS[rating]} untuk ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `Cuacanya cocok untuk ${ACTIVITIES[activity]}, tetapi hanya ${hours}.`,
+  goodHours: ({ activity, hours }) => `Untuk ${ACTIVITIES[activity]}, sebaiknya ${hours}.`,
   bestTime: ({ activity, when }) => `Waktu terbaik untuk ${ACTIVITIES[activity]} adalah ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when}, yang paling ${QUALITIES[quality]} adalah ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) =>
+    `${when} diperkirakan ${isFound ? 'mulai' : 'tidak akan jauh'} lebih ${QUALITIES[quality]}.`,
   compareTimes: (sides) =>
     `${sides.when} ${more(sides)}: ${sides.figure}, sedangkan ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>

@@ -6,7 +6,7 @@ const NOTES: Record<Note, string> = {
   thanks: 'Sama-sama!',
   farewell: 'Sampai jumpa!',
   agreement: 'Ada pertanyaan lain soal cuaca?',
-  help: 'Tanyakan soal hujan, suhu, angin, matahari, kualitas udara, atau peringatan, di sini atau di kota mana pun, hingga 7 hari ke depan. Saya juga bisa menyarankan pakaian dan waktu terbaik untuk keluar.',
+  help: 'Saya asisten cuaca. Tanyakan soal hujan, suhu, angin, matahari, kualitas udara, atau peringatan, di sini atau di kota mana pun, hingga 7 hari ke depan. Saya juga bisa menyarankan pakaian dan waktu terbaik untuk keluar.',
   declined: 'Maaf, saya hanya bisa membantu soal cuaca.',
   lacking:
     'Maaf, saya tidak punya data itu. Saya bisa menjawab soal hujan, suhu, angin, matahari, kualitas udara, dan peringatan.',
@@ -16,6 +16,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Matahari hampir tidak tampak.',
   overLand: 'Saya hanya tahu angin di darat, dan tidak punya data gelombang.',
   noSnowDepth: 'Saya tidak tahu ketebalan salju di lereng.',
+  noHail: 'Kecil kemungkinan turun hujan es.',
+  maybeHail: 'Hujan es bisa saja terjadi.',
   warningsNotCovered:
     'Saya tidak punya akses ke peringatan resmi untuk tempat ini. Silakan cek informasi dari badan meteorologi setempat.',
   pollenNotCovered: 'Saya tidak punya prakiraan serbuk sari untuk tempat ini.',

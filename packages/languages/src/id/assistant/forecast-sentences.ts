@@ -11,6 +11,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: 'kabut',
   frost: 'embun beku',
   ice: 'lapisan es di jalan',
+  heat: 'panas ekstrem',
 };
 
 const FEELS: Record<Feel, string> = {
@@ -21,7 +22,7 @@ const FEELS: Record<Feel, string> = {
   warm: 'hangat',
   hot: 'panas',
 };
-const KINDS_OF_DAY = { sunny: 'cerah', dry: 'bebas hujan', warm: 'hangat' };
+const KINDS_OF_DAY = { sunny: 'cerah', dry: 'bebas hujan', warm: 'hangat', calm: 'minim angin' };
 const HUMIDITIES = { low: 'rendah', moderate: 'sedang', high: 'tinggi' };
 
 const BREEZES: Record<Breeze, string> = {
@@ -31,6 +32,12 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'kencang',
   gale: 'sangat kencang',
 };
+const STRENGTHS = {
+  light: 'Hanya hujan ringan.',
+  moderate: 'Hujannya sedang, tidak sampai deras.',
+  heavy: 'Hujannya deras.',
+};
+const WINDINESS: Record<Breeze, string> = { ...BREEZES, light: 'tidak kencang', moderate: 'cukup terasa' };
 const withWind = (breeze?: Breeze, force?: string) =>
   maybe`, dengan angin ${breeze && BREEZES[breeze]} (skala ${force})`;
 
@@ -42,8 +49,8 @@ export const forecastSentences: ForecastSentences = {
       ? `${when} ${lower(sky)}${isDry ? ' tanpa hujan' : ''}, suhu ${temperature}${withWind(breeze, force)}.`
       : `Suhu ${when} sekitar ${temperature}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `${when} suhu tertinggi ${highs} dan terendah ${low}.`,
-  temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
-    `${when} udara ${isNow ? '' : 'akan '}${FEELS[feel]}, suhunya ${temperature}${maybe`, terasa seperti ${feelsLike}`}.`,
+  temperature: ({ when, feel, temperature, feelsLike }) =>
+    `${when} udara ${FEELS[feel]}, suhunya ${temperature}${maybe`, terasa seperti ${feelsLike}`}.`,
   high: ({ when, temperature }) => `Suhu tertinggi ${when} mencapai ${temperature}.`,
   highLow: ({ when, high, low }) => `${when} suhu tertinggi ${high} dan terendah ${low}.`,
   low: ({ when, temperature }) => `Suhu terendah ${when} mencapai ${temperature}.`,
@@ -61,6 +68,7 @@ export const forecastSentences: ForecastSentences = {
   },
   fallNow: ({ what, isFalling }) => `Saat ini ${isFalling ? 'sedang' : 'tidak'} turun ${FALLS[what]}.`,
   amount: ({ what, when, amount }) => `Curah ${FALLS[what]} ${when} diperkirakan sekitar ${amount}.`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${FALLS[what]} ${isLikely ? 'diperkirakan' : 'mungkin'} mulai turun ${when}${maybe` dan reda ${stops}`}.`,
   stops: ({ what, when, starts }) =>
@@ -70,6 +78,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${when} diperkirakan tidak ada ${EVENTS[what]}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} ${lower(sky)}${maybe`, dengan tutupan awan ${cover}`}${maybe`, paling cerah ${hours}`}.`,
+  sunHours: ({ when, length }) => `${when} matahari diperkirakan bersinar sekitar ${length}.`,
   clears: ({ isClearing, when }) => `Langit diperkirakan ${isClearing ? 'mulai' : 'belum'} cerah ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `${when} diperkirakan ${KINDS_OF_DAY[kind]}.` : `Belum terlihat hari yang ${KINDS_OF_DAY[kind]} ${when}.`,
@@ -79,6 +88,7 @@ export const forecastSentences: ForecastSentences = {
       ? `${when} angkanya diperkirakan ${past} ${limit}, hingga ${figure}.`
       : `${when} angkanya diperkirakan tidak ${past} ${limit}: paling ${utmost} ${figure}.`;
   },
+  breeze: ({ breeze }) => `Anginnya ${WINDINESS[breeze]}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} angin ${isPeak ? 'mencapai' : 'bertiup pada'} skala ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, dengan embusan hingga ${gusts}`}.`,
   windDrops: ({ when, force }) => `Angin diperkirakan mereda ke skala ${force} ${when}.`,

@@ -5,11 +5,14 @@ import { listWith, lower } from '../../assistant/wording';
 /** "Sore" begins only at three, so the hours from twelve to six take two words. */
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['dini hari ini', 'dini hari'],
+  earlyMorning: ['pagi ini', 'pagi-pagi'],
   morning: ['pagi ini', 'pagi'],
   midday: ['siang ini', 'siang'],
   afternoon: ['siang hingga sore ini', 'siang hingga sore'],
+  lateAfternoon: ['sore ini', 'sore'],
   evening: ['malam ini', 'malam'],
   night: ['malam ini', 'malam'],
+  lateNight: ['larut malam nanti', 'larut malam'],
   daytime: ['pagi hingga sore ini', 'pagi hingga sore'],
 };
 

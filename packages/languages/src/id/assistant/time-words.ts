@@ -55,8 +55,9 @@ export const timeWords: TimeWords = {
     workweek: 'hari (kerja|sekolah), minggu (kerja|sekolah)',
     dayAfter: 'besoknya, keesokan(| hari)(|nya), (|se)hari (setelah|sesudah)nya',
     past: 'kemar(in|en), kmrn, kemarin (lusa|dulu), semalam, tadi malam, tempo hari',
-    beyond: `musim (hujan|kemarau|panas|semi|gugur), kemarau, pancaroba, lebaran, idul (fitri|adha), ramad(|h)an, bulan puasa, imlek, nyepi, waisak, paskah,
-      musim (penghujan|salju|pancaroba), libur sekolah, cap go meh, maulid, isra miraj, galungan`,
+    beyond: `musim (hujan|kemarau|panas|semi|gugur), kemarau, pancaroba, lebaran, idul (fitri|adha), ramad(|h)an,
+      bulan puasa, imlek, nyepi, waisak, musim (penghujan|salju|pancaroba), libur sekolah, cap go meh, maulid,
+      isra miraj, galungan`,
   },
   links: {
     this: 'selama, <ini, <ni, (nanti|ntar|entar|nnti), <(nanti|ntar)',
@@ -77,4 +78,5 @@ export const timeWords: TimeWords = {
     not: 'bukan',
     pastTense: 'tadi, barusan',
   },
+  easterDays: '-2 jumat agung, 0 (|hari )paskah, 39 kenaikan (isa|isa almasih|yesus), 49 pentakosta',
 };

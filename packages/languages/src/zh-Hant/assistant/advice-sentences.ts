@@ -5,13 +5,14 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: '記得帶傘。', maybe: '帶把傘比較保險。', no: '不用帶傘。' },
   raincoat: { yes: '記得穿雨衣。', maybe: '帶著雨具比較保險。', no: '用不到雨具。' },
+  boots: { yes: '最好穿雨鞋或防水的鞋子。', maybe: '穿不怕濕的鞋子比較保險。', no: '穿平常的鞋子就可以了。' },
   coat: { yes: '要穿保暖的外套。', maybe: '穿件薄外套或毛衣就夠了。', no: '不用穿外套。' },
   gloves: { yes: '注意保暖，帽子和手套都要戴。', maybe: '戴上帽子和手套會比較舒服。', no: '用不到禦寒衣物。' },
-  shorts: { yes: '可以穿夏天的衣服。', maybe: '可以穿夏天的衣服，但最好帶件外套。', no: '穿夏天的衣服會冷。' },
+  shorts: { yes: '可以穿夏天的衣服。', maybe: '可以穿夏天的衣服，但最好帶件外套。', no: '只穿夏天的衣服還不夠暖。' },
   sunscreen: { yes: '記得擦防曬。', maybe: '在戶外待比較久的話，要擦防曬。', no: '不用擦防曬。' },
   sunglasses: { yes: '記得帶太陽眼鏡。', maybe: '太陽眼鏡可能用得到。', no: '不用帶太陽眼鏡。' },
   watering: { yes: '土乾了就該澆水。', maybe: '稍微澆一點水就好。', no: '不用澆水，交給雨水就好。' },
-  windows: { yes: '窗戶最好關著。', maybe: '人不在的話記得關窗。', no: '窗戶可以開著。' },
+  windows: { yes: '窗戶最好關著。', maybe: '窗戶別開太大，沒人顧的時候最好關上。', no: '窗戶可以開著。' },
   windscreen: { yes: '擋風玻璃很可能會結霜。', maybe: '擋風玻璃有機會結霜。', no: '擋風玻璃應該不會結霜。' },
 };
 
@@ -47,7 +48,9 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '開車',
   gardening: '在戶外工作',
-  laundry: '曬衣被',
+  painting: '做需要等乾的戶外工作',
+  spraying: '噴藥',
+  laundry: '晾曬衣物',
   carWash: '洗車',
 };
 
@@ -62,6 +65,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: '雲太多',
   dark: '天色太暗',
   light: '天還亮著',
+  rainAfter: '之後可能會下雨',
 };
 
 /** 比較 or 最 goes between the two. */
@@ -77,6 +81,19 @@ const QUALITIES: Record<Quality, [subject: string, adjective: string]> = {
   fine: ['天氣', '好'],
 };
 
+/** 會 or 不會 goes between the two. */
+const TURNS: Record<Quality, [subject: string, verb: string]> = {
+  warm: ['', '回暖'],
+  cold: ['', '降溫'],
+  wet: ['降雨', '增加'],
+  dry: ['降雨', '減少'],
+  windy: ['風勢', '增強'],
+  calm: ['風勢', '減弱'],
+  sunny: ['天氣', '轉晴'],
+  cloudy: ['雲量', '增多'],
+  fine: ['天氣', '好轉'],
+};
+
 const RATINGS = { good: '很適合', fair: '不太適合', poor: '不適合' };
 
 function compared({ quality, gap, figure, other, otherFigure }: Comparison, first: string) {
@@ -89,9 +106,10 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
-  goodHours: ({ activity, hours }) => `只有${hours}適合${ACTIVITIES[activity]}。`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}的話，${hours}比較適合。`,
   bestTime: ({ activity, when }) => `${when}最適合${ACTIVITIES[activity]}。`,
   extreme: ({ quality, when, best, figure }) => `${when}以${best}${QUALITIES[quality].join('最')}（${figure}）。`,
+  turn: ({ quality, isFound, when }) => `${when}${TURNS[quality].join(isFound ? '會' : '不會明顯')}。`,
   compareTimes: (sides) => compared(sides, sides.when),
   comparePlaces: (sides) => `${sides.when}${compared(sides, sides.place)}`,
 };

@@ -8,12 +8,13 @@ const KINDS_OF_DAY = {
   sunny: { found: '是晴天', none: '都沒有晴天' },
   dry: { found: '不會下雨', none: '每天都可能下雨' },
   warm: { found: '天氣溫暖', none: '都不太暖和' },
+  calm: { found: '風不大', none: '每天都有風' },
 };
 const FEELS: Record<Feel, string> = {
   freezing: '非常寒冷',
   cold: '偏冷',
   cool: '稍有涼意',
-  mild: '感覺舒適',
+  mild: '不算太冷',
   warm: '天氣溫暖',
   hot: '天氣炎熱',
 };
@@ -24,6 +25,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: '起霧',
   frost: '結霜',
   ice: '結冰',
+  heat: '出現酷熱高溫',
 };
 const BREEZES: Record<Breeze, string> = {
   calm: '幾乎沒有風',
@@ -32,6 +34,7 @@ const BREEZES: Record<Breeze, string> = {
   strong: '風很大',
   gale: '風勢非常強',
 };
+const STRENGTHS = { light: '雨不大，只是小雨。', moderate: '雨勢中等。', heavy: '雨勢偏大。' };
 const withWind = (breeze?: Breeze, force?: string) => maybe`，${breeze && BREEZES[breeze]}（${force}級）`;
 
 export const forecastSentences: ForecastSentences = {
@@ -53,6 +56,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}${maybe`，${likely}很可能下${FALLS[what]}`}${maybe`，${possible}有機會下${FALLS[what]}`}。`,
   fallNow: ({ what, isFalling }) => `現在${isFalling ? '正在' : '沒有'}下${FALLS[what]}。`,
   amount: ({ what, when, amount }) => `預估${when}降${FALLS[what]}量約${amount}。`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${when}${isLikely ? '應該會' : '可能會'}開始下${FALLS[what]}${maybe`，預估${stops}會停`}。`,
   stops: ({ what, when, starts }) => `預估${when}${FALLS[what]}會停${maybe`（${starts}開始下）`}。`,
@@ -60,10 +64,12 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when}可能會${EVENTS[what]}${maybe`，主要在${mainly}`}。`,
   noEvent: ({ what, when }) => `${when}應該不會${EVENTS[what]}。`,
   sky: ({ when, sky, cover, hours }) => `${when}${sky}${maybe`，雲量${cover}`}${maybe`，${hours}最晴朗`}。`,
+  sunHours: ({ when, length }) => `預估${when}日照約${length}。`,
   clears: ({ isClearing, when }) => `預估${when}${isClearing ? '會' : '不會'}放晴。`,
   daysThatAre: ({ kind, isFound, when }) => `${when}${KINDS_OF_DAY[kind][isFound ? 'found' : 'none']}。`,
   threshold: ({ isAbove, isMet, limit, when, figure }) =>
     `${when}${isMet ? '會' : '不會'}${isAbove ? `超過${limit}，最高` : `低於${limit}，最低`}${figure}。`,
+  breeze: ({ breeze }) => `${BREEZES[breeze]}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}風力${force}級（${name}），風速${speed}${maybe`，陣風${gusts}`}。`,
   windDrops: ({ when, force }) => `預估${when}風力會減弱到${force}級。`,

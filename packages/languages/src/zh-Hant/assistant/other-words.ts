@@ -7,13 +7,6 @@ export const otherWords: OtherWords = {
   scripts: ['han', 'traditional'],
   letters:
     '周寫傳檢讀邊覺學國體氣嗎麼這會溫帶點樣說沒們關樂聽幫號發來對應鬧裡裏禮曬颱灣臺從將當與讓嘅唔冇咗喺啲嚟咁咩乜嘢哋睇',
-  countries: ['TW', 'HK', 'MO'],
-  placeCues: `喺?, <嘅?, <鄉, <(待會|今日|聽日|而家|是|空氣品質|降雨)?, ${shared.placeCues}`,
-  placeNicknames: `(北市|雙北|天龍國|北台灣|內湖|士林|北投|南港|西門町|信義區|大安區|萬華|天母)>台北, (淡水|三重|新莊|中和|永和|汐止|林口|新店|土城|蘆洲)>new taipei,
-    (桃園|桃園市|中壢|桃園中壢)>taoyuan city, 雲林>斗六, 澎湖>馬公, 金門>金城, (羅東|礁溪)>宜蘭, 鹿港>彰化, 日月潭>埔里, 峇里(|島)>denpasar, 元朗>yuen long, (尖沙咀|旺角|觀塘|深水埗|黃大仙)>九龍, 將軍澳>tseung kwan o,
-    (中市|豐原|逢甲)>台中, (高市|南台灣|鳳山|左營)>高雄, 竹科>新竹, 墾丁>恆春, (本港|港島|新界|銅鑼灣)>香港, 雪梨>sydney, 三藩市>san francisco,
-    ${shared.placeNicknames}`,
-  here: `呢(度|邊|頭), 屋企, 在地, 住家, 我家, 我(|們)(|的)(|這個)(區域|地區|位置|城市), 目前位置, ${shared.here}`,
   how: `點樣, ${shared.how}`,
   courtesies: addedTo(shared.courtesies, {
     greeting: '哈囉, 安安, 午安, 妳好',

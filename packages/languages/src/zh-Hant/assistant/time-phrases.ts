@@ -5,11 +5,14 @@ import { listWith } from '../../assistant/wording';
 const WEEKDAYS = ['週一', '週二', '週三', '週四', '週五', '週六', '週日'] as const;
 const PARTS: Record<DayPart, string> = {
   earlyHours: '凌晨',
+  earlyMorning: '清晨',
   morning: '上午',
   midday: '中午',
   afternoon: '下午',
-  evening: '傍晚過後',
+  lateAfternoon: '傍晚前後',
+  evening: '晚上',
   night: '晚上',
+  lateNight: '深夜',
   daytime: '白天',
 };
 
@@ -21,7 +24,7 @@ export const time: TimePhrases = {
   weekdays: WEEKDAYS,
   weekend: '這個週末',
   sameTime: '',
-  part: ({ part, day, daysAhead }) => (daysAhead === 0 && part === 'night' ? '今晚' : `${day}${PARTS[part]}`),
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 && PARTS[part] === '晚上' ? '今晚' : `${day}${PARTS[part]}`),
   at: (clock) => clock,
   between: (from, to) => `${from}到${to}`,
   dayAndHours: (day, hours) => `${day}${hours}`,

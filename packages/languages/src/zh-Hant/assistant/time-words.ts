@@ -15,7 +15,10 @@ export const timeWords: TimeWords = {
     night: '聽晚, 晚黑, 入夜後',
     daytime: '日頭, 日間',
   }),
-  timeUnits: addedTo(shared.timeUnits, { minute: '30 半個鐘', hour: '個鐘' }),
+  timeUnits: addedTo(shared.timeUnits, {
+    minute: '30 半個鐘',
+    hour: '個鐘',
+  }),
   periods: addedTo(shared.periods, {
     now: '而家, 依家, 宜家, 家陣, 現時, 即時, 此時, 當下, 落緊(雨|雪)?',
     soon: '等等, 一陣(|間), 陣間, 等陣, 就快',

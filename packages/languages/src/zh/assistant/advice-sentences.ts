@@ -5,17 +5,18 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: '记得带伞。', maybe: '最好带把伞，以防万一。', no: '不用带伞。' },
   raincoat: { yes: '记得穿雨衣。', maybe: '最好备上雨具。', no: '用不着雨具。' },
+  boots: { yes: '最好穿雨靴或防水的鞋。', maybe: '穿双不怕湿的鞋比较稳妥。', no: '穿平常的鞋就行。' },
   coat: { yes: '要穿厚外套。', maybe: '穿件薄外套或毛衣就行。', no: '不用穿外套。' },
   gloves: {
     yes: '注意保暖，戴好帽子和手套。',
     maybe: '戴上帽子和手套会舒服些。',
     no: '用不着帽子、手套这些御寒衣物。',
   },
-  shorts: { yes: '可以穿夏装。', maybe: '可以穿夏装，但最好带件外套。', no: '穿夏装会冷。' },
+  shorts: { yes: '可以穿夏装。', maybe: '可以穿夏装，但最好带件外套。', no: '只穿夏装还不够暖。' },
   sunscreen: { yes: '记得涂防晒。', maybe: '在户外待得久就涂点防晒。', no: '不用涂防晒。' },
   sunglasses: { yes: '记得带墨镜。', maybe: '墨镜可能用得上。', no: '不用带墨镜。' },
   watering: { yes: '土干了就该浇水。', maybe: '少浇一点水就行。', no: '不用浇水，雨水足够了。' },
-  windows: { yes: '最好把窗户关上。', maybe: '人不在的话最好关窗。', no: '可以开着窗户。' },
+  windows: { yes: '最好把窗户关上。', maybe: '窗户别开太大，没人照看时最好关上。', no: '可以开着窗户。' },
   windscreen: { yes: '挡风玻璃多半会结霜。', maybe: '挡风玻璃可能会结霜。', no: '挡风玻璃应该不会结霜。' },
 };
 
@@ -51,6 +52,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '开车',
   gardening: '在户外干活',
+  painting: '做需要晾干的户外活',
+  spraying: '打药',
   laundry: '晾晒',
   carWash: '洗车',
 };
@@ -66,6 +69,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: '云太多',
   dark: '天色太暗',
   light: '天还亮着',
+  rainAfter: '之后可能有雨',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -80,6 +84,19 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['天气更好', '天气最好'],
 };
 
+/** 会 or 不会 goes between the two. */
+const TURNS: Record<Quality, [subject: string, verb: string]> = {
+  warm: ['', '升温'],
+  cold: ['', '降温'],
+  wet: ['降水', '增多'],
+  dry: ['降水', '减少'],
+  windy: ['风力', '增强'],
+  calm: ['风力', '减弱'],
+  sunny: ['天气', '转晴'],
+  cloudy: ['云量', '增多'],
+  fine: ['天气', '好转'],
+};
+
 const RATINGS = { good: '很适合', fair: '不太适合', poor: '不适合' };
 
 const more = ({ quality, gap }: Comparison, winner: string) =>
@@ -90,9 +107,10 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
-  goodHours: ({ activity, hours }) => `只有${hours}适合${ACTIVITIES[activity]}。`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}的话，${hours}比较合适。`,
   bestTime: ({ activity, when }) => `${when}最适合${ACTIVITIES[activity]}。`,
   extreme: ({ quality, when, best, figure }) => `${when}，${best}${QUALITIES[quality][1]}（${figure}）。`,
+  turn: ({ quality, isFound, when }) => `${when}${TURNS[quality].join(isFound ? '会' : '不会明显')}。`,
   compareTimes: (sides) =>
     `${more(sides, sides.when)}：${sides.when}${sides.figure}，${sides.other}${sides.otherFigure}。`,
   comparePlaces: (sides) =>

@@ -8,7 +8,7 @@ const FEELS: Record<Feel, string> = {
   freezing: '非常冷',
   cold: '比较冷',
   cool: '偏凉',
-  mild: '不冷不热',
+  mild: '不算太冷',
   warm: '比较暖和',
   hot: '很热',
 };
@@ -19,12 +19,14 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: '雾',
   frost: '霜冻',
   ice: '结冰风险',
+  heat: '高温天气',
 };
 
 const KINDS_OF_DAY = {
   sunny: { found: '是晴天', none: '都没有晴天' },
   dry: { found: '不下雨', none: '每天都可能有雨' },
   warm: { found: '比较暖和', none: '都不太暖和' },
+  calm: { found: '风比较小', none: '每天都有风' },
 };
 const BREEZES: Record<Breeze, string> = {
   calm: '几乎无风',
@@ -33,6 +35,8 @@ const BREEZES: Record<Breeze, string> = {
   strong: '风很大',
   gale: '有大风',
 };
+const WINDINESS: Record<Breeze, string> = { ...BREEZES, light: '风不大', moderate: '风有点大', gale: '风非常大' };
+const STRENGTHS = { light: '雨不大，只是小雨。', moderate: '雨势中等。', heavy: '雨比较大。' };
 const withWind = (breeze?: Breeze, force?: string) => maybe`，${breeze && BREEZES[breeze]}（${force}级）`;
 
 export const forecastSentences: ForecastSentences = {
@@ -54,6 +58,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}${maybe`，${likely}很可能下${FALLS[what]}`}${maybe`，${possible}可能有${FALLS[what]}`}。`,
   fallNow: ({ what, isFalling }) => `现在${isFalling ? '正在' : '没有'}下${FALLS[what]}。`,
   amount: ({ what, when, amount }) => `预计${when}降${FALLS[what]}量约${amount}。`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? '预计' : '可能在'}${when}开始下${FALLS[what]}${maybe`，${stops}停`}。`,
   stops: ({ what, when, starts }) => `预计${when}${FALLS[what]}停${maybe`（${starts}开始下）`}。`,
@@ -61,10 +66,12 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `预计${when}有${EVENTS[what]}${maybe`，主要在${mainly}`}。`,
   noEvent: ({ what, when }) => `预计${when}没有${EVENTS[what]}。`,
   sky: ({ when, sky, cover, hours }) => `${when}${sky}${maybe`，云量${cover}`}${maybe`，${hours}最晴朗`}。`,
+  sunHours: ({ when, length }) => `预计${when}日照约${length}。`,
   clears: ({ isClearing, when }) => `预计${when}${isClearing ? '' : '不会'}转晴。`,
   daysThatAre: ({ kind, isFound, when }) => `${when}${KINDS_OF_DAY[kind][isFound ? 'found' : 'none']}。`,
   threshold: ({ isAbove, isMet, limit, when, figure }) =>
     `${when}${isMet ? '会' : '不会'}${isAbove ? `超过${limit}，最高` : `低于${limit}，最低`}${figure}。`,
+  breeze: ({ breeze }) => `${WINDINESS[breeze]}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}风力${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
   windDrops: ({ when, force }) => `预计${when}风力减弱到${force}级。`,

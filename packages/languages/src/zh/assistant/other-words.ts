@@ -1,22 +1,11 @@
 import type { OtherWords } from '../../assistant/lexicon';
 
-/** A town leads its question with nothing to mark it, so the word that comes next is the only cue. */
-const AFTER_A_TOWN = `<(现在|目前|今天|明天|后天|今晚|明早|明晚|早上|下午|晚上|周末|最近|未来|这|本)?,
-  <(会|会不会|有|有没有|在|下雨|下雪|在下雨|在下雪|多少度|几度|冷不冷|热不热|温度|湿度|紫外线|空气质量|比|呢)?`;
-
 export const otherWords: OtherWords = {
   scripts: ['han'],
   letters:
     '气吗么这会风温阳阴云雾热凉伞带后周时点几现样预报请问说给个没还为们开关东乐听帮电号间发过来对应该视闹设钟邮单',
-  countries: ['CN'],
-  placeCues: `在?, 去?, 那?, <的?, <天气?, <天气预报?, <气温?, <市, <县, <镇, <那边, ${AFTER_A_TOWN}`,
-  placeForms: '-岛>',
-  placeNicknames: `魔都>上海, 帝都>北京,
-    (阿尔卑斯|喜马拉雅|地中海|太平洋|南极|北极|欧洲|亚洲|非洲|东南亚)>,
-    华北>北京, (华东|江南|长三角)>上海, (长白山|峨眉山|五台山|武当山|阿里山|合欢山)>, (羊城|花城|华南|珠三角|大湾区)>广州, 鹏城>深圳, 蓉城>成都, (西双版纳|版纳)>jinghong,
-    香格里拉>shangri-la, 凉山>xichang, 昆山>kunshan, 雄安>保定, 朝阳区>北京, 冲绳>naha`,
-  here: '这(里|儿|边), 我这, 本地, 当地, 家里, 家乡, 市区, 附近, 我们(|这座|的)城市, 这个(地方|地区), 所在(地|地区|位置)',
   how: '怎么样, 怎样, 咋样, 如何',
+  occasions: '',
   courtesies: {
     greeting: '你好, 您好, 嗨, 哈(喽|啰), (早上|下午|晚上)好, 早安, 在吗, 中午好, 早啊, 在不在',
     thanks: '谢谢, 多谢, 感谢, 谢了, 辛苦了, 谢啦, 太感谢, 麻烦你了',

@@ -5,11 +5,14 @@ import { listWith } from '../../assistant/wording';
 const WEEKDAYS = ['周一', '周二', '周三', '周四', '周五', '周六', '周日'] as const;
 const PARTS: Record<DayPart, string> = {
   earlyHours: '凌晨',
+  earlyMorning: '早晨',
   morning: '上午',
   midday: '中午',
   afternoon: '下午',
-  evening: '傍晚以后',
+  lateAfternoon: '傍晚前后',
+  evening: '晚上',
   night: '晚上',
+  lateNight: '夜里',
   daytime: '白天',
 };
 
@@ -21,7 +24,7 @@ export const time: TimePhrases = {
   weekdays: WEEKDAYS,
   weekend: '这个周末',
   sameTime: '',
-  part: ({ part, day, daysAhead }) => (daysAhead === 0 && part === 'night' ? '今晚' : `${day}${PARTS[part]}`),
+  part: ({ part, day, daysAhead }) => (daysAhead === 0 && PARTS[part] === '晚上' ? '今晚' : `${day}${PARTS[part]}`),
   at: (clock) => clock,
   between: (from, to) => `${from}至${to}`,
   dayAndHours: (day, hours) => `${day}${hours}`,

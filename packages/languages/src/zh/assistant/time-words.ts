@@ -64,4 +64,5 @@ export const timeWords: TimeWords = {
     not: '不是, 不问',
     pastTense: '',
   },
+  easterDays: '0 复活节',
 };

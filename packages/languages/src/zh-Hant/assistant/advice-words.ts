@@ -1,0 +1,36 @@
+import type { AdviceWords } from '../../assistant/lexicon';
+import { adviceWords as shared } from '../../zh/assistant/advice-words';
+import { addedTo } from './added-to';
+
+export const adviceWords: AdviceWords = {
+  gear: addedTo(shared.gear, {
+    umbrella: '(帶|擔|把|雨)遮, 折(|疊)傘',
+    raincoat: '雨褸, 水(鞋|靴)',
+    coat: '羽絨(|衣|外套)?, 發熱衣, (|大|風)褸?, 冷衫?, 帽t?, (加|著多件)衫',
+    gloves: '毛帽?, 暖暖包, 頸巾?, 手襪?, 雪靴',
+    shorts: '拖鞋?, 背心?, 吊嘎?',
+    clothes: '衫?, 著(咩|乜)(|衫), 洋裝?, 長褲?, 衣(著|物)?, 服裝?',
+    sunscreen: '陽傘, 太陽油',
+    watering: '淋花',
+    windows: '閂窗',
+  }),
+  activities: addedTo(shared.activities, {
+    outdoors: '出街, 行街, 逛夜市',
+    walking: '放狗, 健走, 走路',
+    running: '路跑',
+    cycling: '(踩|騎)單車, 鐵馬, (u|you)bike',
+    motorbike: '騎車, 電單車, 重機, 跑山',
+    hiking: '健行, 行山',
+    sport: '(打|踢)波',
+    barbecue: 'bbq, 燒嘢食',
+    beach: '海水浴場, 玩水',
+    swimming: '游水',
+    watersports: '獨木舟, 立槳, sup, 泛舟, 船河',
+    surfing: '風(浪板|帆)',
+    kite: '(|放)紙鳶',
+    drone: '(|飛)空拍(|機)',
+    stargazing: '睇星',
+    driving: '揸車',
+    laundry: '(晾|曬|洗)(衫|棉被)',
+  }),
+};
