@@ -5,6 +5,11 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'Take an umbrella.', maybe: 'Take an umbrella, just in case.', no: 'You won’t need an umbrella.' },
   raincoat: { yes: 'Wear something waterproof.', maybe: 'Pack something waterproof.', no: 'You won’t need rain gear.' },
+  boots: {
+    yes: 'Wear boots or waterproof shoes.',
+    maybe: 'Wear shoes that can stand getting wet.',
+    no: 'Ordinary shoes will do.',
+  },
   coat: { yes: 'Wear a warm coat.', maybe: 'A light jacket or a sweater will do.', no: 'You won’t need a coat.' },
   gloves: {
     yes: 'Wrap up, with a hat and gloves.',
@@ -75,6 +80,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'stargazing',
   driving: 'driving',
   gardening: 'working outside',
+  painting: 'outdoor work that needs to dry',
+  spraying: 'spraying',
   laundry: 'drying laundry outside',
   carWash: 'washing the car',
 };
@@ -90,6 +97,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'there’s too much cloud',
   dark: 'it will be dark',
   light: 'it won’t be dark',
+  rainAfter: 'rain is on its way',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -104,7 +112,7 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['nicer', 'nicest'],
 };
 
-const RATINGS = { good: 'It looks good', fair: 'It’s not ideal', poor: 'It’s no weather' };
+const RATINGS = { good: 'It looks good', fair: 'It’s not ideal', poor: 'It doesn’t look good' };
 
 const more = ({ quality, gap }: Comparison) =>
   quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'much the same';
@@ -114,9 +122,11 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} for ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `It’s fine for ${ACTIVITIES[activity]}, but only ${hours}.`,
+  goodHours: ({ activity, hours }) => `For ${ACTIVITIES[activity]}, your best bet is ${hours}.`,
   bestTime: ({ activity, when }) => `The best time for ${ACTIVITIES[activity]} is ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} it’s ${QUALITIES[quality][1]} ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) =>
+    `It ${isFound ? 'turns' : 'doesn’t get much'} ${QUALITIES[quality][0]} ${when}.`,
   compareTimes: (sides) =>
     `It’s ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} ${sides.other}.`,
   comparePlaces: (sides) =>

@@ -15,6 +15,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Little or no sun.',
   overLand: 'I only know the wind over land, and nothing about waves.',
   noSnowDepth: 'I don’t know how much snow is on the slopes.',
+  noHail: 'Hail is unlikely.',
+  maybeHail: 'Hail can’t be ruled out.',
   warningsNotCovered: 'I don’t receive official warnings for this place, so check with its weather service.',
   pollenNotCovered: 'I have no pollen forecast for this place.',
   warningsUnavailable: 'I can’t check the official warnings at the moment.',

@@ -9,6 +9,7 @@ const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
   fog: ['Fog is forecast', 'No fog is forecast'],
   frost: ['Expect frost', 'No frost is expected'],
   ice: ['It could be icy', 'No ice is expected'],
+  heat: ['Great heat is forecast', 'No heat wave is in sight'],
 };
 
 const itIs = (isNow: boolean) => (isNow ? 'It’s' : 'It will be');
@@ -19,6 +20,13 @@ const BREEZES: Record<Breeze, string> = {
   moderate: 'moderate wind',
   strong: 'strong wind',
   gale: 'gales',
+};
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Hardly any wind.',
+  light: 'Not much wind.',
+  moderate: 'Fairly breezy.',
+  strong: 'Very windy.',
+  gale: 'Dangerously windy.',
 };
 const withWind = (breeze?: Breeze, force?: string) => maybe`, with ${breeze && BREEZES[breeze]} (force ${force})`;
 
@@ -45,6 +53,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}, ${what} is ${[maybe`likely ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', and ')}.`,
   fallNow: ({ what, isFalling }) => `It’s ${isFalling ? '' : 'not '}${what}ing right now.`,
   amount: ({ what, when, amount }) => `Expect about ${amount} of ${what} ${when}.`,
+  rainStrength: ({ strength }) => `${strength === 'light' ? 'Only light' : strength} rain.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${what} ${isLikely ? 'should' : 'could'} start ${when}${maybe` and stop ${stops}`}.`,
   stops: ({ what, when, starts }) => `The ${what} should stop ${when}${maybe`, after starting ${starts}`}.`,
@@ -53,6 +62,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${EVENTS[what][1]} ${when}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${sky} ${when}${maybe`, with ${cover} cloud cover`}${maybe`, clearest ${hours}`}.`,
+  sunHours: ({ when, length }) => `Expect about ${length} of sunshine ${when}.`,
   clears: ({ isClearing, when }) => `It ${isClearing ? 'should' : 'isn’t expected to'} clear up ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `It should be ${kind} ${when}.` : `There’s no ${kind} day in sight ${when}.`,
@@ -62,6 +72,7 @@ export const forecastSentences: ForecastSentences = {
       ? `Expect ${past} than ${limit} ${when}, ${reaching} to ${figure}.`
       : `Don’t expect ${past} than ${limit} ${when}: ${figure} at ${utmost}.`;
   },
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,
   windDrops: ({ when, force }) => `The wind should ease to force ${force} ${when}.`,

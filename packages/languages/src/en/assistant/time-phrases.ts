@@ -4,11 +4,14 @@ import { listWith, lower } from '../../assistant/wording';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['in the early hours today', 'in the early hours'],
+  earlyMorning: ['early this morning', 'in the early morning'],
   morning: ['this morning', 'morning'],
   midday: ['around midday today', 'around midday'],
   afternoon: ['this afternoon', 'afternoon'],
+  lateAfternoon: ['late this afternoon', 'in the late afternoon'],
   evening: ['this evening', 'evening'],
   night: ['tonight', 'night'],
+  lateNight: ['overnight', 'night'],
   daytime: ['during the day today', 'during the day'],
 };
 

@@ -10,6 +10,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     no: 'Je hebt geen paraplu nodig.',
   },
   raincoat: { yes: 'Trek regenkleding aan.', maybe: 'Neem een regenjas mee.', no: 'Je hebt geen regenkleding nodig.' },
+  boots: {
+    yes: 'Trek laarzen of waterdichte schoenen aan.',
+    maybe: 'Kies schoenen die tegen een bui kunnen.',
+    no: 'Met gewone schoenen houd je droge voeten.',
+  },
   coat: {
     yes: 'Trek een warme jas aan.',
     maybe: 'Een dunne jas of een trui is genoeg.',
@@ -84,6 +89,8 @@ const PURPOSES: Record<Activity, string> = {
   stargazing: 'om sterren te kijken',
   driving: 'voor een autorit',
   gardening: 'om buiten te werken',
+  painting: 'voor buitenwerk dat moet drogen',
+  spraying: 'om te spuiten',
   laundry: 'om de was buiten te drogen',
   carWash: 'om de auto te wassen',
 };
@@ -99,6 +106,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'er is te veel bewolking',
   dark: 'het is dan donker',
   light: 'het is dan niet donker',
+  rainAfter: 'er komt regen aan',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -113,26 +121,33 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   fine: ['mooier', 'mooist'],
 };
 
-const RATINGS = { good: 'prima weer', fair: 'geen ideaal weer', poor: 'geen weer' };
+const RATINGS = { good: 'prima weer', fair: 'geen ideaal weer', poor: 'geen goed weer' };
 
 const more = ({ quality, gap }: Comparison) =>
   quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'ongeveer hetzelfde';
 
 const contrast = ({ quality }: Comparison) => (quality ? 'tegenover' : 'en');
 
+const both = ({ figure, otherFigure }: Comparison) =>
+  figure === otherFigure ? `allebei ${figure}` : `${figure} en ${otherFigure}`;
+
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `Het is ${RATINGS[rating]} ${PURPOSES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `Het is alleen ${hours} goed weer ${PURPOSES[activity]}.`,
+  goodHours: ({ activity, hours }) => `De beste uren ${PURPOSES[activity]} zijn ${hours}.`,
   bestTime: ({ activity, when }) => `De beste tijd ${PURPOSES[activity]} is ${when}.`,
   extreme: ({ quality, when, best, figure }) =>
-    `${clause(when, 'is')} ${best} het ${QUALITIES[quality][1]}: ${figure}.`,
+    quality === 'windy'
+      ? `${clause(when, 'waait')} ${best} het hardst: ${figure}.`
+      : `${clause(when, 'is')} ${best} het ${QUALITIES[quality][1]}: ${figure}.`,
+  turn: ({ quality, isFound, when }) =>
+    `${clause(when, 'wordt')} ${isFound ? '' : 'niet veel '}${QUALITIES[quality][0]}.`,
   compareTimes: (sides) =>
     `${clause(sides.when, 'is')} ${more(sides)}: ${sides.figure}, ${contrast(sides)} ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
     sides.quality
       ? `In ${sides.place} is het ${sides.when} ${more(sides)}: ${sides.figure}, tegenover ${sides.otherFigure} in ${sides.other}.`
-      : `In ${sides.place} en ${sides.other} is het ${sides.when} ${more(sides)}: ${sides.figure} en ${sides.otherFigure}.`,
+      : `In ${sides.place} en ${sides.other} is het ${sides.when} ${more(sides)}: ${both(sides)}.`,
 };

@@ -16,6 +16,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Weinig of geen zon.',
   overLand: 'Ik ken alleen de wind boven land en weet niets van golven.',
   noSnowDepth: 'Ik weet niet hoeveel sneeuw er op de pistes ligt.',
+  noHail: 'De kans op hagel is klein.',
+  maybeHail: 'Hagel is niet uitgesloten.',
   warningsNotCovered:
     'Ik heb geen toegang tot officiële waarschuwingen voor deze plaats. Raadpleeg de weerdienst daar.',
   pollenNotCovered: 'Voor deze plaats heb ik geen pollenverwachting.',

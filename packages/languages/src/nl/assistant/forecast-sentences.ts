@@ -13,6 +13,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: 'mist',
   frost: 'vorst',
   ice: 'gladheid',
+  heat: 'grote hitte',
 };
 
 const FEELS: Record<Feel, string> = {
@@ -29,15 +30,24 @@ const KINDS_OF_DAY: Record<KindOfDay, [alone: string, beforeNoun: string]> = {
   sunny: ['zonnig', 'zonnige'],
   dry: ['droog', 'droge'],
   warm: ['warm', 'warme'],
+  calm: ['rustig weer', 'rustige'],
 };
 
 const BREEZES: Record<Breeze, string> = {
   calm: 'nauwelijks wind',
-  light: 'een zwakke tot matige wind',
-  moderate: 'een matige tot vrij krachtige wind',
-  strong: 'een krachtige tot harde wind',
+  light: 'weinig wind',
+  moderate: 'een stevige bries',
+  strong: 'veel wind',
   gale: 'stormwind',
 };
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Nauwelijks wind.',
+  light: 'Weinig wind.',
+  moderate: 'Aardig wat wind.',
+  strong: 'Veel wind.',
+  gale: 'Gevaarlijk veel wind.',
+};
+const RAIN_STRENGTHS = { light: 'Hooguit lichte regen.', moderate: 'Matige regen.', heavy: 'Zware regen.' };
 const withWind = (breeze?: Breeze, force?: string) => maybe`, met ${breeze && BREEZES[breeze]} (windkracht ${force})`;
 
 export const forecastSentences: ForecastSentences = {
@@ -47,7 +57,7 @@ export const forecastSentences: ForecastSentences = {
     sky
       ? `${when} ${lower(sky)}${isDry ? ' en droog' : ''} bij ${temperature}${withWind(breeze, force)}.`
       : `${clause(when, 'wordt')} ${temperature}${withWind(breeze, force)}.`,
-  days: ({ when, highs, low }) => `${clause(when, 'wordt')} maximaal ${highs} en op zijn koudst ${low}.`,
+  days: ({ when, highs, low }) => `${clause(when, 'wordt')} ${highs}, met minima tot ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${clause(when, isNow ? 'is' : 'wordt')} ${FEELS[feel]}: ${temperature}${maybe`, voor het gevoel ${feelsLike}`}.`,
   high: ({ when, temperature }) => `${clause(when, 'wordt')} maximaal ${temperature}.`,
@@ -69,6 +79,7 @@ export const forecastSentences: ForecastSentences = {
       : `${clause(when, 'is', 'er')} ${possible} kans op ${FALLS[what]}.`,
   fallNow: ({ what, isFalling }) => `Het ${FALLS[what]}t nu${isFalling ? '' : ' niet'}.`,
   amount: ({ what, when, amount }) => `${clause(when, 'valt', 'er')} ongeveer ${amount} ${FALLS[what]}.`,
+  rainStrength: ({ strength }) => RAIN_STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? 'Waarschijnlijk' : 'Misschien'} gaat het ${when} ${FALLS[what]}en${maybe`, en ${stops} is het weer droog`}.`,
   stops: ({ what, when, starts }) =>
@@ -76,9 +87,11 @@ export const forecastSentences: ForecastSentences = {
   continues: ({ what, when }) => `${clause(when, 'blijft')} waarschijnlijk ${FALLS[what]}en.`,
   event: ({ what, when, mainly }) =>
     `${clause(when, 'wordt', 'er')} ${EVENTS[what]} verwacht${maybe`, vooral ${mainly}`}.`,
-  noEvent: ({ what, when }) => `${clause(when, 'wordt', 'er')} geen ${EVENTS[what]} verwacht.`,
+  noEvent: ({ what, when }) =>
+    `${clause(when, 'wordt', 'er')} geen ${what === 'heat' ? 'hittegolf' : EVENTS[what]} verwacht.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} ${lower(sky)}${maybe`, met ${cover} bewolking`}${maybe`; de meeste opklaringen zijn er ${hours}`}.`,
+  sunHours: ({ when, length }) => `${clause(when, 'schijnt', 'de zon')} ongeveer ${length}.`,
   clears: ({ isClearing, when }) => `${clause(when, 'klaart')} waarschijnlijk ${isClearing ? '' : 'niet '}op.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
@@ -90,6 +103,7 @@ export const forecastSentences: ForecastSentences = {
       ? `${clause(when, 'komt')} ${past} de ${limit}, tot ${figure}.`
       : `${clause(when, 'komt')} niet ${past} de ${limit}: ${utmost} ${figure}.`;
   },
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${clause(when, 'staat', 'er')} ${isPeak ? 'maximaal ' : ''}windkracht ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, met windstoten tot ${gusts}`}.`,
   windDrops: ({ when, force }) => `De wind neemt ${when} waarschijnlijk af tot kracht ${force}.`,

@@ -6,11 +6,14 @@ import { withUur } from '../grammar';
 /** Most parts are written onto their day: "morgenochtend", "vrijdagavond". */
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['vandaag in de vroege uren', ' in de vroege uren'],
+  earlyMorning: ['vanochtend vroeg', 'ochtend vroeg'],
   morning: ['vanochtend', 'ochtend'],
   midday: ['vandaag rond het middaguur', ' rond het middaguur'],
   afternoon: ['vanmiddag', 'middag'],
+  lateAfternoon: ['aan het eind van de middag', ' aan het eind van de middag'],
   evening: ['vanavond', 'avond'],
-  night: ['vanavond en vannacht', 'avond en ’s nachts'],
+  night: ['vanavond en vannacht', 'avond en -nacht'],
+  lateNight: ['vannacht', 'nacht'],
   daytime: ['vandaag overdag', ' overdag'],
 };
 
