@@ -9,6 +9,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'Lleva algo impermeable, por si acaso.',
     no: 'No te hará falta ropa de lluvia.',
   },
+  boots: {
+    yes: 'Ponte botas o calzado impermeable.',
+    maybe: 'Ponte un calzado que aguante algo de agua.',
+    no: 'Puedes ir con calzado normal.',
+  },
   coat: { yes: 'Ponte un buen abrigo.', maybe: 'Basta con una chaqueta ligera.', no: 'No te hará falta abrigo.' },
   gloves: {
     yes: 'Abrígate bien, con gorro y guantes.',
@@ -18,7 +23,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   shorts: {
     yes: 'Puedes ir con ropa de verano.',
     maybe: 'Puedes ir de verano, con algo de manga larga a mano.',
-    no: 'Hace demasiado fresco para ir de verano.',
+    no: 'No es tiempo de ropa de verano.',
   },
   sunscreen: {
     yes: 'Ponte protector solar.',
@@ -79,6 +84,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'ver las estrellas',
   driving: 'conducir',
   gardening: 'trabajar al aire libre',
+  painting: 'trabajos de exterior que tengan que secarse',
+  spraying: 'fumigar',
   laundry: 'tender la ropa',
   carWash: 'lavar el coche',
 };
@@ -94,6 +101,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'hay demasiadas nubes',
   dark: 'será de noche',
   light: 'habrá demasiada luz',
+  rainAfter: 'viene lluvia después',
 };
 
 const QUALITIES: Record<Quality, string> = {
@@ -108,6 +116,25 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'hace mejor tiempo',
 };
 
+const COMING: Record<Quality, string> = {
+  warm: 'hará más calor',
+  cold: 'hará más frío',
+  wet: 'lloverá más',
+  dry: 'lloverá menos',
+  windy: 'hará más viento',
+  calm: 'hará menos viento',
+  sunny: 'hará más sol',
+  cloudy: 'habrá más nubes',
+  fine: 'hará mejor tiempo',
+};
+
+const TURNS = {
+  ...COMING,
+  warm: 'subirán las temperaturas',
+  cold: 'bajarán las temperaturas',
+  fine: 'mejorará el tiempo',
+};
+
 const RATINGS = { good: 'Buen tiempo', fair: 'No es el tiempo ideal', poor: 'Mal tiempo' };
 
 const more = ({ quality, gap }: Comparison) =>
@@ -118,9 +145,10 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} para ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `Buen tiempo para ${ACTIVITIES[activity]}, pero solo ${hours}.`,
+  goodHours: ({ activity, hours }) => `Para ${ACTIVITIES[activity]}, el mejor rato es ${hours}.`,
   bestTime: ({ activity, when }) => `El mejor momento para ${ACTIVITIES[activity]} es ${when}.`,
-  extreme: ({ quality, when, best, figure }) => `${when}, ${best} es cuando ${QUALITIES[quality]}: ${figure}.`,
+  extreme: ({ quality, when, best, figure }) => `${when}, ${COMING[quality]} ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) => `${when} ${isFound ? '' : 'no '}${TURNS[quality]}.`,
   compareTimes: (sides) =>
     `${sides.when} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} ${sides.other}.`,
   comparePlaces: (sides) =>

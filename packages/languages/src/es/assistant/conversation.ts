@@ -17,6 +17,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Poco o nada de sol.',
   overLand: 'Solo tengo datos del viento en tierra, no del oleaje.',
   noSnowDepth: 'No sé cuánta nieve hay en las pistas.',
+  noHail: 'No se espera granizo.',
+  maybeHail: 'No se descarta granizo.',
   warningsNotCovered: 'No recibo los avisos oficiales de este lugar, así que consulta su servicio meteorológico.',
   pollenNotCovered: 'No tengo pronóstico de polen para este lugar.',
   warningsUnavailable: 'Ahora mismo no puedo consultar los avisos oficiales.',

@@ -12,7 +12,7 @@ const FEELS: Record<Feel, string> = {
   cold: 'frío',
   cool: 'fresco',
   mild: 'una temperatura suave',
-  warm: 'algo de calor',
+  warm: 'una temperatura agradable',
   hot: 'calor',
 };
 const EVENTS: Record<WeatherEvent, string> = {
@@ -22,9 +22,18 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: 'se espera niebla',
   frost: 'se esperan heladas',
   ice: 'hay riesgo de hielo',
+  heat: 'se espera calor extremo',
 };
 
-const KINDS_OF_DAY = { sunny: 'soleado', dry: 'seco', warm: 'cálido' };
+const KINDS_OF_DAY = { sunny: 'soleado', dry: 'seco', warm: 'cálido', calm: 'de poco viento' };
+const RAIN_STRENGTHS = { light: 'Solo lluvia débil.', moderate: 'Lluvia moderada.', heavy: 'Lluvia fuerte.' };
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Casi nada de viento.',
+  light: 'Poco viento.',
+  moderate: 'Bastante viento.',
+  strong: 'Mucho viento.',
+  gale: 'Viento peligroso.',
+};
 const BREEZES: Record<Breeze, string> = {
   calm: 'sin apenas viento',
   light: 'con viento flojo',
@@ -57,6 +66,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}, ${[maybe`es probable que ${MAY_FALL[what]} ${likely}`, maybe`puede que ${likely ? 'también' : MAY_FALL[what]} ${possible}`].filter(Boolean).join(', y ')}.`,
   fallNow: ({ what, isFalling }) => `Ahora mismo ${isFalling ? '' : 'no '}está ${FALLING[what]}.`,
   amount: ({ what, when, amount }) => `${when} se esperan cerca de ${amount} de ${FALLS[what]}.`,
+  rainStrength: ({ strength }) => RAIN_STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? 'Se espera' : 'Puede'} que empiece a ${TO_FALL[what]} ${when}${maybe` y pare ${stops}`}.`,
   stops: ({ what, when, starts }) =>
@@ -66,6 +76,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${when} no ${EVENTS[what]}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when}, ${lower(sky)}${maybe`, con un ${cover} de nubosidad`}${maybe` y más claros ${hours}`}.`,
+  sunHours: ({ when, length }) => `${when} habrá alrededor de ${length} de sol.`,
   clears: ({ isClearing, when }) =>
     `${isClearing ? 'Se espera que se despeje' : 'No parece que vaya a despejarse'} ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -74,6 +85,7 @@ export const forecastSentences: ForecastSentences = {
     const [passes, utmost] = isAbove ? ['pasará', 'máximo'] : ['bajará', 'mínimo'];
     return `${isMet ? '' : 'no '}se ${passes} de ${limit} ${when}: el ${utmost} es de ${figure}.`;
   },
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
   windDrops: ({ when, force }) => `Se espera que el viento amaine a fuerza ${force} ${when}.`,

@@ -5,11 +5,14 @@ import { theHour } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['esta madrugada', 'de madrugada'],
+  earlyMorning: ['hoy a primera hora', 'a primera hora'],
   morning: ['esta mañana', 'por la mañana'],
   midday: ['hoy a mediodía', 'a mediodía'],
   afternoon: ['esta tarde', 'por la tarde'],
+  lateAfternoon: ['hoy a media tarde', 'a media tarde'],
   evening: ['hoy al final del día', 'al final del día'],
   night: ['esta noche', 'por la noche'],
+  lateNight: ['esta noche', 'por la noche'],
   daytime: ['hoy durante el día', 'durante el día'],
 };
 

@@ -10,6 +10,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'Porta un impermeabile, per sicurezza.',
     no: 'Non ti servirà niente per la pioggia.',
   },
+  boots: {
+    yes: 'Metti stivali o scarpe impermeabili.',
+    maybe: 'Metti scarpe che reggano un po’ d’acqua.',
+    no: 'Vanno bene le scarpe di tutti i giorni.',
+  },
   coat: {
     yes: 'Metti un cappotto caldo.',
     maybe: 'Basta una giacca leggera o un maglione.',
@@ -84,6 +89,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'guardare le stelle',
   driving: 'guidare',
   gardening: 'lavorare all’aperto',
+  painting: 'i lavori all’aperto che devono asciugare',
+  spraying: 'fare i trattamenti',
   laundry: 'stendere il bucato',
   carWash: 'lavare l’auto',
 };
@@ -99,6 +106,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'ci sono troppe nuvole',
   dark: 'sarà buio',
   light: 'non sarà buio',
+  rainAfter: 'è in arrivo la pioggia',
 };
 
 const QUALITIES: Record<Quality, string> = {
@@ -111,6 +119,18 @@ const QUALITIES: Record<Quality, string> = {
   sunny: 'c’è più sole',
   cloudy: 'ci sono più nuvole',
   fine: 'il tempo è migliore',
+};
+
+const TURNS: Record<Quality, [what: string, change: string]> = {
+  warm: ['le temperature', 'saliranno'],
+  cold: ['le temperature', 'caleranno'],
+  wet: ['le piogge', 'aumenteranno'],
+  dry: ['le piogge', 'diminuiranno'],
+  windy: ['il vento', 'rinforzerà'],
+  calm: ['il vento', 'calerà'],
+  sunny: ['le schiarite', 'aumenteranno'],
+  cloudy: ['le nuvole', 'aumenteranno'],
+  fine: ['il tempo', 'migliorerà'],
 };
 
 const RATINGS = { good: 'Il tempo è buono', fair: 'Il tempo non è l’ideale', poor: 'Non è il tempo adatto' };
@@ -126,9 +146,13 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} per ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `${RATINGS.good} per ${ACTIVITIES[activity]}, ma solo ${hours}.`,
+  goodHours: ({ activity, hours }) => `Per ${ACTIVITIES[activity]}, le ore migliori sono ${hours}.`,
   bestTime: ({ activity, when }) => `Il momento migliore per ${ACTIVITIES[activity]} è ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} ${QUALITIES[quality]} ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) => {
+    const [what, change] = TURNS[quality];
+    return `${what} ${isFound ? '' : 'non '}${change} ${when}.`;
+  },
   compareTimes: (sides) => compared(sides, sides.when, sides.other),
   comparePlaces: (sides) => `${sides.when} ${compared(sides, atTown(sides.place), atTown(sides.other))}`,
 };

@@ -18,6 +18,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Poco o niente sole.',
   overLand: 'Conosco solo il vento a terra, non il moto ondoso.',
   noSnowDepth: 'Non so quanta neve ci sia sulle piste.',
+  noHail: 'La grandine è improbabile.',
+  maybeHail: 'Non si esclude la grandine.',
   warningsNotCovered: 'Non ricevo le allerte ufficiali per questa località: consulta il servizio meteo locale.',
   pollenNotCovered: 'Non ho previsioni dei pollini per questa località.',
   warningsUnavailable: 'Al momento non riesco a controllare le allerte ufficiali.',

@@ -6,14 +6,22 @@ export const FALLS = { rain: 'pioggia', snow: 'neve' };
 const TO_FALL = { rain: 'piovere', snow: 'nevicare' };
 const FALLING = { rain: 'piovendo', snow: 'nevicando' };
 const LEVELS = { low: 'bassa', moderate: 'moderata', high: 'alta' };
-const KINDS_OF_DAY = { sunny: 'soleggiato', dry: 'asciutto', warm: 'caldo' };
+const KINDS_OF_DAY = { sunny: 'soleggiato', dry: 'asciutto', warm: 'caldo', calm: 'poco ventoso' };
+const RAIN_STRENGTHS = { light: 'Solo pioggia debole.', moderate: 'Pioggia moderata.', heavy: 'Pioggia forte.' };
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Vento quasi assente.',
+  light: 'Poco vento.',
+  moderate: 'Un po’ di vento.',
+  strong: 'Molto vento.',
+  gale: 'Vento pericoloso.',
+};
 const FEELS: Record<Feel, [now: string, later: string]> = {
   freezing: ['fa molto freddo', 'farà molto freddo'],
   cold: ['fa freddo', 'farà freddo'],
   cool: ['fa fresco', 'farà fresco'],
   mild: ['la temperatura è mite', 'la temperatura sarà mite'],
-  warm: ['fa piuttosto caldo', 'farà piuttosto caldo'],
-  hot: ['fa molto caldo', 'farà molto caldo'],
+  warm: ['la temperatura è gradevole', 'la temperatura sarà gradevole'],
+  hot: ['fa caldo', 'farà caldo'],
 };
 const EVENTS: Record<WeatherEvent, string> = {
   storm: 'sono previsti temporali o burrasche',
@@ -22,6 +30,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: 'è prevista nebbia',
   frost: 'sono previste gelate',
   ice: 'c’è rischio di ghiaccio',
+  heat: 'è previsto caldo intenso',
 };
 const BREEZES: Record<Breeze, string> = {
   calm: 'quasi assente',
@@ -36,9 +45,9 @@ const withWind = (breeze?: Breeze, force?: string) => maybe`, con vento ${breeze
 /** A range brings its own preposition: "di 15°", but "tra 10° e 15°". */
 const ofDegrees = (degrees: string) => (degrees.startsWith('tra ') ? degrees : `di ${degrees}`);
 
-/** Inside a sentence, a label that is an adjective needs a noun: "cielo coperto". */
+/** Inside a sentence, a label that is an adjective needs a noun: "cielo coperto". "Sereno" also suits an evening. */
 function skyPhrase(sky: string): string {
-  if (/soleggiato$/i.test(sky)) return lower(`tempo ${sky}`);
+  if (/soleggiato$/i.test(sky)) return lower(`cielo ${sky.replace(/soleggiato$/i, 'sereno')}`);
   return lower(/(sereno|nuvoloso|coperto)$/i.test(sky) ? `cielo ${sky}` : sky);
 }
 
@@ -65,6 +74,7 @@ export const forecastSentences: ForecastSentences = {
     `${when} la ${FALLS[what]} è ${[maybe`probabile ${likely}`, maybe`possibile ${possible}`].filter(Boolean).join(', e ')}.`,
   fallNow: ({ what, isFalling }) => `In questo momento ${isFalling ? '' : 'non '}sta ${FALLING[what]}.`,
   amount: ({ what, when, amount }) => `${when} è previsto un accumulo di circa ${amount} di ${FALLS[what]}.`,
+  rainStrength: ({ strength }) => RAIN_STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? 'Dovrebbe' : 'Potrebbe'} iniziare a ${TO_FALL[what]} ${when}${maybe` e smettere ${stops}`}.`,
   stops: ({ what, when, starts }) =>
@@ -74,6 +84,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${when} non ${what === 'ice' ? 'è previsto ghiaccio' : EVENTS[what]}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} ${skyPhrase(sky)}${maybe` (nuvolosità ${cover})`}${maybe`, con più schiarite ${hours}`}.`,
+  sunHours: ({ when, length }) => `${when} ci sarà il sole per circa ${length}.`,
   clears: ({ isClearing, when }) => `Il cielo ${isClearing ? '' : 'non '}dovrebbe rasserenarsi ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
@@ -83,6 +94,7 @@ export const forecastSentences: ForecastSentences = {
     const [passes, utmost] = isAbove ? ['andrà oltre', 'massimo'] : ['scenderà sotto', 'minimo'];
     return `${when} ${isMet ? '' : 'non '}si ${passes} ${limit}: il ${utmost} previsto è ${figure}.`;
   },
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when} il vento ${isPeak ? 'arriva' : 'soffia'} a forza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con raffiche di ${gusts}`}.`,
   windDrops: ({ when, force }) => `Il vento dovrebbe calare a forza ${force} ${when}.`,

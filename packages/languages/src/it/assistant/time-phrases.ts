@@ -5,11 +5,14 @@ import { atHour, fromHour } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['oggi prima dell’alba', 'prima dell’alba'],
+  earlyMorning: ['stamattina presto', 'mattina presto'],
   morning: ['stamattina', 'mattina'],
   midday: ['oggi verso mezzogiorno', 'verso mezzogiorno'],
   afternoon: ['oggi pomeriggio', 'pomeriggio'],
+  lateAfternoon: ['oggi nel tardo pomeriggio', 'nel tardo pomeriggio'],
   evening: ['stasera', 'sera'],
   night: ['stanotte', 'notte'],
+  lateNight: ['stanotte', 'notte'],
   daytime: ['oggi durante il giorno', 'durante il giorno'],
 };
 

@@ -13,6 +13,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'Leve uma capa de chuva, por via das dúvidas.',
     no: 'Não precisa de roupa de chuva.',
   },
+  boots: {
+    yes: 'Use bota ou um calçado impermeável.',
+    maybe: 'Use um calçado que possa molhar.',
+    no: 'Um calçado comum já resolve.',
+  },
   coat: { yes: 'Vista um casaco quente.', maybe: 'Um casaco leve já resolve.', no: 'Não precisa de casaco.' },
   gloves: {
     yes: 'Agasalhe-se bem, com gorro e luvas.',
@@ -83,6 +88,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'ver as estrelas',
   driving: 'dirigir',
   gardening: 'trabalhar ao ar livre',
+  painting: 'serviço externo que precisa secar',
+  spraying: 'pulverizar',
   laundry: 'secar roupa no varal',
   carWash: 'lavar o carro',
 };
@@ -91,13 +98,14 @@ const OBSTACLES: Record<Obstacle, string> = {
   warning: 'há um alerta oficial',
   thunder: 'há risco de raios',
   ice: 'pode haver gelo',
-  fog: 'há nevoeiro',
+  fog: 'há neblina',
   heat: 'faz calor demais',
   cold: 'faz frio demais',
   calm: 'há muito pouco vento',
   cloud: 'há nuvens demais',
   dark: 'vai estar escuro',
   light: 'não vai estar escuro',
+  rainAfter: 'vem chuva depois',
 };
 
 /** Each follows "tempo". */
@@ -113,21 +121,41 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'melhor',
 };
 
+const CHANGES: Record<Quality, string> = {
+  warm: 'fica mais quente',
+  cold: 'faz mais frio',
+  wet: 'chove mais',
+  dry: 'chove menos',
+  windy: 'venta mais',
+  calm: 'venta menos',
+  sunny: 'faz mais sol',
+  cloudy: 'fica mais nublado',
+  fine: 'o tempo fica melhor',
+};
+
+/** Each follows "o tempo". */
+const TURNS: Partial<Record<Quality, string>> = { warm: 'esquenta', cold: 'esfria', fine: 'melhora' };
+
 const RATINGS = { good: 'O tempo está bom', fair: 'O tempo não é o ideal', poor: 'O tempo está ruim' };
 
 const more = ({ quality, gap }: Comparison) =>
   quality ? `${QUALITIES[quality]}${maybe` (${gap} de diferença)`}` : 'parecido';
+
+const change = ({ quality, gap }: Comparison) =>
+  quality ? `${CHANGES[quality]}${maybe` (${gap} de diferença)`}` : 'o tempo fica parecido';
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} para ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `${RATINGS.good} para ${ACTIVITIES[activity]}, mas só ${hours}.`,
+  goodHours: ({ activity, hours }) => `Para ${ACTIVITIES[activity]}, o melhor horário é ${hours}.`,
   bestTime: ({ activity, when }) => `O melhor momento para ${ACTIVITIES[activity]} é ${when}.`,
-  extreme: ({ quality, when, best, figure }) => `${when}, o tempo fica ${QUALITIES[quality]} ${best}: ${figure}.`,
+  extreme: ({ quality, when, best, figure }) => `${when}, ${CHANGES[quality]} ${best}: ${figure}.`,
+  turn: ({ quality, isFound, when }) =>
+    `O tempo ${isFound ? '' : 'não '}${TURNS[quality] ?? `fica ${QUALITIES[quality]}`} ${when}.`,
   compareTimes: (sides) =>
-    `${sides.when}, o tempo fica ${more(sides)}: ${sides.figure}, contra ${sides.otherFigure} ${sides.other}.`,
+    `${sides.when}, ${change(sides)}: ${sides.figure}, contra ${sides.otherFigure} ${sides.other}.`,
   // Both towns are subjects, since some take an article after "em": "no Porto".
   comparePlaces: (sides) =>
     sides.quality

@@ -16,6 +16,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Pouco ou nenhum sol.',
   overLand: 'Só tenho dados do vento em terra, não das ondas.',
   noSnowDepth: 'Não sei quanta neve há nas pistas.',
+  noHail: 'Não deve cair granizo.',
+  maybeHail: 'Pode cair granizo.',
   warningsNotCovered: 'Não recebo os alertas oficiais deste local, então consulte o serviço de meteorologia da região.',
   pollenNotCovered: 'Não tenho previsão de pólen para este local.',
   warningsUnavailable: 'Não consigo verificar os alertas oficiais no momento.',

@@ -6,22 +6,31 @@ export const FALLS = { rain: 'chuva', snow: 'neve' };
 const TO_FALL = { rain: 'chover', snow: 'nevar' };
 const FALLING = { rain: 'chovendo', snow: 'nevando' };
 const LEVELS = { low: 'baixa', moderate: 'moderada', high: 'alta' };
-const KINDS_OF_DAY = { sunny: 'ensolarado', dry: 'seco', warm: 'quente' };
+const KINDS_OF_DAY = { sunny: 'ensolarado', dry: 'seco', warm: 'quente', calm: 'com pouco vento' };
+const RAIN_STRENGTHS = { light: 'Só chuva fraca.', moderate: 'Chuva moderada.', heavy: 'Chuva forte.' };
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Quase sem vento.',
+  light: 'Pouco vento.',
+  moderate: 'Vento moderado.',
+  strong: 'Muito vento.',
+  gale: 'Ventania perigosa.',
+};
 const FEELS: Record<Feel, string> = {
   freezing: 'muito frio',
   cold: 'frio',
   cool: 'fresco',
   mild: 'ameno',
-  warm: 'quente',
-  hot: 'muito quente',
+  warm: 'agradável',
+  hot: 'quente',
 };
 const EVENTS: Record<WeatherEvent, string> = {
   storm: 'tempestade',
   thunder: 'trovoadas',
   gale: 'ventania',
-  fog: 'nevoeiro',
+  fog: 'neblina',
   frost: 'geada',
   ice: 'gelo nas ruas',
+  heat: 'calor intenso',
 };
 const BREEZES: Record<Breeze, string> = {
   calm: 'quase sem vento',
@@ -62,6 +71,7 @@ export const forecastSentences: ForecastSentences = {
     `${when}, ${[maybe`deve ${TO_FALL[what]} ${likely}`, maybe`pode ${TO_FALL[what]} ${possible}`].filter(Boolean).join(', e ')}.`,
   fallNow: ({ what, isFalling }) => `${isFalling ? 'Está' : 'Não está'} ${FALLING[what]} agora.`,
   amount: ({ what, when, amount }) => `A previsão é de cerca de ${amount} de ${FALLS[what]} ${when}.`,
+  rainStrength: ({ strength }) => RAIN_STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? 'Deve' : 'Pode'} começar a ${TO_FALL[what]} ${when}${maybe` e parar ${stops}`}.`,
   stops: ({ what, when, starts }) => `Deve parar de ${TO_FALL[what]} ${when}${maybe`, depois de começar ${starts}`}.`,
@@ -71,6 +81,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `Não há previsão de ${EVENTS[what]} ${when}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when}, ${skyPhrase(sky)}${maybe`, com ${cover} de nebulosidade`}${maybe` e céu mais aberto ${hours}`}.`,
+  sunHours: ({ when, length }) => `A previsão é de cerca de ${length} de sol ${when}.`,
   clears: ({ isClearing, when }) => `O tempo ${isClearing ? '' : 'não '}deve abrir ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
@@ -80,6 +91,7 @@ export const forecastSentences: ForecastSentences = {
     const [passes, utmost] = isAbove ? ['passar de', 'máximo'] : ['ficar abaixo de', 'mínimo'];
     return `${isMet ? 'Deve' : 'Não deve'} ${passes} ${limit} ${when}: o ${utmost} previsto é ${figure}.`;
   },
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when}, o vento${maybe` ${direction}`} ${isPeak ? 'atinge' : 'tem'} força ${force} (${lower(name)}): ${speed}${maybe`, com rajadas de ${gusts}`}.`,
   windDrops: ({ when, force }) => `O vento deve diminuir para força ${force} ${when}.`,

@@ -5,11 +5,14 @@ import { atHour, fromHour } from '../grammar';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: 'de madrugada',
+  earlyMorning: 'de manhã cedo',
   morning: 'de manhã',
   midday: 'por volta do meio-dia',
   afternoon: 'à tarde',
+  lateAfternoon: 'no fim da tarde',
   evening: 'no começo da noite',
   night: 'à noite',
+  lateNight: 'durante a noite',
   daytime: 'durante o dia',
 };
 
@@ -35,6 +38,7 @@ export const time: TimePhrases = {
 
 export const join: Joiners = {
   space: ' ',
+  hoursAnd: ' e ',
   list: listWith(', ', ' e '),
   range: (from, to) => `de ${from} a ${to}`,
   brief: (sky, temperature) => `${temperature} (${lower(sky)})`,
