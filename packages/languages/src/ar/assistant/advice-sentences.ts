@@ -5,12 +5,13 @@ import { maybe } from '../../assistant/wording';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'خذ معك مظلة.', maybe: 'خذ مظلة احتياطًا.', no: 'لن تحتاج إلى مظلة.' },
   raincoat: { yes: 'ارتدِ ما يقيك المطر.', maybe: 'خذ معطف مطر احتياطًا.', no: 'لن تحتاج إلى ملابس للمطر.' },
-  coat: { yes: 'ارتدِ معطفًا دافئًا.', maybe: 'تكفي سترة خفيفة.', no: 'لن تحتاج إلى معطف.' },
+  boots: { yes: 'ارتدِ حذاءً مقاومًا للماء.', maybe: 'اختر حذاءً يتحمل البلل.', no: 'يكفي حذاء عادي.' },
+  coat: { yes: 'يُنصح بمعطف دافئ.', maybe: 'تكفي سترة خفيفة.', no: 'لا حاجة إلى معطف.' },
   gloves: { yes: 'تدفّأ جيدًا بقبعة وقفازات.', maybe: 'قد تفيدك القبعة والقفازات.', no: 'لا حاجة إلى ملابس الشتاء.' },
   shorts: {
-    yes: 'الجو مناسب للملابس الصيفية.',
+    yes: 'الملابس الصيفية مناسبة.',
     maybe: 'تصلح الملابس الصيفية مع سترة احتياطية.',
-    no: 'الجو أبرد من أن تلبس ملابس صيفية.',
+    no: 'الملابس الصيفية لا تكفي، والأفضل أكمام طويلة.',
   },
   sunscreen: {
     yes: 'ضع واقي الشمس.',
@@ -21,7 +22,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   watering: { yes: 'اسقِ النباتات إن كانت التربة جافة.', maybe: 'يكفي ريّ خفيف.', no: 'لا حاجة إلى الريّ، فالمطر يكفي.' },
   windows: {
     yes: 'الأفضل أن تُبقي النوافذ مغلقة.',
-    maybe: 'أغلق النوافذ إن لم تكن قريبًا منها.',
+    maybe: 'يمكنك فتح النوافذ، وأغلقها قبل أن تخرج.',
     no: 'يمكنك ترك النوافذ مفتوحة.',
   },
   windscreen: {
@@ -32,9 +33,9 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
 };
 
 const CLOTHES: Record<Feel, string> = {
-  freezing: 'ارتدِ معطفًا شتويًا وقبعة وقفازات.',
-  cold: 'ارتدِ كنزة ومعطفًا دافئًا.',
-  cool: 'ارتدِ سترة أو كنزة.',
+  freezing: 'يُنصح بمعطف شتوي وقبعة وقفازات.',
+  cold: 'يُنصح بكنزة ومعطف دافئ.',
+  cool: 'يُنصح بسترة أو كنزة.',
   mild: 'تكفي ملابس خفيفة بأكمام طويلة.',
   warm: 'يكفي قميص بأكمام قصيرة.',
   hot: 'ارتدِ ملابس خفيفة وفضفاضة، وخذ معك ماء.',
@@ -64,6 +65,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'لرصد النجوم',
   driving: 'للقيادة',
   gardening: 'للعمل في الخارج',
+  painting: 'للأعمال التي تحتاج إلى جفاف',
+  spraying: 'للرش',
   laundry: 'لنشر الغسيل',
   carWash: 'لغسل السيارة',
 };
@@ -78,6 +81,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   calm: 'ضعف الرياح',
   cloud: 'الغيوم',
   dark: 'الظلام',
+  rainAfter: 'المطر المتوقع لاحقًا',
   light: 'ضوء النهار',
 };
 
@@ -93,20 +97,47 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'أفضل',
 };
 
+const TURNS: Record<Quality, string> = {
+  warm: 'ترتفع الحرارة',
+  cold: 'تنخفض الحرارة',
+  wet: 'تزداد الأمطار',
+  dry: 'تتراجع الأمطار',
+  windy: 'تشتد الرياح',
+  calm: 'تهدأ الرياح',
+  sunny: 'تصفو السماء',
+  cloudy: 'تزداد الغيوم',
+  fine: 'يتحسن الطقس',
+};
+
+const EXTREMES: Record<Quality, string> = {
+  warm: 'أعلى حرارة',
+  cold: 'أبرد طقس',
+  wet: 'أكثر الأمطار',
+  dry: 'أقل الأمطار',
+  windy: 'أقوى رياح',
+  calm: 'أهدأ رياح',
+  sunny: 'أصفى جو',
+  cloudy: 'أكثر الغيوم',
+  fine: 'أفضل طقس',
+};
+
 const RATINGS = { good: 'مناسب', fair: 'ليس مثاليًا', poor: 'غير مناسب' };
 
-const more = ({ quality, gap }: Comparison) => (quality ? `${QUALITIES[quality]}${maybe` بفارق ${gap}`}` : 'مشابه');
+const more = ({ quality = 'fine', gap }: Comparison) => `${QUALITIES[quality]}${maybe` بفارق ${gap}`}`;
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `الجو ${RATINGS[rating]} ${ACTIVITIES[activity]}${maybe` بسبب ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `الجو مناسب ${ACTIVITIES[activity]} ${hours} فقط.`,
+  goodHours: ({ activity, hours }) => `أنسب فترة ${ACTIVITIES[activity]} هي ${hours}.`,
   bestTime: ({ activity, when }) => `أفضل وقت ${ACTIVITIES[activity]} هو ${when}.`,
-  extreme: ({ quality, when, best, figure }) => `${when}، يكون الطقس ال${QUALITIES[quality]} ${best}: ${figure}.`,
+  extreme: ({ quality, when, best, figure }) => `${EXTREMES[quality]} ${when}: ${best} (${figure}).`,
+  turn: ({ quality, isFound, when }) => `${isFound ? '' : 'لا '}يُتوقع أن ${TURNS[quality]} ${when}.`,
   compareTimes: (sides) =>
-    `الطقس ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} ${sides.other}.`,
+    sides.quality
+      ? `الطقس ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} ${sides.other}.`
+      : `لا فرق يُذكر: ${sides.when} ${sides.figure}، و${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
     sides.quality
       ? `الطقس في ${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} في ${sides.other}.`

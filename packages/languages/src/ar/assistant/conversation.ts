@@ -3,7 +3,7 @@ import { maybe } from '../../assistant/wording';
 import { FALLS } from './forecast-sentences';
 
 const NOTES: Record<Note, string> = {
-  greeting: 'أهلًا! ماذا تود أن تعرف عن الطقس؟',
+  greeting: 'أهلًا وسهلًا! ماذا تود أن تعرف عن الطقس؟',
   thanks: 'على الرحب والسعة!',
   farewell: 'إلى اللقاء!',
   agreement: 'هل من سؤال آخر عن الطقس؟',
@@ -15,6 +15,8 @@ const NOTES: Record<Note, string> = {
   someSun: 'تظهر الشمس أحيانًا.',
   noSun: 'لا تكاد الشمس تظهر.',
   overLand: 'بياناتي عن الرياح فوق اليابسة فقط، ولا تشمل الأمواج.',
+  noHail: 'تساقط البَرَد مستبعد.',
+  maybeHail: 'لا يُستبعد تساقط البَرَد.',
   noSnowDepth: 'لا أعرف سماكة الثلج على المنحدرات.',
   warningsNotCovered: 'لا تصلني التحذيرات الرسمية لهذا المكان، فراجع هيئة الأرصاد المحلية.',
   pollenNotCovered: 'ليست لديّ توقعات لحبوب اللقاح في هذا المكان.',

@@ -4,6 +4,7 @@ import { maybe } from '../../assistant/wording';
 
 export const FALLS = { rain: 'أمطار', snow: 'ثلوج' };
 const FALLING = { rain: 'هطول الأمطار', snow: 'تساقط الثلوج' };
+const SOME_FALLING = { rain: 'هطول أمطار', snow: 'تساقط ثلوج' };
 const LEVELS = { low: 'منخفضة', moderate: 'معتدلة', high: 'مرتفعة' };
 const FEELS: Record<Feel, string> = {
   freezing: 'شديد البرودة',
@@ -19,10 +20,12 @@ const EVENTS: Record<WeatherEvent, string> = {
   gale: 'هبوب رياح عاتية',
   fog: 'تشكّل الضباب',
   frost: 'تشكّل الصقيع',
+  heat: 'حدوث موجة حر',
   ice: 'تشكّل الجليد',
 };
 
-const KINDS_OF_DAY = { sunny: 'مشمس', dry: 'جاف', warm: 'دافئ' };
+const KINDS_OF_DAY = { sunny: 'مشمس', dry: 'جاف', warm: 'دافئ', calm: 'هادئ الرياح' };
+const RAIN_STRENGTHS = { light: 'خفيفة', moderate: 'متوسطة', heavy: 'غزيرة' };
 const BREEZES: Record<Breeze, string> = {
   calm: 'شبه ساكنة',
   light: 'خفيفة',
@@ -47,28 +50,32 @@ export const forecastSentences: ForecastSentences = {
   low: ({ when, temperature }) => `الحرارة الصغرى ${when} ${temperature}.`,
   feelsLike: ({ when, feelsLike, temperature }) => `الحرارة المحسوسة ${when} ${feelsLike}، والفعلية ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${isLikely ? 'من المرجح' : 'من المحتمل'} ${FALLING[what]} ${when}${maybe` (${chance})`}${maybe`، خاصةً ${hours}`}${maybe`، بكمية تقارب ${amount}`}.`,
-  noFall: ({ what, when, chance }) => `لا يُتوقع ${FALLING[what]} ${when}${maybe` (الاحتمال ${chance})`}.`,
+    `${isLikely ? 'من المرجح' : 'من المحتمل'} ${SOME_FALLING[what]} ${when}${maybe` (${chance})`}${maybe`، خاصةً ${hours}`}${maybe`، بكمية تقارب ${amount}`}.`,
+  noFall: ({ what, when, chance }) => `لا يُتوقع ${SOME_FALLING[what]} ${when}${maybe` (الاحتمال ${chance})`}.`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when}، ${FALLING[what]} ${[maybe`مرجح ${likely}`, maybe`محتمل ${possible}`].filter(Boolean).join('، و')}.`,
   fallNow: ({ what, isFalling }) => `${isFalling ? '' : 'لا '}${what === 'rain' ? 'يهطل المطر' : 'يتساقط الثلج'} الآن.`,
   amount: ({ what, when, amount }) => `يُتوقع نحو ${amount} من ال${FALLS[what]} ${when}.`,
+  rainStrength: ({ strength }) => `الأمطار ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? 'يُتوقع أن' : 'قد'} يبدأ ${FALLING[what]} ${when}${maybe` ويتوقف ${stops}`}.`,
-  stops: ({ what, when, starts }) => `يُتوقع أن يتوقف ${FALLING[what]} ${when}${maybe`، بعد أن يبدأ ${starts}`}.`,
+  stops: ({ what, when, starts }) =>
+    starts ? `يُتوقع أن يبدأ ${FALLING[what]} ${starts} ويتوقف ${when}.` : `يُتوقع أن يتوقف ${FALLING[what]} ${when}.`,
   continues: ({ what, when }) => `يُتوقع أن يستمر ${FALLING[what]} ${when}.`,
   event: ({ what, when, mainly }) => `يُتوقع ${EVENTS[what]} ${when}${maybe`، خاصةً ${mainly}`}.`,
   noEvent: ({ what, when }) => `لا يُتوقع ${EVENTS[what]} ${when}.`,
   sky: ({ when, sky, cover, hours }) =>
     `الطقس ${when}: ${sky}${maybe`، ونسبة الغيوم ${cover}`}${maybe`، وأصفى الأوقات ${hours}`}.`,
+  sunHours: ({ when, length }) => `تسطع الشمس ${when} نحو ${length}.`,
   clears: ({ isClearing, when }) => `${isClearing ? '' : 'لا '}يُتوقع أن تصفو السماء ${when}.`,
   daysThatAre: ({ kind, isFound, when }) => `${isFound ? 'يُتوقع طقس' : 'لا يُتوقع يوم'} ${KINDS_OF_DAY[kind]} ${when}.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
     const [passing, utmost] = isAbove ? ['تجاوز', 'الأقصى'] : ['الانخفاض دون', 'الأدنى'];
     return `${isMet ? '' : 'لا '}يُتوقع ${passing} ${limit} ${when}، والحد ${utmost} ${figure}.`;
   },
+  breeze: ({ breeze }) => `الرياح ${BREEZES[breeze]}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} ${isPeak ? 'تصل قوة الرياح إلى' : 'تبلغ قوة الرياح'} ${force} بوفورت (${name})، بسرعة ${speed}${maybe` ${direction}`}${maybe`، مع هبّات تبلغ ${gusts}`}.`,
+    `تهب الرياح ${when}${maybe` ${direction}`} بسرعة ${isPeak ? 'تصل إلى ' : ''}${speed} (${force} بوفورت، ${name})${maybe`، مع هبّات تبلغ ${gusts}`}.`,
   windDrops: ({ when, force }) => `يُتوقع أن تهدأ الرياح إلى ${force} بوفورت ${when}.`,
   gusts: ({ when, speed }) => `تصل هبّات الرياح ${when} إلى ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -5,11 +5,14 @@ import { counted } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['فجر اليوم', 'فجرًا'],
+  earlyMorning: ['اليوم في الصباح الباكر', 'في الصباح الباكر'],
   morning: ['صباح اليوم', 'صباحًا'],
   midday: ['ظهر اليوم', 'ظهرًا'],
   afternoon: ['بعد ظهر اليوم', 'بعد الظهر'],
+  lateAfternoon: ['عصر اليوم', 'عصرًا'],
   evening: ['مساء اليوم', 'مساءً'],
   night: ['الليلة', 'ليلًا'],
+  lateNight: ['الليلة', 'ليلًا'],
   daytime: ['نهار اليوم', 'نهارًا'],
 };
 
@@ -27,8 +30,13 @@ export const time: TimePhrases = {
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `من ${labels[first]} إلى ${labels[last]}`,
   inMinutes: { few: 'بعد نحو # دقائق', other: 'بعد نحو # دقيقة' },
-  nextHours: { one: 'خلال الساعة القادمة', two: 'خلال الساعتين القادمتين', other: 'خلال الساعات الـ# القادمة' },
-  nextDays: { two: 'خلال اليومين القادمين', other: 'خلال الأيام الـ# القادمة' },
+  nextHours: {
+    one: 'خلال الساعة القادمة',
+    two: 'خلال الساعتين القادمتين',
+    few: 'خلال # ساعات من الآن',
+    other: 'خلال # ساعة من الآن',
+  },
+  nextDays: { two: 'خلال اليومين القادمين', other: 'على مدى # أيام' },
   hours: counted('ساعة', 'ساعتين', 'ساعات'),
   minutes: counted('دقيقة', 'دقيقتين', 'دقائق'),
 };

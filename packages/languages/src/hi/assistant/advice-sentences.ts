@@ -6,6 +6,7 @@ import { time } from './time-phrases';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'छाता लेकर निकलें।', maybe: 'एहतियात के लिए छाता रख लें।', no: 'छाते की ज़रूरत नहीं पड़ेगी।' },
   raincoat: { yes: 'रेनकोट पहनकर निकलें।', maybe: 'रेनकोट साथ रख लें।', no: 'रेनकोट की ज़रूरत नहीं पड़ेगी।' },
+  boots: { yes: 'वॉटरप्रूफ़ जूते पहनें।', maybe: 'ऐसे जूते पहनें जो भीगने से खराब न हों।', no: 'रोज़ वाले जूते चलेंगे।' },
   coat: { yes: 'गर्म कोट या जैकेट पहनें।', maybe: 'हल्की जैकेट या स्वेटर काफ़ी है।', no: 'जैकेट या स्वेटर की ज़रूरत नहीं पड़ेगी।' },
   gloves: {
     yes: 'टोपी और दस्ताने पहनकर निकलें।',
@@ -15,7 +16,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   shorts: {
     yes: 'गर्मियों के कपड़े आराम से पहन सकते हैं।',
     maybe: 'हल्के कपड़े चलेंगे, पर ऊपर पहनने को कुछ रख लें।',
-    no: 'गर्मियों के कपड़ों में ठंड लगेगी।',
+    no: 'हल्के कपड़े काफ़ी नहीं होंगे, पूरी बाँह के पहनें।',
   },
   sunscreen: {
     yes: 'सनस्क्रीन लगाकर निकलें।',
@@ -26,7 +27,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   watering: {
     yes: 'मिट्टी सूखी हो तो पौधों को पानी दे दें।',
     maybe: 'थोड़ा-सा पानी देना काफ़ी है।',
-    no: 'पानी देने का काम बारिश कर देगी।',
+    no: 'पानी देने की ज़रूरत नहीं, बारिश के आसार हैं।',
   },
   windows: { yes: 'खिड़कियाँ बंद रखना बेहतर है।', maybe: 'कहीं जाना हो तो खिड़कियाँ बंद कर दें।', no: 'खिड़कियाँ खुली रख सकते हैं।' },
   windscreen: {
@@ -69,6 +70,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'तारे देखने',
   driving: 'गाड़ी चलाने',
   gardening: 'बाहर काम करने',
+  painting: 'सूखे मौसम वाले काम',
+  spraying: 'छिड़काव',
   laundry: 'बाहर कपड़े सुखाने',
   carWash: 'गाड़ी धोने',
 };
@@ -83,6 +86,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   calm: 'हवा बहुत कम रहेगी',
   cloud: 'बादल ज़्यादा रहेंगे',
   dark: 'अँधेरा होगा',
+  rainAfter: 'आगे बारिश के आसार हैं',
   light: 'अँधेरा नहीं होगा',
 };
 
@@ -99,6 +103,19 @@ const QUALITIES: Record<Quality, { subject: string; state: string; present: stri
   fine: { subject: 'मौसम', state: 'अच्छा', present: 'है', future: 'रहेगा' },
 };
 
+/** In the oblique case, before के आसार. */
+const TURNS: Record<Quality, string> = {
+  warm: 'तापमान बढ़ने',
+  cold: 'तापमान गिरने',
+  wet: 'बारिश बढ़ने',
+  dry: 'बारिश कम होने',
+  windy: 'हवा तेज़ होने',
+  calm: 'हवा धीमी होने',
+  sunny: 'धूप खिलने',
+  cloudy: 'बादल बढ़ने',
+  fine: 'मौसम सुधरने',
+};
+
 const RATINGS = { good: 'अच्छा है', fair: 'कुछ खास अच्छा नहीं है', poor: 'ठीक नहीं है' };
 
 function more({ quality, gap, when }: Comparison): string {
@@ -112,13 +129,14 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${ACTIVITIES[activity]} के लिए मौसम ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}।`,
-  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]} के लिए मौसम ठीक है, पर सिर्फ़ ${hours}।`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]} के लिए ${hours} का समय सबसे ठीक रहेगा।`,
   bestTime: ({ activity, when }) =>
     `${ACTIVITIES[activity]} के लिए सबसे अच्छा मौसम ${when} ${when === time.now ? 'है' : 'रहेगा'}।`,
   extreme: ({ quality, when, best, figure }) => {
     const { subject, state, future } = QUALITIES[quality];
     return `${when} ${best} ${subject} सबसे ज़्यादा ${state} ${future}: ${figure}।`;
   },
+  turn: ({ quality, isFound, when }) => `${when} ${TURNS[quality]} के ${isFound ? 'आसार' : 'खास आसार नहीं'} हैं।`,
   compareTimes: (sides) =>
     sides.quality
       ? `${sides.when} ${more(sides)}: ${sides.figure}, जबकि ${sides.other} ${sides.otherFigure}।`

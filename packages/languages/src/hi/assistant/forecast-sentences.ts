@@ -13,15 +13,22 @@ const EVENTS: Record<WeatherEvent, string> = {
   gale: 'आंधी',
   fog: 'कोहरा छाने',
   frost: 'पाला पड़ने',
+  heat: 'लू चलने',
   ice: 'बर्फ़ जमने',
 };
-const KINDS_OF_DAY: Record<KindOfDay, string> = { sunny: 'धूप खिलने', dry: 'मौसम शुष्क रहने', warm: 'मौसम गर्म रहने' };
+const KINDS_OF_DAY: Record<KindOfDay, string> = {
+  sunny: 'धूप खिलने',
+  dry: 'मौसम शुष्क रहने',
+  warm: 'मौसम गर्म रहने',
+  calm: 'हवा शांत रहने',
+};
+const RAIN_STRENGTHS = { light: 'हल्की', moderate: 'मध्यम', heavy: 'तेज़' };
 
 const FEELS: Record<Feel, string> = {
   freezing: 'कड़ाके की ठंड',
   cold: 'काफ़ी ठंड',
   cool: 'ठंडक',
-  mild: 'न ज़्यादा ठंड, न ज़्यादा गर्मी',
+  mild: 'हल्की-सी ठंडक',
   warm: 'हल्की गर्मी',
   hot: 'गर्मी',
 };
@@ -86,6 +93,7 @@ export const forecastSentences: ForecastSentences = {
       : `${when} ${possible} ${FALLS[what]} हो सकती है।`,
   fallNow: ({ what, isFalling }) => `अभी ${FALLS[what]} ${isFalling ? '' : 'नहीं '}हो रही है।`,
   amount: ({ what, when, amount }) => `${when} करीब ${amount} ${FALLS[what]} होने का अनुमान है।`,
+  rainStrength: ({ strength }) => `बारिश ${RAIN_STRENGTHS[strength]} रहेगी।`,
   starts: ({ what, isLikely, when, stops }) =>
     isLikely
       ? `${FALLS[what]} ${when} शुरू होने${maybe` और ${stops} रुकने`} के आसार हैं।`
@@ -96,6 +104,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${when} ${EVENTS[what]} के आसार नहीं हैं।`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} ${skyClause(sky, when === time.now)}${maybe` (आसमान में ${cover} बादल)`}।${maybe` आसमान ${hours} सबसे साफ़ रहेगा।`}`,
+  sunHours: ({ when, length }) => `${when} करीब ${length} धूप रहने का अनुमान है।`,
   clears: ({ isClearing, when }) => `${when} आसमान साफ़ होने के आसार ${isClearing ? '' : 'नहीं '}हैं।`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound ? `${when} ${KINDS_OF_DAY[kind]} के आसार हैं।` : `${when} किसी भी दिन ${KINDS_OF_DAY[kind]} के आसार नहीं हैं।`,
@@ -103,9 +112,10 @@ export const forecastSentences: ForecastSentences = {
     const [past, utmost] = isAbove ? ['ऊपर', 'अधिकतम'] : ['नीचे', 'न्यूनतम'];
     return `${when} ${limit} से ${past} जाने के आसार ${isMet ? '' : 'नहीं '}हैं, ${utmost} ${figure} का अनुमान है।`;
   },
+  breeze: ({ breeze }) => `${BREEZES[breeze]} हवा का अनुमान है।`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) => {
     const blows = when === time.now ? 'चल रही है' : 'चलेगी';
-    return `${when} हवा ${maybe`${direction} `}${speed} ${isPeak ? 'तक ' : ''}की रफ़्तार से ${blows}, यानी स्तर ${force} (${name})।${maybe` झोंके ${gusts} तक पहुँच सकते हैं।`}`;
+    return `${when} हवा ${maybe`${direction} `}${speed} ${isPeak ? 'तक ' : ''}की रफ़्तार से ${blows}, यानी ब्यूफ़ोर्ट स्तर ${force} (${name})।${maybe` झोंके ${gusts} तक पहुँच सकते हैं।`}`;
   },
   windDrops: ({ when, force }) => `हवा ${when} धीमी होकर स्तर ${force} पर आने के आसार हैं।`,
   gusts: ({ when, speed }) => `${when} हवा के झोंके ${speed} तक पहुँच सकते हैं।`,

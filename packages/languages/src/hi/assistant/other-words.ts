@@ -1,17 +1,10 @@
 import type { OtherWords } from '../../assistant/lexicon';
 import { filler } from './filler-words';
-import { placeNicknames } from './place-names';
 
 export const otherWords: OtherWords = {
   scripts: ['devanagari', 'latin'],
   letters: '',
-  placeCues: `<(में|मे|mein|mei), <(शहर|ज़िले|गांव) (में|का|के), <के (पास|आसपास|आस पास)?, <(का|के|की|के लिए|का क्या|जाना|जाने|जा)?,
-    <(me|mai|main|m|ka|ke|ki|ke liye|ka kya|jana|jaana|ja|jaa)?`,
-  placeForms: '',
-  placeNicknames,
-  countries: ['IN'],
-  here: `यहां, यहा, यहीं, इधर, घर, स्थानीय, आस(| )पास, (मेरे|हमारे|अपने|इस) (शहर|इलाके|क्षेत्र|गांव|एरिया|स्थान|यहां|आसपास|आस पास), (मेरी|हमारी|इस) (जगह|लोकेशन), गृह(| )नगर,
-    yah(a|an|aan|in), yha, idhar, ghar, (mere|hamare|apne) (sh(e|a)h(a|e)r|area|ga(o|on|nv)|ilake), meri (city|location)`,
+  occasions: '',
   courtesies: {
     greeting: `नमस्ते, नमस्कार, प्रणाम, ह(े|ै)लो, हाय, सुप्रभात, राम राम, सलाम, आदाब, गुड (मॉर्निंग|इवनिंग), शुभ (प्रभात|संध्या), कैस(े|ी) हो, आप कैस(े|ी) हैं, क्या हाल,
       namast(e|ey), namask(a|aa)r, pranam, ram ram, hello, hi, good morning, kais(e|i) ho, kya h(aa|a)l`,

@@ -5,11 +5,14 @@ import { atTime, oClock } from '../grammar';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: 'तड़के',
+  earlyMorning: 'सुबह-सुबह',
   morning: 'सुबह',
   midday: 'दोपहर के आसपास',
   afternoon: 'दोपहर में',
+  lateAfternoon: 'दोपहर बाद',
   evening: 'शाम',
   night: 'रात',
+  lateNight: 'रात',
   daytime: 'दिन में',
 };
 

@@ -31,16 +31,20 @@ export const timeWords: TimeWords = {
     9 (सित(ं|म्)बर|september), 10 (अक्(टू|तू|टु)बर|october), 11 (नव(ं|म्)बर|november), 12 (दिस(ं|म्)बर|december)`,
   holidays: `101 (नए साल|नया साल|न्यू ईयर|naye saal), 113 (लोहड़ी|lohri), 114 (मकर संक्रांति|makar sankranti), 126 (गणतंत्र दिवस|republic day), 214 वैलेंटाइन(| डे),
     815 स्वतंत्रता दिवस, 1002 (गांधी जयंती|gandhi jayanti), 1225 (क्रिसमस|christmas)`,
+  easterDays: '',
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'तड़के, भोर, अलसुबह, (सुबह तड़के|तड़के सुबह), tadke, bhor',
+    earlyMorning: '',
     morning:
       'सुबह, सुबह सुबह, सवेरे, सबेरे, प्रातः, प्रातःकाल, पूर्वाह्न, नाश्ते के (समय|वक्त), मॉर्निंग, sub(ah|ha|eh|h|a|he), sa(v|w)ere, morning',
     midday: 'मध्याह्न, लंच (टाइम|के समय), दोपहर के (भोजन|खाने), lunch time',
     afternoon: 'दोपहर(| बाद), दुपहर, दोपहरी, अपराह्न, तीसरे पहर, d(o|u)p(a|e|)h(a|e|)r(| baad), afternoon',
+    lateAfternoon: '',
     evening:
       'शाम, सायं, सायंकाल, संध्या, डिनर, रात (के|का) (खाने|खाना|भोजन), (सूर्यास्त|काम|ऑफ़िस) के बाद, सांझ, (इ|ई)वनिंग, sh(a|aa)m, saam, evening',
     night: 'रात(| भर), रातभर, देर रात, रात्रि, नाइट, r(aa|a)t(| bhar), night, tonight, टुनाइट',
+    lateNight: '',
     daytime: `${IN_THE_DAY}, दिन के (समय|वक्त|दौरान)`,
   },
   namedHours: '24 (आधी रात|मध्य(| )रात्रि|(aa|a)dhi r(aa|a)t)',

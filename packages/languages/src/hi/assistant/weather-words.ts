@@ -1,7 +1,7 @@
 import type { WeatherWords } from '../../assistant/lexicon';
+import { SHALL_I } from './advice-words';
 import {
   BLOWS,
-  CLOTHES,
   COOL,
   DAY,
   ENDINGS,
@@ -29,14 +29,6 @@ const WARMER = `${THAN} ${WARM}`;
 const COLDER = `${THAN} ${COOL}`;
 const CLEARS = `छंटे(ंगे|गा), छटे(ंगे|गा), chh(a|an)te(nge|ga), ${WHEN} (साफ़|खुलेगा|saaf|saf|khulega)`;
 const AT_WHAT_TIME = '(कब|कितने बजे|किस समय|kab|kitne baje)';
-/** The subjunctive asks "shall I?", and these futures "will it work?", so each names an activity and asks if it suits. */
-const SHALL_I = {
-  goOut: `${OUTSIDE} (जाऊं|जाएं|निकलूं|निकलें|j(a|aa)(u|un|ye)|nikl(u|un|e)), (पार्क|park) (|ले |le )(जाऊं|जाएं|jau|jaun|jaye)`,
-  dryClothes: `(|${CLOTHES} )(|बाहर |bahar )(सूखेंगे|सूख जाएंगे|सुखाऊं|सुखा (दूं|लूं|दें)|s(u|oo)khenge|s(u|oo)kh jayenge|sukhau|sukha (d|l)(u|un|oon)),
-    ${CLOTHES} (धोऊं|dhou|(बाहर|छत पर) डाल(ूं| दूं)|bahar d(a|aa)l(u| du))`,
-  seeStars: '(तारे|सितारे|t(a|aa)re) (दिखेंगे|dikhenge)',
-};
-const NEEDED = '(चाहिए|की ज़रूरत|की आवश्यकता|पहन(ना|नी|ने|ूं)|ले (जाऊं|जाना|जानी|जाने)|लूं|chahiye|p(e|a)hnu)';
 const COMPARED = 'के मुकाबले, की तुलना में, की अपेक्षा, ke mu(k|q)able';
 
 export const weatherWords: WeatherWords = {
@@ -59,11 +51,14 @@ export const weatherWords: WeatherWords = {
     snow: `फावड़(ा|े)?, ${SNOW}?, ${SNOW} ${FALLS}, बर्फ़(| )(ब|व)ारी, हिमपात, बर्फ़ील(ा|े) तूफ़ान, स्नो(| )फ़ॉल, स्नो?, bar(|a)f(| )b(a|aa)ri, himp(a|aa)t, snow, snow(| )fall, snowing`,
     thunder: `गरज*, बादल गरज*, मेघ(| )गर्जन, गड़गड़ाहट, वज्रपात, (आकाशीय|आसमानी) बिजली, (बिजली|bijli) ${FALLS}, बिजली (कड़क|चमक)${ENDINGS}, ओले, ओलावृष्टि, ठनका,
       garaj, garje(ga|nge), badal gar(j|aj)*, bijli (kadak|kadk|chamak|chamk)*, ole ${FALLS}, ole?, thunder(|storm), lightning`,
+    hail: '',
+    heatWave: '',
     storm: 'तूफ़ान, तूफ़ानी, तुफ़ान, आंधी, आन्धी, अंधड़, t(oo|u)(f|ph)(a|aa)n(|i), (a|aa)ndhi, storm',
     fog: 'कोहर(ा|े), कुहर(ा|े), कुहासा, धुंध, धुन्ध, फ़ॉग, k(o|u)hr(a|e), kohara, dhundh?, dhund?, fog',
     frost: `पाल(ा|े)?, (पाला|p(a|aa)la) ${FALLS}, तुषार?, जमाव बिंदु, हिमांक, जमने?, जमेगा?, जम जाएगा?, paala?, frost`,
     ice: `${SNOW} (जम|jam)*, फिसलन?, बर्फ़ीली?, (f|ph)islan?`,
     sun: `${SUNSHINE}, ${SUN}?, धूपदार, सनी (है|होगा|रहेगा)?, सनी डे, मौसम खुला, चमकीला?, उजला?, उज्ज्वल?, (आसमान|आकाश|मौसम) साफ़, साफ़ (आसमान|मौसम), आसमान?, आकाश कैसा?, (a|aa)sm(a|aa)n?, (aasman|asman|aasmaan|mausam|mosam) (saaf|saf), sunny?`,
+    sunHours: '',
     cloud: `बादल, बादलों, बदली?, मेघ?, मेघाच्छ*, घटाएं?, क्लाउडी, ${WHEN} (साफ़|खुलेगा|saaf|saf|khulega)?, baadal, badal?, badlo(|n)?, cloudy, cloud(|s)?`,
     wind: `${WIND}?, ${WIND} ${BLOWS}, (तेज़|tez|tej) ${WIND}, ${WIND} (की|ki) (गति|रफ़्तार|दिशा|स्पीड|speed|raftar|gati|disha), हवादार?, पवन (|की )(गति|दिशा), बयार, पछुआ, पुरवाई, विंड?, wind?, windy`,
     gusts: 'झोंक(ा|े|ों|ेदार), jhonk(a|e), jhoke, gust(|s)',
@@ -83,50 +78,6 @@ export const weatherWords: WeatherWords = {
     beaufort: '(ब्यू|बो|ब्यु)फ़ोर्ट, हवा का स्तर, फ़ोर्स?, force?',
     lacking: `(मानसून|m(o|a)ns(oo|u)n) ${WHEN}, ज्वार?, ज्वार भाटा, (हाई|लो) टाइड, लहरें?, र(|े)डार?, वायु(| )(दाब|दबाव), हवा का दबाव, वायुमंडलीय दबाव, दृश्यता, विज़िबिलिटी, ओस?, इंद्रधनुष?, चंद्रोदय,
       चांद (कब|कितने बजे) (निकल|दिख)*, (समुद्र|पानी) का तापमान?, हिमस्खलन, भूस्खलन?, (high|low) tide, radar?, visibility?, ch(a|aa)nd (kab|kitne baje) (nikl|nikal|dikh)*`,
-  },
-  gear: {
-    umbrella: 'छात(ा|े), छतरी, छत्री, अ(ं|म्)ब्रेला, ch(|h)(a|aa)t(a|e), ch(|h)at(|a)ri, umbrella',
-    raincoat: 'रेन(| )(कोट|जैकेट|बूट), बरसाती, गम(| )बूट, (बारिश|रबड़|रबर) के जूते, rain(| )coat, bars(a|aa)ti',
-    coat: `(कोट|जैकेट|स्वेटर|coat|jacket|sweater) ${NEEDED},
-      (कोट|ओवरकोट|जैकेट|जाकेट|स्वेटर|स्वेट शर्ट|हुडी|शॉल|जर्सी|coat|jacket|s(w|v)e(a|)t(e|a)r|hoodie|shawl)?, (${WARM}|ऊनी|ooni) ${CLOTHES}`,
-    gloves:
-      '(दस्तान(ा|े|ों|ो)|ग्लव्स|टोपी|हैट|मफ़लर|स्कार्फ़|थर्मल|बूट|dastane|topi|muffler|gloves|hat|scarf|boots|बूट्स)?, (बर्फ़|सर्दियों) के (जूते|कपड़े)',
-    shorts:
-      '(शॉर्ट्स|निक्कर|नेकर|(हाफ़|आधी) (पैंट|बाजू|बांह|आस्तीन)|टी(| )शर्ट|सैंडल|चप्पल|स्कर्ट|shorts|nikkar|t(| )shirt|half pant)?',
-    clothes: `पहन*?, ${CLOTHES}?, पोशाक?, ड्रेस?, पैंट?, जींस?, क्या पैक?, p(e|a)h(n|an|en)*?, kya pack?`,
-    sunscreen: 'सन(| )(स्क्रीन|ब्लॉक|बर्न|क्रीम|लोशन), सनस्क्रीम, टैनिंग?, sun(| )(screen|cream|block), tanning?',
-    sunglasses: `धूप (का|के) चश्म(ा|े), सन(| )ग्लास*, (|काला |काले )चश्म(ा|े)?, गॉगल्स?, dh(oo|u)p ka chashma, chashm(a|e)?, sunglasses?, goggles?`,
-    watering:
-      '(पौधों|पौधे|पेड़ों|गमल(ों|े)|क्यार(ी|ियों)|बगीचे|लॉन|खेत|खेतों|फ़सल|गेहूं|धान) (को|में) पानी?, सिंचाई?, सींच*?, (p(au|o)dh(o|on|e)|gaml(o|on|e)|khet|fasal) (ko|me|mein) p(a|aa)ni?, sinchai?',
-    windows: 'खिड़क(ी|ियां|ियों)(| बंद कर)?, khi(d|r)ki(|yan|ya)(| band kar)?',
-    windscreen: 'विंड(| )(स्क्रीन|शील्ड)?, (गाड़ी|कार) के शीशे?, wind(screen|shield)?',
-  },
-  activities: {
-    outdoors: `${SHALL_I.goOut}, ${OUTSIDE} (जा|निकल|बैठ)(|ना|ने), ${OUTSIDE} (ja|jaa|nikal|baith)(|na|ne), (पार्क|park) (|ले |le )(जा|जाने|ja|jane),
-      (जाना|j(a|aa)na) ${GOOD}, घूम*, आउटिंग, सैर सपाटा, gh(oo|u)m(|ne|na), outing`,
-    walking: 'सैर, टहल*, वॉक, पैदल, sair, t(e|a)h(|a|e)l(|ne|na), walk, walking, paidal',
-    running: 'दौड़*, जॉगिंग, रनिंग, मैराथन, d(au|o)d(ne|na), daud, jogging, running',
-    cycling: 'साइकिल, साईकिल, सायकल, साइकल, साइ(कि|क्)लिंग, cycle, cycling, saikil',
-    motorbike: 'बाइक, मोटर(| )साइकिल, स्कूटर, स्कूटी, bike, scooty, scooter',
-    hiking: 'ट्र(े|ै)किंग, ट्रेक, हाइकिंग, चढ़ाई, पदयात्रा, trek, trekking, hiking',
-    sport: `क्रिकेट, फ़ुटबॉल, टेनिस, गोल्फ़, बैडमिंटन, हॉकी, कबड्डी, वॉलीबॉल, खेल(ने|ना), खेल सक(ता|ती|ते), cricket, football, tennis, badminton, golf, khel(|ne|na)`,
-    picnic: 'पिकनिक, picnic',
-    barbecue: 'बारब(े|ी)क्यू, बार्बेक्यू, barbe(c|q)ue, bbq',
-    camping: 'कै(ं|म्)पिंग, तंबू, टेंट, camping',
-    beach: '(समुद्र|समंदर) (तट|किनारे), बीच (पर|पे|जाने|जाना), beach',
-    swimming: 'तैर*, स्विमिंग, tair(|ne|na|aki), swimming',
-    sailing: 'सेलिंग, नौकायन, पाल नौका, sailing',
-    watersports: 'बोटिंग, नाव, नौका विहार, राफ़्टिंग, कयाकिंग, boating, rafting, kayaking',
-    surfing: 'सर्फ़िंग, surfing',
-    fishing: 'मछली पकड़*, फ़िशिंग, mach(|h)li pakad*, fishing',
-    skiing: 'स्कीइंग, स्की, skiing',
-    kite: 'पतंग*, patang, patangbazi',
-    drone: 'ड्रोन, drone',
-    stargazing: `(तारे|सितारे) (देख|दिख)*, तारे, t(a|aa)re (dekh|dikh)*, ${SHALL_I.seeStars}`,
-    driving: '(गाड़ी|कार) चला(|ना|ने), ड्राइव, ड्राइविंग, (gadi|gaadi|car) chala(|na|ne), drive, driving',
-    gardening: 'बागवानी, बागबानी, घास काट*, कटाई, बु(आ|वा)ई, छिड़काव, पुताई, bagwani, katai, gardening',
-    laundry: `${CLOTHES} (|बाहर |bahar )(सुख|सूख|धो|sukh|sookh|dho)*, सुखा(|ने|ना|एं), sukha(ne|na), ${SHALL_I.dryClothes}`,
-    carWash: '(गाड़ी|कार) (धो|धुल|वॉश)*, (gadi|gaadi|car) (dho|dhul|wash)*',
   },
   asks: {
     when: `${WHEN}, कितने बजे, किस (समय|वक्त|टाइम), कितनी देर (में|बाद), कब तक (आएगी|आएगा|शुरू), kitne (baje|bje), kis (time|samay|waqt), kitni der (me|mein|baad), kab tak (aa|a)(y|)egi`,
@@ -149,6 +100,9 @@ export const weatherWords: WeatherWords = {
       जाऊं, लूं, चलें, चलाऊं, उड़ाऊं, (जाना|करनी|चलानी|रखनी|देनी) चाहिए, (खुली|बंद) रखूं, (khuli|band) rakh(u|un), lu, lun, chale, (jana|karni) chahiye, ${Object.values(SHALL_I).join(', ')},
       s(a|)k(ta|ti|te), safe, l(a|aa)yak, j(a|aa)(u|un|oon)`,
     outside: `${OUTSIDE}, बाहरी?, खुले में, छत पर?, outside`,
+    without: '',
+    inARow: '',
+    thatTime: '',
     why: 'क्यों, क्यूं, क्यो, किसलिए, वजह, पक्का, ky(u|un|on|o|oon), pakka',
     followUp: 'का क्या, के बारे में क्या, ka kya',
   },
