@@ -40,7 +40,15 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'wiatr silny',
   gale: 'wichura',
 };
-const RAIN_STRENGTHS = { light: 'słaby', moderate: 'umiarkowany', heavy: 'intensywny' };
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Prawie bezwietrznie.',
+  light: 'Dość spokojnie.',
+  moderate: 'Dość wietrznie.',
+  strong: 'Bardzo wietrznie.',
+  gale: 'Niebezpiecznie silny wiatr.',
+};
+
+const RAIN_STRENGTHS = { light: 'słabe', moderate: 'umiarkowane', heavy: 'intensywne' };
 
 const withWind = (breeze?: Breeze, force?: string) =>
   maybe`, ${breeze && BREEZES[breeze]} (${force} w skali Beauforta)`;
@@ -70,7 +78,7 @@ export const forecastSentences: ForecastSentences = {
     `${when} ${FALL[what]} jest ${[maybe`prawdopodobny ${likely}`, maybe`możliwy ${possible}`].filter(Boolean).join(', a ')}.`,
   fallNow: ({ what, isFalling }) => `W tej chwili ${isFalling ? `pada ${FALL[what]}` : `${FALL[what]} nie pada`}.`,
   amount: ({ what, when, amount }) => `${when} prognoza przewiduje mniej więcej ${amount} ${OF_FALL[what]}.`,
-  rainStrength: ({ strength }) => `Deszcz raczej ${RAIN_STRENGTHS[strength]}.`,
+  rainStrength: ({ strength }) => `Opady raczej ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć się ${when}${maybe`, a skończyć ${stops}`}.`,
   stops: ({ what, when, starts }) =>
@@ -80,7 +88,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${when} nie powinno być ${EVENTS[what][1]}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} ${lower(sky)}${maybe`, zachmurzenie ${cover}`}${maybe`, najpogodniej ${hours}`}.`,
-  sunHours: ({ when, length }) => `Czas ze słońcem ${when}: mniej więcej ${length}.`,
+  sunHours: ({ when, length }) => `${when} mniej więcej ${length} słońca.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Powinno się przejaśnić ${when}.` : `${when} raczej się nie przejaśni.`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -89,7 +97,7 @@ export const forecastSentences: ForecastSentences = {
     const [past, utmost] = isAbove ? ['więcej', 'maksymalnie'] : ['mniej', 'minimalnie'];
     return `${when} ${isMet ? '' : 'nie '}powinno być ${past} niż ${limit}: ${utmost} ${figure}.`;
   },
-  breeze: ({ breeze }) => `${BREEZES[breeze]}.`,
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, force, speed, direction, gusts }) =>
     `${when} wiatr${maybe` ${direction}`} ${isPeak ? 'osiągnie' : 'ma prędkość'} ${speed} (${force} w skali Beauforta)${maybe`, w porywach ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} wiatr powinien osłabnąć do ${force} w skali Beauforta.`,

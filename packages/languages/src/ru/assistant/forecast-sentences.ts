@@ -41,6 +41,14 @@ const BREEZES: Record<Breeze, string> = {
   gale: 'ветер штормовой',
 };
 
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Почти безветренно.',
+  light: 'Довольно тихо.',
+  moderate: 'Довольно ветрено.',
+  strong: 'Очень ветрено.',
+  gale: 'Ветер опасной силы.',
+};
+
 const RAIN_STRENGTHS = { light: 'небольшой', moderate: 'умеренный', heavy: 'сильный' };
 
 const POINTS: Record<string, string> = { 1: 'балл', 2: 'балла', 3: 'балла', 4: 'балла' };
@@ -70,7 +78,7 @@ export const forecastSentences: ForecastSentences = {
   noFall: ({ what, when, chance }) =>
     chance ? `${when} ${FALL[what]} маловероятен (${chance}).` : `${when} ${OF_FALL[what]} не ожидается.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when} ${FALL[what]} ${[maybe`ожидается ${likely}`, maybe`возможен ${possible}`].filter(Boolean).join(' и ещё ')}.`,
+    `${when} ${FALL[what]} ${[maybe`ожидается ${likely}`, maybe`возможен ${possible}`].filter(Boolean).join(', а ещё ')}.`,
   fallNow: ({ what, isFalling }) => (isFalling ? `Сейчас идёт ${FALL[what]}.` : `Сейчас ${OF_FALL[what]} нет.`),
   amount: ({ what, when, amount }) => `${when} выпадет примерно ${amount} ${what === 'rain' ? 'осадков' : 'снега'}.`,
   rainStrength: ({ strength }) => `Дождь ${RAIN_STRENGTHS[strength]}.`,
@@ -82,7 +90,7 @@ export const forecastSentences: ForecastSentences = {
   noEvent: ({ what, when }) => `${when} ${EVENTS[what][1]} не ожидается.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} ${lower(sky)}${maybe`, облачность ${cover}`}${maybe`, яснее всего ${hours}`}.`,
-  sunHours: ({ when, length }) => `${when} солнечного времени — примерно ${length}.`,
+  sunHours: ({ when, length }) => `Солнца ${when} — примерно ${length}.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Небо должно проясниться ${when}.` : `${when} прояснений не ожидается.`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -91,7 +99,7 @@ export const forecastSentences: ForecastSentences = {
     const [past, utmost] = isAbove ? ['больше', 'максимум'] : ['меньше', 'минимум'];
     return `${when} будет ${isMet ? '' : 'не '}${past} чем ${limit}: ${utmost} ${figure}.`;
   },
-  breeze: ({ breeze }) => `${BREEZES[breeze]}.`,
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, force, speed, direction, gusts }) =>
     `${when} ветер${maybe` ${direction},`} ${isPeak ? 'максимум ' : ''}${speed} (${points(force)})${maybe`, в порывах ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} ветер должен ослабнуть ${upTo(force)}.`,

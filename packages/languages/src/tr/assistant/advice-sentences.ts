@@ -89,7 +89,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'yıldızları izlemek',
   driving: 'araba kullanmak',
   gardening: 'dışarıda çalışmak',
-  painting: 'kuru hava isteyen işler',
+  painting: 'boya, beton gibi işler',
   spraying: 'ilaçlama',
   laundry: 'dışarıda çamaşır kurutmak',
   carWash: 'araba yıkamak',

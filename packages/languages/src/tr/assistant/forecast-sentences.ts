@@ -34,6 +34,14 @@ const BREEZES: Record<Breeze, string> = {
   strong: 'kuvvetli',
   gale: 'fırtına şiddetinde',
 };
+const WINDINESS: Record<Breeze, string> = {
+  calm: 'Hava durgun.',
+  light: 'Hava hafif esintili.',
+  moderate: 'Hava epey esintili.',
+  strong: 'Hava çok rüzgârlı.',
+  gale: 'Hava fırtınalı.',
+};
+
 const RAIN_STRENGTHS = { light: 'hafif', moderate: 'orta şiddette', heavy: 'kuvvetli' };
 
 const withWind = (breeze?: Breeze, force?: string) => maybe`, rüzgâr ${breeze && BREEZES[breeze]} (${force} bofor)`;
@@ -81,10 +89,10 @@ export const forecastSentences: ForecastSentences = {
     const [past, utmost] = isAbove ? ['üzeri', 'yüksek'] : ['altı', 'düşük'];
     return `${when} ${limit} ${past} ${isMet ? 'bekleniyor' : 'beklenmiyor'}: en ${utmost} değer ${figure}.`;
   },
-  breeze: ({ breeze }) => `Rüzgâr ${BREEZES[breeze]}.`,
+  breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, force, speed, direction, gusts }) =>
     `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${speed} hızında (${force} bofor)${maybe`, ani esintilerde ${gusts}`}.`,
-  windDrops: ({ when, force }) => `Rüzgârın ${when} hafifleyip ${force} kuvvetine inmesi bekleniyor.`,
+  windDrops: ({ when, force }) => `Rüzgârın ${when} hafifleyip ${force} bofora inmesi bekleniyor.`,
   gusts: ({ when, speed }) => `${when} rüzgâr zaman zaman ${speed} hıza ulaşıyor.`,
   humidity: ({ when, isNow, percent, level }) =>
     `${when} nem ${HUMIDITY[level]}${willBe(isNow)}: ${isNow ? '' : 'yaklaşık '}${percent}.`,
