@@ -14,6 +14,11 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
     maybe: 'Pack eine Regenjacke ein.',
     no: 'Du brauchst keine Regensachen.',
   },
+  boots: {
+    yes: 'Zieh feste, wasserdichte Schuhe an.',
+    maybe: 'Nimm lieber Schuhe, die Nässe vertragen.',
+    no: 'Normale Schuhe reichen.',
+  },
   coat: {
     yes: 'Zieh eine warme Jacke an.',
     maybe: 'Eine leichte Jacke oder ein Pulli reicht.',
@@ -27,7 +32,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   shorts: {
     yes: 'Es ist warm genug für Sommersachen.',
     maybe: 'Sommersachen gehen, aber nimm etwas zum Überziehen mit.',
-    no: 'Für Sommersachen ist es zu kühl.',
+    no: 'Für Sommersachen ist es nicht warm genug.',
   },
   sunscreen: {
     yes: 'Trag Sonnencreme auf.',
@@ -46,7 +51,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   },
   windows: {
     yes: 'Lass die Fenster lieber zu.',
-    maybe: 'Schließ die Fenster, wenn du weggehst.',
+    maybe: 'Lass die Fenster höchstens auf Kipp.',
     no: 'Die Fenster können offen bleiben.',
   },
   windscreen: {
@@ -66,7 +71,7 @@ const CLOTHES: Record<Feel, string> = {
 };
 
 const PURPOSES: Record<Activity, string> = {
-  outdoors: 'zum Rausgehen',
+  outdoors: 'für Pläne im Freien',
   walking: 'für einen Spaziergang',
   running: 'zum Joggen',
   cycling: 'zum Radfahren',
@@ -88,6 +93,8 @@ const PURPOSES: Record<Activity, string> = {
   stargazing: 'zum Sternegucken',
   driving: 'zum Autofahren',
   gardening: 'für Arbeiten im Freien',
+  painting: 'für regenempfindliche Arbeiten',
+  spraying: 'zum Spritzen',
   laundry: 'zum Wäschetrocknen im Freien',
   carWash: 'zum Autowaschen',
 };
@@ -103,6 +110,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'Es ist zu bewölkt',
   dark: 'Es ist dann dunkel',
   light: 'Es ist dann zu hell',
+  rainAfter: 'Bald danach kann es regnen',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -121,7 +129,13 @@ const RATINGS = { good: 'gut', fair: 'nicht ideal', poor: 'ungeeignet' };
 
 const more = ({ quality, gap }: Comparison) => (quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'ganz ähnlich');
 
-const contrast = ({ quality, otherFigure }: Comparison) => (quality ? `dagegen ${otherFigure}` : otherFigure);
+function contrast({ quality, figure, otherFigure }: Comparison): string {
+  if (figure === otherFigure) return `ebenfalls ${otherFigure}`;
+  return quality ? `dagegen ${otherFigure}` : otherFigure;
+}
+
+const both = ({ figure, otherFigure }: Comparison) =>
+  figure === otherFigure ? `jeweils ${figure}` : `${figure} und ${otherFigure}`;
 
 export const adviceSentences: AdviceSentences = {
   gear: ({ what, need }) => GEAR[what][need],
@@ -131,10 +145,12 @@ export const adviceSentences: AdviceSentences = {
   goodHours: ({ activity, hours }) => `${PURPOSES[activity]} passt das Wetter nur ${hours}.`,
   bestTime: ({ activity, when }) => `Die beste Zeit ${PURPOSES[activity]} ist ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${clause(when, 'wird')} ${best} ${QUALITIES[quality][1]}: ${figure}.`,
+  turn: ({ quality, isFound, when }) =>
+    `${clause(when, 'wird')} ${isFound ? '' : 'nicht '}${quality === 'calm' ? 'ruhiger' : QUALITIES[quality][0]}.`,
   compareTimes: (sides) =>
     `${clause(sides.when, 'ist')} ${more(sides)}: ${sides.figure}, ${sides.other} ${contrast(sides)}.`,
   comparePlaces: (sides) =>
     sides.quality
       ? `In ${sides.place} ist es ${sides.when} ${more(sides)}: ${sides.figure}, in ${sides.other} ${contrast(sides)}.`
-      : `In ${sides.place} und ${sides.other} ist es ${sides.when} ${more(sides)}: ${sides.figure} und ${sides.otherFigure}.`,
+      : `In ${sides.place} und ${sides.other} ist es ${sides.when} ${more(sides)}: ${both(sides)}.`,
 };

@@ -5,7 +5,7 @@ const NOTES: Record<Note, string> = {
   greeting: 'Hallo! Was möchtest du übers Wetter wissen?',
   thanks: 'Gern geschehen!',
   farewell: 'Bis bald!',
-  agreement: 'Noch eine Frage zum Wetter?',
+  agreement: 'Alles klar. Frag gern, wenn du noch etwas zum Wetter wissen willst.',
   help: 'Frag mich nach Regen, Temperatur, Wind, Sonne, Luftqualität oder Warnungen, hier oder anderswo, bis zu 7 Tage im Voraus. Ich sage dir auch, was du anziehen kannst und wann du am besten rausgehst.',
   declined: 'Tut mir leid, ich kann nur beim Wetter helfen.',
   lacking: 'Dazu habe ich leider keine Daten. Ich kenne Regen, Temperatur, Wind, Sonne, Luftqualität und Warnungen.',
@@ -15,6 +15,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Kaum oder gar keine Sonne.',
   overLand: 'Ich kenne nur den Wind über Land, nicht den Wellengang.',
   noSnowDepth: 'Wie viel Schnee auf den Pisten liegt, weiß ich nicht.',
+  noHail: 'Hagel ist unwahrscheinlich.',
+  maybeHail: 'Hagel ist nicht auszuschließen.',
   warningsNotCovered:
     'Für diesen Ort habe ich keinen Zugang zu amtlichen Warnungen. Informiere dich beim dortigen Wetterdienst.',
   pollenNotCovered: 'Für diesen Ort habe ich keine Pollenvorhersage.',

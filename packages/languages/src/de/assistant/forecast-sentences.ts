@@ -15,6 +15,7 @@ const EVENTS: Record<WeatherEvent, string> = {
   fog: 'Nebel',
   frost: 'Frost',
   ice: 'Glätte',
+  heat: 'großer Hitze',
 };
 
 const FEELS: Record<Feel, string> = {
@@ -25,7 +26,8 @@ const FEELS: Record<Feel, string> = {
   warm: 'warm',
   hot: 'heiß',
 };
-const KINDS_OF_DAY = { sunny: 'sonnig', dry: 'trocken', warm: 'warm' };
+const KINDS_OF_DAY = { sunny: 'sonnig', dry: 'trocken', warm: 'warm', calm: 'windarm' };
+const STRENGTHS = { light: 'Nur leichter Regen.', moderate: 'Mäßiger Regen.', heavy: 'Kräftiger Regen.' };
 const HUMIDITIES = { low: 'niedrig', moderate: 'normal', high: 'hoch' };
 
 const BREEZES: Record<Breeze, string> = {
@@ -34,6 +36,13 @@ const BREEZES: Record<Breeze, string> = {
   moderate: 'mäßiger bis frischer Wind',
   strong: 'starker Wind',
   gale: 'Sturm',
+};
+const WIND_VERDICTS: Record<Breeze, string> = {
+  calm: 'Fast windstill.',
+  light: 'Nur wenig Wind.',
+  moderate: 'Recht windig.',
+  strong: 'Sehr windig.',
+  gale: 'Stürmisch.',
 };
 const withWind = (breeze?: Breeze, force?: string) => maybe`, dazu ${breeze && BREEZES[breeze]} (Stärke ${force})`;
 
@@ -47,7 +56,7 @@ export const forecastSentences: ForecastSentences = {
   days: ({ when, highs, low }) =>
     `${clause(when, 'liegen', 'die Höchstwerte')} bei ${highs}, der Tiefstwert bei ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
-    `${clause(when, isNow ? 'ist' : 'wird')} ${FEELS[feel]} bei ${temperature}${maybe`, gefühlt ${feelsLike}`}.`,
+    `${clause(when, isNow ? 'ist' : 'wird')} ${FEELS[feel]}: ${temperature}${maybe`, gefühlt ${feelsLike}`}.`,
   high: ({ when, temperature }) => `${clause(when, 'liegt', 'der Höchstwert')} bei ${temperature}.`,
   highLow: ({ when, high, low }) =>
     `${clause(when, 'liegt', 'der Höchstwert')} bei ${high} und der Tiefstwert bei ${low}.`,
@@ -66,33 +75,30 @@ export const forecastSentences: ForecastSentences = {
   fallDays: ({ what, when, likely, possible }) =>
     likely
       ? `${clause(when, FALLS[what].verb)} wahrscheinlich ${likely}${maybe`, vielleicht auch ${possible}`}.`
-      : `${clause(when, 'kann')} ${FALLS[what].infinitive}, und zwar ${possible}.`,
+      : `${clause(when, 'kann')} ${possible} ${FALLS[what].infinitive}.`,
   fallNow: ({ what, isFalling }) => `Es ${FALLS[what].verb} gerade${isFalling ? '' : ' nicht'}.`,
   amount: ({ what, when, amount }) => `${when} voraussichtlich etwa ${amount} ${FALLS[what].noun}.`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `Es ${isLikely ? 'dürfte' : 'könnte'} ${when} zu ${FALLS[what].infinitive} beginnen${maybe` und ${stops} wieder aufhören`}.`,
-  stops: ({ what, when, starts }) =>
-    `${FALLS[what].spell} dürfte ${when} aufhören${maybe`, nachdem er ${starts} eingesetzt hat`}.`,
+  stops: ({ what, when, starts }) => `${FALLS[what].spell} dürfte ${maybe`${starts} einsetzen und `}${when} aufhören.`,
   continues: ({ what, when }) => `${FALLS[what].spell} hört ${when} voraussichtlich nicht auf.`,
   event: ({ what, when, mainly }) =>
     `${when || 'es'} ist mit ${EVENTS[what]} zu rechnen${maybe`, vor allem ${mainly}`}.`,
   noEvent: ({ what, when }) => `Mit ${EVENTS[what]} ist ${when} nicht zu rechnen.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${inSentence(sky)}${maybe` (${cover} Bewölkung)`}${maybe`, am klarsten ${hours}`}.`,
+    `${when} ${inSentence(sky)}${maybe`, die Bewölkung liegt bei ${cover}`}.${maybe` Am klarsten ist es ${hours}.`}`,
+  sunHours: ({ when, length }) => `${clause(when, 'scheint', 'die Sonne')} etwa ${length} lang.`,
   clears: ({ isClearing, when }) => `${clause(when, 'klart')} voraussichtlich ${isClearing ? '' : 'nicht '}auf.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
       ? `${clause(when, 'dürfte')} ${KINDS_OF_DAY[kind]} sein.`
       : `${when || 'es'} ist kein ${KINDS_OF_DAY[kind]}er Tag in Sicht.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
-    const [verb, past, utmost] = isAbove
-      ? (['steigen', 'über', 'höchstens'] as const)
-      : (['sinken', 'unter', 'mindestens'] as const);
-    const opening = clause(when, verb, 'die Werte');
-    return isMet
-      ? `${opening} ${past} ${limit}, bis auf ${figure}.`
-      : `${opening} nicht ${past} ${limit}: ${utmost} ${figure}.`;
+    const [past, utmost] = isAbove ? ['über', 'Höchstwert'] : ['unter', 'Tiefstwert'];
+    return `${clause(when, 'geht')} ${isMet ? '' : 'nicht '}${past} ${limit}: Der ${utmost} liegt bei ${figure}.`;
   },
+  breeze: ({ breeze }) => WIND_VERDICTS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${clause(when, isPeak ? 'erreicht' : 'weht', 'der Wind')} ${isPeak ? '' : 'mit '}Stärke ${force} (${inSentence(name)}): ${speed}${maybe` ${direction}`}${maybe`, in Böen ${gusts}`}.`,
   windDrops: ({ when, force }) => `Der Wind dürfte ${when} auf Stärke ${force} abflauen.`,

@@ -5,12 +5,15 @@ import { inSentence, withUhr } from '../grammar';
 
 /** A part stands apart after "heute" and "morgen", and is written onto a weekday: "am Freitagabend". */
 const PARTS: Record<DayPart, [apart: string, onWeekday: string]> = {
-  earlyHours: ['in den Frühstunden', ' in den Frühstunden'],
+  earlyHours: ['in den frühen Morgenstunden', ' in den frühen Morgenstunden'],
+  earlyMorning: ['früh', ' früh'],
   morning: ['Vormittag', 'vormittag'],
   midday: ['Mittag', 'mittag'],
   afternoon: ['Nachmittag', 'nachmittag'],
+  lateAfternoon: ['am späten Nachmittag', ' spätnachmittags'],
   evening: ['Abend', 'abend'],
-  night: ['Nacht', 'abend und in der Nacht'],
+  night: ['Abend und in der Nacht', 'abend und in der Nacht'],
+  lateNight: ['Nacht', 'nacht'],
   daytime: ['tagsüber', ' tagsüber'],
 };
 
@@ -22,7 +25,11 @@ export const time: TimePhrases = {
   weekdays: ['am Montag', 'am Dienstag', 'am Mittwoch', 'am Donnerstag', 'am Freitag', 'am Samstag', 'am Sonntag'],
   weekend: 'am Wochenende',
   sameTime: '',
-  part: ({ part, day, daysAhead }) => (daysAhead <= 1 ? `${day} ${PARTS[part][0]}` : day + PARTS[part][1]),
+  part: ({ part, day, daysAhead }) => {
+    if (daysAhead <= 1) return `${day} ${PARTS[part][0]}`;
+    // "Nacht" is feminine, so it takes no "am".
+    return (part === 'lateNight' ? day.replace('am ', '') : day) + PARTS[part][1];
+  },
   at: (clock) => `um ${withUhr(clock)}`,
   between: (from, to) => `von ${from} bis ${withUhr(to)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,

@@ -6,24 +6,29 @@ import { inTown } from '../grammar';
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: 'Prenez un parapluie.', maybe: 'Prenez un parapluie, au cas où.', no: 'Pas besoin de parapluie.' },
   raincoat: {
-    yes: 'Mettez un imperméable.',
+    yes: 'Prévoyez un imperméable.',
     maybe: 'Emportez un imperméable, au cas où.',
     no: 'Pas besoin de vêtements de pluie.',
   },
+  boots: {
+    yes: 'Mettez des bottes ou des chaussures imperméables.',
+    maybe: 'Prévoyez des chaussures qui ne craignent pas l’eau.',
+    no: 'Des chaussures ordinaires suffiront.',
+  },
   coat: {
-    yes: 'Mettez un manteau chaud.',
+    yes: 'Prévoyez un manteau chaud.',
     maybe: 'Une veste légère ou un pull suffira.',
-    no: 'Pas besoin de manteau.',
+    no: 'Pas besoin de veste ni de manteau.',
   },
   gloves: {
     yes: 'Couvrez-vous bien, avec bonnet et gants.',
     maybe: 'Un bonnet et des gants ne seront pas de trop.',
-    no: 'Pas besoin de tenue d’hiver.',
+    no: 'Pas besoin de gants, de bonnet ni d’écharpe.',
   },
   shorts: {
     yes: 'Il fait assez chaud pour une tenue d’été.',
-    maybe: 'Une tenue d’été ira, avec une petite laine sous la main.',
-    no: 'Il fait trop frais pour une tenue d’été.',
+    maybe: 'Une tenue d’été convient, mais gardez une petite laine sous la main.',
+    no: 'Il ne fait pas assez chaud pour une tenue d’été.',
   },
   sunscreen: {
     yes: 'Mettez de la crème solaire.',
@@ -42,7 +47,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   },
   windows: {
     yes: 'Mieux vaut garder les fenêtres fermées.',
-    maybe: 'Fermez les fenêtres si vous vous absentez.',
+    maybe: 'Mieux vaut ne laisser les fenêtres qu’entrouvertes.',
     no: 'Vous pouvez laisser les fenêtres ouvertes.',
   },
   windscreen: {
@@ -53,16 +58,16 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
 };
 
 const CLOTHES: Record<Feel, string> = {
-  freezing: 'Mettez un manteau d’hiver, un bonnet et des gants.',
-  cold: 'Mettez un pull et un manteau chaud.',
-  cool: 'Mettez une veste ou un pull.',
+  freezing: 'Prévoyez un manteau d’hiver, un bonnet et des gants.',
+  cold: 'Prévoyez un pull et un manteau chaud.',
+  cool: 'Prévoyez une veste ou un pull.',
   mild: 'Des manches longues ou un gilet suffiront.',
   warm: 'Un tee-shirt suffira.',
-  hot: 'Portez des vêtements légers et amples, et emportez de l’eau.',
+  hot: 'Prévoyez des vêtements légers et amples, et de l’eau.',
 };
 
 const ACTIVITIES: Record<Activity, string> = {
-  outdoors: 'sortir',
+  outdoors: 'être dehors',
   walking: 'se promener',
   running: 'courir',
   cycling: 'faire du vélo',
@@ -84,6 +89,8 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'observer les étoiles',
   driving: 'prendre la route',
   gardening: 'travailler dehors',
+  painting: 'des travaux qui craignent la pluie',
+  spraying: 'traiter',
   laundry: 'étendre le linge dehors',
   carWash: 'laver la voiture',
 };
@@ -99,6 +106,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'il y a trop de nuages',
   dark: 'il fera nuit',
   light: 'il ne fera pas nuit',
+  rainAfter: 'il risque de pleuvoir peu après',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {
@@ -111,6 +119,18 @@ const QUALITIES: Record<Quality, [more: string, most: string]> = {
   sunny: ['il y a davantage de soleil', 'il y a le plus de soleil'],
   cloudy: ['il y a davantage de nuages', 'il y a le plus de nuages'],
   fine: ['il fait plus beau', 'il fait le plus beau'],
+};
+
+const TURNS: Record<Quality, [comes: string, none: string]> = {
+  warm: ['Il fera plus chaud', 'Pas de hausse des températures'],
+  cold: ['Il fera plus frais', 'Pas de baisse des températures'],
+  wet: ['Il pleuvra davantage', 'Pas de temps plus pluvieux'],
+  dry: ['Le temps sera plus sec', 'Pas de temps plus sec'],
+  windy: ['Le vent se renforcera', 'Pas de renforcement du vent'],
+  calm: ['Le vent faiblira', 'Pas de baisse du vent'],
+  sunny: ['Il y aura davantage de soleil', 'Pas de temps plus ensoleillé'],
+  cloudy: ['Le ciel se couvrira', 'Pas de temps plus nuageux'],
+  fine: ['Le temps s’améliorera', 'Pas d’amélioration'],
 };
 
 const RATINGS = {
@@ -130,9 +150,11 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} pour ${ACTIVITIES[activity]}${maybe`\u00a0: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `${RATINGS.good} pour ${ACTIVITIES[activity]}, mais seulement ${hours}.`,
+  goodHours: ({ activity, hours }) => `Pour ${ACTIVITIES[activity]}, le temps s’y prête seulement ${hours}.`,
   bestTime: ({ activity, when }) => `Le meilleur moment pour ${ACTIVITIES[activity]}, c’est ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when}, c’est ${best} qu’${QUALITIES[quality][1]}\u00a0: ${figure}.`,
+  turn: ({ quality, isFound, when }) =>
+    isFound ? `${TURNS[quality][0]} ${when}.` : `${TURNS[quality][1]} en vue ${when}.`,
   compareTimes: (sides) => compared(sides, sides.when, sides.other),
   comparePlaces: (sides) => `${sides.when}, ${compared(sides, inTown(sides.place), inTown(sides.other))}`,
 };

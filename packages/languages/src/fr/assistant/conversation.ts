@@ -18,6 +18,8 @@ const NOTES: Record<Note, string> = {
   noSun: 'Peu ou pas de soleil.',
   overLand: 'Je ne connais que le vent à terre, pas l’état de la mer.',
   noSnowDepth: 'Je ne connais pas l’enneigement des pistes.',
+  noHail: 'La grêle est peu probable.',
+  maybeHail: 'La grêle n’est pas exclue.',
   warningsNotCovered: 'Je ne reçois pas les alertes officielles pour ce lieu. Consultez le service météo local.',
   pollenNotCovered: 'Je n’ai pas de prévisions de pollen pour ce lieu.',
   warningsUnavailable: 'Je ne peux pas vérifier les alertes officielles pour le moment.',

@@ -5,14 +5,15 @@ import { lower, maybe } from '../../assistant/wording';
 export const FALLS = { rain: 'pluie', snow: 'neige' };
 const FALLING = { rain: 'pleut', snow: 'neige' };
 const LEVELS = { low: 'faible', moderate: 'modérée', high: 'élevée' };
-const KINDS_OF_DAY = { sunny: 'ensoleillé', dry: 'sec', warm: 'chaud' };
+const KINDS_OF_DAY = { sunny: 'ensoleillé', dry: 'sec', warm: 'chaud', calm: 'peu venteux' };
+const STRENGTHS = { light: 'La pluie restera faible.', moderate: 'La pluie sera modérée.', heavy: 'Il pleuvra fort.' };
 const FEELS: Record<Feel, string> = {
   freezing: 'très froid',
   cold: 'froid',
   cool: 'frais',
   mild: 'doux',
-  warm: 'assez chaud',
-  hot: 'très chaud',
+  warm: 'bon',
+  hot: 'chaud',
 };
 const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
   storm: ['Un temps agité est prévu', 'Ni orage ni tempête en vue'],
@@ -21,6 +22,7 @@ const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
   fog: ['Du brouillard est prévu', 'Pas de brouillard prévu'],
   frost: ['Des gelées sont attendues', 'Pas de gel prévu'],
   ice: ['Il y a un risque de verglas', 'Pas de verglas prévu'],
+  heat: ['De fortes chaleurs sont prévues', 'Pas de fortes chaleurs en vue'],
 };
 const BREEZES: Record<Breeze, string> = {
   calm: 'presque sans vent',
@@ -28,6 +30,13 @@ const BREEZES: Record<Breeze, string> = {
   moderate: 'avec un vent modéré',
   strong: 'avec un vent fort',
   gale: 'avec un vent violent',
+};
+const WIND_VERDICTS: Record<Breeze, string> = {
+  calm: 'Presque pas de vent.',
+  light: 'Peu de vent.',
+  moderate: 'Pas mal de vent.',
+  strong: 'Beaucoup de vent.',
+  gale: 'Vent violent.',
 };
 
 const withWind = (breeze?: Breeze, force?: string) => maybe`, ${breeze && BREEZES[breeze]} (force ${force})`;
@@ -43,7 +52,7 @@ export const forecastSentences: ForecastSentences = {
     `${skyPhrase(sky)} et ${temperature} en ce moment${maybe` (ressenti ${feelsLike})`}${withWind(breeze, force)}.`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
     sky
-      ? `${when}, ${skyPhrase(sky)}${isDry ? ' et pas de pluie' : ''}, ${temperature}${withWind(breeze, force)}.`
+      ? `${when}, ${skyPhrase(sky)}${isDry ? ', sans pluie' : ''}, ${temperature}${withWind(breeze, force)}.`
       : `${when}, il fera ${temperature}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) =>
     `${when}, les maximales seront ${ofDegrees(highs)} et les minimales descendront à ${low}.`,
@@ -62,15 +71,16 @@ export const forecastSentences: ForecastSentences = {
     `${when}, la ${FALLS[what]} est ${[maybe`probable ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', et ')}.`,
   fallNow: ({ what, isFalling }) => `Il ${isFalling ? FALLING[what] : `ne ${FALLING[what]} pas`} en ce moment.`,
   amount: ({ what, when, amount }) => `On attend environ ${amount} de ${FALLS[what]} ${when}.`,
+  rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `La ${FALLS[what]} ${isLikely ? 'devrait' : 'pourrait'} commencer ${when}${maybe` et s’arrêter ${stops}`}.`,
-  stops: ({ what, when, starts }) =>
-    `La ${FALLS[what]} devrait s’arrêter ${when}${maybe`, après avoir commencé ${starts}`}.`,
+  stops: ({ what, when, starts }) => `La ${FALLS[what]} devrait ${maybe`commencer ${starts} et `}s’arrêter ${when}.`,
   continues: ({ what, when }) => `La ${FALLS[what]} ne devrait pas s’arrêter ${when}.`,
   event: ({ what, when, mainly }) => `${EVENTS[what][0]} ${when}${maybe`, surtout ${mainly}`}.`,
   noEvent: ({ what, when }) => `${EVENTS[what][1]} ${when}.`,
   sky: ({ when, sky, cover, hours }) =>
     `${skyPhrase(sky)} ${when}${maybe`, avec ${cover} de couverture nuageuse`}${maybe`, plus dégagé ${hours}`}.`,
+  sunHours: ({ when, length }) => `${when}, comptez environ ${length} de soleil.`,
   clears: ({ isClearing, when }) => `Le ciel ${isClearing ? 'devrait' : 'ne devrait pas'} se dégager ${when}.`,
   daysThatAre: ({ kind, isFound, when }) =>
     isFound
@@ -82,6 +92,7 @@ export const forecastSentences: ForecastSentences = {
       : ['descendra', 'en dessous de', 'plus bas'];
     return `${when}, on ${isMet ? goes : `ne ${goes} pas`} ${beyond} ${limit}\u00a0: ${figure} au ${utmost}.`;
   },
+  breeze: ({ breeze }) => WIND_VERDICTS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
     `${when}, le vent${maybe` ${direction}`} ${isPeak ? 'atteint la' : 'est de'} force ${force} (${lower(name)}), soit ${speed}${maybe`, avec des rafales à ${gusts}`}.`,
   windDrops: ({ when, force }) => `Le vent devrait retomber à force ${force} ${when}.`,

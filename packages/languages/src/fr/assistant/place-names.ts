@@ -23,14 +23,26 @@ const PROVINCES = `côte d’azur>nice, provence>marseille, camargue>arles, lang
   alsace>strasbourg, lorraine>metz, bourgogne>dijon, franche-comté>besançon, auvergne>clermont-ferrand,
   limousin>limoges, picardie>amiens, aquitaine>bordeaux, périgord>périgueux, pays basque>bayonne, béarn>pau,
   poitou>poitiers, touraine>tours, (|l’)île de ré>saint-martin-de-ré, (|l’île d’|île d’)oléron>saint-pierre-d’oléron,
-  tahiti>papeete, canaries>santa cruz de tenerife, (baléares|majorque)>palma de mallorca,
-  gaspésie>gaspé, estrie>sherbrooke, outaouais>gatineau, mauricie>trois-rivières`;
+  tahiti>papeete, canaries>santa cruz de tenerife, (baléares|majorque)>palma de mallorca, gaspésie>gaspé,
+  estrie>sherbrooke, outaouais>gatineau, mauricie>trois-rivières, (région parisienne|idf)>paris,
+  beaujolais>villefranche-sur-saône, vercors>villard-de-lans, luberon>apt, cotentin>cherbourg-en-cotentin,
+  sologne>romorantin-lanthenay, morvan>autun, anjou>angers, berry>bourges, côte basque>biarritz,
+  côte d’opale>boulogne-sur-mer, baie de somme>abbeville, (verdon|gorges du verdon)>castellane, paca>marseille,
+  laurentides>saint-jérôme, charlevoix>baie-saint-paul, abitibi>val-d’or`;
 
-const TOWNS = `paname>paris, roissy>roissy-en-france,
-  barcelonne>barcelona, (bxl|bx)>bruxelles, mtl>montréal, havre>le havre, mans>le mans, caire>le caire, cap>le cap,
-  aix>aix-en-provence, clermont>clermont-ferrand, chamonix>chamonix-mont-blanc, puy(|-en-velay)>le puy-en-velay,
-  (|le )touquet>le touquet-paris-plage, sables-d’olonne>les sables-d’olonne, creusot>le creusot,
-  lavandou>le lavandou, grau-du-roi>le grau-du-roi, croisic>le croisic, tréport>le tréport`;
+const TOWNS = `paname>paris, roissy>roissy-en-france, barcelonne>barcelona, (bxl|bx)>bruxelles, mtl>montréal,
+  havre>le havre, mans>le mans, caire>le caire, cap>le cap, aix>aix-en-provence, clermont>clermont-ferrand,
+  chamonix>chamonix-mont-blanc, puy(|-en-velay)>le puy-en-velay, (|le )touquet>le touquet-paris-plage,
+  sables-d’olonne>les sables-d’olonne, creusot>le creusot, lavandou>le lavandou, grau-du-roi>le grau-du-roi,
+  croisic>le croisic, tréport>le tréport, (sainté|st-é)>saint-étienne, (marseilles|massilia)>marseille,
+  stras>strasbourg, (montpel|mtp)>montpellier, tlse>toulouse, bdx>bordeaux, (saint|st)-trop>saint-tropez,
+  cham>chamonix-mont-blanc, boulogne>boulogne-billancourt, brive>brive-la-gaillarde, charleville>charleville-mézières,
+  cherbourg>cherbourg-en-cotentin, évian>évian-les-bains, thonon>thonon-les-bains, (|la )baule>la baule-escoublac,
+  (disney|disneyland|eurodisney|marne-la-vallée)>chessy, (montmartre|roland-garros|tour eiffel)>paris,
+  la défense>courbevoie, (croix-rousse|part-dieu|tête d’or|fourvière)>lyon, calanques>cassis, (|l’)alpe d’huez>huez,
+  mont-blanc>chamonix-mont-blanc, (dune du pilat|cap ferret|bassin d’arcachon)>arcachon, (|lac )léman>lausanne,
+  mont-(saint|st)-michel>pontorson, casa>casablanca, ouaga>ouagadougou, kin>kinshasa, tana>antananarivo,
+  tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais`;
 
 export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS},
   (alpes|pyrénées|cévennes|massif central|méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;

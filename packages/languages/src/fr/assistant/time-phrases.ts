@@ -4,13 +4,19 @@ import { listWith, lower } from '../../assistant/wording';
 
 const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   earlyHours: ['cette nuit avant l’aube', 'avant l’aube'],
+  earlyMorning: ['tôt ce matin', 'en début de matinée'],
   morning: ['ce matin', 'matin'],
   midday: ['ce midi', 'vers midi'],
   afternoon: ['cet après-midi', 'après-midi'],
+  lateAfternoon: ['en fin d’après-midi', 'en fin d’après-midi'],
   evening: ['ce soir', 'soir'],
-  night: ['cette nuit', 'soir et dans la nuit'],
+  night: ['ce soir et cette nuit', 'soir et dans la nuit'],
+  lateNight: ['cette nuit', 'dans la nuit'],
   daytime: ['aujourd’hui en journée', 'en journée'],
 };
+
+/** Running text has "18 h" and "7 h 30". Spoken and twelve-hour times stay as they are. */
+const inProse = (clock: string) => clock.replace(/^0?(\d+):(\d\d)$/, '$1\u00a0h\u00a0$2').replace(/\u00a000$/, '');
 
 export const time: TimePhrases = {
   now: 'en ce moment',
@@ -21,8 +27,8 @@ export const time: TimePhrases = {
   weekend: 'ce week-end',
   sameTime: '',
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
-  at: (clock) => `à ${clock}`,
-  between: (from, to) => `entre ${from} et ${to}`,
+  at: (clock) => `à ${inProse(clock)}`,
+  between: (from, to) => `entre ${inProse(from)} et ${inProse(to)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => lower(`de ${labels[first]} à ${labels[last]}`),
   inMinutes: { one: 'dans environ une minute', other: 'dans environ # minutes' },
