@@ -87,7 +87,7 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, głównie ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} nie powinno być ${EVENTS[what][1]}.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${maybe`, zachmurzenie ${cover}`}${maybe`, najpogodniej ${hours}`}.`,
+    `${when} ${lower(sky)}${/zachmurz/i.test(sky) ? maybe` (${cover})` : maybe`, zachmurzenie ${cover}`}${maybe`, najpogodniej ${hours}`}.`,
   sunHours: ({ when, length }) => `${when} mniej więcej ${length} słońca.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Powinno się przejaśnić ${when}.` : `${when} raczej się nie przejaśni.`,

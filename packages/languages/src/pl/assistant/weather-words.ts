@@ -15,9 +15,14 @@ const COLD_WAVE = 'fal(a|ę|i) (mrozów|zimna|chłodu), atak zimy';
 const NO_RAIN = 'nie (pada|popada|będzie (padać|padało|deszczu))';
 const DRY_DAY = `(któr(y|e|ego)|jaki(|e)) (dzień|dni|dnia) ${NO_RAIN}`;
 /** Asked to learn whether frost is on its way. */
-const WINTER_TYRES = '(opony (|na )zimowe|zimowe opony|zimówk(i|ach)|(z|wy)mieni(ć|ać) opony)';
+const WINTER_TYRES = '(opony (|na )(zimowe|letnie)|(zimowe|letnie) opony|zimówk(i|ach)|(z|wy)mieni(ć|ać) opony)';
 const IMPROVES = 'poprawi się, się poprawi, polepszy';
 const WORSENS = 'pogorszy, (ze|po)psuje';
+/** Asks when the weather turns for the worse. */
+const FINE_LASTS = '(utrzyma się|się utrzyma|potrwa) (|ta )ładna pogoda, ładna pogoda (się utrzyma|potrwa)';
+const THE_SAME = '(tak samo|podobnie|taka sama) (|będzie )jak';
+const CHANGES = 'zmian(a|ę|y) pogody, pogoda się zmieni, zmieni się pogoda';
+const SUMMER_WHEN = 'kiedy (|wreszcie |w końcu )(|będzie |przyjdzie )(lato|wiosna)';
 
 export const weatherWords: WeatherWords = {
   topics: {
@@ -29,7 +34,7 @@ export const weatherWords: WeatherWords = {
       (podsumowanie|tendencja|trend|perspektywy)?, (poprawi się|się poprawi|polepszy|pogorszy|zepsuje|popsuje)?,
       załamani(e|a) pogody, (paskudnie|pięknie|znośnie)?, front(|u)?, wyż(|u)?, (ładne|ładna|ładnych)?,
       będzie (ok|spoko|fajnie|dobrze)?, pogod(ki|ce), co (|tam )(nas czeka|zapowiadają|podają|pokazuje|przewidują)?,
-      jak (to wygląda|ma być)?`,
+      jak (to wygląda|ma być)?, ${FINE_LASTS}, ${THE_SAME}?, ${CHANGES}, nas czeka?`,
     temperature: `temperatur*?, temperatur(a|ę|y)?, temperatur(a|ę|y) powietrza, temp?, stopni(|e|a|ach)?, ile stopni?,
       termometr*?, umiarkowanie?, ile (|jest |będzie )kresek, tempk(a|ę)?, tempa?, temperatór*?,
       ile na (plusie|termometrze|dworze|polu|zewnątrz), ile (ciepła|celsjusz*), amplitud*?,
@@ -40,12 +45,12 @@ export const weatherWords: WeatherWords = {
     low: `(minimaln|najniższ)(a|ą|ej) temperatur(a|ę|y), temperatura minimalna, minimaln(a|ie)?, minimum?, a min?,
       min (temp|temperatura), (temp|temperatura) min, do ilu (|stopni )(spadnie|się ochłodzi|zejdzie), najniżej?,
       (|na|roz|prze)palić w (piecu|kominku)?, (grzać|dogrzewać)?, kołdr*?, śpiw(ór|ora|orze)?, derk(a|ę|i)?,
-      potrzebne ogrzewanie?`,
+      potrzebne ogrzewanie?, min i?`,
     feelsLike: 'odczuwaln*, odczuwa(|ć) się?, w odczuciu, odczucie?, odczuwalna temperatura',
     hot: `gorąco, gorąc(y|a|e|ej)?, ciepło?, ciepł*?, cieplutko, (będzie|jest) ciepło, upał(|y|u|ów|em), upaln*,
       skwar*, żar z nieba, ${WARMER}, ${WARMEST}, goronco, gorąc?, ciepło będzie, cieplutk*, ukrop?, spiekot*,
       patelnia?, lampa na niebie, (przy|)grzeje?, praży?, (ugotuję|zgrzeję|spocę) się?,
-      się (ugotuję|zgrzeję|spocę|zgrzeje)?, tropik(i|alna noc)?, upałach`,
+      się (ugotuję|zgrzeję|spocę|zgrzeje)?, tropik(i|alna noc)?, upałach, ${SUMMER_WHEN}`,
     cold: `zimno, zimn(y|a|e|ej)?, chłodno, chłodn(y|a|e)?, chł(ód|odu)?, ziąb, zimnic(a|y), pizga, piździ, rześko,
       (|z)marzn(ę|iemy|ąć)?, ${COLDER}, ${COLDEST}, zimnawo, chłodnawo, zimnic*, ziąb*, pizg(ać|awica|ało),
       piździ(ć|awa|awica), wypiździ, wygwizd*, zimn(a|em)?, chłod(y|ów|ek|em)?, lodowat*?,
@@ -54,7 +59,7 @@ export const weatherWords: WeatherWords = {
       lało?, lunie, kropi(|ć)?, pokropi, siąpi*, (z|prze)mokn*?, mokro?, oberwanie chmury, desz(cz|czyk|c), deszczyk*,
       dezcz, (za|po)leje?, poleje?, zleje?, (z|prze)moczy?, lun(ąć|ęło), chluśnie, kapie?, (po|)kapuje?, pokapie?,
       kapuśniacz*, kapuśniak?, zlew(a|y)?, siąpi(|ć), pomży, dżdż*, kałuż*?, jak z cebra, napada(ło|), słot(a|y),
-      zacina?`,
+      zacina?, (leci|leciało|poleci|spadnie) z nieba, coś z nieba`,
     dry: `sucho?, such(y|a|e)?, bez (deszczu|opadów), bezdeszczow*, ${DRY_DAY}, kiedy ${NO_RAIN}, such(ych|ego|ym|ą)?,
       sucho będzie, będzie sucho, susz(a|y)?, suchą (stopą|nogą), bez (padania|kropli), najsuchsz*, okno pogodowe`,
     snow: `śnieg*, śnieg(|u), śnież*, opad(|y|ów|ach|ami) śniegu, deszcz ze śniegiem, zamie(ć|cie|ci), zawiej*,
@@ -86,7 +91,7 @@ export const weatherWords: WeatherWords = {
       najwietrzniej*, wietrzniej, a skąd?, z (której strony|jakiego kierunku)?, wiater, wiatrzysk*, wietrzysk*,
       wich(er|ru|ry), wiało?, wiać będzie, (po|za|)dmucha(|ć)?, duje?, zawiewa?, (z|prze|wy)wieje?, łeb urywa,
       urywa (głowę|łeb), bryz(a|y), halne(go|m), wiatr będzie, (skąd|z której strony|z jakiego kierunku) wieje,
-      (|jaki )kierunek?, skąd?`,
+      (|jaki )kierunek?`,
     gusts: `poryw(y|ów|ach|ami)(| wiatru), porywist*, podmuch*, (porwie|zerwie|wyrwie)?, markiz(a|ę|y)?,
       (dźwig|żuraw)(|u|iem|ia)?, rusztowani*?, pawilon(|u)?, trampolin*?, parasol ogrodowy`,
     calm: 'bezwietrzn*, bez wiatru, flaut(a|y), cisza na wodzie, spokojnie z wiatrem, bezwietrznie',
@@ -132,22 +137,24 @@ export const weatherWords: WeatherWords = {
   asks: {
     when: `kiedy, o której(| godzinie), od której, o jakiej porze, za ile, w jakich godzinach, jak szybko,
       kiedy ${NO_RAIN}, ${WHEN_TO_GO}, od kiedy, w (jakim czasie|jakiej porze|których godzinach), (jaka|która) pora,
-      najlepsz(a|y) (pora|moment|czas|godzina), koło której, na którą, o jakiej godzinie, kedy, za jak długo`,
+      najlepsz(a|y) (pora|moment|czas|godzina), koło której, na którą, o jakiej godzinie, kedy, za jak długo,
+      ${SUMMER_WHEN}`,
     whichDay: `(któr(y|e|ego|ym)|jaki(|e|ego)) (dzień|dni|dnia|dniu), najlepszy dzień, ${DRY_DAY},
       w (który|jaki) dzień, (który|jaki) dzień (polecasz|wybrać|lepszy|radzisz), w które dni, który z dni`,
     starts: `zacznie, zaczną, zaczyna, rozpada, nadejdzie, nadciąga, nadchodzi, przyjdzie, zbliża, ${WINTER_TYRES},
-      ${COLD_WAVE}, nadejdą, przyjdą, wróci, wrócą, nadciągnie, dotrze, doczekamy`,
+      ${COLD_WAVE}, nadejdą, przyjdą, wróci, wrócą, nadciągnie, dotrze, doczekamy, ${CHANGES}`,
     stops: `przestanie, (s|)kończy, ustanie, ustąpi, ucichnie, osłabnie, uspokoi, minie, przejdzie, odpuści, opadnie,
       (|jak )długo, do kiedy, do której, potrwa, ${CLEARING}, skończą, przestaną, ustaną, miną, odpuszczą, zelżeje,
       ucichną, ścichnie, przycichnie, utrzyma, potrzyma, potrwają, ile (|to |jeszcze )potrwa, ile jeszcze, na długo,
-      do jakiej godziny, do którego, koniec (tego|tej|tych), zniknie, rozwieje`,
+      do jakiej godziny, do którego, koniec (tego|tej|tych), zniknie, rozwieje, ${FINE_LASTS},
+      ile dni (będzie|jeszcze)`,
     byHour: `godzinow*, godzina po godzinie, co godzinę, po godzinach, na godziny, z podziałem na godziny, rozpisz,
       godzinami, godzinówk*`,
     above: 'powyżej, ponad, przekrocz*, (wzrośnie|dojdzie) do, <lub więcej',
     below: 'poniżej, spadnie do, <lub mniej',
     minus: 'minus, <mrozu, <poniżej zera',
     howMuch: `ile, jak dużo, iloś(ć|ci), sum(a|ę), jak (mocno|mocny|silny|silnie|bardzo|intensywnie),
-      (mocno|mocny|dużo|intensywny)?, do ilu, ile tego`,
+      (mocno|mocny|dużo|intensywny)?, do ilu, ile tego, ile (będzie|było|jest|ma być)`,
     best: `(kiedy|o której) lepiej, najlep(iej|sz*), najlepszy dzień, najładniej*, idealn*, optymaln*, ${WHEN_TO_GO},
       najlepsz(a|y) (pora|moment|czas|godzina), (który|jaki) dzień (polecasz|wybrać|lepszy|radzisz), najfajniej*,
       najprzyjemniej*, najdogodniej*, najbezpieczniej, najpewniejsz*`,
@@ -156,10 +163,10 @@ export const weatherWords: WeatherWords = {
     least: 'najmniej*, najsłab*, najniższ*, najgor(zej|sz*)',
     more: `bardziej, więcej, lepiej, lepsz(y|a|e), ładniej, gorzej, gorsz(y|a|e), mocniej*, silniej*, wyższ(a|y|e),
       słoneczniej, wietrzniej, poprawi, pogorszy, ${WARMER}, ${COLDER}, ${IMPROVES}, ${WORSENS}, popraw(a|ę|y),
-      pogorszeni*, ładniejsz*, przyjemniej, nasili, wzmoże, załamani(e|a) pogody`,
+      pogorszeni*, ładniejsz*, przyjemniej, nasili, wzmoże, załamani(e|a) pogody, ${SUMMER_WHEN}`,
     less: `mniej, słabiej, słabsz*, niższ(a|y|e), gorzej, gorsz(y|a|e), pogorszy, ${WORSENS}, pogorszeni*,
-      załamani(e|a) pogody`,
-    than: 'niż, porówn*, różnic*, w porównaniu, w stosunku do, względem, kontra',
+      załamani(e|a) pogody, ${FINE_LASTS}`,
+    than: `niż, porówn*, różnic*, w porównaniu, w stosunku do, względem, kontra, ${THE_SAME}`,
     suitable: `mogę, możemy, można, da (się|radę), dam radę, uda się, warto, opłaca, nadaje, dobr(y|a|e|ze),
       odpowiedni*, bezpieczn*, zbyt, wystarcz*, sprzyja*, pozwoli, sens, ok, (widać|zobaczę) gwiazdy, wyschn(ie|ą),
       ${SHALL_HIKE}, ${CHORES}, dopisze, pozwala, przeszkodzi, pokrzyżuje, nada się, się nada, się (uda|da|opłaca),
@@ -176,7 +183,7 @@ export const weatherWords: WeatherWords = {
       a (szanse|prawdopodobieństwo), na ile to pewne, na bank`,
     followUp: `a (co|jak) (z|ze), a jeśli, a (co|jak), a tam, no a, (co|jak) (|tam )(z|ze), (chodziło|chodzi) mi o,
       miał(em|am) na myśli, pyta(m|łem|łam) o, a (jeżeli|gdyby), a (powrót|z powrotem), to znaczy, a może,
-      co (|tam )(będzie|mówią|dają), jak (wygląda|sytuacja), co się szykuje`,
+      co (|tam )(będzie|mówią|dają), jak (wygląda|sytuacja), co się szykuje, ile, ile (będzie|było|jest|ma być)`,
   },
   units: {
     metric: 'celsjusz*',

@@ -67,7 +67,7 @@ const CLOTHES: Record<Feel, string> = {
 
 /** In the genitive, to follow «для». */
 const ACTIVITIES: Record<Activity, string> = {
-  outdoors: 'планов на свежем воздухе',
+  outdoors: 'отдыха на свежем воздухе',
   walking: 'прогулки',
   running: 'пробежки',
   cycling: 'велосипеда или самоката',
@@ -89,7 +89,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'наблюдения за звёздами',
   driving: 'поездки на машине',
   gardening: 'работы на улице',
-  painting: 'наружных работ с просушкой',
+  painting: 'работ, которым вреден дождь,',
   spraying: 'опрыскивания',
   laundry: 'сушки белья на улице',
   carWash: 'мытья машины',

@@ -89,7 +89,7 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, в основном ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what][1]} не ожидается.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${maybe`, облачность ${cover}`}${maybe`, яснее всего ${hours}`}.`,
+    `${when} ${lower(sky)}${/облачн/i.test(sky) ? maybe` (${cover})` : maybe`, облачность ${cover}`}${maybe`, яснее всего ${hours}`}.`,
   sunHours: ({ when, length }) => `Солнца ${when} — примерно ${length}.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Небо должно проясниться ${when}.` : `${when} прояснений не ожидается.`,
@@ -97,7 +97,7 @@ export const forecastSentences: ForecastSentences = {
     isFound ? `${DAYS[kind][0]} будет ${when}.` : `${when} ${DAYS[kind][1]} дней не ожидается.`,
   threshold: ({ isAbove, isMet, limit, when, figure }) => {
     const [past, utmost] = isAbove ? ['больше', 'максимум'] : ['меньше', 'минимум'];
-    return `${when} будет ${isMet ? '' : 'не '}${past} чем ${limit}: ${utmost} ${figure}.`;
+    return `${when} ${isMet ? '' : 'не '}ожидается ${past} чем ${limit}: ${utmost} ${figure}.`;
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, force, speed, direction, gusts }) =>

@@ -90,7 +90,7 @@ const ACTIVITIES: Record<Activity, string> = {
   driving: 'araba kullanmak',
   gardening: 'dışarıda çalışmak',
   painting: 'boya, beton gibi işler',
-  spraying: 'ilaçlama',
+  spraying: 'zirai ilaçlama',
   laundry: 'dışarıda çamaşır kurutmak',
   carWash: 'araba yıkamak',
 };

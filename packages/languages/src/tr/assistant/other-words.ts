@@ -70,7 +70,7 @@ export const otherWords: OtherWords = {
     nasıl (oluşur|gidilir|giderim), neden mavi, bitcoin*, kripto*, kredi*, maaş*, (gram|çeyrek) altın, benzin*?,
     mazot*?, wi(| )fi, internet*?, şifre*, bluetooth, perde*?, panjur*?, televizyon*?, kanal*?, fal(|ı|ım|ıma), rüya*,
     ödev*, okullar tatil?, kesinti*?, (anneme|babama|eşime) (söyle|de), tekrar et, devam et, taksi?, tamir*?,
-    açar mısın(|ız)?, saat (ne diyor|kaçı gösteriyor)`,
+    açar mısın(|ız)?, saat (ne diyor|kaçı gösteriyor), nere(den|de) (al|bul|sat)*?`,
   occasions: `toplantı*, randevu*, alışveriş*, tren*, uçuş*, uça(k|ğ), otobüs*, otel*, restoran*, lokanta*, sinema*,
     buluş*, tiyatro*, sınav*, mülakat*, müze*, sergi, kafe, metro, dolmuş, sefer(|ler|leri)`,
   filler: `${NOUN_SUFFIXES}, ${VERB_SUFFIXES}, ${FALLS}, ben, bana, benim, biz, sen, sana, sence, siz, sizce, o, ona,
@@ -129,5 +129,6 @@ export const otherWords: OtherWords = {
     fabrika*, mesai, vardiya*, nöbet, cami*, mezarlı*, garaj*, bağ, bostan, kurye*, servis*, dura(k|ğ), köprü*, duvar*,
     çit, domates*, biber*, salatalı*, çilek*, kiraz*, şeftali*, zeytin*, üzüm*, kayısı*, fındı*, buğday*,
     mısır(lar|ları), sebze*, meyve*, ağaç*, mahsul*, ürün*, toprak, saksı*, minder*, eşya*, ot(|lar|ları), yola,
-    yol(lar|larda), rakam*, çek(eyim|sem|meli), az(dı|ıyor), yak(maya|ayım|sam)`,
+    yol(lar|larda), rakam*, çek(eyim|sem|meli), az(dı|ıyor), yak(maya|ayım|sam), kabar*, toplam, çek(ece|mek|im)*,
+    pakette*, yeni, beyaz, büyük, küçük, ani, sorun, sıkıntı, önemli, aktar*, nasl, asker*, mis gibi`,
 };

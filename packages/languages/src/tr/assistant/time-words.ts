@@ -19,7 +19,7 @@ export const timeWords: TimeWords = {
   ordinals: '',
   days: `0 (bu(| )gün|bugünkü|bugünden|bugüne göre|günün (|geri )kalanı), 1 (yarın|yarınki|yarn),
     2 (öbür(| )gün|öbürsü gün|yarından sonra(|ki gün)), 0 (bugn|bgn), 1 (yrn|yaarın),
-    2 (yarın değil öbür gün|öbürkü gün)`,
+    2 (yarın değil öbür gün|öbürkü gün), 0 günün?`,
   weekdays: `1 (pazartesi|pzt|ptesi), 2 salı, 3 (çarşamba|çrş), 4 (perşembe|prş), 5 cuma, 6 (cumartesi|cmt|ctesi),
     7 pazar, ${NIGHTS.map((night, index) => `${index + 1} ${night}`).join(', ')}, 1 (pztesi|pazartsi),
     3 (çarş|çarşanba|çrşmb), 4 (perş|perşenbe|prşmb), 6 (cts|cmrts|cumartsi|cumertesi), 7 pzr,

@@ -16,15 +16,20 @@ export const FALLS = `yağ(acak|acağı|acağını|cak|ıcak|ar|ıyor|ıyo|abili
   yağ(mayacak|mıcak|mıyor|maz|ma|ması|maya|madan)`;
 const WARMING = 'ısın(acak|ır|ıyor|ıyo|cak|ıcak|maya|ma|maz|mayacak)';
 const COOLING = 'soğu(yacak|r|yor|yo|cak|ma|maya), serinle(yecek|r|cek|me)';
-const CLEARING = 'hava (açacak|açar|açılacak), ne zaman (açacak|açar|açılacak), hava (açıyor|açılır|açcak|açmayacak)';
+const CLEARING = `hava (açacak|açar|açılacak), ne zaman (açacak|açar|açılacak), hava (açıyor|açılır|açcak|açmayacak),
+  hava … (açıyor|açılıyor)`;
 const BEST_DAY = 'en (iyi|güzel|uygun) gün';
 
 const CAN_DO = `(koş|yürü|yüz|kurut|yıka|yıkat|yap|gid|çık|bin|gir|oyna|as|sür|uçur|tut|gör|biç|otur|gez|ed|yak|açıl)${CAN}`;
 const SUN_COMES_OUT = 'güneş ne zaman (açacak|açar|çıkacak|çıkar)';
 /** Asked to learn whether frost is on its way. */
-const WINTER_TYRES = '(kış|kar) lasti(ği|kleri)';
+const WINTER_TYRES = '(kış|kar|kışlık|yazlık|yaz) lasti(k|ği|ğe|kleri)';
 const IMPROVES = 'düzel(ecek|ir|iyor|iyo|cek|mez|meyecek), güzelleş*, toparla(r|nır|yacak)';
 const WORSENS = 'boz(acak|ar|uyor|uyo|cak|ulacak|ulur), kötüleş(ecek|ir)';
+/** Asks when the weather turns for the worse. */
+const FINE_LASTS = 'güzel hava(|lar) (ne kadar|kaç gün|ne zamana kadar) (sür|devam)*';
+const THE_SAME = '(bugünkü gibi|bugün gibi|bugünle aynı)';
+const CHANGES = 'hava(|lar) değiş(ecek|ir|iyor|cek|imi|ikliği)';
 
 export const weatherWords: WeatherWords = {
   topics: {
@@ -33,7 +38,8 @@ export const weatherWords: WeatherWords = {
       hava (drumu|durmu|durunu|durumi), havadurmu, mgm,
       nasıl (olur|olcak|olucak|görünüyor|gözüküyor|geçecek|gidecek|geçer)?, durumlar?, ne (durumda|âlemde)?, gidişat?,
       (düzel(ecek|ir|iyor|cek)|boz(acak|ar|uyor|cak))?, güzel (mi|olur)?,
-      (ne|neler) (bekleniyor|bekliyor|gösteriyor|görünüyor)?, hawa (nasıl|durumu)`,
+      (ne|neler) (bekleniyor|bekliyor|gösteriyor|görünüyor)?, hawa (nasıl|durumu), ${FINE_LASTS}, ${THE_SAME}?,
+      ${CHANGES}, nasıl bir gün (olacak|bekliyor)?`,
     temperature: `sıcaklı(k|ğ)?, hava sıcaklı(ğı|kları), derece?, kaç derece?, termometre?, dereceydi?,
       ısı (kaç|ne|nedir|nasıl)?, hava ısısı, drc?, kaç drc?, sıcaklk?, derce?, kaç derce?, sıcaklık farkı,
       klima (gerek|lazım)*?`,
@@ -46,17 +52,18 @@ export const weatherWords: WeatherWords = {
     feelsLike: 'hissedilen, hissedil*?, hissettir*?, hissedilen sıcaklı(k|ğı), hisedilen, hissiyat?',
     hot: `sıcak?, sıcağ?, sıcak (mı|olacak), sıcaklar, ılık?, ılıman?, kavurucu?, terle(r|yecek)?, ${WARMING}?,
       sıcacık?, sıcak (olur|olcak|olucak), scak?, yanıyor?, kavur*?, kavrul*?, (pişer|yanar) mıyız?, terle*?,
-      bunal(ır|acak|dım)?, pastırma (yazı|sıcakları)`,
+      bunal(ır|acak|dım)?, pastırma (yazı|sıcakları), yaz ne zaman gel*, en sıcak (saat|zaman|vakit)*`,
     cold: `soğu(k|ğ)?, soğuk (mu|olacak), soğuklar, serin?, üşü(r|yecek|yeceğ|t|yor)*?, buz gibi?, dondurucu?,
       ${COOLING}, so(uk|ğk|vuk|gk)?, soğuk (olur|olcak|olucak), serin (mi|olacak|olur), serinlik?,
       üşü(r|yecek|cek) (mü|mi)*, üşü(me|düm|rüm|rüz|mez)*?, donar mı(yım|yız), donuyorum?, buz kes*?, zemheri,
       soğuk hava dalgası, kocakarı soğu*,
-      (kombi|kombiyi|kalorifer|kaloriferi) (yak|aç|kapat)(ayım|alım|sam|sak|malı|maya)?, soba?`,
+      (kombi|kombiyi|kalorifer|kaloriferi) (yak|aç|kapat)(ayım|alım|sam|sak|malı|maya)?, soba?,
+      en (soğuk|serin) (saat|zaman|vakit)*`,
     rain: `yağmur, yağmurlu, yamur, yağış, yağışlı, ${FALLS}, sağanak, sağanağ, sağnak, çise*, ahmak ıslatan, ıslan*?,
       ıslak?, rahmet?, yağmr, yağmır, yaamur, ymur, (atıştır|serpiştir|çisel|sepele)*?, çisenti, sağanak yağış(|lı),
       bardaktan boşan*, kırk(| )ikindi*, sırılsıklam?, indir(ir|ecek) mi?, damla?`,
-    dry: `kuru?, kurak?, yağışsız, yağmursuz, kuraklık?, kuru (geç|gid|kal)*, yağmur (yağmayan|olmayan), yağış olmayan,
-      yağmayan, ıslanmadan`,
+    dry: `kuru?, kurak?, kuraklık?, kuru (geç|gid|kal)*, yağmur (yağmayan|olmayan), yağış olmayan, yağmayan,
+      ıslanmadan`,
     snow: `kar, karlı, kar yağış(ı|lı), tipi?, sulu (kar|sepken), karla karışık(| yağmur), kar fırtınası, lapa lapa,
       zincir?, kar (tut|yağ)(ar|acak), kar tatili?, sulusepken, kar topu?`,
     thunder: `gök(| )gür(ültü|le)*, gök gürültülü (sağanak|fırtına|sağanak yağış), yıldırım?, şimşek, şimşek çak*,
@@ -81,7 +88,8 @@ export const weatherWords: WeatherWords = {
       (açar|açacak) mı?`,
     wind: `rüzgâr, rüzgârlı, esinti, es(iyor|ecek)?, lodos, poyraz, karayel, meltem?, imbat, rüzg(r|er), ruzgr, rüsgar,
       yel?, es(iyo|er|cek|mez|meyecek)?, esintili, keşişleme, yıldız poyraz, kıble rüzgârı, samyeli,
-      rüzgâr (hızı|yönü|şiddeti), ne (yönden|taraftan)?, hangi (yönden|taraftan)?, uçurur mu?`,
+      rüzgâr (hızı|yönü|şiddeti), ne (yönden|taraftan)?, hangi (yönden|taraftan)?, uçurur mu?,
+      (nereden|nerden|ne yönden|hangi yönden) es*`,
     gusts: `hamle?, rüzgâr hamle*, ani rüzgâr, vinç?, iskele kur*?, tente?, branda?, çardak?, gölgelik?, ani esinti*,
       çatı uç*`,
     calm: `rüzgârsız, hava sakin, hava durgun, sakin?, durgun?, rüzgâr (olmayan|esmeyen), esmeyen, süt(| )liman,
@@ -121,17 +129,17 @@ export const weatherWords: WeatherWords = {
     when: `ne(| )zaman, (|saat )kaçta, hangi saat*, saat kaç gibi, ne vakit, kaç saat sonra, ${SUN_COMES_OUT},
       ${WHEN_TO_GO}, (|saat )kaç gibi, kaç (sularında|civarı), nezmn, ne zmn, nzaman, ne ara, kaçtan (sonra|itibaren),
       hangi (vakit|aralık*|zaman), en (iyi|uygun|güzel) (saat|zaman|vakit)*, saat aralığı, kaçla kaç arası,
-      kaç dakika(ya| sonra)`,
+      kaç dakika(ya| sonra), yaz ne zaman gel*, en (sıcak|soğuk|serin) (saat|zaman|vakit)*`,
     whichDay: `hangi gün(|ü|ler|lerde), ${BEST_DAY}, ${DAY_TO_GO}, gün(|ü|ler|leri) hangi(si|leri),
-      hangi gün (|daha )(iyi|uygun|güzel|müsait), ne gün(|ü), hangi güne`,
+      hangi gün (|daha )(iyi|uygun|güzel|müsait), ne gün(|ü), hangi güne, kaç gün`,
     starts: `başla(r|yacak|yor), başlıyor, gel(iyor|ir), yaklaşıyor, bastır*, ${WINTER_TYRES},
-      başl(ıyo|icak|ıcak|ayacağı), gel(iyo|iyormuş), geri gel*, kapıda, yolda mı`,
+      başl(ıyo|icak|ıcak|ayacağı), gel(iyo|iyormuş), geri gel*, kapıda, yolda mı, ${CHANGES}`,
     stops: `dur(acak|ur|cak), din(ecek|er), bit(ecek|er|iyor), kesil*, sona er*, hafifle*, dağıl*, kalk(acak|ar),
       ne kadar (sürecek|sürer|devam), ne zamana kadar, (|saat )kaça kadar, ${CLEARING}, (çok|uzun|fazla) sür*,
       kaç (saat|gün) (|daha )(sür|devam)*, ne kadar (|daha )sür*, dur(uyor|ucak|maz|mayacak),
       din(cek|iyor|mez|meyecek), bit(cek|ti|iyo|icek|meyecek), ne zaman geç(er|ecek), yatış*, sakinle*, yavaşla*,
       hangi (güne|saate) kadar, devam (edecek|eder|edicek) mi, kırıl(ır|acak), (açar|açacak) mı,
-      (çok|uzun|fazla) (sürer|sürecek|sürüyor)(| mi)`,
+      (çok|uzun|fazla) (sürer|sürecek|sürüyor)(| mi), ${FINE_LASTS}`,
     byHour: 'saatlik, saat saat, saat başı, saatlere göre, saat bazında, saatine göre, saatli, her saat',
     above: '<(üstü|üzeri)(|ne|nde), <geç(ecek|er), <aş(acak|ar), <bul(acak|ur)',
     below: '<altı(na|nda)',
@@ -141,29 +149,32 @@ export const weatherWords: WeatherWords = {
     best: `en (iyi|güzel|uygun), ideal, ${BEST_DAY}, ${WHEN_TO_WALK}, ${WHEN_TO_GO}, ${DAY_TO_GO},
       hangi gün (|daha )(iyi|uygun|güzel|müsait), en (iyi|uygun|güzel) (saat|zaman|vakit)*,
       en (müsait|elverişli|mantıklı|ideal|doğru|rahat), en (iyisi|uygunu|güzeli)`,
-    most: 'en, en (çok|fazla|kötü)',
+    most: 'en, en (çok|fazla|kötü), en (sıcak|soğuk|serin) (saat|zaman|vakit)*',
     least: 'en (az|hafif|kötü)',
     more: `daha, daha (iyi|güzel|fazla|çok|kötü), art(acak|ar), ${WARMING}, ${COOLING}, ${IMPROVES}, ${WORSENS},
-      daha (uygun|mantıklı|müsait), (şiddetlen|kuvvetlen|sertleş)*`,
-    less: `daha (az|hafif|düşük|kötü), azal(acak|ır), ${WORSENS}`,
-    than: 'kıyasla*, karşılaştır*, nazaran, oranla, fark, bugünden, bugüne göre, farkı',
+      daha (uygun|mantıklı|müsait), (şiddetlen|kuvvetlen|sertleş)*, yaz ne zaman gel*`,
+    less: `daha (az|hafif|düşük|kötü), azal(acak|ır), ${WORSENS}, ${FINE_LASTS}`,
+    than: `kıyasla*, karşılaştır*, nazaran, oranla, fark, bugünden, bugüne göre, farkı, ${THE_SAME}`,
     suitable: `uygun, doğru (gün|zaman), müsait, elverişli, iyi, güzel, güvenli, mümkün, olur mu, yeterli, yeterince,
       fazla, mantıklı, değer mi, ${CAN_DO}, ${SHALL_WASH}, ${WILL_DRY}, ${STARS_VISIBLE}, ${SHALL_DO}, ${CAN_WORK},
       dışarı(|ya) çık(ılır|abilir|sak|sam|ayım|alım), yola çık(ılır|abilir), havuza gir(sem|sek|ilir|ebilir),
       izin ver*, el ver*, müsaade*, engel*, (sorun|sıkıntı|problem) (olur|çıkar|var|yaratır), sakınca*, riskli,
       tehlikeli, uyar mı, gider mi, yatar mı, iptal (olur|edelim|etsek) m(u|i), ertele(yelim|sek|yeyim|sem),
       öner(ir|irsin)*, tavsiye eder*, zamanı mı, yetiş(ir|ebilir), yürü(sem|sek|yelim|yeyim), oyna(sak|yalım),
-      cam(|ları) … sil(eyim|sem|inir|ebilir)`,
+      cam(|ları) … sil(eyim|sem|inir|ebilir), çık(sak|alım) (mı|olur mu), götür(eyim|sem|ebilir),
+      havalandır(ayım|sam|abilir), açık bırak*, tarlaya gir(ilir|ebilir|sek), güneşlen(ebilir|ilir|sem|sek),
+      açabilir miyim, gezdir(ebilir|eyim|sem), tırman(abilir|ılır), ilaçla(nır|yabilir|sam|yayım),
+      ilaç (at|sık)(ılır|abilir|sam|ayım), topla(nır|yabilir|yalım|sak), buda(nır|yabilir|sam), alsak mı`,
     outside: 'dışar(ı|da|ıda|ısı|sı|daki), dışarıya, sokakta, açık hava*, dışar, dşarı',
     without: `<yok, <olmayan, <olmayacak, <olmaz, <olmadığı, <yağmayacak, <yağmaz, <yağmıyor, <esmeyecek, <esmiyor,
-      <beklenmiyor, <olmasın`,
+      <beklenmiyor, <olmasın, -(sız|suz)`,
     inARow: 'üst üste, art arda, arka arkaya, peş peşe, ardışık, aralıksız gün*',
     thatTime: `o (gün|günü|zaman|saatte|saatlerde|sırada|vakit|esnada), aynı (gün|saatte|saatlerde|saat|vakitte),
       (bütün|tüm) gün, gün boyu(|nca), yüzde kaç, ihtimal(|i), olasılı(k|ğı)`,
     why: `neden, niye, niçin, nasıl yani, emin misin, sebebi, kesin mi, eminmisin, emin misiniz, ciddi misin,
       garanti mi, sahi mi`,
     followUp: `peki, peki ya, ya, pki, ee, bir de, bi de, (demek istedim|demiştim|kastettim|kastetmiştim),
-      (sordum|sormuştum|soruyorum), dönüşte, durum (ne|nedir|nasıl)`,
+      (sordum|sormuştum|soruyorum), dönüşte, durum (ne|nedir|nasıl), kaç`,
   },
   units: {
     metric: 'santigra(t|d), selsiyus',
