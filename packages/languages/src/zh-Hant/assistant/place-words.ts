@@ -10,4 +10,6 @@ export const placeWords: PlaceWords = {
     (中市|豐原|逢甲)>台中, (高市|南台灣|鳳山|左營)>高雄, 竹科>新竹, 墾丁>恆春, (本港|港島|新界|銅鑼灣)>香港, 雪梨>sydney, 三藩市>san francisco,
     ${shared.placeNicknames}`,
   here: `呢(度|邊|頭), 屋企, 在地, 住家, 我家, 我(|們)(|的)(|這個)(區域|地區|位置|城市), 目前位置, ${shared.here}`,
+  spots: `河濱公園, 國(小|中), 高中, 園區, 漁港, 山區, 平地, 郊野公園, 屋苑, 街市, 地盤, 捷運站, 營區, 社區, 國道,
+    ${shared.spots}`,
 };

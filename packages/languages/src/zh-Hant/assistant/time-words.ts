@@ -5,15 +5,18 @@ import { addedTo } from './added-to';
 export const timeWords: TimeWords = {
   ...shared,
   numbers: `20 廿, 30 卅, ${shared.numbers}`,
-  days: `0 今(朝|朝早|仔日), 1 聽(日|朝|朝早|晚), 1 明仔載, 2 後日, 3 大後日, ${shared.days}`,
-  holidays: `228 (二二八|和平紀念日), 404 兒童節, 928 教師節, 1010 雙十(|節|國慶), 1010 國慶(|日|節), 1031 萬聖節, 1224 (耶|聖)誕夜, 1225 耶誕(|節), ${shared.holidays}`,
+  days: `0 今(朝|朝早|仔日), 1 聽(日|朝|朝早|晚), 1 明仔載, 3 大後日, ${shared.days}`,
+  holidays: `228 (二二八|和平紀念日), 404 兒童節, 928 教師節, 1010 雙十(|節|國慶), 1010 國慶(|日|節), 1031 萬聖節,
+    1224 (耶|聖)誕夜, 1225 耶誕(|節), 1231 跨年夜, ${shared.holidays}`,
   parts: addedTo(shared.parts, {
-    morning: '朝早, 上晝, (今|聽)朝(|早), 上班時段',
+    morning: '朝早, 上晝, (今|聽)朝(|早)',
     midday: '晏晝, 午休',
     afternoon: '下晝',
-    evening: '晚餐時間, 放工, 收工, 挨晚, 下班(時間|時段)',
-    night: '聽晚, 晚黑, 入夜後',
+    evening: '晚餐時間, 食完飯',
+    night: '聽晚, 晚黑, 入夜後, 暗時',
     daytime: '日頭, 日間',
+    earlyMorning: '上班時段, 返工(時間|嗰陣), 透早, 晨早, 通勤時(間|段)',
+    lateAfternoon: '放工, 收工, 挨晚, 下班時段',
   }),
   timeUnits: addedTo(shared.timeUnits, {
     minute: '30 半個鐘',
@@ -26,7 +29,7 @@ export const timeWords: TimeWords = {
     weekend: '假日, 週休(|二日)',
     workweek: '平日, 週間, 上班日',
     past: '(琴|尋|噚)(日|晚), 前日, 舊年',
-    beyond: '出年, 農曆(新年|年), 復活節',
+    beyond: '出年, 農曆(新年|年), 颱風季, 尾牙, 中元(|節)',
   }),
   links: addedTo(shared.links, {
     this: '今個, 呢個, 呢',
@@ -35,4 +38,5 @@ export const timeWords: TimeWords = {
     from: '<過後, 由',
     not: '唔係',
   }),
+  weekdays: `3 小週末, ${shared.weekdays}`,
 };
