@@ -75,8 +75,6 @@ export async function printReplies(questions, { lang, showsSenses }) {
     console.log(`${question}\n  ${await chat.readingOf(question, lang && { lang })} [${reply.lang}] ${reply.text}`);
     if (!showsSenses) continue;
     const tokens = tokensOf(question.split(' > ').at(-1), lang ?? reply.lang);
-    console.log(
-      `  ${tokens.map(({ typed, senses }) => `${typed}{${Object.keys(senses).filter((kind) => senses[kind])}}`).join(' ')}`,
-    );
+    console.log(`  ${tokens.map(({ typed, senses }) => `${typed}{${senses.kinds}}`).join(' ')}`);
   }
 }

@@ -10,7 +10,7 @@ import {
 import type { Gear } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import { airFact, pollenFact } from './facts/air';
-import { skyOf, uvFact, windFact } from './facts/atmosphere';
+import { skyOf, uvFact } from './facts/atmosphere';
 import { type Fact, figure, names, note, onDays, present, temperatures } from './facts/fact';
 import { needFor } from './facts/gear';
 import { partsOf } from './facts/overview';
@@ -18,6 +18,7 @@ import { mainHours, wetnessOf } from './facts/rain';
 import type { Scene } from './facts/scene';
 import { sunFact } from './facts/sun';
 import { distinctKinds, hazardFact, warningFact, warningsDuring } from './facts/warnings';
+import { windFact } from './facts/wind';
 import { calendarOf } from './spans/calendar';
 import { daySpan, type Span } from './spans/span';
 import { createVoice } from './words/voice';

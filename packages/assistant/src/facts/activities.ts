@@ -1,19 +1,36 @@
-import { dateOf, endOf, type Hour, hourOf, hoursIn, spellsOf, startOf, summarise } from '@weather/core';
+import {
+  dateOf,
+  endOf,
+  HOUR,
+  type Hour,
+  hourOf,
+  hoursIn,
+  rowsBetween,
+  spellsOf,
+  startOf,
+  summarise,
+} from '@weather/core';
 import type { Activity } from '@weather/languages/assistant/concepts';
+import { THIS_WEEK } from '../question/time/when';
+import { resolve } from '../spans/resolve';
 import { hoursOf, type Span } from '../spans/span';
 import { comfortOf, type Hindrance, hindranceIn, LIMITS } from './activity-limits';
-import { windFact } from './atmosphere';
 import { type Answer, type Fact, factsOr, note, onDay, present, type TimeName } from './fact';
+import { dampSpells } from './fall';
 import { conditionsFact } from './overview';
 import { fallFact, tellsOfFall } from './rain';
 import type { Scene } from './scene';
 import { warningsDuring } from './warnings';
+import { windFact } from './wind';
 
-const FIRST_HOUR = 8;
-const LAST_HOUR = 20;
+/** When people are out, over a whole day and over a long part of one. */
+const DAY_HOURS = [8, 20] as const;
+const WAKING_HOURS = [5, 23] as const;
+const LONG_SPAN_HOURS = 6;
 const OUTING_HOURS = 3;
 const PENALTIES = { mild: 10, grave: 30 };
 const UNDER_WARNING: Hindrance = { obstacle: 'warning', isGrave: true };
+const BEFORE_RAIN: Hindrance = { obstacle: 'rainAfter', isGrave: true };
 
 interface Judged {
   row: Hour;
@@ -23,9 +40,10 @@ interface Judged {
 
 /** Of a day or a long span, only the hours in which anyone would do it are judged. */
 function usableRows(activity: Activity, { rows, shape }: Span): Hour[] {
-  const { needs } = LIMITS[activity];
-  const isUp = (row: Hour) =>
-    shape !== 'day' || (hourOf(row.time) + row.hours > FIRST_HOUR && hourOf(row.time) < LAST_HOUR);
+  const { needs, hours } = LIMITS[activity];
+  const [first, last] = shape === 'day' ? DAY_HOURS : WAKING_HOURS;
+  const isAsked = shape !== 'day' && (hoursIn(rows) < LONG_SPAN_HOURS || !!hours || activity === 'camping');
+  const isUp = (row: Hour) => isAsked || (hourOf(row.time) + row.hours > first && hourOf(row.time) < last);
   const isEvening = (row: Hour) => shape !== 'day' || hourOf(row.time) >= 12;
   const usable = rows.filter((row) =>
     needs === 'dark' ? !row.isDay && isEvening(row) : isUp(row) && (row.isDay || !needs),
@@ -33,11 +51,19 @@ function usableRows(activity: Activity, { rows, shape }: Span): Hour[] {
   return usable.length > 0 ? usable : rows;
 }
 
+function hindranceTo(activity: Activity, row: Hour, scene: Scene): Hindrance | undefined {
+  const to = endOf(row);
+  if (scene.warnings?.warnings.length && warningsDuring({ from: startOf(row), to }, scene).length > 0)
+    return UNDER_WARNING;
+  const { dryHoursAfter } = LIMITS[activity];
+  const own = hindranceIn(row, LIMITS[activity]);
+  if (!dryHoursAfter || own?.isGrave) return own;
+  return dampSpells(rowsBetween(scene.calendar.hourly, to, to + dryHoursAfter * HOUR)).length > 0 ? BEFORE_RAIN : own;
+}
+
 function judge(activity: Activity, span: Span, scene: Scene): Judged[] {
   return usableRows(activity, span).map((row) => {
-    const isWarned =
-      !!scene.warnings?.warnings.length && warningsDuring({ from: startOf(row), to: endOf(row) }, scene).length > 0;
-    const hindrance = isWarned ? UNDER_WARNING : hindranceIn(row, LIMITS[activity]);
+    const hindrance = hindranceTo(activity, row, scene);
     const penalty = hindrance ? PENALTIES[hindrance.isGrave ? 'grave' : 'mild'] : 0;
     return { row, hindrance, score: comfortOf(row, LIMITS[activity]) - penalty };
   });
@@ -52,10 +78,11 @@ export function suitabilityOf(activity: Activity, span: Span, scene: Scene): num
 }
 
 /** The best few hours in a row with nothing in their way. */
-function bestWindow(hours: Judged[]): Hour[] | undefined {
+function bestWindow(activity: Activity, hours: Judged[]): Hour[] | undefined {
+  const length = LIMITS[activity].hours ?? OUTING_HOURS;
   const windows = hours.flatMap((_, start) => {
-    const window = hours.slice(start, start + Math.ceil(OUTING_HOURS / (hours[start]?.row.hours ?? 1)));
-    const isLongEnough = hoursIn(window.map(({ row }) => row)) >= Math.min(OUTING_HOURS, hours.length);
+    const window = hours.slice(start, start + Math.ceil(length / (hours[start]?.row.hours ?? 1)));
+    const isLongEnough = hoursIn(window.map(({ row }) => row)) >= Math.min(length, hours.length);
     return isLongEnough && !window.some(({ hindrance }) => hindrance) ? [window] : [];
   });
   return windows.sort((a, b) => meanScore(b) - meanScore(a))[0]?.map(({ row }) => row);
@@ -72,27 +99,34 @@ function mainHindrance(hours: Judged[]): Hindrance | undefined {
 /** The figures behind a verdict. Where wind matters they give the gusts, and what we cannot know is said. */
 function withReasons(verdict: Fact, activity: Activity, span: Span, scene: Scene, hindrance?: Hindrance): Answer {
   const {
-    wind: [leastForce],
+    wind: [leastForce, mostForce],
+    needs,
     caveat,
   } = LIMITS[activity];
   const obstacle = hindrance?.obstacle;
-  const mindsWind =
-    leastForce > 0 || obstacle === 'wind' || (!hindrance && (activity === 'watersports' || activity === 'drone'));
+  const mindsWind = leastForce > 0 || obstacle === 'wind' || (!hindrance && (mostForce < 4 || activity === 'drone'));
+  const conditions = conditionsFact(needs === 'dark' ? { ...span, figures: { ...span.figures, isDay: false } } : span);
+  const isRainedOff = obstacle === 'wet' || obstacle === 'rainAfter';
   const fall = hindrance && fallFact('rain', span, scene.calendar);
   const rain = fall && tellsOfFall(fall) && fall;
   const [reason, ...extras] = present(
     mindsWind && windFact(span),
-    obstacle === 'wet' && rain,
-    !mindsWind && obstacle !== 'wet' && conditionsFact(span),
+    isRainedOff && rain,
+    !mindsWind && !isRainedOff && conditions,
     obstacle === 'wind' && rain,
   );
-  return { facts: present(verdict, reason ?? conditionsFact(span), caveat && note(caveat)), extras };
+  return { facts: present(verdict, reason ?? conditions, caveat && note(caveat)), extras };
 }
 
-/** The unbroken good hours around the best ones. */
-function spellAround(window: Hour[], hours: Judged[]): Hour[] {
-  const spells = spellsOf(hours, ({ hindrance }) => !hindrance).map((spell) => spell.map(({ row }) => row));
-  return spells.find((rows) => rows.some((row) => window.includes(row))) ?? window;
+const goodSpells = (hours: Judged[]) =>
+  spellsOf(hours, ({ hindrance }) => !hindrance).map((spell) => spell.map(({ row }) => row));
+
+/** The first two spells that are long enough for it. */
+function goodHoursOf(activity: Activity, hours: Judged[], { calendar }: Scene): TimeName | undefined {
+  const least = LIMITS[activity].hours ?? OUTING_HOURS - 1;
+  const spells = goodSpells(hours).filter((rows) => hoursIn(rows) >= least);
+  const times = spells.slice(0, 2).flatMap((rows) => hoursOf(rows, calendar) ?? []);
+  return times.length > 0 ? { as: 'times', times } : undefined;
 }
 
 /** Whether a span suits an activity. A day that is only partly good is answered with its good hours. */
@@ -108,26 +142,28 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
   if (!hindrance || isMinor) return withReasons({ say: 'activity', activity, rating: 'good' }, activity, span, scene);
 
   // Nobody is sent out on the water or the slopes for a lull in a bad day.
-  const window =
-    span.days || hindrance === UNDER_WARNING || (LIMITS[activity].caveat && hindrance.isGrave)
-      ? undefined
-      : bestWindow(hours);
-  const goodHours = window && hoursOf(spellAround(window, hours), scene.calendar);
+  const isRisky = LIMITS[activity].caveat && hindrance.isGrave && hindrance.obstacle !== 'cold';
+  const goodHours = !span.days && hindrance !== UNDER_WARNING && !isRisky && goodHoursOf(activity, hours, scene);
   const obstacle = hindrance.obstacle === 'wet' || hindrance.obstacle === 'wind' ? undefined : hindrance.obstacle;
   const verdict: Fact = goodHours
     ? { say: 'goodHours', activity, hours: goodHours }
     : { say: 'activity', activity, rating: hindrance.isGrave ? 'poor' : 'fair', obstacle };
-  return withReasons(verdict, activity, span, scene, hindrance);
+  const answer = withReasons(verdict, activity, span, scene, hindrance);
+  // Work that can wait is offered a better day.
+  const week = !goodHours && !span.days && LIMITS[activity].dryHoursAfter && resolve(THIS_WEEK, scene.calendar);
+  const better = week ? answerBestTime(activity, week, scene, false).facts.filter(({ say }) => say === 'bestTime') : [];
+  return { ...answer, extras: [...better, ...(answer.extras ?? [])] };
 }
 
-/** The best hours of one day; of several, the good hours of the best. "When can I…?" gets the first day that has any. */
-export function answerBestTime(activity: Activity, span: Span, scene: Scene, wantsSoonest: boolean): Answer {
+/** The best hours of one day; of several, the good hours of the best. `isOpen` says that no days were asked for. */
+export function answerBestTime(activity: Activity, span: Span, scene: Scene, isOpen: boolean): Answer {
+  const wantsSoonest = isOpen && LIMITS[activity].isDaily;
   const choices = (span.days ?? [span]).flatMap((day) => {
     const hours = judge(activity, day, scene);
-    const window = bestWindow(hours);
-    return window
-      ? [{ day, rows: span.days && !wantsSoonest ? spellAround(window, hours) : window, score: meanScore(hours) }]
-      : [];
+    const window = bestWindow(activity, hours);
+    if (!window) return [];
+    const spell = span.days && !wantsSoonest && goodSpells(hours).find((rows) => rows.includes(window[0] as Hour));
+    return [{ day, rows: spell || window, score: meanScore(hours) }];
   });
   const [choice] = wantsSoonest ? choices : choices.sort((a, b) => b.score - a.score);
   if (!choice || span.rows.length === 1 || span.figures.maxC === null) return answerActivity(activity, span, scene);
@@ -140,10 +176,6 @@ export function answerBestTime(activity: Activity, span: Span, scene: Scene, wan
     rows,
     figures: summarise(rows),
   };
-  return withReasons(
-    { say: 'bestTime', activity, when: onDay(dateOf((rows[0] as Hour).time), chosen.name) },
-    activity,
-    chosen,
-    scene,
-  );
+  const verdict: Fact = { say: 'bestTime', activity, when: onDay(dateOf((rows[0] as Hour).time), chosen.name) };
+  return { ...withReasons(verdict, activity, chosen, scene), chosen };
 }

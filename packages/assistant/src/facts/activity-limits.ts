@@ -14,14 +14,20 @@ export interface Limits {
   shrugsOff?: 'rain' | 'snow';
   /** Fog and ice make it unsafe. */
   isTravel?: boolean;
+  /** Rain within so many hours undoes it. */
+  dryHoursAfter?: number;
+  /** The hours that it takes, where those of an outing will not do. */
+  hours?: number;
+  /** Whoever asks when to do it wants the first good time, not the week's best. */
+  isDaily?: boolean;
   /** What we cannot know about it. */
   caveat?: Note;
 }
 
 export const LIMITS: Record<Activity, Limits> = {
-  outdoors: { celsius: [10, 31], wind: [0, 5] },
-  walking: { celsius: [0, 30], wind: [0, 6] },
-  running: { celsius: [0, 25], wind: [0, 5] },
+  outdoors: { celsius: [10, 31], wind: [0, 5], isDaily: true },
+  walking: { celsius: [0, 30], wind: [0, 6], isDaily: true },
+  running: { celsius: [0, 25], wind: [0, 5], isDaily: true },
   cycling: { celsius: [5, 31], wind: [0, 4], isTravel: true },
   motorbike: { celsius: [7, 36], wind: [0, 5], isTravel: true },
   hiking: { celsius: [3, 29], wind: [0, 5], needs: 'light', isTravel: true },
@@ -29,7 +35,7 @@ export const LIMITS: Record<Activity, Limits> = {
   picnic: { celsius: [16, 31], wind: [0, 4], needs: 'light' },
   barbecue: { celsius: [13, 33], wind: [0, 4] },
   camping: { celsius: [8, 32], wind: [0, 4] },
-  beach: { celsius: [21, 37], wind: [0, 4], needs: 'light', mostCloud: 70, caveat: 'overLand' },
+  beach: { celsius: [19, 37], wind: [0, 4], needs: 'light', mostCloud: 70, caveat: 'overLand' },
   swimming: { celsius: [21, 40], wind: [0, 4], needs: 'light', caveat: 'overLand' },
   sailing: { celsius: [7, 36], wind: [2, 5], needs: 'light', isTravel: true, caveat: 'overLand' },
   watersports: { celsius: [12, 37], wind: [0, 3], needs: 'light', isTravel: true, caveat: 'overLand' },
@@ -41,8 +47,10 @@ export const LIMITS: Record<Activity, Limits> = {
   stargazing: { celsius: [-15, 35], wind: [0, 6], needs: 'dark', mostCloud: 30 },
   driving: { celsius: [-25, 48], wind: [0, 6], shrugsOff: 'rain', isTravel: true },
   gardening: { celsius: [6, 30], wind: [0, 5], needs: 'light' },
-  laundry: { celsius: [6, 48], wind: [0, 6] },
-  carWash: { celsius: [3, 38], wind: [0, 6] },
+  painting: { celsius: [8, 32], wind: [0, 4], needs: 'light', dryHoursAfter: 24 },
+  spraying: { celsius: [6, 27], wind: [0, 3], dryHoursAfter: 6 },
+  laundry: { celsius: [6, 48], wind: [0, 6], hours: 6, isDaily: true },
+  carWash: { celsius: [3, 38], wind: [0, 6], dryHoursAfter: 36 },
 };
 
 export interface Hindrance {

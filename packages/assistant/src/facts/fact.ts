@@ -3,6 +3,7 @@ import {
   type AirScale,
   type ChatChart,
   dateOf,
+  daysBetween,
   type Hazard,
   type LocalDate,
   type LocalTime,
@@ -13,6 +14,7 @@ import {
 } from '@weather/core';
 import type { DayPart } from '@weather/languages/assistant/concepts';
 import type { Note, Sentences } from '@weather/languages/assistant/replies';
+import type { Span } from '../spans/span';
 
 /** A time, which a language turns into an adverbial. */
 export type TimeName =
@@ -62,11 +64,14 @@ export type Fact = {
 }[keyof Sentences];
 
 export interface Answer {
-  /** The verdict comes first. */
   facts: Fact[];
   /** Said if the reply has room, the most useful first. */
   extras?: Fact[];
+  /** Leads the facts, where they are all that the reply says. */
+  verdict?: Fact;
   chart?: ChatChart;
+  /** The time that it singles out, which the next question may mean. */
+  chosen?: Span;
 }
 
 export function figure(as: Scalar, value: number): Figure;
@@ -79,7 +84,13 @@ export const temperatures = (from: number | null, to: number | null): Figure | u
   from === null || to === null ? undefined : { as: 'temperatures', from, to };
 
 export const names = (...list: string[]): Figure => ({ as: 'names', names: list });
-export const onDays = (...dates: LocalDate[]): TimeName => ({ as: 'days', dates });
+
+export function onDays(...dates: LocalDate[]): TimeName {
+  const [first = '', last = ''] = [dates[0], dates.at(-1)];
+  const isRun = dates.length > 2 && daysBetween(first, last) === dates.length - 1;
+  return isRun ? { as: 'dayRange', first, last } : { as: 'days', dates };
+}
+
 export const onDay = (date: LocalDate, hours: TimeName): TimeName => ({ as: 'dayAndHours', day: onDays(date), hours });
 export const atMoment = (time: LocalTime) => onDay(dateOf(time), { as: 'at', time });
 

@@ -2,12 +2,13 @@ import { hourOf, isWet, mean, STRONG_WIND_FORCE } from '@weather/core';
 import type { Gear } from '@weather/languages/assistant/concepts';
 import type { Calendar } from '../spans/calendar';
 import type { Span } from '../spans/span';
-import { cloudCoverOf, skyFact, uvFact, windFact } from './atmosphere';
+import { cloudCoverOf, skyFact, uvFact } from './atmosphere';
 import { chartOf } from './charts';
 import { type Answer, type Fact, factsOr, present } from './fact';
 import { answerWeather } from './overview';
 import { fallChart, fallFact, howMuchFalls, tellsOfFall, wetnessOf } from './rain';
 import { extremeFact, feelOf, temperatureFact } from './temperature';
+import { windFact } from './wind';
 
 type Need = 'yes' | 'maybe' | 'no';
 
@@ -35,6 +36,7 @@ const againstRain = (span: Span) => BY_LIKELIHOOD[wetnessOf('rain', span).likeli
 const NEEDS: Record<Gear, (span: Span) => Need | undefined> = {
   umbrella: againstRain,
   raincoat: againstRain,
+  boots: (span) => ((dressedFor(span) ?? 1) <= 0 ? 'yes' : againstRain(span)),
   coat: (span) => graded(dressedFor(span), 9, 20),
   gloves: (span) => graded(dressedFor(span), 2, 6),
   shorts: (span) => graded(dressedFor(span), 21, 18),
@@ -61,6 +63,8 @@ function reasonFor(what: Gear, span: Span, calendar: Calendar): Answer {
         chart: fallChart('rain', span, calendar),
       };
     }
+    case 'boots':
+      return { facts: [fallFact('rain', span, calendar)], extras: present(temperatureFact(span)) };
     case 'sunscreen':
       return { facts: present(uvFact(span)), chart: chartOf('uvIndex', span, calendar) };
     case 'sunglasses':

@@ -1,5 +1,4 @@
-import { conditionOf, familyOf, GALE_FORCE, STRONG_WIND_FORCE } from '@weather/core';
-import type { Breeze } from '@weather/languages/assistant/concepts';
+import { conditionOf, familyOf, isWet } from '@weather/core';
 import { dayAhead } from '../question/time/when';
 import type { Calendar } from '../spans/calendar';
 import { resolve } from '../spans/resolve';
@@ -10,22 +9,15 @@ import { type Answer, type Fact, factsOr, figure, present, temperatures } from '
 import { fallChart, fallFact, tellsOfFall, wetnessOf } from './rain';
 import { highLowFact, notableFeelsLike, temperatureFact } from './temperature';
 import { hazardFact } from './warnings';
+import { breezeOf } from './wind';
 
 /** Up to so many days are told one by one. */
 const FEW_DAYS = 2;
 export const toldApart = (span: Span) => (span.days && span.days.length <= FEW_DAYS ? span.days : [span]);
 
-/** Each, with the force that it stays under. */
-const BREEZES: [Breeze, number][] = [
-  ['calm', 2],
-  ['light', 4],
-  ['moderate', STRONG_WIND_FORCE],
-  ['strong', GALE_FORCE],
-];
-
 function briefWind({ figures: { beaufort } }: Span) {
   if (beaufort === null) return {};
-  return { breeze: BREEZES.find(([, under]) => beaufort < under)?.[0] ?? 'gale', force: figure('whole', beaufort) };
+  return { breeze: breezeOf(beaufort), force: figure('whole', beaufort) };
 }
 
 /** Sky, temperature and wind in one breath. After a sentence on the rain, a sky of plain rain is not said again. */
@@ -68,7 +60,8 @@ export function answerByHour(span: Span, calendar: Calendar): Answer {
 export function answerWeather(span: Span, calendar: Calendar): Answer {
   const whole = widened(span, calendar);
   const told = toldApart(span);
-  const fall = fallFact('rain', whole, calendar);
+  const wetDays = whole.days?.filter((day) => isWet(wetnessOf('rain', day).likelihood));
+  const fall = fallFact('rain', (wetDays?.length === 1 && wetDays[0]) || whole, calendar);
   const leadsWithFall = span === whole && !span.days && tellsOfFall(fall) && isPlainFall(span.figures.weatherCode);
   const showsThunder = told.some(({ days, figures }) => !days && familyOf(figures.weatherCode) === 'thunder');
   const skiesTellIt =

@@ -1,7 +1,7 @@
 import { dateOf, endOf, isFalling, type LocalTime, rainLikelihood, rainSoon, startOf, summarise } from '@weather/core';
 import type { Fall } from '@weather/languages/assistant/concepts';
 import { localTimeAt } from '../spans/calendar';
-import type { Span } from '../spans/span';
+import { pointSpan, type Span } from '../spans/span';
 import { nowcastChart } from './charts';
 import { type Answer, atMoment, type Fact, present, type TimeName } from './fact';
 import { dampSpells, fallIn, isSnowy } from './fall';
@@ -56,7 +56,11 @@ export function whenItFalls(asked: Fall, span: Span, scene: Scene, wantsEnd: boo
   const otherEnd = (time: LocalTime): TimeName =>
     dateOf(ends ?? '') === dateOf(first.time) ? { as: 'at', time } : atMoment(time);
   if (wantsEnd && ends && isLikely)
-    return { facts: [{ say: 'stops', what, when: atMoment(ends), starts: otherEnd(first.time) }], chart };
+    return {
+      facts: [{ say: 'stops', what, when: atMoment(ends), starts: otherEnd(first.time) }],
+      chart,
+      chosen: pointSpan(calendar, endOf(last)),
+    };
   const isDryNow = wantsEnd && span.from <= calendar.now;
   const start: Fact = {
     say: 'starts',
@@ -65,7 +69,11 @@ export function whenItFalls(asked: Fall, span: Span, scene: Scene, wantsEnd: boo
     when: atMoment(first.time),
     stops: ends ? otherEnd(ends) : undefined,
   };
-  return { facts: present<Fact>(isDryNow && { say: 'fallNow', what, isFalling: false }, start), chart };
+  return {
+    facts: present<Fact>(isDryNow && { say: 'fallNow', what, isFalling: false }, start),
+    chart,
+    chosen: pointSpan(calendar, startOf(first)),
+  };
 }
 
 export function whetherItFallsNow(asked: Fall, span: Span): Fact {

@@ -1,4 +1,5 @@
 import {
+  conditionOf,
   familyOf,
   type Hour,
   isWet,
@@ -103,11 +104,24 @@ export function whetherItFalls(asked: Fall, span: Span, calendar: Calendar): Ans
   return { facts: apart ?? [fact], extras: rainInstead, chart: fallChart(asked, span, calendar) };
 }
 
+/** The usual limits, in millimetres an hour. */
+const HEAVY_RATE = 7.6;
+const MODERATE_RATE = 2.5;
+
+/** Never lighter than an hour's symbol says. */
+function strengthOf(rows: Hour[]) {
+  const rate = Math.max(...rows.map((row) => (row.precipMm ?? 0) / row.hours));
+  const conditions = rows.map((row) => conditionOf(row.weatherCode));
+  if (rate >= HEAVY_RATE || conditions.some((condition) => condition.startsWith('heavy'))) return 'heavy';
+  return rate >= MODERATE_RATE || conditions.includes('rain') ? 'moderate' : 'light';
+}
+
 export function howMuchFalls(asked: Fall, span: Span, calendar: Calendar): Answer {
   const { what, amount } = wetnessOf(asked, span);
   const fact = fallFact(asked, span, calendar);
   if (!amount || !tellsOfFall(fact)) return whetherItFalls(asked, span, calendar);
   return {
+    verdict: what === 'rain' && !span.days ? { say: 'rainStrength', strength: strengthOf(span.rows) } : undefined,
     facts: [{ say: 'amount', what, when: span.name, amount }],
     extras: [fact.say === 'fall' ? { ...fact, amount: undefined } : fact],
     chart: chartOf(

@@ -1,6 +1,6 @@
 import { type ChatChart, importanceOf } from '@weather/core';
 import type { Quality, Subject } from '@weather/languages/assistant/concepts';
-import { isActivity } from '../question/matter';
+import { isActivity } from '../question/subjects';
 import type { Span } from '../spans/span';
 import { suitabilityOf } from './activities';
 import { cloudCoverOf } from './atmosphere';
@@ -15,6 +15,8 @@ interface Scale {
   scoreOf(side: Side, subject: Subject): number | null;
   /** A smaller difference is not worth naming a winner for. */
   least: number;
+  /** From this difference on, the weather has turned. */
+  notable: number;
   figureOf(span: Span): Figure | undefined;
   measure?: ChatChart['measure'];
 }
@@ -34,11 +36,21 @@ function wetnessScore({ span: { figures } }: Side): number | null {
   return figures.precipMm === null ? null : figures.precipMm + (figures.precipProbMax ?? 0) / 1000;
 }
 
+const windScale = (key: 'windMaxKmh' | 'gustMaxKmh'): Scale => ({
+  ends: ['windy', 'calm'],
+  scoreOf: ({ span }) => span.figures[key],
+  least: 4,
+  notable: 10,
+  figureOf: ({ figures }) => figure('speed', figures[key]),
+  measure: 'windKmh',
+});
+
 export const SCALES = {
   warmth: {
     ends: ['warm', 'cold'],
     scoreOf: ({ span }) => warmthOf(span),
     least: 0,
+    notable: 2,
     figureOf: (span) => figure('temperature', warmthOf(span)),
     measure: 'tempC',
   },
@@ -46,26 +58,24 @@ export const SCALES = {
     ends: ['wet', 'dry'],
     scoreOf: wetnessScore,
     least: 0.5,
+    notable: 0.5,
     figureOf: ({ figures }) => figure('rain', figures.precipMm),
     measure: 'precipMm',
   },
-  wind: {
-    ends: ['windy', 'calm'],
-    scoreOf: ({ span }) => span.figures.windMaxKmh,
-    least: 4,
-    figureOf: ({ figures }) => figure('speed', figures.windMaxKmh),
-    measure: 'windKmh',
-  },
+  wind: windScale('windMaxKmh'),
+  gusts: windScale('gustMaxKmh'),
   cloud: {
     ends: ['cloudy', 'sunny'],
     scoreOf: ({ span }) => cloudCoverOf(span) ?? importanceOf(span.figures.weatherCode) * 20,
     least: 15,
+    notable: 25,
     figureOf: briefOf,
   },
   fineness: {
     ends: ['fine', 'wet'],
     scoreOf: ({ span, scene }, subject) => suitabilityOf(isActivity(subject) ? subject : 'outdoors', span, scene),
     least: 0.5,
+    notable: 2,
     figureOf: briefOf,
   },
 } satisfies Record<string, Scale>;
@@ -80,10 +90,11 @@ const PLACINGS: Partial<Record<Subject, [Scale, typeof TOP | typeof BOTTOM]>> = 
   rain: [SCALES.wetness, TOP],
   dry: [SCALES.wetness, BOTTOM],
   wind: [SCALES.wind, TOP],
-  gusts: [SCALES.wind, TOP],
+  gusts: [SCALES.gusts, TOP],
   calm: [SCALES.wind, BOTTOM],
   cloud: [SCALES.cloud, TOP],
   sun: [SCALES.cloud, BOTTOM],
+  sunHours: [SCALES.cloud, BOTTOM],
   weather: [SCALES.fineness, TOP],
 };
 

@@ -1,4 +1,4 @@
-import { type ChatChart, HOUR, STRONG_WIND_FORCE } from '@weather/core';
+import { type ChatChart, HOUR } from '@weather/core';
 import type { Fall, Topic, WeatherEvent } from '@weather/languages/assistant/concepts';
 import type { Matter } from '../question/question';
 import type { Span } from '../spans/span';
@@ -6,17 +6,16 @@ import { airFact, pollenFact } from './air';
 import {
   clearsFact,
   cloudCoverOf,
-  eventFact,
-  gustsFact,
   humidityFact,
   isClear,
+  OVERCAST_PERCENT,
   skyFact,
+  sunHoursFact,
   uvFact,
-  windDropsFact,
-  windFact,
 } from './atmosphere';
 import { chartOf } from './charts';
-import { answerDaysThatAre } from './choosing';
+import { answerDaysThatAre, answerExtreme } from './choosing';
+import { answerEvent, answerHail, answerStorm } from './events';
 import { type Answer, type Fact, factsOr, note, present } from './fact';
 import { needFor } from './gear';
 import { answerByHour, answerWeather, toldApart, widened } from './overview';
@@ -27,11 +26,11 @@ import type { Scene } from './scene';
 import { sunFact } from './sun';
 import { extremeFact, feelsLikeFact, highLowFact, temperatureFact } from './temperature';
 import { answerWarnings } from './warnings';
+import { breezeOf, gustsFact, windDropsFact, windFact } from './wind';
 
 type Answerer = (span: Span, scene: Scene, matter: Matter) => Answer;
 type Teller = (span: Span, scene: Scene) => Fact | undefined;
 
-const OVERCAST_PERCENT = 80;
 const NOWCAST_MS = 2 * HOUR;
 
 /** One sentence for the span, or for each of its few days. */
@@ -69,12 +68,8 @@ const falling =
 const happening =
   (what: WeatherEvent, detail?: Teller): Answerer =>
   (span, scene) => {
-    const kinds: WeatherEvent[] = what === 'storm' ? ['thunder', 'gale'] : [what];
-    const expected = kinds.map((kind) => eventFact(kind, span, scene.calendar)).filter(({ say }) => say !== 'noEvent');
-    return {
-      facts: expected.length > 0 ? expected : [{ say: 'noEvent', what, when: span.name }],
-      extras: present(detail?.(span, scene)),
-    };
+    const answer = answerEvent(what, span, scene.calendar);
+    return { ...answer, extras: present(detail?.(span, scene)) };
   };
 
 const sunTimes =
@@ -102,32 +97,44 @@ const extreme =
 
 const wind: Answerer = (span, scene, matter) => {
   const answer = telling(windFact, 'windKmh')(span, scene, matter);
-  const drop = matter.ask === 'stops' && windDropsFact(span);
+  const drop = matter.ask === 'stops' && windDropsFact(span, scene.calendar);
   if (drop) return { ...answer, facts: [drop] };
+  if (span.days)
+    return answer.facts.length > 1
+      ? answer
+      : { ...answer, extras: answerExtreme('wind', false, { span, scene }).facts };
+  const { beaufort } = span.figures;
   const day = widened(span, scene.calendar);
   return {
     ...answer,
-    extras: present((day.figures.beaufort ?? 0) > (span.figures.beaufort ?? 0) + 1 && windFact(day)),
+    verdict: beaufort === null ? undefined : { say: 'breeze', breeze: breezeOf(beaufort) },
+    extras: present((day.figures.beaufort ?? 0) > (beaufort ?? 0) + 1 && windFact(day)),
   };
 };
 
 const lowOf: Teller = (span) => (span.rows.length === 1 ? temperatureFact(span) : extremeFact('low', span));
-const strongWind: Teller = (span) => ((span.figures.beaufort ?? 0) >= STRONG_WIND_FORCE ? windFact(span) : undefined);
 
 const sky: Answerer = (span, scene, matter) => {
-  const clears = matter.ask === 'stops' && clearsFact(widened(span, scene.calendar));
-  if (clears) return { facts: [clears] };
+  const clears = (matter.ask === 'stops' || matter.ask === 'when') && clearsFact(widened(span, scene.calendar));
+  if (clears) return { facts: [clears], extras: present(!span.days && skyFact(span, scene.calendar)) };
   if (toldApart(span)[0]?.days) return answerDaysThatAre('sunny', span);
   const { facts } = telling((part) => skyFact(part, scene.calendar))(span, scene, matter);
   const { weatherCode, isDay } = span.figures;
   const needsVerdict =
-    matter.subjects.includes('sun') && isDay && !span.days && weatherCode !== null && !isClear(weatherCode);
+    !matter.subjects.includes('cloud') && isDay && !span.days && weatherCode !== null && !isClear(weatherCode);
   return {
     facts: present(
       needsVerdict && note((cloudCoverOf(span) ?? 100) < OVERCAST_PERCENT ? 'someSun' : 'noSun'),
       ...facts,
     ),
   };
+};
+
+const sunHours: Answerer = (span, scene, matter) => {
+  const facts = toldApart(widened(span, scene.calendar)).flatMap(
+    (part) => sunHoursFact(part, scene.calendar) ?? sky(part, scene, matter).facts,
+  );
+  return { facts, extras: facts.length === 1 && span.days ? answerDaysThatAre('sunny', span).facts : [] };
 };
 
 const uv: Answerer = (span, scene, matter) => {
@@ -149,12 +156,15 @@ export const TOPICS: Record<Topic, Answerer> = {
     falling('rain')(span, scene, matter.ask === 'when' ? { ...matter, ask: 'stops' } : matter),
   snow: falling('snow'),
   thunder: happening('thunder'),
-  storm: happening('storm', strongWind),
+  storm: (span, { calendar }) => answerStorm(span, calendar),
+  hail: (span, { calendar }) => answerHail(span, calendar),
+  heatWave: happening('heat', (span) => extremeFact('high', span)),
   fog: happening('fog'),
   frost: happening('frost', lowOf),
   ice: happening('ice', lowOf),
   sun: sky,
   cloud: sky,
+  sunHours,
   wind,
   calm: wind,
   beaufort: (span, scene, matter) => ({

@@ -1,7 +1,8 @@
 import type { Turn } from '@weather/core';
 import { completeFrom } from './follow-up';
-import type { Question } from './question';
+import type { Ask, Question } from './question';
 import type { Reading } from './read';
+import { isActivity } from './subjects';
 
 /** Twice what ten ordinary questions hold. It bounds what a history of the longest messages can cost. */
 const MOST_CHARACTERS_READ = 1200;
@@ -12,6 +13,23 @@ function completed({ question, standing, isFollowUp }: Asking, earlier: Question
   if (earlier) return completeFrom(earlier, question, isFollowUp);
   if (standing === 'fragment') return undefined;
   return question.subjects.length > 0 ? question : { ...question, subjects: ['weather'] };
+}
+
+/** What "warmer" or "better" asks, once it is known that the conversation holds no second time or place. */
+function askWithoutRival({ ask, subjects, whens: [when, second], places }: Question): Ask {
+  if (ask !== 'more' || second || places.length > 1) return ask;
+  if (subjects.some(isActivity)) return when ? 'whether' : 'best';
+  if (!when) return places.length === 0 ? 'turns' : ask;
+  // "Does it cool down in the evening?" wants the evening's figures.
+  return when.part ? 'whether' : ask;
+}
+
+function settled(question: Question): Question {
+  const ask = askWithoutRival(question);
+  const isHere = question.namesSpot && question.places.length === 0;
+  return ask === question.ask && !isHere
+    ? question
+    : { ...question, ask, places: isHere ? [{ kind: 'here' }] : question.places };
 }
 
 /** "What is force 5?" leaves the conversation where it was, and so does a lone word that may have been no place. */
@@ -46,5 +64,6 @@ export function inContext(
     const reading = readTurn(turn, history[index + 1]);
     if ('question' in reading && !isAside(reading)) askings.unshift(reading);
   }
-  return askings.reduce<Question | undefined>((earlier, asking) => completed(asking, earlier), undefined);
+  const question = askings.reduce<Question | undefined>((earlier, asking) => completed(asking, earlier), undefined);
+  return question && settled(question);
 }

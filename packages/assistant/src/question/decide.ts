@@ -1,165 +1,122 @@
-import type { Subject } from '@weather/languages/assistant/concepts';
-import { isUnspaced } from '../text/normalise';
-import { isStrong, type Senses } from '../text/senses';
-import { holds, isUnexplained, type Token } from '../text/token';
-import { isActivity, isGear } from './matter';
+import type { PlainText } from '../text/normalise';
+import { isStrong, opensTime, type Senses } from '../text/senses';
+import type { Token, Utterance } from '../text/token';
+import { type Evidence, evidenceIn, type Strength } from './evidence';
 import { isWellKnown } from './places/candidate';
 import type { Question } from './question';
-import type { When } from './time/when';
 
 /** A `fragment` is about the weather only if the conversation already is. */
 export type Standing = 'weather' | 'fragment' | 'courtesy' | 'other';
 
-/** More unexplained words than this around a word such as "snow" make it a story about something else. */
-const MOST_UNEXPLAINED = 2;
-/** Each time, place or second topic beside it excuses so many more. */
-const DOUBT_PER_SUPPORT = 4;
-const SHORT_REMARK_TOKENS = 3;
+/** A text is about the weather if its subject's points and the others that it earns come to zero or more. */
+export const SUBJECT_POINTS: Record<Strength, number> = { weather: 4, strong: 2.5, weak: 0, activity: -2.5, none: -4 };
+export const POINTS = {
+  time: 1,
+  lookingAhead: 1,
+  place: 1,
+  secondSubject: 1,
+  outside: 1,
+  advice: 1,
+  /** On top of those, where they are all that makes it a question on the weather. */
+  adviceOnActivity: 1.5,
+  hourOfActivity: 0.5,
+  outsideAlone: 3,
+  /** "Two times, which is better?", "hour by hour", "above 20". */
+  forecastForm: 3,
+  unexplainedWord: -1,
+  otherDomain: -3,
+  /** "Alert", "it was a cool day" and "the coldest desert" ask for no forecast. */
+  remark: -1,
+};
 
-/** Two characters without spaces make about one word. A doubtful name explains nothing. */
-function doubtOf(token: Token, plain: string): number {
-  if (token.senses.place?.weak) return 1;
-  if (!isUnexplained(token)) return 0;
-  return isUnspaced(plain.charCodeAt(token.start)) ? 0.5 : 1;
+const MOST_UNEXPLAINED_IN_FRAGMENT = 2;
+const MOST_UNEXPLAINED_IN_THANKS = 3;
+const SHORT_TOKENS = 4;
+
+const seeksAdvice = (said: Senses, { ask, byDay, whens }: Question) =>
+  ask !== 'stops' && (byDay || said.suitable || (ask === 'best' && (said.when || whens.length > 0)));
+
+function hasForecastForm(tokens: readonly Token[], { ask, quantity, whens, places, measures }: Question): boolean {
+  if (quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
+  const isChoice = (ask === 'more' || ask === 'best') && Math.max(whens.length, places.length) > 1;
+  return isChoice || ask === 'byHour' || measures.units !== undefined;
+}
+
+function isRemark({ tokens, said }: Utterance, question: Question, { strength, hasTime, hasPlace }: Evidence): boolean {
+  const isTemperature = question.subjects[0] === 'temperature';
+  if (tokens.length === 1) return strength === 'weak' && !isTemperature;
+  if (question.ask === 'most' && !hasTime && !question.byDay && !said.when) return true;
+  if (isTemperature || hasPlace || !said.pastTense) return false;
+  return !(said.period ?? said.weekday ?? said.part ?? said.last);
+}
+
+function pointsOf(utterance: Utterance, question: Question, evidence: Evidence): number {
+  const { tokens, said } = utterance;
+  const { strength, hasTime, looksAhead, hasPlace, hasSeveral, doubt, otherDomains } = evidence;
+  let points = SUBJECT_POINTS[strength] + doubt * POINTS.unexplainedWord + otherDomains * POINTS.otherDomain;
+  if (isRemark(utterance, question, evidence)) return points + POINTS.remark;
+  if (hasTime) points += POINTS.time + (looksAhead ? POINTS.lookingAhead : 0);
+  if (hasSeveral) points += POINTS.secondSubject;
+  if (hasPlace && strength !== 'activity' && strength !== 'none') points += POINTS.place;
+  if (hasForecastForm(tokens, question)) points += POINTS.forecastForm;
+  if (seeksAdvice(said, question)) points += POINTS.advice + (strength === 'activity' ? POINTS.adviceOnActivity : 0);
+  if (strength === 'activity' && question.whens.some(({ clock }) => clock)) points += POINTS.hourOfActivity;
+  if (said.outside) points += POINTS.outside + (strength === 'none' && !said.outside.weak ? POINTS.outsideAlone : 0);
+  return points;
 }
 
 /** What "and tomorrow at 7 in Rome?" is made of. */
-const isPlaceWord = (senses: Senses) => senses.place ?? senses.placeCue ?? senses.followUp ?? senses.how ?? senses.and;
-const isTimeWord = ({
-  day,
-  weekday,
-  part,
-  period,
-  digits,
-  month,
-  timeUnit,
-  date,
-  next,
-  clock,
-  am,
-  pm,
-  this: here,
-}: Senses) =>
-  day ?? weekday ?? part ?? period ?? digits ?? month ?? timeUnit ?? date ?? next ?? clock ?? am ?? pm ?? here;
+const isPlaceWord = ({ subject, place, placeCue, followUp, how, and }: Senses) =>
+  subject ?? place ?? placeCue ?? followUp ?? how ?? and;
+const linksTime = (senses: Senses) => opensTime(senses) ?? senses.between ?? senses.from ?? senses.until;
 
-/** Said without "should I?", these are things to do, or orders to a house, and not questions on the weather. */
-const needsAsking = (subject: Subject) => isActivity(subject) || subject === 'windows';
-
-/** In "what should I wear to the concert?", the other domain is only the occasion. */
-function isOccasion(tokens: readonly Token[], hasTime: boolean): boolean {
-  const first = tokens.find(({ senses }) => senses.subject ?? senses.offTopic)?.senses.subject?.name;
+/** In a weather app, "Rome tomorrow" and "what about Friday?" can mean nothing else. */
+function isTimeOrPlaceAlone({ tokens, said }: Utterance, { places, whens }: Question, evidence: Evidence): boolean {
+  const { hasTime, strength, doubt } = evidence;
+  const looksAhead = evidence.looksAhead && whens.some(({ days }) => days);
+  const [place] = places;
+  const isTown =
+    place?.kind === 'listed' && place.matches.some((match) => !match.alias && (hasTime || isWellKnown(match)));
   return (
-    !!first &&
-    !['weather', 'warnings', 'sun'].includes(first) &&
-    !needsAsking(first) &&
-    (hasTime || (isGear(first) && holds(tokens, 'suitable')))
+    doubt === 0 &&
+    (looksAhead || isTown || (hasTime && (strength !== 'none' || !!said.followUp))) &&
+    tokens.every(({ senses }) => isPlaceWord(senses) ?? (hasTime && (senses.isTimeWord || linksTime(senses)))) &&
+    Math.max(places.length, whens.length) <= (said.and ? 2 : 1)
   );
 }
 
-const isCity = ({ places: [place] }: Question) =>
-  place?.kind === 'listed' && place.matches.some((match) => isWellKnown(match) && !match.alias);
-
-const isVetoed = (tokens: readonly Token[]) => tokens.some(({ senses }) => isStrong(senses.offTopic));
-
-/** A lone "today" or "this month" may be about anything, where "tomorrow" or "tonight" asks for a forecast. */
-const looksAhead = ({ days, part }: When) =>
-  part !== undefined ||
-  (days?.kind === 'ahead' ? days.first > 0 : ['weekday', 'weekend', 'week'].includes(days?.kind ?? ''));
-
-/** "It was a cool day", "water the garden" and a lone "clothing" ask nothing. */
-function isIdleRemark(tokens: readonly Token[], subject: Subject | undefined, hasPlace: boolean): boolean {
-  if (tokens.length === 1) return subject === 'clothes' || subject === 'watering';
-  const namesThePast = tokens.some(({ senses }) => senses.period ?? senses.weekday ?? senses.part ?? senses.last);
-  return subject !== 'temperature' && !hasPlace && !namesThePast && holds(tokens, 'pastTense');
+function isFragment({ tokens, said }: Utterance, question: Question, evidence: Evidence): boolean {
+  const { places, ask, wantsReason, refersBack, measures, quantity } = question;
+  const { strength, hasTime, hasPlace, doubt } = evidence;
+  if (hasPlace || (hasTime && !said.pastTense)) return doubt <= MOST_UNEXPLAINED_IN_FRAGMENT;
+  if (places.length > 0) return doubt <= 1;
+  if (ask !== 'whether') return doubt <= Number(tokens.length <= SHORT_TOKENS);
+  const saysSomething = hasTime || strength !== 'none' || wantsReason || quantity || Object.keys(measures).length > 0;
+  return doubt < 1 && !!(saysSomething || (refersBack && !said.courtesy));
 }
 
-function evidenceIn(tokens: readonly Token[], plain: string, question: Question) {
-  const subjects = tokens.map(({ senses }) => senses.subject).filter((subject) => subject !== undefined);
-  const hasTime = question.whens.length > 0;
-  const hasPlace = question.places.length > 0 && !tokens.some(({ senses }) => senses.place?.weak);
-  const otherDomains = tokens.filter(({ senses }) => senses.offTopic).length;
-  const hasSeveral = subjects.some(({ name }) => name !== subjects[0]?.name);
-  return {
-    subjects,
-    hasTime,
-    hasPlace,
-    support: [hasTime, hasPlace, hasSeveral, holds(tokens, 'outside')].filter(Boolean).length,
-    doubt: tokens.reduce((sum, token) => sum + doubtOf(token, plain), 0),
-    isIdle: isIdleRemark(tokens, subjects[0]?.name, hasPlace),
-    otherDomains: otherDomains === 1 && isOccasion(tokens, hasTime) ? 0 : otherDomains,
-  };
-}
-type Evidence = ReturnType<typeof evidenceIn>;
-
-/** The stronger the topic's word, the more doubt it bears. */
-function isAboutATopic({ subjects, hasTime, hasPlace, support, doubt, otherDomains, isIdle }: Evidence): boolean {
-  const topics = subjects.filter(({ name }) => !needsAsking(name));
-  const strong = topics.filter(isStrong);
-  if (strong.length === 0) return topics.length > 0 && otherDomains === 0 && doubt <= support && !isIdle;
-
-  const leansElsewhere = otherDomains > 0 && !hasTime;
-  if (strong.some(({ name }) => name === 'weather'))
-    return !leansElsewhere || hasPlace || otherDomains + doubt < MOST_UNEXPLAINED;
-  if (leansElsewhere && strong.length <= otherDomains) return false;
-  return doubt + otherDomains <= MOST_UNEXPLAINED + support * DOUBT_PER_SUPPORT;
+function isCourtesy({ tokens, said }: Utterance, { doubt }: Evidence): boolean {
+  const isThanks = tokens.some(({ senses }) => senses.courtesy?.name === 'thanks');
+  return !!said.courtesy && doubt <= (isThanks ? MOST_UNEXPLAINED_IN_THANKS : Number(tokens.length <= SHORT_TOKENS));
 }
 
-const needsNoTopic = ({ senses: { outside, unit } }: Token) =>
-  isStrong(outside) || unit?.name === 'metric' || unit?.name === 'imperial';
-
-/** "Can I cycle tomorrow?", "how is it outside?", "what about Friday?", "Rome tomorrow". */
-function asksWithoutTopic(
-  tokens: readonly Token[],
-  question: Question,
-  { subjects, hasTime, doubt }: Evidence,
-): boolean {
-  const { ask, whens } = question;
-  if (subjects.length > 0 && holds(tokens, 'suitable')) return doubt <= Number(hasTime) && ask !== 'stops';
-  if (doubt > 0) return false;
-  if (question.quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
-  if (subjects.length > 0 && (ask === 'best' || (hasTime && ['more', 'most', 'when'].includes(ask)))) return true;
-  if (
-    tokens.some(needsNoTopic) ||
-    (Math.max(whens.length, question.places.length) > 1 && (ask === 'more' || ask === 'best') && hasTime)
-  )
-    return true;
-  const isPointed =
-    whens.some(looksAhead) || isCity(question) || (hasTime && (holds(tokens, 'followUp') || subjects.length > 0));
-  return (
-    isPointed &&
-    Math.max(question.places.length, whens.length) <= 1 + Number(holds(tokens, 'and')) &&
-    tokens.every(
-      ({ senses }) =>
-        senses.subject ??
-        isPlaceWord(senses) ??
-        (hasTime && (isTimeWord(senses) ?? senses.between ?? senses.from ?? senses.until)),
-    )
-  );
-}
-
-function isFragment(question: Question, { subjects, hasTime, hasPlace, doubt }: Evidence): boolean {
-  const { places, ask, wantsReason, measures } = question;
-  if (places.length > 0) return doubt <= (hasPlace ? MOST_UNEXPLAINED : 1);
-  return (
-    doubt < 1 &&
-    (hasTime || subjects.length > 0 || wantsReason || ask !== 'whether' || Object.keys(measures).length > 0)
-  );
+/** "Where is the forecast from?", "you were wrong about the rain yesterday". */
+function isAboutUs({ tokens, said }: Utterance, { hasTime, hasPlace, otherDomains, doubt }: Evidence): boolean {
+  if (!said.courtesy || (hasTime && !said.pastTense) || hasPlace || otherDomains + doubt > 1) return false;
+  return tokens.some(({ senses: { courtesy } }) => courtesy?.name === 'source' || courtesy?.name === 'complaint');
 }
 
 /** Whether a question is ours to answer. The first rule that applies decides. */
-export function decide(tokens: readonly Token[], plain: string, question: Question): Standing {
-  if (isVetoed(tokens)) return 'other';
-  const evidence = evidenceIn(tokens, plain, question);
-  const isAboutUs = tokens.some(
-    ({ senses }) => senses.courtesy?.name === 'source' || senses.courtesy?.name === 'complaint',
-  );
-  if (isAboutUs && !evidence.hasTime && !evidence.hasPlace && evidence.otherDomains + evidence.doubt < 1)
-    return 'courtesy';
-  if (isAboutATopic(evidence)) return 'weather';
-  if (evidence.otherDomains > 0) return 'other';
-  if (asksWithoutTopic(tokens, question, evidence)) return 'weather';
-  if (isFragment(question, evidence)) return 'fragment';
-  return holds(tokens, 'courtesy') && evidence.doubt <= Number(tokens.length <= SHORT_REMARK_TOKENS)
-    ? 'courtesy'
-    : 'other';
+export function decide(utterance: Utterance, text: PlainText, question: Question): Standing {
+  const { tokens, said } = utterance;
+  if (said.offTopic && tokens.some(({ senses }) => isStrong(senses.offTopic))) return 'other';
+  const evidence = evidenceIn(tokens, text, question);
+  const { otherDomains, doubt } = evidence;
+  if (isAboutUs(utterance, evidence)) return 'courtesy';
+  if (question.quantity?.kind === 'conversion' && otherDomains + doubt === 0) return 'weather';
+  if (pointsOf(utterance, question, evidence) >= 0) return 'weather';
+  if (otherDomains > 0) return 'other';
+  if (isTimeOrPlaceAlone(utterance, question, evidence)) return 'weather';
+  if (isFragment(utterance, question, evidence)) return 'fragment';
+  return isCourtesy(utterance, evidence) ? 'courtesy' : 'other';
 }

@@ -18,7 +18,7 @@ const LONGEST_QUOTED_NAME = 60;
 
 /** A guess is weak evidence that the question is about the weather. */
 const doubted = (senses: Senses): Senses =>
-  senses.subject ? sensesOf({ ...senses, subject: { ...senses.subject, weak: true } }) : senses;
+  senses.subject ? sensesOf({ subject: { ...senses.subject, weak: true } }, senses) : senses;
 
 /** Gives each unexplained word that is one slip from a listed one that word's senses. */
 export function mendTypos({ text, tokens, vocabulary }: Tokenised): Token[] {
@@ -56,9 +56,8 @@ function findPlaces(words: Word[], tokenised: Tokenised, mended: Token[], finder
     mended.find(({ start, end, senses }) => senses.digits && senses.number && end - start >= SHORTEST_POSTCODE);
   if (postcode) return [{ start: postcode.start, end: postcode.end, cue: 'weak', matches: [] }];
   const isFree = (stretch: Token | Word) => !listed.some((place) => overlaps(stretch, place));
+  if (!words.some((word) => (isUnknown(word) || word.isCapitalised) && isFree(word))) return listed;
   const leftOver = mended.filter((token) => isUnexplained(token) && isFree(token));
-  if (leftOver.length === 0 && !words.some((word) => word.isCapitalised && isFree(word))) return listed;
-
   const starts = new Set(leftOver.map(({ start }) => start));
   const isLeft = (word: Word) =>
     isUnknown(word) ? starts.has(word.start) : word.isCapitalised && word.standing !== 'time' && isFree(word);
@@ -77,7 +76,7 @@ export function explainPlaces(tokenised: Tokenised, mended: Token[], finder: Pla
   const tokens: Token[] = [];
   for (const token of mended) {
     const place = found.find((candidate) => overlaps(token, candidate));
-    if (!place && token.senses !== SPENT) tokens.push({ start: token.start, end: token.end, senses: token.senses });
+    if (!place && token.senses !== SPENT) tokens.push(token);
     if (place && tokens.at(-1)?.end !== place.end)
       tokens.push({ start: place.start, end: place.end, senses: isSure(place) ? PLACE : DOUBTFUL_PLACE });
   }

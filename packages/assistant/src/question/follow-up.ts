@@ -1,19 +1,38 @@
+import type { DayPart } from '@weather/languages/assistant/concepts';
 import type { Matter, Mention, Question } from './question';
-import type { When } from './time/when';
+import { isActivity } from './subjects';
+import { dayAhead, isOneDay, type When } from './time/when';
 
 const isToday = ({ days, daysLater }: When) => !daysLater && (!days || (days.kind === 'ahead' && days.first === 0));
 
-function isOneDay({ days, until }: When): boolean {
-  if (until?.days && days) return false;
-  return !days || days.kind === 'weekday' || days.kind === 'date' || (days.kind === 'ahead' && days.count === 1);
-}
-
 const hasHours = ({ part, clock, until }: When) => (part ?? clock ?? until?.clock ?? until?.part) !== undefined;
+
+const NEXT_PARTS: Partial<Record<DayPart, DayPart>> = {
+  earlyHours: 'morning',
+  earlyMorning: 'morning',
+  morning: 'afternoon',
+  midday: 'afternoon',
+  afternoon: 'evening',
+  lateAfternoon: 'evening',
+  evening: 'lateNight',
+};
+
+/** "And an hour later?", "and after that?" */
+function laterThan(last: When, { minutesLater, moment }: When): When | undefined {
+  if (minutesLater && last.clock && !last.until)
+    return { ...last, minutesLater: minutesLater + (last.minutesLater ?? 0) };
+  if (moment !== 'later') return undefined;
+  const clock = last.until?.clock ?? last.clock;
+  if (clock) return { ...last, clock, part: last.until?.part ?? last.part, until: undefined, onwards: true };
+  return last.part && NEXT_PARTS[last.part] && { ...last, part: NEXT_PARTS[last.part] };
+}
 
 /** "And at 7?" keeps the day. "And Sunday?" keeps the hours, unless they were today's, as in "tonight". */
 function completeTime(when: When, earlier: When[]): When[] {
   const [last] = earlier;
   if (!last) return [when];
+  const later = !when.days && !hasHours(when) && laterThan(last, when);
+  if (later) return [later];
   if (when.daysLater)
     return [
       { ...(isToday(last) ? {} : last), ...when, days: last.days, daysLater: when.daysLater + (last.daysLater ?? 0) },
@@ -32,29 +51,52 @@ function completeTime(when: When, earlier: When[]): When[] {
   }));
 }
 
+const isChoosing = ({ ask }: Matter) => ask === 'best' || ask === 'most' || ask === 'turns';
+
+/** After "which day is warmest?", "is it windy then?" and "at what time?" are about that day. */
+function meansChosenTime(question: Question, matter: Matter, earlier: Question): boolean {
+  if (matter === earlier || matter.byDay || isChoosing(matter) || matter.ask === 'more') return false;
+  if (matter.ask === 'when' || matter.ask === 'stops') return question.subjects.length === 0 && isChoosing(earlier);
+  return earlier.whens.length <= 1 && (question.refersBack || isChoosing(earlier));
+}
+
+/** The earlier times that still hold for a question that names none. */
+function timesKept(question: Question, matter: Matter, earlier: Question, isElliptical: boolean): When[] {
+  // An earlier question's day must not hide a warning that is in force now.
+  if (question.subjects.includes('warnings') || matter.ask === 'turns') return [];
+  if (meansChosenTime(question, matter, earlier)) return [{ chosenBy: earlier }];
+  const looksAhead = matter.ask === 'stops' || (matter.ask === 'when' && earlier.whens.every(isToday));
+  const picksDay = matter.byDay || (!isElliptical && isChoosing(matter));
+  const picksHour = isChoosing(question) || question.ask === 'when' || question.ask === 'stops';
+  return earlier.whens
+    .filter((when) => !(picksDay && isOneDay(when)) && !(when.moment && (looksAhead || !isElliptical)))
+    .map((when) => (picksHour && when.clock ? { days: when.days ?? dayAhead(0), daysLater: when.daysLater } : when));
+}
+
 function timesOf(question: Question, matter: Matter, earlier: Question, isElliptical: boolean): When[] {
-  if (question.whens.length === 0) {
-    // An earlier question's day must not hide a warning that is in force now.
-    if (question.subjects.includes('warnings')) return [];
-    const looksAhead = matter.ask === 'stops' || (matter.ask === 'when' && earlier.whens.every(isToday));
-    const picksDay = matter.byDay || (!isElliptical && (matter.ask === 'best' || matter.ask === 'most'));
-    return earlier.whens.filter(
-      (when) => !(picksDay && isOneDay(when)) && !(when.moment && (looksAhead || !isElliptical)),
-    );
-  }
-  const needsEarlier = (when: When) => isElliptical || !when.days;
-  if (!question.whens.some(needsEarlier)) return question.whens;
-  return question.whens.flatMap((when) => (needsEarlier(when) ? completeTime(when, earlier.whens) : when));
+  if (question.whens.length === 0) return timesKept(question, matter, earlier, isElliptical);
+  const whens = question.whens.flatMap((when) =>
+    isElliptical || !when.days ? completeTime(when, earlier.whens) : when,
+  );
+  // "Is Wednesday any better?" sets Wednesday against the day last spoken of.
+  const [rival, ...others] = earlier.whens;
+  const needsRival = question.ask === 'more' && whens.length === 1 && question.places.length === 0;
+  return needsRival && rival?.days && others.length === 0 ? [...whens, rival] : whens;
 }
 
 function matterOf(question: Question, earlier: Question, isFollowUp: boolean): Matter {
   const isPlain = question.ask === 'whether';
-  if (question.subjects.length > 0) {
-    const keepsChoosing = isFollowUp && isPlain && earlier.ask === 'best';
+  const [subject] = question.subjects;
+  if (subject && !(subject === 'weather' && question.ask === 'more')) {
+    const keepsChoosing = isFollowUp && isPlain && earlier.ask === 'best' && isActivity(subject);
     return keepsChoosing ? { ...question, ask: earlier.ask, byDay: earlier.byDay } : question;
   }
+  // "When is it better?"
+  if (question.ask === 'turns')
+    return earlier.subjects.some(isActivity) ? { ...earlier, ask: 'best' } : { ...question, subjects: ['weather'] };
   // After "which day is warmest?", "and tomorrow?" asks how warm that day is.
-  const wasAboutDays = earlier.byDay || (earlier.ask === 'more' && earlier.places.length < 2);
+  const wasAboutDays =
+    earlier.byDay || earlier.ask === 'turns' || (earlier.ask === 'more' && earlier.places.length < 2);
   const leavesChoosing = wasAboutDays && question.whens.length === 1 && question.whens.every(isOneDay);
   return isPlain && !leavesChoosing
     ? earlier
@@ -82,6 +124,8 @@ function filledFrom(earlier: Question, question: Question, isFollowUp: boolean):
     places: question.places.length > 0 ? [...question.places, ...rival] : earlierPlaces,
     measures: isElliptical ? { ...earlier.measures, ...question.measures } : question.measures,
     wantsReason: question.wantsReason,
+    refersBack: question.refersBack,
+    namesSpot: question.namesSpot,
     replaced: {
       whens: question.whens.length > 0 ? earlier.whens : [],
       places: question.places.length > 0 ? earlier.places : [],

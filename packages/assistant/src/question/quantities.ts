@@ -1,12 +1,14 @@
 import type { Measures } from '@weather/core';
 import { isStrong } from '../text/senses';
-import { holds, SPENT, sensesAt, type Token } from '../text/token';
+import { SPENT, sensesAt, type Token, type Utterance } from '../text/token';
 import type { Matter, Quantity } from './question';
 
 const STRONGEST_FORCE = 12;
 const HOTTEST_CELSIUS = 55;
 /** "above" may stand so many tokens from its number: "more than minus 5", "30 度 以上". */
 const REACH = [1, 2, 3];
+
+const isForce = (token: Token | undefined) => token?.senses.subject?.name === 'beaufort';
 
 function isTime(tokens: readonly Token[], index: number): boolean {
   const { timeUnit, clock, am, pm, month, date } = sensesAt(tokens, index + 1);
@@ -36,12 +38,9 @@ function quantityAt(tokens: readonly Token[], index: number, hasMinusSign: boole
 
   const isAbove = isAboveAt(tokens, index);
   if (isAbove !== undefined) return { kind: 'threshold', value, isAbove };
-  const isBesideForce = [1, -1, 2, -2, -3].some(
-    (offset) => sensesAt(tokens, index + offset).subject?.name === 'beaufort',
-  );
+  const isBesideForce = [1, -1, 2, -2, -3].some((offset) => isForce(tokens[index + offset]));
   if (isBesideForce && value >= 0 && value <= STRONGEST_FORCE) return { kind: 'force', value };
 
-  if (!holds(tokens, 'unit')) return undefined;
   const scales = tokens.flatMap(({ senses: { unit } }, at) =>
     unit?.name === 'metric' || unit?.name === 'imperial'
       ? [{ from: unit.name, distance: Math.abs(at - index - 0.5) }]
@@ -56,7 +55,10 @@ function quantityAt(tokens: readonly Token[], index: number, hasMinusSign: boole
 }
 
 /** Finds the number that is a limit, a force or a temperature to convert, and hides it from the reading of times. */
-export function takeQuantity(tokens: Token[], hasMinusSign: (token: Token) => boolean) {
+export function takeQuantity({ tokens, said }: Utterance, hasMinusSign: (token: Token) => boolean) {
+  const mayHoldOne =
+    said.number && (said.above ?? said.below ?? said.more ?? said.less ?? said.unit ?? tokens.some(isForce));
+  if (!mayHoldOne) return { quantity: undefined, rest: tokens };
   for (const [index, token] of tokens.entries()) {
     const quantity = token.senses.number && quantityAt(tokens, index, hasMinusSign(token));
     if (quantity)

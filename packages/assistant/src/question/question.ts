@@ -5,8 +5,11 @@ import type { When } from './time/when';
 
 export type Mention = { kind: 'here' } | { kind: 'listed'; matches: PlaceMatch[] } | { kind: 'unknown'; name: string };
 
-/** What is wanted about the subjects. `most` picks an extreme, and `more` sets days or places side by side. */
-export type Ask = 'whether' | 'howMuch' | 'when' | 'stops' | 'byHour' | 'best' | 'most' | 'more';
+/**
+ * What is wanted about the subjects. `most` picks an extreme, `more` sets days or places side by side, and `turns`
+ * looks for the day on which it changes.
+ */
+export type Ask = 'whether' | 'howMuch' | 'when' | 'stops' | 'byHour' | 'best' | 'most' | 'more' | 'turns';
 
 export interface Threshold {
   kind: 'threshold';
@@ -35,6 +38,10 @@ export interface Question extends Matter {
   places: Mention[];
   measures: Partial<Measures>;
   wantsReason: boolean;
+  /** It says "then" or "that day". */
+  refersBack: boolean;
+  /** It names somewhere in a town, such as "the pool". */
+  namesSpot: boolean;
   /** What a follow-up set aside, for a "which is warmer?" after it. */
   replaced?: Pick<Question, 'whens' | 'places'>;
 }

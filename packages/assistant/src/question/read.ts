@@ -2,8 +2,9 @@ import type { Courtesy } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
-import { isStrong } from '../text/senses';
-import { holds, isUnexplained, type Token } from '../text/token';
+import { hasCapitalAt, type PlainText } from '../text/normalise';
+import { isStrong, mergedSenses, type Senses } from '../text/senses';
+import { isUnexplained, type Token, type Utterance } from '../text/token';
 import { decide, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
 import { matterOf } from './matter';
@@ -36,24 +37,26 @@ const MINUS_SIGNS: (string | undefined)[] = ['-', '−'];
 const MOST_TOKENS_IN_A_NAME = 8;
 
 /** Most texts that are not ours are told so before any place is looked up. */
-function isPlainlyOther(tokens: readonly Token[], plain: string): boolean {
+function isPlainlyOther(tokens: readonly Token[], text: PlainText): boolean {
   // One word of another domain may yet be part of a town's name, but a whole phrase is not.
-  if (tokens.some(({ start, end, senses }) => isStrong(senses.offTopic) && plain.slice(start, end).includes(' ')))
+  if (tokens.some(({ start, end, senses }) => isStrong(senses.offTopic) && text.plain.slice(start, end).includes(' ')))
     return true;
-  if (holds(tokens, 'subject')) return false;
-  return holds(tokens, 'offTopic') || tokens.filter(isUnexplained).length > MOST_TOKENS_IN_A_NAME;
+  if (tokens.some(({ senses }) => senses.subject)) return false;
+  const isSmall = ({ start }: Token) => start === 0 || !hasCapitalAt(text, start);
+  return (
+    tokens.some((token) => token.senses.offTopic && isSmall(token)) ||
+    tokens.filter(isUnexplained).length > MOST_TOKENS_IN_A_NAME
+  );
 }
 
 /** "Here" beside a town ("here in Leeds") is that town, unless the two are compared. */
-function withHere(places: Mention[], tokens: readonly Token[]): Mention[] {
-  const isOwnPlace =
-    holds(tokens, 'here') &&
-    (places.length === 0 || (places.length === 1 && (holds(tokens, 'than') || holds(tokens, 'more'))));
+function withHere(places: Mention[], said: Senses): Mention[] {
+  const isOwnPlace = said.here && (places.length === 0 || (places.length === 1 && (said.than || said.more)));
   return isOwnPlace ? [...places, { kind: 'here' }] : places;
 }
 
 /** In "from London to Rome" and "not Paris, Rome", Rome is meant. */
-function withoutOrigins(places: Mention[], tokens: readonly Token[]): Mention[] {
+function withoutOrigins(places: Mention[], { tokens, said }: Utterance): Mention[] {
   if (places.length < 2) return places;
   const isLeftBehind = tokens.flatMap(({ senses }, index) => {
     const [before, after] = [tokens[index - 1]?.senses, tokens[index + 1]?.senses];
@@ -61,13 +64,14 @@ function withoutOrigins(places: Mention[], tokens: readonly Token[]): Mention[] 
     return senses.place ? [(leading?.leads && (!leading.weak || after?.until)) || trailing?.trails] : [];
   });
   const kept = places.filter((_, index) => !isLeftBehind[index]);
-  return kept.length > 0 && !holds(tokens, 'more') ? kept : places;
+  return kept.length > 0 && !said.more ? kept : places;
 }
 
 /** "When will it stop raining?" and "the next sunny day" look on from now, and name no time. */
-function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater }: When): boolean {
+function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater, isLength }: When): boolean {
+  if (isLength) return ask === 'when' || ask === 'best';
   return (
-    ['when', 'stops', 'most', 'best'].includes(ask) &&
+    ['when', 'stops', 'most', 'best', 'turns'].includes(ask) &&
     !days &&
     (moment === 'now' || moment === 'soon' || (!!daysLater && byDay))
   );
@@ -77,35 +81,43 @@ function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater }: When): b
 const acrossTheWeek = ({ ask }: Matter, when: When): When =>
   ask === 'most' && when.part && !when.days && !when.clock ? { ...when, ...THIS_WEEK } : when;
 
-/** "Is it freezing out?" */
-const isAboutNow = ({ ask, subjects }: Matter, tokens: Token[]) =>
-  ask === 'whether' && ['frost', 'ice', 'fog', 'sun', 'cloud'].includes(subjects[0] ?? '') && holds(tokens, 'outside');
+/** "I work until ten, is it cold then?" */
+const atItsEnd = (when: When): When =>
+  when.until?.clock && !when.clock ? { ...when, ...when.until, until: undefined } : when;
 
-function questionOf(tokens: Token[], places: Mention[], { text, vocabulary }: Tokenised): Question {
-  const { quantity, rest } = takeQuantity(tokens, ({ start }) =>
+/** "Is it freezing out?" */
+const isAboutNow = ({ ask, subjects }: Matter, said: Senses) =>
+  said.outside && ask === 'whether' && ['frost', 'ice', 'fog', 'sun', 'cloud', 'snow'].includes(subjects[0] ?? '');
+
+function questionOf(utterance: Utterance, places: Mention[], { text, vocabulary }: Tokenised): Question {
+  const { tokens, said } = utterance;
+  const { quantity, rest } = takeQuantity(utterance, ({ start }) =>
     MINUS_SIGNS.includes(text.typed[(text.origins[start] ?? 0) - 1]),
   );
-  const matter = matterOf(tokens, quantity);
-  const whens = readTimes(rest, text.plain, vocabulary.language.lexicon)
+  const matter = matterOf(utterance, quantity);
+  const refersBack = !!said.thatTime;
+  const whens = readTimes({ tokens: rest, said }, text.plain, vocabulary.language.lexicon)
     .filter((when) => !isOutlook(matter, when))
-    .map((when) => acrossTheWeek(matter, when));
+    .map((when) => acrossTheWeek(matter, refersBack ? atItsEnd(when) : when));
   // "Will it get warmer this week?" has nothing to compare with but its own days.
   const days = whens.length === 1 ? whens[0]?.days : undefined;
   const isWithinWeek =
     days?.kind === 'week' ? days.week === 0 : days?.kind === 'ahead' && days.first === 0 && days.count > 1;
   const { subjects, ask, isReversed, byDay } = matter;
-  const amongDays = isWithinWeek ? 'most' : ask;
+  const amongDays = isWithinWeek && ask === 'more' ? 'turns' : ask;
   const ranking = places.length > 1 && !byDay ? 'more' : amongDays;
   return {
     subjects,
-    ask: ask === 'more' || ask === 'most' ? ranking : ask,
+    ask: ask === 'more' || ask === 'most' || ask === 'best' ? ranking : ask,
     isReversed,
     byDay,
     quantity,
-    whens: whens.length === 0 && isAboutNow(matter, tokens) ? [{ moment: 'now' }] : whens,
-    places: withHere(withoutOrigins(places, tokens), tokens),
+    whens: whens.length === 0 && isAboutNow(matter, said) ? [{ moment: 'now' }] : whens,
+    places: withHere(withoutOrigins(places, utterance), said),
     measures: measuresOf(tokens, matter),
-    wantsReason: holds(tokens, 'why') && subjects.length === 0,
+    wantsReason: !!said.why && subjects.length === 0,
+    refersBack,
+    namesSpot: !!said.spot,
   };
 }
 
@@ -113,18 +125,19 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   const { language } = tokenised.vocabulary;
   const { plain } = tokenised.text;
   const mended = mendTypos(tokenised);
-  if (isPlainlyOther(mended, plain)) return { language, standing: 'other' };
+  if (isPlainlyOther(mended, tokenised.text)) return { language, standing: 'other' };
 
   const explained = explainPlaces(tokenised, mended, finder);
   const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));
-  const question = questionOf(tokens, explained.places, tokenised);
-  const standing = decide(tokens, plain, question);
+  const utterance = { tokens, said: mergedSenses(tokens) };
+  const question = questionOf(utterance, explained.places, tokenised);
+  const standing = decide(utterance, tokenised.text, question);
   if (standing === 'other') return { language, standing };
   if (standing === 'courtesy') {
     const courtesy = COURTESIES.find((name) => tokens.some(({ senses }) => senses.courtesy?.name === name));
     return { language, standing, courtesy: courtesy ?? 'help' };
   }
   const isLoneWord = tokens.length === 1 && !!tokens[0]?.senses.place?.weak;
-  const isFollowUp = holds(tokens, 'followUp') || tokens[0]?.senses.and !== undefined;
+  const isFollowUp = !!(utterance.said.followUp ?? tokens[0]?.senses.and);
   return { language, standing, question, isFollowUp, isWhole: !tokens.some(isUnexplained), isLoneWord };
 }

@@ -3,8 +3,9 @@ import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { PlaceFinder } from '../look-ups';
 import { type Tokenised, tokenise } from '../text/detect';
 import { seemsForeign } from '../text/foreign';
-import { normalise } from '../text/normalise';
+import { normalise, type PlainText } from '../text/normalise';
 import { namesTime } from '../text/senses';
+import type { Token } from '../text/token';
 import { inContext } from './context';
 import type { Question } from './question';
 import { type Reading, type Remark, read } from './read';
@@ -29,24 +30,49 @@ export type Conversation = Pick<ChatRequest, 'text' | 'history' | 'lang'>;
 const tokensOf = (typed: string, languages: readonly AssistantLanguage[], expected: AssistantLanguage) =>
   tokenise(normalise(typed.slice(0, CHAT_LIMITS.characters)), languages, expected);
 
-/** A name alone does not change the language, even if it is made of another's words: "Ciudad de México". */
-function readUnlessAName(tokenised: Tokenised, expected: AssistantLanguage, finder: PlaceFinder): Reading {
+/**
+ * Small words are alike in many languages, so without a subject the expected one holds if it explains the whole text.
+ * Outside a conversation, that goes only for a town's name: "Ciudad de México".
+ */
+function readRatherIn(
+  expected: AssistantLanguage,
+  tokenised: Tokenised,
+  finder: PlaceFinder,
+  isFirst: boolean,
+): Reading {
   const { text, tokens, vocabulary } = tokenised;
-  if (
-    vocabulary.language.lexicon !== expected.lexicon &&
-    !tokens.some(
-      ({ senses, end }) =>
-        senses.subject ?? senses.courtesy ?? (namesTime(senses) && !senses.holiday && text.edges[end]),
-    )
-  ) {
-    const reading = read(tokenise(text, [], expected), finder);
-    const sharesScript = vocabulary.language.lexicon.scripts.some((script) =>
-      expected.lexicon.scripts.includes(script),
+  const { lexicon } = vocabulary.language;
+  const isOwn = ({ senses, end }: Token) =>
+    senses.subject ?? (isFirst && (senses.courtesy ?? (namesTime(senses) && !senses.holiday && text.edges[end])));
+  const mayBeExpected =
+    lexicon !== expected.lexicon && lexicon.scripts.some((script) => expected.lexicon.scripts.includes(script));
+  const reading = mayBeExpected && !tokens.some(isOwn) && read(tokenise(text, [], expected), finder);
+  const isWhole =
+    reading &&
+    'question' in reading &&
+    reading.isWhole &&
+    !reading.question.places.some(({ kind }) => kind === 'unknown');
+  return isWhole && (!isFirst || reading.question.places[0]?.kind === 'listed') ? reading : read(tokenised, finder);
+}
+
+/** "Meteo Torino" is as good French as Italian, so the town's country decides. */
+function inTownsLanguage(
+  reading: Reading,
+  text: PlainText,
+  languages: readonly AssistantLanguage[],
+  finder: PlaceFinder,
+): Reading {
+  const [place] = 'question' in reading ? reading.question.places : [];
+  const country = (place?.kind === 'listed' && place.matches[0]?.countryCode) || '';
+  const { lexicon } = reading.language;
+  const local =
+    country &&
+    !lexicon.countries?.includes(country) &&
+    languages.find(
+      (other) => other.lexicon.countries?.includes(country) && other.lexicon.scripts[0] === lexicon.scripts[0],
     );
-    if (sharesScript && 'question' in reading && reading.isWhole && reading.question.places[0]?.kind === 'listed')
-      return reading;
-  }
-  return read(tokenised, finder);
+  const tokenised = local && tokenise(text, [reading.language], local);
+  return tokenised && tokenised.vocabulary.language === local ? read(tokenised, finder) : reading;
 }
 
 /** That of the last reply, else of the questions before, else of the interface. A question's own tag may be a guess. */
@@ -61,7 +87,7 @@ function languageSoFar(
   if (wanted) return languages.find(({ terms }) => terms.lang === wanted) ?? (languages[0] as AssistantLanguage);
   const before = languageSoFar(history.slice(0, -1), lang, languages, finder);
   return last?.role === 'user'
-    ? readUnlessAName(tokensOf(last.text, languages, before), before, finder).language
+    ? readRatherIn(before, tokensOf(last.text, languages, before), finder, history.length === 1).language
     : before;
 }
 
@@ -73,7 +99,9 @@ export function understand(
 ): Understanding {
   const expected = languageSoFar(history, lang, languages, finder);
   const tokenised = tokensOf(text, languages, expected);
-  const reading = readUnlessAName(tokenised, expected, finder);
+  const first = readRatherIn(expected, tokenised, finder, history.length === 0);
+  const reading =
+    first.language.lexicon === expected.lexicon ? first : inTownsLanguage(first, tokenised.text, languages, finder);
   const { language } = reading;
   if (reading.standing === 'courtesy') return { language, kind: 'courtesy', courtesy: reading.courtesy };
 
@@ -82,10 +110,13 @@ export function understand(
     const known = reply?.role === 'assistant' && languages.find(({ terms }) => terms.lang === reply.lang);
     return known
       ? read(tokensOf(turn.text, [], known), finder)
-      : readUnlessAName(tokensOf(turn.text, languages, expected), expected, finder);
+      : readRatherIn(expected, tokensOf(turn.text, languages, expected), finder, turn === history[0]);
   };
   const question = reading.standing !== 'other' && inContext(reading, history, readTurn);
-  if (!question) return { language, kind: seemsForeign(tokenised, languages) ? 'otherLanguage' : 'otherTopic' };
+  if (!question)
+    return seemsForeign(tokenised, languages)
+      ? { language: expected, kind: 'otherLanguage' }
+      : { language, kind: 'otherTopic' };
   const isTimeAssumed =
     reading.question.whens.length === 0 && reading.question.subjects.length > 0 && !reading.isFollowUp;
   return { language, kind: 'weather', question, isTimeAssumed, isWhole: reading.isWhole };

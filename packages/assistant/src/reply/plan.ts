@@ -9,8 +9,8 @@ import { isComparable } from '../facts/scales';
 import type { Scene, Side } from '../facts/scene';
 import { answerThreshold } from '../facts/thresholds';
 import { warningFact, warningsDuring } from '../facts/warnings';
-import { isActivity } from '../question/matter';
 import type { Question } from '../question/question';
+import { isActivity } from '../question/subjects';
 import type { WeatherQuestion } from '../question/understand';
 import { sidesOf } from './sides';
 
@@ -32,7 +32,7 @@ type Body = Pick<Plan, 'passages' | 'chart'>;
 const SENTENCES = 3;
 const MOST_ANSWERS = 6;
 const NO_DATA_NOTES = ['lacking', 'warningsNotCovered', 'warningsUnavailable', 'airUnavailable', 'pollenNotCovered'];
-const VERDICTS: Fact['say'][] = ['gear', 'clothes', 'activity', 'goodHours', 'note'];
+const VERDICTS: Fact['say'][] = ['gear', 'clothes', 'activity', 'goodHours', 'breeze', 'note'];
 
 const lacksData = (fact: Fact | undefined) =>
   fact?.say === 'missing' || (fact?.say === 'note' && NO_DATA_NOTES.includes(fact.note));
@@ -46,9 +46,14 @@ function warningPassages(sides: Side[], scenes: Scene[]): Passage[] {
   });
 }
 
-function comparison({ ask, subjects, isReversed }: Question, sides: Side[], { units }: Measures): Body | undefined {
+function comparison(
+  { ask, subjects, isReversed, byDay }: Question,
+  sides: Side[],
+  { units }: Measures,
+): Body | undefined {
   const subject = subjects.find(isComparable);
-  const picksASide = ask === 'more' || ((ask === 'most' || ask === 'best') && !sides.some(({ span }) => span.days));
+  const picksOne = ask === 'most' || ask === 'best' || (ask === 'when' && (byDay || subjects.some(isActivity)));
+  const picksASide = ask === 'more' || (picksOne && !sides.some(({ span }) => span.days));
   const outcome = subject && picksASide && sides.length > 1 && compare(subject, isReversed, sides, units);
   if (!outcome) return undefined;
   const { span, scene } = outcome.winner;
@@ -68,9 +73,10 @@ function answers(question: Question, sides: Side[], measures: Measures, room: nu
     const byLimit = quantity?.kind === 'threshold' ? answerThreshold(subject, quantity, span, measures) : undefined;
     return { scene, ...(byLimit ?? answerAbout(subject, span, scene, question)) };
   });
-  const passages = given.map(({ scene, facts, extras = [] }) => {
-    const spare = given.length === 1 ? Math.max(0, room - facts.length) : 0;
-    return { scene, facts: [...facts, ...extras.slice(0, spare)] };
+  const passages = given.map(({ scene, verdict, facts, extras = [] }) => {
+    if (given.length > 1) return { scene, facts };
+    const said = present(verdict, ...facts);
+    return { scene, facts: [...said, ...extras.slice(0, Math.max(0, room - said.length))] };
   });
   return { passages, chart: given.length === 1 ? given[0]?.chart : undefined };
 }

@@ -1,3 +1,4 @@
+import { answerAbout } from '../facts/answer';
 import { isComparable } from '../facts/scales';
 import type { Scene, Side } from '../facts/scene';
 import type { Question } from '../question/question';
@@ -5,11 +6,21 @@ import type { When } from '../question/time/when';
 import type { WeatherQuestion } from '../question/understand';
 import { timesToCompare, usualTime } from '../spans/defaults';
 import { resolve } from '../spans/resolve';
+import type { Span } from '../spans/span';
 
-function spansAt({ calendar }: Scene, whens: When[], question: Question, isOnlyPlace: boolean) {
+/** The time that the answer to an earlier question singled out, or else the time that it was about. */
+function spanChosenBy(earlier: Question, scene: Scene): Span | undefined {
+  const [span] = spansAt(scene, earlier.whens, earlier, true);
+  return span && (answerAbout(earlier.subjects[0] ?? 'weather', span, scene, earlier).chosen ?? span);
+}
+
+function spansAt(scene: Scene, whens: When[], question: Question, isOnlyPlace: boolean) {
+  const { calendar } = scene;
   const comparesTimes = question.ask === 'more' && isOnlyPlace && question.subjects.some(isComparable);
   const asked = whens.length > 0 ? whens : [usualTime(question, calendar)];
-  return (comparesTimes ? timesToCompare(whens) : asked).map((when) => resolve(when, calendar));
+  return (comparesTimes ? timesToCompare(whens) : asked).map((when) =>
+    when.chosenBy ? spanChosenBy(when.chosenBy, scene) : resolve(when, calendar),
+  );
 }
 
 /** Each asked span at each place, and whether the forecast falls short of any. */

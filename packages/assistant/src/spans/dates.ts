@@ -1,8 +1,9 @@
-import { addDays, FORECAST_DAYS, type LocalDate, weekdayOf } from '@weather/core';
+import { addDays, daysBetween, FORECAST_DAYS, type LocalDate, weekdayOf } from '@weather/core';
 import type { CalendarDate, Days } from '../question/time/when';
 import type { Calendar } from './calendar';
 
 const WEEK = 7;
+const SUNDAY = 6;
 const WEEKEND_DAYS = 2;
 /** Far enough ahead to tell whether a month runs past the forecast. */
 const LOOK_AHEAD_DAYS = FORECAST_DAYS + 1;
@@ -41,6 +42,15 @@ function fromWeekday(
   return { first: running + count > 0 && !which.notToday ? running : running + WEEK, count };
 }
 
+/** Western Easter Sunday, by Gauss's rule as Lichtenberg completed it. */
+function easterOf(year: number): LocalDate {
+  const century = Math.floor(year / 100);
+  const leapShift = Math.floor((3 * century + 3) / 4);
+  const moonAge = (19 * (year % 19) + 15 + leapShift - Math.floor((8 * century + 13) / 25)) % 30;
+  const fullMoon = addDays(`${year}-03-21`, moonAge - Math.floor((moonAge + Math.floor((year % 19) / 11)) / 29));
+  return addDays(fullMoon, SUNDAY - weekdayOf(fullMoon) || WEEK);
+}
+
 const agrees = (asked: number | undefined, actual: number) => asked === undefined || asked === actual;
 
 export function runOf(days: Days, calendar: Calendar): DayRun {
@@ -49,7 +59,7 @@ export function runOf(days: Days, calendar: Calendar): DayRun {
     case 'ahead':
       return days;
     case 'weekday':
-      return fromWeekday(days.weekday, 1, days, calendar);
+      return fromWeekday(days.weekday, days.count ?? 1, days, calendar);
     case 'weekend':
       return fromWeekday(calendar.weekendStart, WEEKEND_DAYS, days, calendar);
     case 'workweek':
@@ -75,6 +85,8 @@ export function runOf(days: Days, calendar: Calendar): DayRun {
         const isSwapped = !!days.maySwap && days.day === month && days.month === day;
         return (isAsWritten || isSwapped) && agrees(days.year, year) && agrees(days.monthsAhead, monthsAhead);
       });
+    case 'easter':
+      return { first: daysBetween(calendar.today, easterOf(partsOf(calendar.today)[0])) + days.daysAfter, count: 1 };
     case 'outOfRange':
       return NO_DAYS;
   }

@@ -1,9 +1,10 @@
 import { hourOf } from '@weather/core';
 import type { Subject } from '@weather/languages/assistant/concepts';
-import { isActivity } from '../question/matter';
 import type { Matter } from '../question/question';
+import { isActivity } from '../question/subjects';
 import { dayAhead, THIS_WEEK, type When } from '../question/time/when';
 import { type Calendar, localTimeAt } from './calendar';
+import { isNight } from './hours';
 
 const TODAY: When = { days: dayAhead(0) };
 const TOMORROW: When = { days: dayAhead(1) };
@@ -24,7 +25,12 @@ const USUAL_TIMES: Partial<Record<Subject, When>> = {
   gusts: NOW,
   humidity: NOW,
   air: NOW,
-  frost: TONIGHT,
+  frost: THIS_WEEK,
+  snow: THIS_WEEK,
+  thunder: THIS_WEEK,
+  storm: THIS_WEEK,
+  hail: THIS_WEEK,
+  heatWave: THIS_WEEK,
   windscreen: TONIGHT,
   stargazing: TONIGHT,
   watering: { days: { kind: 'ahead', first: 0, count: 2 } },
@@ -43,9 +49,9 @@ export function usualTime(
   if (subject === 'sunrise')
     return !second && Date.parse(calendar.days[0]?.sunrise ?? '') < calendar.now ? TOMORROW : TODAY;
   const usual = USUAL_TIMES[subject];
-  const searches = ask === 'when' || ask === 'stops' || ask === 'best' || ask === 'most';
+  const searches = ask === 'when' || ask === 'stops' || ask === 'best' || ask === 'most' || ask === 'turns';
   if (byDay || quantity || (searches && usual !== TODAY)) return THIS_WEEK;
-  if (usual) return usual;
+  if (usual && ask !== 'byHour') return usual;
   if (hourOf(localTimeAt(calendar, calendar.now)) < LATE_HOUR) return TODAY;
   return isActivity(subject) || ['sun', 'uv', 'sunscreen', 'sunglasses', 'pollen'].includes(subject)
     ? TOMORROW
@@ -59,6 +65,6 @@ export function timesToCompare(whens: When[]): When[] {
   const isToday = when.days
     ? when.days.kind === 'ahead' && when.days.first === 0 && when.days.count === 1
     : !when.daysLater;
-  if (!isToday) return [when, when.part === 'night' ? TONIGHT : TODAY];
+  if (!isToday) return [when, isNight(when.part) ? { ...TODAY, part: when.part } : TODAY];
   return when.part || when.clock || when.ahead || (when.moment && when.moment !== 'now') ? [when, NOW] : [when];
 }

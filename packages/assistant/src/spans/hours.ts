@@ -1,4 +1,4 @@
-import type { DayPart } from '@weather/languages/assistant/concepts';
+import { type DayPart, PART_HOURS } from '@weather/languages/assistant/concepts';
 import type { When } from '../question/time/when';
 
 export const DAY_MINUTES = 1440;
@@ -6,26 +6,21 @@ const DIAL_MINUTES = DAY_MINUTES / 2;
 /** With nothing else to go by, "at 3" is in the afternoon. */
 const WAKING_MINUTES = 6 * 60;
 
-const PART_HOURS: Record<DayPart, [from: number, to: number]> = {
-  earlyHours: [0, 6],
-  morning: [6, 12],
-  midday: [11, 14],
-  afternoon: [12, 18],
-  evening: [18, 24],
-  night: [18, 30],
-  daytime: [6, 18],
-};
-
 /** An hour said with a part of the day is the one nearest to this: 午後10時 is 22:00, and "2 at night" is past midnight. */
 const CENTRE_HOURS: Record<DayPart, number> = {
   earlyHours: 3,
+  earlyMorning: 6,
   morning: 6.9,
   midday: 13,
   afternoon: 17.9,
+  lateAfternoon: 17.9,
   evening: 20,
   night: 22.5,
+  lateNight: 23.9,
   daytime: 12.5,
 };
+
+export const isNight = (part: DayPart | undefined) => part === 'night' || part === 'lateNight';
 
 export const minutesOfPart = (part: DayPart) => PART_HOURS[part].map((hour) => hour * 60) as [from: number, to: number];
 

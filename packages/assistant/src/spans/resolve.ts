@@ -3,16 +3,16 @@ import type { TimeName } from '../facts/fact';
 import { dayAhead, type When } from '../question/time/when';
 import { type Calendar, localTimeAt } from './calendar';
 import { type DayRun, runOf } from './dates';
-import { DAY_MINUTES, endAfter, readingsOf } from './hours';
+import { DAY_MINUTES, endAfter, isNight, readingsOf } from './hours';
 import { daySpan, daysSpan, type Span } from './span';
 import { aheadSpan, hoursOn, isMostlyOver, momentSpan, runningNight } from './within-a-day';
 
 const namesHours = (when: When | undefined) => (when?.part ?? when?.clock) !== undefined;
 
 function daysAsked(when: When, calendar: Calendar): DayRun {
-  const { days, until, daysLater = 0, onwards } = when;
+  const { days, until, daysLater = 0, onwards, lasting } = when;
   const { first, count } = runOf(days ?? dayAhead(0), calendar);
-  const start = { first: first + daysLater, count };
+  const start = { first: first + daysLater, count: count && (lasting ?? count) };
   if (onwards && !until && !namesHours(when) && count > 0)
     return { ...start, count: Math.max(1, calendar.days.length - start.first) };
   if (!until?.days) return start;
@@ -21,7 +21,7 @@ function daysAsked(when: When, calendar: Calendar): DayRun {
   if (end.count === 0) return { ...start, count: days && count === 0 ? 0 : Number.POSITIVE_INFINITY };
   const last = end.first + end.count - 1 + (end.first < start.first && until.days.kind === 'weekday' ? 7 : 0);
   // "La nuit de vendredi à samedi" is Friday night.
-  if (when.part === 'night' && !until.clock && last === start.first + 1) return start;
+  if (isNight(when.part) && !until.clock && last === start.first + 1) return start;
   if (!namesHours(until)) return { ...start, count: last - start.first + 1 };
   // "From 22:00 until 6 tomorrow" starts the day before.
   const [startMinutes = 0] = readingsOf(when);

@@ -4,6 +4,7 @@ import {
   dateOf,
   endOf,
   type Hour,
+  hoursIn,
   type LocalDate,
   rowAt,
   rowsAhead,
@@ -15,6 +16,7 @@ import {
 } from '@weather/core';
 import { atMoment, onDay, onDays, type TimeName } from '../facts/fact';
 import { type Calendar, instantAt, localTimeAt } from './calendar';
+import { isNight } from './hours';
 
 /** A stretch of one place's forecast, with the name that a reply gives it. */
 export interface Span {
@@ -37,6 +39,9 @@ export function hoursOf(rows: readonly Hour[], calendar: Calendar): TimeName | u
   const last = rows.at(-1);
   return first && last && { as: 'between', from: first.time, to: localTimeAt(calendar, endOf(last)) };
 }
+
+export const longest = (spells: Hour[][]): Hour[] =>
+  spells.reduce((best, spell) => (hoursIn(spell) > hoursIn(best) ? spell : best), []);
 
 /** The current conditions, as the screen's card shows them. */
 export function nowSpan(calendar: Calendar): Span | undefined {
@@ -76,7 +81,7 @@ export function hoursSpan(calendar: Calendar, start: number, to: number, name: T
   const rows = rowsBetween(calendar.hourly, running && start <= calendar.now ? startOf(running) : from, to);
   const figures = summarise(rows);
   // A summer night starts in daylight, but is not to be called sunny.
-  const isDay = figures.isDay && !(name.as === 'part' && name.part === 'night');
+  const isDay = figures.isDay && !(name.as === 'part' && isNight(name.part));
   return { shape: 'hours', name, from, to, dates, rows, figures: { ...figures, isDay } };
 }
 

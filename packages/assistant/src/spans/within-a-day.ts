@@ -2,7 +2,7 @@ import { addDays, dateOf, HOUR, hourOf, type LocalDate, MINUTE, minuteOf } from 
 import { onDay, type TimeName } from '../facts/fact';
 import type { When } from '../question/time/when';
 import { type Calendar, instantAt, localTimeAt } from './calendar';
-import { DAY_MINUTES, endAfter, minutesOfPart, readingsOf } from './hours';
+import { DAY_MINUTES, endAfter, isNight, minutesOfPart, readingsOf } from './hours';
 import { hoursSpan, nowSpan, pointSpan, type Span } from './span';
 
 const SOON_HOURS = 2;
@@ -37,19 +37,25 @@ export function momentSpan(calendar: Calendar, moment: When['moment']): Span | u
   return hoursSpan(calendar, calendar.now, midnight, { as: 'restOfToday' }, [calendar.today]);
 }
 
+/** "On Saturday until midnight" starts when people get up, and "until 6" at the midnight before. */
+function startOfDay({ until }: When): number {
+  const [morning] = minutesOfPart('morning');
+  return until && endAfter(0, until, true) > morning ? morning : 0;
+}
+
 /** The hours that a time names on one date. `undefined` if they are over. */
 export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span | undefined {
   const { part, clock, onwards } = when;
   const until = (when.until?.clock ?? when.until?.part) && when.until;
   const elapsed = date === calendar.today ? minutesNow(calendar) : 0;
-  const [partStart, partEnd] = part ? minutesOfPart(part) : [elapsed, DAY_MINUTES];
+  const [partStart, partEnd] = part ? minutesOfPart(part) : [elapsed || startOfDay(when), DAY_MINUTES];
   const readings = readingsOf(when);
   const isLive = (minutes: number) =>
     until ? endAfter(minutes, until, false) > elapsed : minutes + GRACE_MINUTES >= elapsed;
   const asToday = clock?.isFromToday
     ? readings.find((minutes) => minutes + GRACE_MINUTES >= minutesNow(calendar))
     : undefined;
-  const start = asToday ?? readings.find(isLive) ?? readings.at(-1) ?? partStart;
+  const start = (asToday ?? readings.find(isLive) ?? readings.at(-1) ?? partStart) + (when.minutesLater ?? 0);
   const from = instantAt(calendar, date, start);
   if (clock && !until && !onwards) return isLive(start) ? pointSpan(calendar, from) : undefined;
 
@@ -70,13 +76,13 @@ export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span |
 
 /** In the small hours, the night that is meant began yesterday. */
 export function runningNight(calendar: Calendar, when: When): Span | undefined {
-  if (when.part !== 'night' || when.until || minutesNow(calendar) >= NIGHT_ENDS_HOUR * 60) return undefined;
+  if (!isNight(when.part) || when.until || minutesNow(calendar) >= NIGHT_ENDS_HOUR * 60) return undefined;
   const span = hoursOn(calendar, addDays(calendar.today, -1), when);
   if (when.clock) return span;
   return span && { ...span, name: { as: 'part', date: calendar.today, part: 'night' }, dates: [calendar.today] };
 }
 
 /** From then on, "in the morning" is tomorrow's. */
-const MID_MORNING_HOUR = 10;
+const MID_MORNING_HOUR = 9;
 export const isMostlyOver = ({ part, clock }: When, calendar: Calendar) =>
   part === 'morning' && !clock && minutesNow(calendar) >= MID_MORNING_HOUR * 60;

@@ -1,11 +1,10 @@
 const FIRST_BITS = 8;
-const LEAST_SLOTS_PER_BRANCH = 3;
+const LEAST_SLOTS_PER_BRANCH = 2;
 /** A slot holds a parent, a character and the child that they lead to. */
 const SLOT_SIZE = 3;
 /** Odd numbers with well-mixed bits, which spread neighbouring keys over the table. */
 const PARENT_MIX = 0x9e3779b1 | 0;
 const CODE_MIX = 0x85ebca6b | 0;
-const NO_CODE = -1;
 
 /** No branch leads to the root, so its number also stands for "none". */
 export const ROOT = 0;
@@ -15,24 +14,15 @@ export class Branches {
   private bits = FIRST_BITS;
   private slots = new Int32Array(SLOT_SIZE << FIRST_BITS);
   private count = 0;
-  /** For each node, the character that leads to the next-numbered one. Most branches do, and need no slot. */
-  private readonly onward: number[] = [NO_CODE];
 
   childOf(parent: number, code: number): number {
-    if (this.onward[parent] === code) return parent + 1;
     return this.slots[this.slotOf(parent, code) + 2] as number;
   }
 
-  /** Gives the new child. */
-  add(parent: number, code: number): number {
-    const child = this.onward.push(NO_CODE) - 1;
-    if (child === parent + 1) this.onward[parent] = code;
-    else {
-      this.count++;
-      if (this.count * LEAST_SLOTS_PER_BRANCH > 1 << this.bits) this.grow();
-      this.put(parent, code, child);
-    }
-    return child;
+  add(parent: number, code: number, child: number) {
+    this.count++;
+    if (this.count * LEAST_SLOTS_PER_BRANCH > 1 << this.bits) this.grow();
+    this.put(parent, code, child);
   }
 
   /** Where the branch is, or else the empty slot where it belongs. */

@@ -1,8 +1,8 @@
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Script } from '@weather/languages/assistant/lexicon';
 import { bridgeGaps } from './gaps';
-import { isUnspaced, type PlainText, weightOf } from './normalise';
-import { rivalTest, TELLING_WORD_WEIGHT } from './rivals';
+import { isUnspaced, LETTER, type PlainText, weightOf } from './normalise';
+import { rivalsAmong, TELLING_WORD_LETTERS } from './rivals';
 import { scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
 import { isStrong, namesTime } from './senses';
@@ -36,8 +36,8 @@ interface Spelling {
 }
 
 function spellingScore(vocabulary: Vocabulary, { lowered, scripts, unusual }: Spelling): number {
+  if (unusual.length === 0) return 0;
   let score = vocabulary.ownSpellings?.test(lowered) ? OWN_LETTER_WEIGHT : 0;
-  if (unusual.length === 0) return score;
   for (const script of vocabulary.scripts)
     score += (scripts.get(script) ?? 0) * (SCRIPT_WEIGHTS[script] ?? SCRIPT_WEIGHT);
   for (const letter of unusual)
@@ -52,7 +52,7 @@ function writesAny({ lexicon }: AssistantLanguage, scripts: ScriptCounts): boole
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
 function isTelling({ start, end, senses }: Token, { plain }: PlainText): boolean {
-  const isLong = (end - start) * weightOf(plain.charCodeAt(start)) >= SHORTEST_TELLING_STEM;
+  const isLong = (end - start) * weightOf(plain.charCodeAt(start)) >= SHORTEST_TELLING_STEM * LETTER;
   return isLong && (senses.subject !== undefined || isStrong(senses.offTopic) || namesTime(senses));
 }
 
@@ -67,7 +67,7 @@ export function tokenise(
   const asTyped = { lowered, scripts, unusual: lowered.match(/[^ -~]/g) ?? [] };
   // "Weather in 東京" is English, however its town is spelt.
   const tellingWeight =
-    scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_WEIGHT;
+    scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_LETTERS;
 
   function readIn(vocabulary: Vocabulary, spelling: number) {
     const { tokens, score } = scan(text, vocabulary);
@@ -75,25 +75,25 @@ export function tokenise(
       vocabulary,
       tokens,
       spelling,
-      score: score + spelling + (tokens.some((token) => isTelling(token, text)) ? tellingWeight : 0),
+      score: score / LETTER + spelling + (tokens.some((token) => isTelling(token, text)) ? tellingWeight : 0),
     };
   }
 
   const usual = vocabularyOf(expected);
+  const others = languages
+    .filter((language) => language !== expected && writesAny(language, scripts))
+    .map(vocabularyOf);
   let best = readIn(usual, spellingScore(usual, asTyped));
   best.score += SWITCH_MARGIN / 2;
-  let mayExplainMore = rivalTest(text, best.tokens);
+  let rivals = others.length > 0 ? rivalsAmong(others, text, best.tokens) : others;
   const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
-  for (const language of languages) {
-    if (language === expected || !writesAny(language, scripts)) continue;
-    const vocabulary = vocabularyOf(language);
+  for (const vocabulary of others) {
     const spelling = spellingScore(vocabulary, asTyped);
-    if (looksAlikeInHan && spelling > 0 && spelling <= best.spelling) continue;
-    if (spelling <= best.spelling && !mayExplainMore(vocabulary)) continue;
+    if (spelling <= best.spelling && ((looksAlikeInHan && spelling > 0) || !rivals.includes(vocabulary))) continue;
     const rival = readIn(vocabulary, spelling);
     if (rival.score <= best.score + SWITCH_MARGIN / 2) continue;
     best = rival;
-    mayExplainMore = rivalTest(text, best.tokens);
+    rivals = rivalsAmong(others, text, best.tokens);
   }
   const { vocabulary, tokens } = best;
   return { text, vocabulary, tokens: bridgeGaps(tokens, text.plain, vocabulary.gapped) };

@@ -5,6 +5,8 @@ export interface PlainText {
   typed: string;
   /** Folded words parted by single spaces. Numbers keep their inner punctuation: 7:30, 12/3. */
   plain: string;
+  /** Its characters, which are quicker to read from here. */
+  codes: number[];
   /** For each character of `plain`, and for its end, the index in `typed`. */
   origins: number[];
   /** For each position in `plain`, whether a word may start or end there. */
@@ -33,8 +35,12 @@ const isNumeric = (code: number) => code >= 45 && code <= 58;
 export const isUnspaced = (code: number) => code >= 0x3005 && code <= 0x9fff;
 export const isHangul = (code: number) => code >= 0xac00 && code <= 0xd7af;
 
-/** How much a character says, counted in letters of an alphabet. */
-export const weightOf = (code: number) => (isUnspaced(code) || isHangul(code) ? 2.5 : 1);
+/** The weight of one letter of an alphabet. It keeps all weights whole numbers, which take no memory of their own. */
+export const LETTER = 20;
+const SYLLABLE = 50;
+
+/** How much a character says. */
+export const weightOf = (code: number) => (isUnspaced(code) || isHangul(code) ? SYLLABLE : LETTER);
 
 const plainOf = (character: string) => SIGNS[character] ?? foldCharacter(character);
 const PLAIN_ASCII = Array.from({ length: 128 }, (_, code) => plainOf(String.fromCharCode(code)));
@@ -81,7 +87,7 @@ export function normalise(text: string): PlainText {
   edges[length] = true;
   codes.length = last === SPACE ? Math.max(0, length - 1) : length;
 
-  return { typed, plain: String.fromCharCode(...codes), origins, edges };
+  return { typed, plain: String.fromCharCode(...codes), codes, origins, edges };
 }
 
 /** Where the word that holds this position ends. */
@@ -94,3 +100,8 @@ export function wordEnd({ edges }: PlainText, position: number): number {
 /** What was typed for a stretch of the plain text. */
 export const typedBetween = ({ typed, origins }: PlainText, start: number, end: number) =>
   typed.slice(origins[start], origins[end]);
+
+export function hasCapitalAt({ typed, origins }: PlainText, position: number): boolean {
+  const letter = typed.charAt(origins[position] as number);
+  return letter !== letter.toLowerCase();
+}

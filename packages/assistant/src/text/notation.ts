@@ -16,7 +16,6 @@ export interface Entry {
 }
 
 const ENTRY = /^(?:(-?\d+(?:\.5)?) )?(<)?([-*])?(.+?)(-)?(\?)?$/;
-const INNERMOST_BRACKETS = /\(([^()]*)\)/;
 
 export const itemsOf = (words: Words) =>
   words
@@ -25,9 +24,20 @@ export const itemsOf = (words: Words) =>
     .filter(Boolean);
 
 export function alternativesOf(pattern: string): string[] {
-  const choices = INNERMOST_BRACKETS.exec(pattern)?.[1]?.split('|');
-  if (!choices) return [pattern];
-  return [...new Set(choices.flatMap((choice) => alternativesOf(pattern.replace(INNERMOST_BRACKETS, choice))))];
+  const parts = pattern.split(/([(|)])/).reverse();
+  function readChoices(): string[] {
+    const choices: string[] = [];
+    let starts = [''];
+    for (let part = parts.pop(); part !== undefined && part !== ')'; part = parts.pop()) {
+      if (part === '|') choices.push(...starts.splice(0, starts.length, ''));
+      else if (part) {
+        const ends = part === '(' ? readChoices() : [part];
+        starts = starts.flatMap((start) => ends.map((end) => start + end));
+      }
+    }
+    return choices.concat(starts);
+  }
+  return parts.length > 1 ? readChoices() : [pattern];
 }
 
 function plainPhrase(phrase: string): string {

@@ -21,6 +21,8 @@ export interface PlaceSpelling {
   cueIn(name: string): Entry | undefined;
   hasSuffixCues: boolean;
   isNickname(name: string): boolean;
+  /** Whether one of its words ends as no name does. */
+  looksOrdinary(name: string): boolean;
 }
 
 const pairsOf = (words: string) =>
@@ -47,7 +49,12 @@ function inflectionPattern(rewrites: Rewrite[]): RegExp {
   return new RegExp([' .$', ...new Set(affixes)].join('|'));
 }
 
-export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexicon): PlaceSpelling {
+export function placeSpellingOf({
+  placeCues,
+  placeForms,
+  placeNicknames,
+  ordinaryEndings = '',
+}: Lexicon): PlaceSpelling {
   const nicknames = new Map(pairsOf(placeNicknames).map(([from = '', to = '']) => [fold(from), fold(to)]));
   const affixes = entriesOf(placeCues)
     .filter(({ form }) => form === 'prefix' || form === 'suffix')
@@ -61,6 +68,8 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
     })),
   ];
   const inflection = inflectionPattern(rewrites);
+  const endings = entriesOf(ordinaryEndings).map(({ plain }) => plain);
+  const ordinary = new RegExp(`[^ ](${endings.join('|')})( |$)`);
 
   function formsOf(word: string): string[] {
     const forms = [word];
@@ -79,6 +88,7 @@ export function placeSpellingOf({ placeCues, placeForms, placeNicknames }: Lexic
   return {
     hasSuffixCues: affixes.some(({ atEnd }) => atEnd),
     isNickname: (name) => nicknames.has(name),
+    looksOrdinary: (name) => endings.length > 0 && ordinary.test(name),
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
     spellingsOf(name) {
       const listed = nicknames.get(name);

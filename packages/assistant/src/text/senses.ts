@@ -12,11 +12,23 @@ interface Names {
 }
 
 type Numbered =
-  'number' | 'multiplier' | 'ordinal' | 'day' | 'weekday' | 'month' | 'holiday' | 'namedHour' | 'clockShift';
+  'number' | 'multiplier' | 'ordinal' | 'day' | 'weekday' | 'month' | 'holiday' | 'easter' | 'namedHour' | 'clockShift';
 
 /** `digits` is a number as typed, perhaps with punctuation. `place` stands for a name, weakly if little showed it to be one. */
 export type Kind =
-  keyof Names | Numbered | Ask | TimeLink | 'placeCue' | 'here' | 'how' | 'offTopic' | 'filler' | 'digits' | 'place';
+  | keyof Names
+  | Numbered
+  | Ask
+  | TimeLink
+  | 'placeCue'
+  | 'here'
+  | 'spot'
+  | 'how'
+  | 'offTopic'
+  | 'occasion'
+  | 'filler'
+  | 'digits'
+  | 'place';
 
 export interface Sense<K extends Kind = Kind> {
   name: K extends keyof Names ? Names[K] : undefined;
@@ -28,10 +40,17 @@ export interface Sense<K extends Kind = Kind> {
   trails: boolean;
 }
 
-export type Senses = { [K in Kind]: Sense<K> | undefined };
+export type Senses = { [K in Kind]: Sense<K> | undefined } & { kinds: readonly Kind[]; isTimeWord: boolean };
+
+const NO_KINDS: Kind[] = [];
+/** A word with any of these may be part of a time. */
+const TIME_KINDS =
+  'day weekday part period timeUnit digits number ordinal month holiday easter namedHour am pm clockShift'.split(' ');
 
 /** Every word's senses start from this literal, because objects of one shape are read several times as fast. */
 const noSenses = (): Senses => ({
+  kinds: NO_KINDS,
+  isTimeWord: false,
   subject: undefined,
   unit: undefined,
   courtesy: undefined,
@@ -45,12 +64,15 @@ const noSenses = (): Senses => ({
   weekday: undefined,
   month: undefined,
   holiday: undefined,
+  easter: undefined,
   namedHour: undefined,
   clockShift: undefined,
   placeCue: undefined,
   here: undefined,
+  spot: undefined,
   how: undefined,
   offTopic: undefined,
+  occasion: undefined,
   filler: undefined,
   digits: undefined,
   place: undefined,
@@ -71,6 +93,9 @@ const noSenses = (): Senses => ({
   minus: undefined,
   suitable: undefined,
   outside: undefined,
+  without: undefined,
+  inARow: undefined,
+  thatTime: undefined,
   why: undefined,
   followUp: undefined,
   this: undefined,
@@ -94,12 +119,37 @@ const noSenses = (): Senses => ({
 
 export const NO_SENSES = noSenses();
 
-export const sensesOf = (some: Partial<Senses>): Senses => Object.assign(noSenses(), some);
+/** The senses of `known`, and these. */
+export function sensesOf(added: { [K in Kind]?: Sense<K> }, known = NO_SENSES): Senses {
+  const senses = mergedSenses([{ senses: known }]);
+  const kinds = (Object.keys(added) as Kind[]).filter((kind) => added[kind] && !known[kind]);
+  senses.kinds = known.kinds.concat(kinds);
+  senses.isTimeWord = known.isTimeWord || kinds.some((kind) => TIME_KINDS.includes(kind));
+  return Object.assign(senses, added);
+}
+
+/** The last sense of each kind that any of these words has. */
+export function mergedSenses(words: readonly { senses: Senses }[]): Senses {
+  const merged = noSenses();
+  for (const { senses } of words)
+    for (const kind of senses.kinds) (merged as Record<Kind, unknown>)[kind] = senses[kind];
+  return merged;
+}
 
 export const plainSense = (number = 0, weak = false) => ({ name: undefined, number, weak, leads: true, trails: false });
+
+/** A number as typed, which may hold punctuation. */
+export function numeralSenses(digits: string): Senses {
+  const sense = plainSense(Number(digits));
+  return sensesOf({ digits: sense, number: /^\d+$/.test(digits) ? sense : undefined });
+}
 
 export const isStrong = (sense: { weak: boolean } | undefined) => sense !== undefined && !sense.weak;
 
 /** Whether the word names a time by itself. */
-export const namesTime = ({ day, weekday, month, holiday, part, period }: Senses) =>
-  isStrong(day ?? weekday ?? month ?? holiday ?? part ?? period);
+export const namesTime = ({ day, weekday, month, holiday, easter, part, period }: Senses) =>
+  isStrong(day ?? weekday ?? month ?? holiday ?? easter ?? part ?? period);
+
+/** Whether a time may start with this word, though it names none: "next", "at". */
+export const opensTime = ({ date, next, last, clock, hence, ago, minutesTo, this: current }: Senses) =>
+  date ?? next ?? last ?? clock ?? hence ?? ago ?? minutesTo ?? current;

@@ -1,68 +1,76 @@
 import { Branches, ROOT } from './branches';
-import { type PlainText, SPACE, weightOf, wordEnd } from './normalise';
+import { LETTER, type PlainText, SPACE, weightOf, wordEnd } from './normalise';
 import { ANY_ENDING } from './notation';
 
-const SHORTEST_STEM = 4;
+const OPEN_ENDING = ANY_ENDING.charCodeAt(0);
 /** An ending that is merely allowed explains less than one that is listed. */
-const OPEN_ENDING_WEIGHT = 0.5;
+const OPEN_LETTER = LETTER / 2;
 
-type Visit<Value> = (value: Value, end: number, weight: number) => void;
+/** A node is one number: the character that leads to the next node, as most branches do, and these marks. */
+const ONWARD = 0xffff;
+const HAS_OTHER_BRANCHES = 1 << 16;
+const HAS_OPEN_ENDING = 1 << 17;
+const HAS_VALUE = 1 << 18;
 
-/** Phrases by their characters. Nodes are numbers and all branches share one table, which keeps it small. */
+export interface Visitor<Value> {
+  visit(value: Value, end: number, weight: number): void;
+}
+
+/** Phrases by their characters. */
 export class Trie<Value> {
+  private readonly nodes = [0];
   private readonly branches = new Branches();
   private readonly values: (Value | undefined)[] = [undefined];
-  private readonly openEndings: number[] = [ROOT];
 
   /** The phrase's value, which `create` makes if it has none yet. */
   ensure(phrase: string, create: () => Value): Value {
     let node = ROOT;
     for (let index = 0; index < phrase.length; index++) {
       const code = phrase.charCodeAt(index);
-      const child = this.branches.childOf(node, code) || this.addNode(node, code);
-      if (phrase[index] === ANY_ENDING) this.openEndings[node] = child;
-      node = child;
+      if (code === OPEN_ENDING) this.mark(node, HAS_OPEN_ENDING);
+      node = this.childOf(node, code) || this.addNode(node, code);
     }
     const value = this.values[node] ?? create();
     this.values[node] = value;
+    this.mark(node, HAS_VALUE);
     return value;
   }
 
   /** Visits every phrase that the text holds from `start`, with how much of the text it explains. */
-  match(text: PlainText, start: number, visit: Visit<Value>, from = ROOT, weightSoFar = 0) {
+  match(text: PlainText, start: number, visitor: Visitor<Value>, from = ROOT, weightSoFar = 0) {
+    const { codes } = text;
     let node = from;
     let weight = weightSoFar;
     for (let position = start; ; position++) {
-      const value = this.values[node];
-      if (value) visit(value, position, weight);
-      const open = this.openEndings[node];
-      if (open) {
+      const marks = this.nodes[node] as number;
+      if (marks & HAS_VALUE) visitor.visit(this.values[node] as Value, position, weight);
+      if (marks & HAS_OPEN_ENDING) {
         const end = text.edges[position] ? position : wordEnd(text, position);
-        this.match(text, end, visit, open, weight + (end - position) * OPEN_ENDING_WEIGHT);
+        this.match(text, end, visitor, this.childOf(node, OPEN_ENDING), weight + (end - position) * OPEN_LETTER);
       }
-      if (position === text.plain.length) return;
-      const code = text.plain.charCodeAt(position);
-      node = this.branches.childOf(node, code);
+      if (position === codes.length) return;
+      const code = codes[position] as number;
+      node = this.childOf(node, code);
       if (node === ROOT) return;
       if (code !== SPACE) weight += weightOf(code);
     }
   }
 
-  /** Whether the word that starts there is listed, or begins with a long enough phrase or with one that `opensAny`. */
-  holdsWordAt({ plain, edges }: PlainText, start: number, opensAny: (value: Value) => boolean): boolean {
-    let node = ROOT;
-    for (let position = start; position < plain.length; position++) {
-      node = this.branches.childOf(node, plain.charCodeAt(position));
-      if (node === ROOT) return false;
-      const value = this.values[node];
-      if (value && (edges[position + 1] || position + 1 - start >= SHORTEST_STEM || opensAny(value))) return true;
-    }
-    return false;
+  private childOf(node: number, code: number): number {
+    const marks = this.nodes[node] as number;
+    if ((marks & ONWARD) === code) return node + 1;
+    return marks & HAS_OTHER_BRANCHES ? this.branches.childOf(node, code) : ROOT;
+  }
+
+  private mark(node: number, marks: number) {
+    this.nodes[node] = (this.nodes[node] as number) | marks;
   }
 
   private addNode(parent: number, code: number): number {
+    const child = this.nodes.push(0) - 1;
     this.values.push(undefined);
-    this.openEndings.push(ROOT);
-    return this.branches.add(parent, code);
+    this.mark(parent, child === parent + 1 ? code : HAS_OTHER_BRANCHES);
+    if (child !== parent + 1) this.branches.add(parent, code, child);
+    return child;
   }
 }

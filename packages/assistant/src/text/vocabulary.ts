@@ -8,13 +8,18 @@ import { type Kind, NO_SENSES, namesTime, type Sense, type Senses, sensesOf } fr
 import { SPENT } from './token';
 import { Trie } from './trie';
 import { Typos } from './typos';
+import { nextLanguageBit, sketchWord } from './word-sketch';
 
 export type Forms = Record<Form, Senses | undefined>;
 
 /** A lexicon made ready for matching. */
 export interface Vocabulary extends Pick<Lexicon, 'scripts' | 'letters'> {
   language: AssistantLanguage;
+  /** Stands for it in the sketch of all languages' words. */
+  bit: number;
+  compounds: boolean;
   phrases: Trie<Forms>;
+  suffixInitials: ReadonlySet<number>;
   /** Finds the entries that may end an unknown word. */
   tails: RegExp | undefined;
   gapped: Gapped;
@@ -49,10 +54,13 @@ function listsOf(lexicon: Lexicon): List[] {
     ['weekday', lexicon.weekdays],
     ['month', lexicon.months],
     ['holiday', lexicon.holidays],
+    ['easter', lexicon.easterDays ?? ''],
     ['namedHour', lexicon.namedHours],
     ['clockShift', lexicon.clockShifts],
     ['placeCue', lexicon.placeCues],
     ['here', lexicon.here],
+    ['spot', lexicon.spots],
+    ['occasion', lexicon.occasions],
     ['how', lexicon.how ?? ''],
   ];
 }
@@ -83,8 +91,7 @@ function withSense(known: Senses, [kind, , name]: List, { form, number = 0, weak
 
   const results = widened.get(known) ?? new Map<string, Senses>();
   const key = `${kind} ${name} ${number} ${weak} ${trails}`;
-  const senses =
-    results.get(key) ?? sensesOf({ ...known, [kind]: onSide(known[kind] ?? { name, number, weak }, trails) });
+  const senses = results.get(key) ?? sensesOf({ [kind]: onSide(known[kind] ?? { name, number, weak }, trails) }, known);
   widened.set(known, results.set(key, senses));
   return senses;
 }
@@ -102,7 +109,7 @@ function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {
   for (let length = word.length - 1; length > 1; length--) {
     const subject = words.get(word.slice(0, length) + ANY_ENDING)?.stem?.subject;
     if (!subject) continue;
-    forms.stem = sensesOf({ ...stem, subject });
+    forms.stem = sensesOf({ subject }, stem);
     return;
   }
 }
@@ -111,6 +118,7 @@ function compile(language: AssistantLanguage): Vocabulary {
   const phrases = new Trie<Forms>();
   const words = new Map<string, Forms>();
   const gapped: GappedPhrase[] = [];
+  const suffixInitials = new Set<number>();
   for (const list of listsOf(language.lexicon)) {
     for (const entry of entriesOf(list[1]).flatMap(variantsOf)) {
       const [opening = '', closing] = entry.plain.split(GAP);
@@ -122,11 +130,14 @@ function compile(language: AssistantLanguage): Vocabulary {
         tail: undefined,
       }));
       forms[entry.form] = withSense(forms[entry.form] ?? NO_SENSES, list, entry);
+      if (entry.form === 'suffix') suffixInitials.add(entry.plain.charCodeAt(0));
       if (!entry.plain.includes(' ')) words.set(entry.plain, forms);
     }
   }
   const typos = new Typos();
+  const bit = nextLanguageBit();
   for (const [word, forms] of words) {
+    sketchWord(word, forms.prefix !== undefined, bit);
     inheritSubject(word, forms, words);
     if (forms.stem && !word.endsWith(ANY_ENDING) && isWorthGuessing(word, forms.stem)) typos.add(word, forms.stem);
   }
@@ -134,9 +145,22 @@ function compile(language: AssistantLanguage): Vocabulary {
   const tails = endings.length > 0 ? new RegExp(endings.join('|')) : undefined;
   const spellings = itemsOf(language.lexicon.ownSpellings ?? '').join('|');
   const ownSpellings = spellings ? new RegExp(`(^| )(${spellings})($|[ ,.?!])`) : undefined;
-  const { scripts, letters } = language.lexicon;
+  const { scripts, letters, compounds = false } = language.lexicon;
   const placeSpelling = placeSpellingOf(language.lexicon);
-  return { language, scripts, letters, ownSpellings, phrases, tails, gapped: gappedOf(gapped), typos, placeSpelling };
+  return {
+    language,
+    bit,
+    compounds,
+    suffixInitials,
+    scripts,
+    letters,
+    ownSpellings,
+    phrases,
+    tails,
+    gapped: gappedOf(gapped),
+    typos,
+    placeSpelling,
+  };
 }
 
 const compiled = new WeakMap<Lexicon, Vocabulary>();

@@ -13,10 +13,13 @@ export type Topic =
   | 'dry'
   | 'snow'
   | 'thunder'
+  | 'hail'
+  | 'heatWave'
   | 'fog'
   | 'frost'
   | 'ice'
   | 'sun'
+  | 'sunHours'
   | 'cloud'
   | 'wind'
   | 'gusts'
@@ -40,6 +43,7 @@ export type Topic =
 export const GEAR = [
   'umbrella',
   'raincoat',
+  'boots',
   'coat',
   'gloves',
   'shorts',
@@ -49,7 +53,7 @@ export const GEAR = [
   'windscreen',
   'windows',
 ] as const;
-/** Things to take or do. `gloves` stands for all winter wear, and `shorts` for all summer wear. */
+/** Things to take or do. `boots` stands for all footwear, `gloves` for winter wear, and `shorts` for summer wear. */
 export type Gear = (typeof GEAR)[number];
 
 export const ACTIVITIES = [
@@ -75,26 +79,47 @@ export const ACTIVITIES = [
   'stargazing',
   'driving',
   'gardening',
+  'painting',
+  'spraying',
   'laundry',
   'carWash',
 ] as const;
-/** `watersports` wants still air (kayak, paddleboard, boat), and `surfing` wind. `gardening` is any work outside. */
+/**
+ * `watersports` wants still air (kayak, paddleboard, boat), and `surfing` wind. `gardening` is any work outside, and
+ * `painting` any that must dry for a day afterwards: paint, concrete, hay.
+ */
 export type Activity = (typeof ACTIVITIES)[number];
 
-/** 0–6, 6–12, 11–14, 12–18, 18–23, 18 until 6 the next morning, and 6–18. */
-export type DayPart = 'earlyHours' | 'morning' | 'midday' | 'afternoon' | 'evening' | 'night' | 'daytime';
+/** Hours past 24 are the next morning's. `night` is English "tonight", evening included; `lateNight` is when people sleep. */
+export const PART_HOURS = {
+  earlyHours: [0, 6],
+  earlyMorning: [5, 9],
+  morning: [6, 12],
+  midday: [11, 14],
+  afternoon: [12, 18],
+  lateAfternoon: [15, 19],
+  evening: [18, 24],
+  night: [18, 30],
+  lateNight: [22, 30],
+  daytime: [6, 18],
+} as const;
+export type DayPart = keyof typeof PART_HOURS;
 
 export type Courtesy = 'greeting' | 'thanks' | 'farewell' | 'agreement' | 'complaint' | 'help';
 
 export type Fall = 'rain' | 'snow';
-export type WeatherEvent = 'storm' | 'thunder' | 'gale' | 'fog' | 'frost' | 'ice';
+export type WeatherEvent = 'storm' | 'thunder' | 'gale' | 'fog' | 'frost' | 'ice' | 'heat';
 /** Forces 0–1, 2–3, 4–5, 6–7, and 8 or more. */
 export type Breeze = 'calm' | 'light' | 'moderate' | 'strong' | 'gale';
-export type KindOfDay = 'sunny' | 'dry' | 'warm';
+export type KindOfDay = 'sunny' | 'dry' | 'warm' | 'calm';
 export type Feel = 'freezing' | 'cold' | 'cool' | 'mild' | 'warm' | 'hot';
 
 /** What days and places are compared by. `fine` is better weather all round. */
 export type Quality = 'warm' | 'cold' | 'wet' | 'dry' | 'windy' | 'calm' | 'sunny' | 'cloudy' | 'fine';
 
-/** What stands in an activity's way, beyond rain and wind. `warning` is an official one; `calm` is too little wind. */
-export type Obstacle = 'warning' | 'thunder' | 'ice' | 'fog' | 'heat' | 'cold' | 'calm' | 'cloud' | 'dark' | 'light';
+/**
+ * What stands in an activity's way, beyond rain and wind. `warning` is an official one, `calm` is too little wind, and
+ * `rainAfter` is rain that would undo the work.
+ */
+export type Obstacle =
+  'warning' | 'thunder' | 'ice' | 'fog' | 'heat' | 'cold' | 'calm' | 'cloud' | 'dark' | 'light' | 'rainAfter';

@@ -27,16 +27,19 @@ export interface WeatherWords {
    * A verb for all that falls ("padać") goes under both `rain` and `filler`, and then gives way to snow.
    */
   topics: Record<Topic, Words>;
-  gear: Record<Gear | 'clothes', Words>;
-  /** Always weak: they also need a time, `asks.suitable`, `asks.best` or a topic. */
-  activities: Record<Activity, Words>;
   asks: Record<Ask, Words>;
   /** "in Fahrenheit", "in knots". `millimetres` takes centimetres too. */
   units: Record<Units | WindUnit | 'degrees' | 'millimetres' | 'inches', Words>;
 }
 
+export interface AdviceWords {
+  gear: Record<Gear | 'clothes', Words>;
+  /** Always weak: they also need `asks.suitable`, `asks.best`, `asks.whichDay` or a topic. */
+  activities: Record<Activity, Words>;
+}
+
 export type Ask =
-  // "when", "what time"
+  // "when", "what time". "Best time" is this and `best`.
   | 'when'
   | 'whichDay'
   // Also "coming", "on the way": with no time, the whole week is searched.
@@ -45,6 +48,7 @@ export type Ask =
   | 'stops'
   // "hourly", "hour by hour"
   | 'byHour'
+  // Also "heavy", "how hard".
   | 'howMuch'
   // "best", "nicest"
   | 'best'
@@ -64,6 +68,13 @@ export type Ask =
   | 'suitable'
   // "outside": it bears out a weak word.
   | 'outside'
+  // Beside rain, wind or cloud, where a day or time is sought: "no", "without", "doesn't", "<ない".
+  | 'without'
+  // Several days are sought: "in a row", "a stretch of".
+  | 'inARow'
+  // The time just spoken of, by either side: "then", "that day".
+  | 'thatTime'
+  // Also "are you sure?" and "what are the odds?".
   | 'why'
   // "what about": a time or place beside it is a question by itself.
   | 'followUp';
@@ -80,14 +91,16 @@ export interface TimeWords {
 
   /** Numbered from today, which is 0. A weak one ("all day?") gives way to any other day. */
   days: Words;
-  /** Numbered from Monday, which is 1. */
+  /** Numbered from Monday, which is 1. Two digits make a run of days: `24 midweek` is Tuesday to Thursday. */
   weekdays: Words;
   /** "next Tuesday" is that of the next calendar week, as 下周二 is, and not simply the coming one. */
   nextMeansNextWeek?: boolean;
   /** Numbered. A weak one ("may") needs a day beside it. */
   months: Words;
-  /** Numbered by month and day: `1225 christmas`. Those that move go under `periods.beyond`. */
+  /** Numbered by month and day: `1225 christmas`. */
   holidays: Words;
+  /** Numbered by days from Western Easter: `49 pentecost`. Other moving holidays go under `periods.beyond`. */
+  easterDays?: Words;
   /** How 3/4 is read, where only the forecast's days do not settle it. */
   dateOrder: 'dayFirst' | 'monthFirst';
   /** A weak one counts straight after a day or `this`, so "mañana" and "Morgen" go under `days` and here. */
@@ -115,7 +128,7 @@ export type Period =
   | 'dayAfter'
   // "yesterday". Weak, it needs `links.pastTense`: Hindi कल is under `days` and here.
   | 'past'
-  // Seasons, Easter, "next year".
+  // Seasons, Eid, "next year".
   | 'beyond';
 
 export type TimeLink =
@@ -147,6 +160,26 @@ export type TimeLink =
   // "was", "did".
   | 'pastTense';
 
+export interface PlaceWords {
+  /**
+   * What marks a place: "in", `<的`, `-de`. An unlisted word beside one is reported as an unknown place; beside
+   * a weak one, only if nothing else is unexplained.
+   */
+  placeCues: Words;
+  /** How to undo a name's inflection, at its end (`-е>а`, `-owie>ów`, `-ya>`) or its start (`d->`, `لل->ال`). */
+  placeForms: Words;
+  /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. With none, an area that no town can speak for: `alps>`. */
+  placeNicknames: Words;
+  /** ISO codes of the countries whose towns come first among namesakes. Leave it out for a language of many. */
+  countries?: string[];
+  /** "here", "home", "my area": back to the active place. */
+  here: Words;
+  /** "the pool", "the office": in the town spoken of, which the reply then names. Other lists may hold them too. */
+  spots: Words;
+  /** Endings that verbs and other ordinary words have and names do not: `ing, ly`. Such a word is no unknown place. */
+  ordinaryEndings?: Words;
+}
+
 /** `traditional` is a Han character that Simplified Chinese writes differently. */
 export type Script = 'latin' | 'cyrillic' | 'arabic' | 'devanagari' | 'hangul' | 'kana' | 'han' | 'traditional';
 
@@ -161,26 +194,14 @@ export interface OtherWords {
   /** A capital in mid-sentence is no sign of a name. */
   capitalisesNouns?: boolean;
 
-  /**
-   * What marks a place: "in", `<的`, `-de`. An unlisted word beside one is reported as an unknown place; beside
-   * a weak one, only if nothing else is unexplained.
-   */
-  placeCues: Words;
-  /** How to undo a name's inflection, at its end (`-е>а`, `-owie>ów`, `-ya>`) or its start (`d->`, `لل->ال`). */
-  placeForms: Words;
-  /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. With none, an area that no town can speak for: `alps>`. */
-  placeNicknames: Words;
-  /** ISO codes of the countries whose towns come first among namesakes. Leave it out for a language of many. */
-  countries?: string[];
-  /** "here", "home", "my area": back to the active place. */
-  here: Words;
-
   /** `complaint` is "you're wrong" or an insult. `source` asks where the forecast comes from, or how good it is. */
   courtesies: Record<Courtesy | 'source', Words>;
   /** A bare "how" or "how much", which makes a question of a time or town: "завтра как?" */
   how?: Words;
-  /** Other domains' words. A strong one ("play") always declines; a weak one ("meeting?") unless a topic is strong. */
+  /** Other domains' words. A strong one ("play") always declines; a weak one ("oven?") unless much else speaks for us. */
   offTopic: Words;
+  /** Other domains' things that are also reasons to ask: "meeting", "flight". They count against us only a little. */
+  occasions: Words;
   /**
    * All else that a weather question holds: its frame, politeness, articles, affixes, everyday verbs, nouns and
    * adjectives. Be generous: it decides the language, lets weak words count, and keeps words from passing for towns.
@@ -188,4 +209,4 @@ export interface OtherWords {
   filler: Words;
 }
 
-export type Lexicon = WeatherWords & TimeWords & OtherWords;
+export type Lexicon = WeatherWords & AdviceWords & TimeWords & PlaceWords & OtherWords;

@@ -39,6 +39,10 @@ export interface TimePhrases {
   part(values: { part: DayPart; day: string; daysAhead: number }): string;
   at(time: string): string;
   between(from: string, to: string): string;
+  /** Until midnight: "from 13:00". */
+  from(time: string): string;
+  /** From now: "until 17:00". */
+  until(time: string): string;
   /** Puts days before or after `at` or `between`: "tomorrow at 7:30". */
   dayAndHours(day: string, hours: string): string;
   /** "from Monday to Friday". `labels` are the weekdays as `Terms` has them. */
@@ -98,21 +102,27 @@ export interface ForecastSentences {
   fallDays: Sentence<{ what: Fall; when: string; likely?: string; possible?: string }>;
   fallNow: Sentence<{ what: Fall; isFalling: boolean }>;
   amount: Sentence<{ what: Fall; when: string; amount: string }>;
+  /** A short verdict on "how heavy?", before the amount. */
+  rainStrength: Sentence<{ strength: 'light' | 'moderate' | 'heavy' }>;
   /** `stops` and `starts` are the spell's other end, as an adverbial. */
   starts: Sentence<{ what: Fall; isLikely: boolean; when: string; stops?: string }>;
   stops: Sentence<{ what: Fall; when: string; starts?: string }>;
   continues: Sentence<{ what: Fall; when: string }>;
-  /** `mainly` is the hours, or the days, that it is expected in. */
+  /** `mainly` is the hours that it is expected in. `heat` is a heat wave's. */
   event: Sentence<{ what: WeatherEvent; when: string; mainly?: string }>;
   noEvent: Sentence<{ what: WeatherEvent; when: string }>;
   /** `cover` is the share of cloud, and `hours` the clearest spell. */
   sky: Sentence<{ when: string; sky: string; cover?: string; hours?: string }>;
+  /** About how long the sun shines. */
+  sunHours: Sentence<{ when: string; length: string }>;
   /** The sky clears at `when`, or does not clear during it. */
   clears: Sentence<{ isClearing: boolean; when: string }>;
   /** It is so at `when`, or no such day falls within it. */
   daysThatAre: Sentence<{ kind: KindOfDay; isFound: boolean; when: string }>;
   /** For any measure: whether it goes above or below `limit`. `figure` is the furthest that it goes that way. */
   threshold: Sentence<{ isAbove: boolean; isMet: boolean; limit: string; when: string; figure: string }>;
+  /** A verdict of two or three words with no tense, before `wind`: "Quite windy." */
+  breeze: Sentence<{ breeze: Breeze }>;
   /** `name` is the Beaufort name, and `direction` one of `Terms.windFrom`. */
   wind: Sentence<{
     when: string;
@@ -152,11 +162,13 @@ export interface AdviceSentences {
   clothes: Sentence<{ feel: Feel }>;
   /** A short verdict. The next sentence gives the time and the figures, and tells of any rain or wind. */
   activity: Sentence<{ activity: Activity; rating: 'good' | 'fair' | 'poor'; obstacle?: Obstacle }>;
-  /** The verdict on a day that is good only in part. */
+  /** The verdict on a day that is good only in part. It must not open by calling the weather good. */
   goodHours: Sentence<{ activity: Activity; hours: string }>;
   bestTime: Sentence<{ activity: Activity; when: string }>;
   /** `best` is the time chosen within `when`: "This weekend it will be warmest on Sunday: 23°." */
   extreme: Sentence<{ quality: Quality; when: string; best: string; figure: string }>;
+  /** "It turns warmer on Friday", or else "It gets no warmer over the next 7 days". */
+  turn: Sentence<{ quality: Quality; isFound: boolean; when: string }>;
   /** "It's 4° colder tomorrow: 15°, against 19° today." `other` is an adverbial. With no `quality`, they hardly differ. */
   compareTimes: Sentence<Comparison>;
   /** The same for `place` and `other`, whose names must not need inflecting. */
@@ -185,6 +197,9 @@ export type Note =
   // We know the wind over land, and no waves.
   | 'overLand'
   | 'noSnowDepth'
+  // Before the sentence on thunder: hail is unlikely, or cannot be ruled out.
+  | 'noHail'
+  | 'maybeHail'
   // No feed covers the place. It must not sound like "there are none".
   | 'warningsNotCovered'
   | 'pollenNotCovered'

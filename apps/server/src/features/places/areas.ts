@@ -33,6 +33,7 @@ export function createAreas(list: PlaceList, towns: Towns) {
   }
 
   return {
+    has: (name: string) => index.has(name),
     /** The areas that the text means when it stands alone, as a code such as "in" or "me" does not. */
     named: (text: string, match: Match) => [...new Set(find(text, match, standsAlone))],
     /** The towns of the area, or of a region and its country, that the text names; nothing if it names none. */

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { createAreas } from './areas';
 import { type PlaceList, readList } from './list-file';
 import { createLocator } from './locate';
@@ -5,7 +6,9 @@ import { createLookUp } from './look-up';
 import { NameIndex } from './name-index';
 import { createSearch } from './search';
 import { createTowns } from './towns';
-import type { PlaceDirectory } from './types';
+import type { NamedPlace, PlaceDirectory } from './types';
+
+const MOST_NAMES_KEPT = 2000;
 
 export function createDirectory(list: PlaceList): PlaceDirectory {
   const towns = createTowns(list);
@@ -14,6 +17,11 @@ export function createDirectory(list: PlaceList): PlaceDirectory {
   const search = createSearch(towns, names, areas);
   const lookUp = createLookUp(towns, names, areas);
   const locate = createLocator(towns);
+  // Most questions name one of few towns. A text that names none is never kept.
+  const meanings = new LRUCache<string, NamedPlace[]>({
+    max: MOST_NAMES_KEPT,
+    memoMethod: (name) => lookUp(name, 'equalTo'),
+  });
 
   return {
     search: (text, lang) => search(text, lang).map((town) => towns.place(town, lang)),
@@ -31,7 +39,7 @@ export function createDirectory(list: PlaceList): PlaceDirectory {
       const town = towns.withId(id);
       return town === undefined ? undefined : towns.areaNames(town);
     },
-    named: (name, within) => lookUp(name, 'equalTo', within),
+    named: (name, within) => (!within && names.has(name) ? meanings.memo(name) : lookUp(name, 'equalTo', within)),
     nearlyNamed: (name, within) => lookUp(name, 'oneTypoFrom', within),
   };
 }

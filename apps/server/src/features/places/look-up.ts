@@ -34,9 +34,9 @@ export function createLookUp(towns: Towns, names: NameIndex, areas: Areas) {
   }
 
   function meaningsOf(name: string, match: WholeMatch, within?: TownFilter): NamedPlace[] {
+    if (match === 'equalTo' && !names.has(name) && !areas.has(name)) return [];
     const asTowns = townsNamed(name, match, within);
     const namedAreas = areas.named(name, match);
-    if (asTowns.length + namedAreas.length === 0) return [];
     const asAreas = namedAreas
       .filter((area) => !within || within(area.mainTown))
       .filter((area) => !asTowns.some(({ town, alias }) => !alias && isNamesake(town, area)))

@@ -1,4 +1,5 @@
 import { startsOf } from './columns';
+import { FirstRows } from './first-rows';
 
 /** One row for each folded name of each owner, sorted by name. */
 export interface NameColumns {
@@ -41,16 +42,24 @@ function firstRowWhere(first: number, end: number, holds: (row: number) => boole
 /** Sorted names, walked as a trie by binary search. */
 export class NameIndex {
   private readonly starts: Uint32Array;
+  private readonly firstRows: FirstRows;
   private readonly root: Branch;
 
   constructor(private readonly columns: NameColumns) {
     this.starts = startsOf(columns.length);
+    this.firstRows = new FirstRows(columns.names, this.starts);
     this.root = { first: 0, end: columns.length.length, depth: 0 };
   }
 
+  has(name: string): boolean {
+    return this.firstRows.find(name) !== undefined;
+  }
+
   equalTo(name: string, visit: Visit): void {
-    const { owner, use, length } = this.columns;
-    for (let row = this.firstFrom(name); length[row] === name.length && this.compare(row, 0, name) === 0; row++)
+    const { owner, use } = this.columns;
+    const first = this.firstRows.find(name);
+    if (first === undefined) return;
+    for (let row = first; this.firstRows.isNamed(row, name); row++)
       visit(owner[row] as number, use[row] as number, true);
   }
 
@@ -101,18 +110,6 @@ export class NameIndex {
       if (difference !== 0) return difference;
     }
     return 0;
-  }
-
-  /** The first row that does not sort before the text. Every question waits for this, so it calls nothing back. */
-  private firstFrom(text: string): number {
-    let low = 0;
-    let high = this.root.end;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.compare(middle, 0, text) >= 0) high = middle;
-      else low = middle + 1;
-    }
-    return low;
   }
 
   /** The rows of a branch that go on with the text. */

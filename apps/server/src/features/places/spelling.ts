@@ -5,6 +5,7 @@ const RANK_SUFFIX =
 const DOUBTFUL_SUFFIX = /(?<=\S\S)[区州府町村镇시군주도]$/;
 const HIRAGANA = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
+const FIRST_SYLLABLE = 0x3400;
 const SYLLABIC = /[\p{sc=Han}\p{sc=Hangul}]/u;
 const UNSPACED = /[\p{sc=Han}\p{scx=Katakana}\p{sc=Hangul}]/u;
 /** More than a name has words or syllables. It keeps a long text cheap. */
@@ -14,7 +15,7 @@ export const withoutRank = (name: string) => name.replace(RANK_SUFFIX, '');
 
 /** For matching only: it may cut into the name itself. */
 export function stemOf(name: string): string {
-  if (!SYLLABIC.test(name.slice(-1))) return name;
+  if (!(name.charCodeAt(name.length - 1) >= FIRST_SYLLABLE)) return name;
   const bare = withoutRank(name);
   return bare === name ? name.replace(DOUBTFUL_SUFFIX, '') : bare;
 }

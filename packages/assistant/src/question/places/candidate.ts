@@ -1,6 +1,7 @@
 import type { PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { isStrong } from '../../text/senses';
+import type { Token } from '../../text/token';
 import { FAINT_CUE, isOpen, type Word } from './words';
 
 /** Words that might be a place's name. */
@@ -15,20 +16,22 @@ export interface Candidate {
 }
 
 const CITY = 100_000;
-const LARGE_CITY = 500_000;
+export const LARGE_CITY = 500_000;
 const TOWN = 30_000;
 const LONGEST_ARTICLE = 3;
-const SMALL_TOWN = 10_000;
+export const SMALL_TOWN = 10_000;
 const SHORTEST_UNCUED_NAME = 4;
 
-export function candidateOf(words: Word[], { text, vocabulary }: Tokenised): Candidate {
+export function candidateOf(words: Word[], { text, tokens, vocabulary }: Tokenised): Candidate {
   const { start, cueBefore } = words[0] as Word;
-  const { end, cueAfter, precedesDay } = words.at(-1) as Word;
+  const { end, cueAfter } = words[words.length - 1] as Word;
   const name = text.plain.slice(start, end);
-  const cues = [cueBefore, cueAfter, vocabulary.placeSpelling.cueIn(name)];
-  const weakCue = cues.some(Boolean) ? 'weak' : undefined;
-  const standsLast = end === text.plain.length || (name.length <= LONGEST_ARTICLE && precedesDay);
-  return { words, start, end, name, standsLast, cue: cues.some(isStrong) ? 'strong' : weakCue };
+  const cueInside = vocabulary.placeSpelling.cueIn(name);
+  const weakCue = (cueBefore ?? cueAfter ?? cueInside) && 'weak';
+  const cue = isStrong(cueBefore) || isStrong(cueAfter) || isStrong(cueInside) ? 'strong' : weakCue;
+  const isNextDay = ({ start, senses }: Token) => start === end + 1 && !!senses.day && !senses.part;
+  const standsLast = end === text.plain.length || (name.length <= LONGEST_ARTICLE && tokens.some(isNextDay));
+  return { words, start, end, name, standsLast, cue };
 }
 
 export const isUnknown = ({ standing }: Word) => standing === 'unexplained';

@@ -1,6 +1,6 @@
 import type { PlaceFinder } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
-import { typedBetween } from '../../text/normalise';
+import { hasCapitalAt } from '../../text/normalise';
 import { candidateOf } from './candidate';
 import { type Found, lookUp, type Name } from './name';
 import { isOpen, longestNameAt, type Word } from './words';
@@ -17,6 +17,8 @@ const isArea = ({ matches }: Found) => matches.some(({ kind }) => kind !== 'town
 
 function nameAt(index: number, { words, tokenised, finder }: Search): Name | undefined {
   for (let length = longestNameAt(words, index); length > 0; length--) {
+    const { isLink, isCapitalised, isDense } = words[index + length - 1] as Word;
+    if (isLink && length > 1 && !isCapitalised && !isDense) continue;
     const name = lookUp(candidateOf(words.slice(index, index + length), tokenised), tokenised, finder);
     if (name) return name;
   }
@@ -28,9 +30,10 @@ function narrowedByArea(name: Name, index: number, { words, tokenised, finder }:
   const reach = Math.max(longestNameAt(words, index), words[index]?.standing === 'minor' ? 1 : 0);
   for (let length = Math.min(MOST_AREA_WORDS, reach); length > 0; length--) {
     const area = candidateOf(words.slice(index, index + length), tokenised);
-    const isCapitalised = /^\p{Lu}/u.test(typedBetween(tokenised.text, area.start, area.end));
-    if (!(area.words.some(isOpen) || index + length === words.length || isCapitalised)) continue;
-    const matches = finder.named(name.spelling, area.name.replace(/^(.) (.)$/, '$1$2'));
+    if (!(area.words.some(isOpen) || index + length === words.length || hasCapitalAt(tokenised.text, area.start)))
+      continue;
+    const isSpeltOut = length === 2 && area.name.length === 3;
+    const matches = finder.named(name.spelling, isSpeltOut ? area.name.replace(' ', '') : area.name);
     if (matches.length > 0) return { ...name, end: area.end, matches, length: name.length + length };
   }
   return name;

@@ -1,14 +1,18 @@
 import { spellsOf } from '@weather/core';
-import type { PlaceFinder } from '../../look-ups';
+import type { PlaceFinder, PlaceMatch } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { typedBetween } from '../../text/normalise';
-import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown } from './candidate';
+import { isActivity, isGear } from '../subjects';
+import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown, LARGE_CITY, SMALL_TOWN } from './candidate';
 import type { Found } from './name';
 import { FAINT_CUE, type Word } from './words';
 
-const SHORTEST_MISSPELT_NAME = 5;
+const SHORTEST_MISSPELT_NAME = 6;
+const SHORTEST_LONE_NAME = 4;
+const MOST_WORDS_BESIDE_LONE_NAME = 6;
 const MOST_WORDS_ALONE = 2;
 const LONGEST_NAME = 40;
+const OPENING_CAPITAL = /^\p{Lu}\p{Ll}/u;
 
 const touches = (a: { start: number; end: number }, b: { start: number; end: number }) =>
   Math.abs(a.end - b.start) <= 1 || Math.abs(b.end - a.start) <= 1;
@@ -31,15 +35,54 @@ function isWholeMessage({ start, words: run }: Candidate, words: Word[]): boolea
   return start === 0 && run.length <= MOST_WORDS_ALONE && rest.length <= 1 && rest[0]?.standing !== 'subject';
 }
 
-function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[]): boolean {
-  const [first] = run.words;
-  if (run.name.length < (first?.isDense || (first?.isCapitalised && run.cue) ? 2 : 3)) return false;
+/** "Kenwood, California" is not Los Angeles and 上高地 is not China's 高地, but "downtown Chicago" is Chicago. */
+function extendsName({ name, cue, words: [first] }: Candidate, { matches }: Found, { vocabulary }: Tokenised): boolean {
+  if (!first?.isUnspaced)
+    return name.length > 2 && !matches.some(isCity) && (cue !== undefined || !!first?.isCapitalised);
+  if (name.length > 1) return !matches.some(isWellKnown);
+  const isFamiliar = ({ isAtHome, population }: PlaceMatch) => isAtHome || population >= LARGE_CITY;
+  return !!vocabulary.language.lexicon.countries && !matches.some(isFamiliar);
+}
+
+/** Advice is asked for all sorts of occasions: "a raincoat for delivering". */
+const seeksAdvice = ({ tokens }: Tokenised) =>
+  tokens.some(
+    ({ senses: { subject, spot } }) => spot ?? (subject && (isActivity(subject.name) || isGear(subject.name))),
+  );
+
+function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[], tokenised: Tokenised): boolean {
+  const {
+    name,
+    cue,
+    start,
+    end,
+    words: [first],
+  } = run;
   const neighbour = listed.find((place) => touches(place, run));
-  // "Kenwood, California" is not Los Angeles, but "downtown Chicago" is Chicago.
-  if (neighbour && first?.isUnspaced) return !neighbour.matches.some(isWellKnown);
-  if (neighbour) return !neighbour.matches.some(isCity) && (run.cue !== undefined || !!first?.isCapitalised);
-  if (first?.isCapitalised) return listed.length === 0 || run.cue !== undefined;
-  return listed.length === 0 && (run.cue === 'strong' || (run.cue === 'weak' && standsOut));
+  if (neighbour) return extendsName(run, neighbour, tokenised);
+  if (name.length < (first?.isDense || (first?.isCapitalised && cue) ? 2 : 3)) return false;
+  if (first?.isCapitalised)
+    return cue !== undefined || (listed.length === 0 && /\p{Ll}/u.test(typedBetween(tokenised.text, start, end)));
+  if (listed.length > 0 || tokenised.vocabulary.placeSpelling.looksOrdinary(name)) return false;
+  return cue === 'strong' || (cue === 'weak' && standsOut && !seeksAdvice(tokenised));
+}
+
+/** The only unknown words of a short text, at its start or end, may be a town too small to be noticed elsewhere. */
+function smallTownsNamed(
+  { name, start, end, words: run }: Candidate,
+  words: Word[],
+  { text, vocabulary }: Tokenised,
+  finder: PlaceFinder,
+) {
+  const others = words.filter((word) => word.standing !== 'time' && word.startsToken && !run.includes(word));
+  const isLongEnough = name.length >= (run[0]?.isDense ? 2 : SHORTEST_LONE_NAME);
+  const isAtEdge = start === 0 || (end === text.plain.length && others.every(({ standing }) => standing === 'subject'));
+  if (!isAtEdge || !isLongEnough || others.length > MOST_WORDS_BESIDE_LONE_NAME) return [];
+  const { countries } = vocabulary.language.lexicon;
+  const isMarked = start === 0 && OPENING_CAPITAL.test(text.typed);
+  const isLikely = ({ population, countryCode = '' }: PlaceMatch) =>
+    population >= SMALL_TOWN || (countries?.includes(countryCode) ?? isMarked);
+  return finder.named(name).filter((match) => !match.alias && isLikely(match));
 }
 
 /** Among the words that nothing explains, finds small towns, misspelt cities, and names that we do not have. */
@@ -56,19 +99,21 @@ export function findUnlisted(
   const runs = spellsOf(words, isLeft)
     .filter((run) => run.some((word) => isUnknown(word) || (word.standing === 'pieced' && hasApostrophe(word))))
     .map((run) => candidateOf(run, tokenised));
-  const endsInCue = ({ name }: Candidate) => !!tokenised.vocabulary.placeSpelling.cueIn(name)?.trails;
-  const isCapitalised = /^\p{Lu}\p{Ll}/u.test(tokenised.text.typed);
-  return runs
-    .filter(
-      (run) =>
-        (isCapitalised && isWholeMessage(run, words)) ||
-        looksLikeName(run, runs.length === 1 && (closesPhrase(run, words) || endsInCue(run)), listed),
-    )
-    .map(({ start, end, name, cue }) => {
-      // Too small to be noticed unprompted, but these words are now known to be a name.
-      const small = listed.length === 0 ? finder.named(name).filter(({ alias }) => !alias) : [];
-      if (small.length > 0) return { start, end, cue, matches: small };
-      const mayBeMisspelt = cue && name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
-      return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
-    });
+  const isOnly = runs.length === 1;
+  return runs.flatMap((run) => {
+    const { start, end, name, cue } = run;
+    const standsOut = isOnly && (closesPhrase(run, words) || !!vocabulary.placeSpelling.cueIn(name)?.trails);
+    const isName =
+      (isWholeMessage(run, words) && OPENING_CAPITAL.test(text.typed)) ||
+      looksLikeName(run, standsOut, listed, tokenised);
+    if (!isName) {
+      const matches = isOnly && listed.length === 0 ? smallTownsNamed(run, words, tokenised, finder) : [];
+      return matches.length > 0 ? { start, end, cue, matches } : [];
+    }
+    // Too small to be noticed unprompted, but these words are now known to be a name.
+    const small = listed.length === 0 ? finder.named(name).filter(({ alias }) => !alias) : [];
+    if (small.length > 0) return { start, end, cue, matches: small };
+    const mayBeMisspelt = cue && name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
+    return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
+  });
 }

@@ -1,6 +1,15 @@
 import type { Tokenised } from '../../text/detect';
-import { isUnspaced, weightOf, wordEnd } from '../../text/normalise';
-import { isStrong, namesTime, plainSense, type Sense } from '../../text/senses';
+import {
+  hasCapitalAt,
+  isDigit,
+  isUnspaced,
+  LETTER,
+  type PlainText,
+  SPACE,
+  weightOf,
+  wordEnd,
+} from '../../text/normalise';
+import { isStrong, NO_SENSES, namesTime, plainSense, type Sense, type Senses } from '../../text/senses';
 import { isUnexplained, sensesAt, type Token } from '../../text/token';
 
 /**
@@ -14,27 +23,39 @@ export interface Word {
   start: number;
   end: number;
   standing: Standing;
+  /** "in", "this", "hours": no longer name ends in one. */
+  isLink: boolean;
   isUnspaced: boolean;
   /** Two of its characters are enough for a name. */
   isDense: boolean;
   startsToken: boolean;
   /** It has a capital that its place in the sentence does not explain. */
   isCapitalised: boolean;
-  precedesDay: boolean;
   cueBefore: Sense<'placeCue'> | undefined;
   cueAfter: Sense<'placeCue'> | undefined;
 }
 
 export const isOpen = ({ standing }: Word) => standing === 'unexplained' || standing === 'pieced';
 
-function standingOf(covering: Token[]): Standing {
-  if (covering.some(isUnexplained)) return 'unexplained';
-  const [first] = covering;
-  if (first && (namesTime(first.senses) || first.senses.digits)) return 'time';
-  if (covering.some(({ senses }) => senses.subject || senses.here)) return 'subject';
-  if (covering.length === 1 && isStrong(first?.senses.offTopic)) return 'subject';
-  return covering.length > 1 ? 'pieced' : 'minor';
+function standingOf(tokens: Token[], first: number, last: number): Standing {
+  const { senses } = tokens[first] as Token;
+  if (senses === NO_SENSES) return 'unexplained';
+  if (namesTime(senses) || senses.digits) return 'time';
+  for (let index = first; index <= last; index++) {
+    const { subject, here } = sensesAt(tokens, index);
+    if (subject ?? here) return 'subject';
+  }
+  if (last > first) return 'pieced';
+  return isStrong(senses.offTopic) ? 'subject' : 'minor';
 }
+
+const isLink = (senses: Senses) =>
+  senses.placeCue?.leads ||
+  !!(senses.this ?? senses.next ?? senses.and ?? senses.clock ?? senses.between ?? senses.timeUnit);
+
+/** "13'ünde" */
+const endsNumber = ({ codes }: PlainText, start: number) =>
+  start > 0 && isDigit(codes[start - 1] as number) && !isUnspaced(codes[start] as number);
 
 export const FAINT_CUE = plainSense(0, true);
 
@@ -43,14 +64,13 @@ const NAME_WITH_SUFFIX = /^\p{L}{3,40}['’]\p{Ll}/u;
 const SENTENCE_START = /(^|[.!?¿¡])[\s"'“]*$/;
 
 /** Capitals tell nothing in a text that has them on every word. */
-function capitalTest({ text: { typed, origins }, vocabulary }: Tokenised) {
+function capitalTest({ text, vocabulary }: Tokenised) {
+  const { typed, origins } = text;
   const areTelling =
     !vocabulary.language.lexicon.capitalisesNouns && typed !== typed.toLowerCase() && /(^|\s)\p{Ll}/u.test(typed);
   return (start: number) => {
-    if (!areTelling) return false;
+    if (!areTelling || !hasCapitalAt(text, start)) return false;
     const origin = origins[start] as number;
-    const letter = typed.charAt(origin);
-    if (letter === letter.toLowerCase()) return false;
     const isMarkedAsName = vocabulary.placeSpelling.hasSuffixCues && NAME_WITH_SUFFIX.test(typed.slice(origin));
     return isMarkedAsName || !SENTENCE_START.test(typed.slice(Math.max(0, origin - 4), origin));
   };
@@ -59,13 +79,10 @@ function capitalTest({ text: { typed, origins }, vocabulary }: Tokenised) {
 /** A weak cue reaches over a time, as in "wetter morgen tübingen". */
 function cueBefore(tokens: Token[], index: number) {
   let at = index - 1;
-  while (namesTime(sensesAt(tokens, at)) && isUnexplained(tokens[index] as Token)) at--;
+  while (isUnexplained(tokens[index] as Token) && namesTime(sensesAt(tokens, at))) at--;
   const { placeCue, subject } = sensesAt(tokens, at);
   return at === index - 1 || !(placeCue ?? subject) ? sensesAt(tokens, index - 1).placeCue : FAINT_CUE;
 }
-
-const isDayAt = (token: Token | undefined, start: number) =>
-  token?.start === start && !!token.senses.day && !token.senses.part;
 
 export function wordsOf(tokenised: Tokenised): Word[] {
   const { text, tokens } = tokenised;
@@ -81,20 +98,21 @@ export function wordsOf(tokenised: Tokenised): Word[] {
     const end = Math.min(limit, (tokens[last] as Token).end);
 
     const before = head.start === start ? cueBefore(tokens, first) : undefined;
-    const after = tokens[last + 1]?.senses.placeCue;
+    const after = sensesAt(tokens, last + 1).placeCue;
+    const code = text.codes[start] as number;
     words.push({
       start,
       end,
-      standing: standingOf(tokens.slice(first, last + 1)),
-      isUnspaced: isUnspaced(text.plain.charCodeAt(start)),
-      isDense: weightOf(text.plain.charCodeAt(start)) > 1,
+      standing: endsNumber(text, start) ? 'time' : standingOf(tokens, first, last),
+      isLink: first === last && isLink(head.senses),
+      isUnspaced: isUnspaced(code),
+      isDense: weightOf(code) > LETTER,
       startsToken: head.start === start,
       isCapitalised: isCapitalised(start),
-      precedesDay: isDayAt(tokens[last + 1], end + 1) || isDayAt(tokens[last + 2], end + 1),
       cueBefore: before?.leads ? before : undefined,
       cueAfter: after?.trails ? after : undefined,
     });
-    start = text.plain[end] === ' ' ? end + 1 : end;
+    start = end < text.codes.length && text.codes[end] === SPACE ? end + 1 : end;
   }
   return words;
 }

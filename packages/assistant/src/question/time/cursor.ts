@@ -30,7 +30,7 @@ export class Cursor {
   }
 
   take<K extends Kind>(kind: K, test?: Test<K>): Sense<K> | undefined {
-    const sense: Sense<K> | undefined = this.peek()[kind];
+    const sense = this.peek()[kind] as Sense<K> | undefined;
     if (!sense || (test && !test(sense))) return undefined;
     this.position++;
     return sense;

@@ -71,6 +71,8 @@ export function readMonthFirst(cursor: Cursor): When | undefined {
 }
 
 export function readHoliday(cursor: Cursor): When | undefined {
+  const easter = cursor.take('easter');
+  if (easter) return { days: { kind: 'easter', daysAfter: easter.number } };
   const holiday = cursor.take('holiday')?.number;
   return holiday ? dated({ month: Math.floor(holiday / 100), day: holiday % 100 }) : undefined;
 }

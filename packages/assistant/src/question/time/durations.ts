@@ -58,5 +58,9 @@ export function readDuration(cursor: Cursor): When | undefined {
   if (!link && (clock || date || (count ? count.weak && unit.name !== 'week' : unit.weak))) return undefined;
   const number = count?.number ?? unit.number;
   if (!link && count && unit.name === 'year') return undefined;
-  return count || number ? lengthOfTime(number + half, unit.name, link) : uncounted(unit.name, link);
+  if (!count && !number) return uncounted(unit.name, link);
+  const when = lengthOfTime(number + half, unit.name, link);
+  if (trailing && when.ahead && cursor.peek(-1).period?.name === 'later')
+    return { ...when, minutesLater: when.ahead.to };
+  return count && !link ? { ...when, isLength: true } : when;
 }

@@ -19,6 +19,12 @@ function whichOne(cursor: Cursor, modifier: Modifier | undefined) {
   return cursor.lexicon.nextMeansNextWeek ? { week: 1 } : { notToday: true };
 }
 
+/** 57 is Friday to Sunday. */
+function runOfWeekdays(number: number) {
+  const [first, last] = [Math.floor(number / 10), number % 10];
+  return first ? { weekday: first - 1, count: ((last - first + 7) % 7) + 1 } : { weekday: last - 1 };
+}
+
 /** "Friday", "next Friday", "el fin de semana que viene". */
 export function readWeekdays(cursor: Cursor): When | undefined {
   const before = takeModifier(cursor, leads);
@@ -27,7 +33,7 @@ export function readWeekdays(cursor: Cursor): When | undefined {
   const kind = weekday ? undefined : cursor.take('period')?.name;
   const which = whichOne(cursor, takeModifier(cursor, cursor.closesTime) ?? before);
   if (weekday)
-    return { days: { kind: 'weekday', weekday: weekday.number - 1, ...which }, ...(part && { part: part.name }) };
+    return { days: { kind: 'weekday', ...runOfWeekdays(weekday.number), ...which }, ...(part && { part: part.name }) };
   return kind === 'weekend' || kind === 'workweek' ? { days: { kind, ...which } } : undefined;
 }
 
@@ -40,11 +46,12 @@ export function readPart(cursor: Cursor): When | undefined {
       ? HALVES.find(([kind]) => cursor.take(kind, trails))
       : undefined;
   if (half) return { part: half[1] };
-  const { day } = cursor.peek();
+  const { day, period } = cursor.peek();
   const part = cursor.take('part');
   if (!part || (part.weak && !before && !dayBefore && !weekdayBefore)) return undefined;
   const modifier = takeModifier(cursor, cursor.closesTime) ?? before;
   if (modifier === 'last') return OUT_OF_RANGE;
+  if (period?.name === 'dayAfter') return { daysLater: 1, part: part.name };
   if (day && !part.weak) return { days: dayAhead(day.number), part: part.name };
   return modifier === 'this' ? { days: dayAhead(0), part: part.name } : { part: part.name };
 }

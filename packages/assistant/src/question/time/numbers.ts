@@ -1,4 +1,4 @@
-import { isStrong, plainSense, sensesOf } from '../../text/senses';
+import { isStrong, numeralSenses, plainSense, sensesOf } from '../../text/senses';
 import type { Token } from '../../text/token';
 import type { Cursor } from './cursor';
 
@@ -66,17 +66,12 @@ function readSpokenNumber(cursor: Cursor): Token['senses'] | undefined {
 function splitRange({ start, end }: Token, plain: string): Token[] | undefined {
   const [, from, to] = RANGE.exec(plain.slice(start, end)) ?? [];
   if (!from || !to) return undefined;
-  const figures = (digits: string) =>
-    sensesOf({
-      digits: plainSense(),
-      number: digits.includes(':') ? undefined : plainSense(Number(digits)),
-    });
   const dash = start + from.length;
   return [
     { start, end: start, senses: sensesOf({ from: plainSense() }) },
-    { start, end: dash, senses: figures(from) },
+    { start, end: dash, senses: numeralSenses(from) },
     { start: dash, end: dash + 1, senses: sensesOf({ until: plainSense() }) },
-    { start: dash + 1, end, senses: figures(to) },
+    { start: dash + 1, end, senses: numeralSenses(to) },
   ];
 }
 

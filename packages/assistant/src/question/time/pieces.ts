@@ -1,4 +1,4 @@
-import { isStrong, type Sense, type Senses } from '../../text/senses';
+import { isStrong, opensTime, type Sense, type Senses } from '../../text/senses';
 import { holds, sensesAt, type Token } from '../../text/token';
 import { readClock } from './clocks';
 import type { Cursor } from './cursor';
@@ -23,54 +23,37 @@ export interface LinkedPiece extends Piece {
   isAnother: boolean;
 }
 
-type Reader = (cursor: Cursor) => When | undefined;
-
-/** Each group is tried only where its first or second token is a word that it `needs`. */
-const READERS: { needs: (senses: Senses) => unknown; readers: Reader[] }[] = [
-  { needs: ({ number, digits, timeUnit }) => number ?? digits ?? timeUnit, readers: [readDuration, readDateInFigures] },
-  { needs: ({ number, ordinal, month }) => number ?? ordinal ?? month, readers: [readDayFirst, readMonthFirst] },
-  { needs: ({ holiday, weekday, period }) => holiday ?? weekday ?? period, readers: [readHoliday, readWeekdays] },
-  { needs: ({ part, am, pm }) => part ?? am ?? pm, readers: [readPart] },
-  { needs: ({ day, period }) => day ?? period, readers: [readNamedTime] },
-];
 const LINK_REACH = 2;
 
-function readPiece(cursor: Cursor): Piece | undefined {
+/** Each reader is tried only where the text has a word that it needs. */
+function readWhen(cursor: Cursor, said: Senses): When | undefined {
+  const { timeUnit, digits, month, date, ordinal, number, holiday, easter, weekday, period, part, am, pm, day } = said;
+  return (
+    (timeUnit && cursor.attempt(readDuration)) ??
+    (digits && cursor.attempt(readDateInFigures)) ??
+    ((month ?? date) && (number ?? ordinal) && cursor.attempt(readDayFirst)) ??
+    ((month ?? number) && cursor.attempt(readMonthFirst)) ??
+    ((holiday ?? easter) && cursor.attempt(readHoliday)) ??
+    ((weekday ?? period) && cursor.attempt(readWeekdays)) ??
+    ((part ?? am ?? pm) && cursor.attempt(readPart)) ??
+    ((day ?? period) && cursor.attempt(readNamedTime))
+  );
+}
+
+function readPiece(cursor: Cursor, said: Senses): Piece | undefined {
   const start = cursor.position;
-  const first = cursor.peek();
-  const second = cursor.peek(1);
-  for (const { needs, readers } of READERS) {
-    if (!needs(first) && !needs(second)) continue;
-    for (const read of readers) {
-      const when = cursor.attempt(read);
-      if (when) return { when, start, end: cursor.position, isBare: false };
-    }
-  }
-  const reading = cursor.attempt(readClock);
+  const when = readWhen(cursor, said);
+  if (when) return { when, start, end: cursor.position, isBare: false };
+  const reading = (said.number ?? said.digits ?? said.ordinal ?? said.namedHour) && cursor.attempt(readClock);
   return reading && { when: { clock: reading.clock }, start, end: cursor.position, isBare: !reading.isMarked };
 }
 
-const isTimeWord = (senses: Senses) =>
-  senses.day ??
-  senses.weekday ??
-  senses.part ??
-  senses.period ??
-  senses.timeUnit ??
-  senses.digits ??
-  senses.number ??
-  senses.ordinal ??
-  senses.month ??
-  senses.holiday ??
-  senses.namedHour ??
-  senses.am ??
-  senses.pm ??
-  senses.clockShift;
-
 /** A piece starts at a word of time, or at the link just before one. */
-function readPieces(cursor: Cursor): Piece[] {
+function readPieces(cursor: Cursor, said: Senses): Piece[] {
   const pieces: Piece[] = [];
   while (cursor.position < cursor.tokens.length) {
-    const piece = (isTimeWord(cursor.peek()) ?? isTimeWord(cursor.peek(1))) && readPiece(cursor);
+    const first = cursor.peek();
+    const piece = (first.isTimeWord || (cursor.peek(1).isTimeWord && opensTime(first))) && readPiece(cursor, said);
     if (piece) pieces.push(piece);
     else cursor.position++;
   }
@@ -116,16 +99,21 @@ function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClos
     return 'until';
   const opensSpan = from && (!from.weak || !pieces[index - 1]?.when.days);
   const until = link(0, 'until') ?? (opensSpan && sensesAt(tokens, start).until);
-  if (until && (!until.weak || isClose)) return 'until';
+  // In "el sábado a mediodía", a weak "to" between a day and its hours is "at".
+  const [before, own] = [pieces[index - 1]?.when, (pieces[index] as Piece).when];
+  const isAt = before?.days && !before.part && own.part && !own.days;
+  if (until && (!until.weak || (isClose && !isAt))) return 'until';
   return isStrong(link(0, 'from')) ? 'from' : undefined;
 }
 
 /** Finds the pieces of time in a question, and how each is linked to the one before. */
-export function linkedPieces(cursor: Cursor): LinkedPiece[] {
+export function linkedPieces(cursor: Cursor, said: Senses): LinkedPiece[] {
   const { tokens } = cursor;
-  return readPieces(cursor).map(({ when, start, end, isBare }, index, pieces) => {
+  return readPieces(cursor, said).map(({ when, start, end, isBare }, index, pieces) => {
     const gap = index > 0 ? tokens.slice(pieces[index - 1]?.end, start) : undefined;
-    const role = roleOf(tokens, pieces, index, !!gap && gap.length <= LINK_REACH);
+    const role =
+      (said.from ?? said.until ?? said.between ?? gap) &&
+      roleOf(tokens, pieces, index, !!gap && gap.length <= LINK_REACH);
     return { when, start, end, isBare, role, isAnother: !!gap && role !== 'until' && holds(gap, 'and') };
   });
 }

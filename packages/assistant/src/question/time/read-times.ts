@@ -1,10 +1,11 @@
 import type { Lexicon } from '@weather/languages/assistant/lexicon';
-import type { Token } from '../../text/token';
+import type { Utterance } from '../../text/token';
 import { Cursor } from './cursor';
 import { type LinkedPiece, linkedPieces } from './pieces';
-import { type Days, OUT_OF_RANGE, type When } from './when';
+import { type Days, isOneDay, OUT_OF_RANGE, type When } from './when';
 
 const MOST_TIMES = 4;
+const LONGEST_STAY_DAYS = 21;
 
 /** Keeps a bare number where a neighbour makes it an hour ("7 tonight", "after 5") or a date ("3 to 5 March"). */
 function settle(piece: LinkedPiece, index: number, pieces: LinkedPiece[]): LinkedPiece | undefined {
@@ -13,10 +14,10 @@ function settle(piece: LinkedPiece, index: number, pieces: LinkedPiece[]): Linke
   const previous = pieces[index - 1];
   const next = pieces[index + 1];
   const partner = next && (next.role === 'until' || next.isAnother) && next.start - piece.end <= 1 ? next : undefined;
-  if (partner?.when.days?.kind === 'date') {
-    const day = (piece.when.clock?.minutes ?? 0) / 60;
-    return { ...piece, when: { days: { ...partner.when.days, day } } };
-  }
+  const day = (piece.when.clock?.minutes ?? 0) / 60;
+  if (partner?.when.days?.kind === 'date') return { ...piece, when: { days: { ...partner.when.days, day } } };
+  const first = piece.role === 'until' ? previous?.when.days : undefined;
+  if (first?.kind === 'date' && !first.month && day > first.day) return { ...piece, when: { days: { ...first, day } } };
   const besidePart =
     (previous?.when.part && previous.end === piece.start) || (next?.when.part && next.start - piece.end <= 2);
   const besideClock =
@@ -56,6 +57,18 @@ function extend(current: When, { when, role, isAnother }: LinkedPiece): When | u
   return combined ?? (current.onwards ? merged(current, { until: when }) : undefined);
 }
 
+/** Beside another time, a bare length says how long that lasts, or is no time at all: "my baby is 6 months". */
+function withoutLengths(pieces: LinkedPiece[]): LinkedPiece[] {
+  const length = pieces.find(({ when }) => when.isLength);
+  const others = length ? pieces.filter(({ when }) => !when.isLength) : [];
+  if (!others.some(({ when }) => when.days)) return pieces;
+  const { days } = length?.when ?? {};
+  const lasting = days?.kind === 'ahead' && days.count <= LONGEST_STAY_DAYS ? days.count : undefined;
+  return others.map((piece) =>
+    piece.when.days && isOneDay(piece.when) ? { ...piece, role: undefined, when: { ...piece.when, lasting } } : piece,
+  );
+}
+
 function group(pieces: LinkedPiece[]): When[] {
   const whens: When[] = [];
   for (const piece of pieces) {
@@ -69,7 +82,7 @@ function group(pieces: LinkedPiece[]): When[] {
 
 /** In "at 7:30 and 17:30 tomorrow", both are tomorrow and both are on the 24-hour clock. */
 function share(when: When, index: number, whens: When[]): When {
-  if (whens.length === 1 || (!when.part && !when.clock)) return when;
+  if (!when.part && !when.clock) return when;
   const neighbours = [...whens.slice(0, index).reverse(), ...whens.slice(index + 1)];
   const days = when.days ?? (when.until?.days ? undefined : neighbours.find((other) => other.days)?.days);
 
@@ -83,21 +96,22 @@ function share(when: When, index: number, whens: When[]): When {
 }
 
 /** With a past tense, no time, a bare weekday or "this night" lies behind us. "Today" and "tomorrow" stay what they are. */
-function inTense(whens: When[], tokens: readonly Token[]): When[] {
-  if (tokens.some(({ senses }) => senses.pastTense)) {
+function inTense(whens: When[], { tokens, said }: Utterance): When[] {
+  if (said.pastTense) {
     const looksBack = ({ days, part }: When) =>
-      (part === 'night' && (!days || (days.kind === 'ahead' && days.first === 0))) ||
+      ((part === 'night' || part === 'lateNight') && (!days || (days.kind === 'ahead' && days.first === 0))) ||
       ((days?.kind === 'weekday' || days?.kind === 'weekend') && !days.notToday && !days.week);
     return whens.length === 0 ? [OUT_OF_RANGE] : whens.map((when) => (looksBack(when) ? OUT_OF_RANGE : when));
   }
-  const isPresent = whens.length === 0 && tokens.some(({ senses }) => senses.period?.name === 'now');
+  const isPresent = whens.length === 0 && !!said.period && tokens.some(({ senses }) => senses.period?.name === 'now');
   return isPresent ? [{ moment: 'now' }] : whens;
 }
 
 /** The times that a question names. Its numbers must be joined already. */
-export function readTimes(tokens: readonly Token[], plain: string, lexicon: Lexicon): When[] {
-  const pieces = linkedPieces(new Cursor(tokens, plain, lexicon))
+export function readTimes(utterance: Utterance, plain: string, lexicon: Lexicon): When[] {
+  const pieces = linkedPieces(new Cursor(utterance.tokens, plain, lexicon), utterance.said)
     .map(settle)
     .filter((piece) => piece !== undefined);
-  return inTense(group(pieces).slice(0, MOST_TIMES).map(share), tokens);
+  const whens = group(withoutLengths(pieces));
+  return inTense(whens.length > 1 ? whens.slice(0, MOST_TIMES).map(share) : whens, utterance);
 }

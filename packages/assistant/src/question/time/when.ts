@@ -1,12 +1,14 @@
 import type { DayPart } from '@weather/languages/assistant/concepts';
+import type { Question } from '../question';
 
 /** `week` counts calendar weeks from this one. Without it, the coming weekday or weekend is meant. */
 export type Days =
   | { kind: 'ahead'; first: number; count: number }
-  | { kind: 'weekday'; weekday: number; week?: number; notToday?: boolean }
+  | { kind: 'weekday'; weekday: number; count?: number; week?: number; notToday?: boolean }
   | { kind: 'weekend' | 'workweek'; week?: number; notToday?: boolean }
   | { kind: 'week'; week: number }
   | { kind: 'month'; month?: number; monthsAhead?: number }
+  | { kind: 'easter'; daysAfter: number }
   | CalendarDate
   | { kind: 'outOfRange' };
 
@@ -39,11 +41,26 @@ export interface When {
   moment?: 'now' | 'soon' | 'later';
   /** Minutes from now: a point if both are the same. */
   ahead?: { from: number; to: number };
+  /** "three days", with nothing to say from when. */
+  isLength?: boolean;
+  /** "on Friday for three days" */
+  lasting?: number;
+  /** "an hour later": from the time spoken of, if there is one. */
+  minutesLater?: number;
+  /** The time that the answer to this question singled out. */
+  chosenBy?: Question;
   /** It only says where a span starts. */
   onwards?: boolean;
   until?: When;
 }
 
 export const dayAhead = (first: number): Days => ({ kind: 'ahead', first, count: 1 });
+export const isOneDay = ({ days, until, lasting }: When) =>
+  !days ||
+  (!until?.days &&
+    !lasting &&
+    (days.kind === 'ahead' || days.kind === 'weekday'
+      ? (days.count ?? 1) === 1
+      : ['date', 'easter'].includes(days.kind)));
 export const OUT_OF_RANGE: When = { days: { kind: 'outOfRange' } };
 export const THIS_WEEK: When = { days: { kind: 'week', week: 0 } };
