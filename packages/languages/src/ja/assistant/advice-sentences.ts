@@ -1,7 +1,7 @@
 import type { Activity, Feel, Gear, Obstacle, Quality } from '../../assistant/concepts';
 import type { AdviceSentences, Comparison } from '../../assistant/replies';
 import { maybe } from '../../assistant/wording';
-import { asFor } from '../grammar';
+import { asFor, at } from '../grammar';
 
 const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   umbrella: { yes: '傘をお持ちください。', maybe: '折りたたみ傘があると安心です。', no: '傘はいりません。' },

@@ -26,6 +26,8 @@ export const time: TimePhrases = {
     daysAhead === 0 && (part === 'night' || part === 'evening') ? `今${PARTS[part]}` : `${day}の${PARTS[part]}`,
   at: (clock) => clock,
   between: (from, to) => `${from}から${to === '00:00' ? '24:00' : to}`,
+  from: (clock) => `${clock}以降`,
+  until: (clock) => `${clock}まで`,
   dayAndHours: (day, hours) => `${day}の${hours}`,
   dayRange: (first, last, labels) => `${labels[first]}から${labels[last]}`,
   inMinutes: { other: '約#分後' },

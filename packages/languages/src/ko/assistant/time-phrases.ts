@@ -26,6 +26,8 @@ export const time: TimePhrases = {
   part: ({ part, day }) => `${day} ${PARTS[part]}`,
   at: (clock) => clock,
   between: (from, to) => `${from}부터 ${to === '00:00' ? '자정' : to}까지`,
+  from: (clock) => `${clock} 이후`,
+  until: (clock) => `${clock}까지`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `${labels[first]}부터 ${labels[last]}까지`,
   inMinutes: { other: '약 #분 후' },
