@@ -27,6 +27,8 @@ export const time: TimePhrases = {
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `عند الساعة ${clock}`,
   between: (from, to) => `من ${from} إلى ${to}`,
+  from: (clock) => `ابتداءً من الساعة ${clock}`,
+  until: (clock) => `حتى الساعة ${clock}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `من ${labels[first]} إلى ${labels[last]}`,
   inMinutes: { few: 'بعد نحو # دقائق', other: 'بعد نحو # دقيقة' },

@@ -129,7 +129,7 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${ACTIVITIES[activity]} के लिए मौसम ${RATINGS[rating]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}।`,
-  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]} के लिए ${hours} का समय सबसे ठीक रहेगा।`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]} के लिए सबसे सही समय ${hours} है।`,
   bestTime: ({ activity, when }) =>
     `${ACTIVITIES[activity]} के लिए सबसे अच्छा मौसम ${when} ${when === time.now ? 'है' : 'रहेगा'}।`,
   extreme: ({ quality, when, best, figure }) => {

@@ -9,6 +9,10 @@ export const placeWords: PlaceWords = {
   countries: ['IN'],
   here: `यहां, यहा, यहीं, इधर, घर, स्थानीय, आस(| )पास, (मेरे|हमारे|अपने|इस) (शहर|इलाके|क्षेत्र|गांव|एरिया|स्थान|यहां|आसपास|आस पास), (मेरी|हमारी|इस) (जगह|लोकेशन), गृह(| )नगर,
     yah(a|an|aan|in), yha, idhar, ghar, (mere|hamare|apne) (sh(e|a)h(a|e)r|area|ga(o|on|nv)|ilake), meri (city|location)`,
-  spots: '',
-  ordinaryEndings: '',
+  spots: `(पूल|क्लब|पार्क|ऑफ़िस|दफ़्तर|स्कूल|कॉलेज|मैदान|स्टेडियम|खेत|बाग|मंदिर|मस्जिद|गुरुद्वारे|बाज़ार|मंडी|मॉल|दुकान),
+    (स्टेशन|एयरपोर्ट|अस्पताल|हाईवे|घाट|जिम|साइट|फ़ैक्ट्री|शहर में),
+    (pool|club|park|office|school|college|ground|stadium|khet|mandir|masjid|market|bazaar|mall|dukan|station),
+    (airport|hospital|highway|gym|site|campus|hostel|coaching)`,
+  ordinaryEndings: `ेगा, ेगी, ेंगे, ूंगा, ूंगी, एगा, एगी, ऊं, ूं, ने, ते, ियों, ों, ओं, ियां, ega, egi, enge, unga,
+    ungi, iye, iyo, ing`,
 };

@@ -1,13 +1,13 @@
 // Words that several lists need, each in Devanagari and in the ways it is typed in Latin letters.
 
-export const WEATHER = '(मौसम|मोसम|मौशम|वेदर|mausam|mosam|mousam|mausum|mosum|mausham|weather)';
+export const WEATHER = '(मौसम|मोसम|मौशम|वेदर|mausam|mosam|mousam|mausum|mosum|mausham|mausm|weather)';
 export const TEMPERATURE = '(तापमान|टे(ं|म्)प(|्)रेचर|t(a|aa)pm(a|aa)n|temperature|temp)';
-export const RAIN = '(बारिश|बारीश|बारिस|बरिश|बरसात|b(a|aa)r(i|ee)sh|b(a|aa)ris|bars(a|aa)t)';
+export const RAIN = '(बारिश|बारीश|बारिस|बारिष|बरिश|बरसात|b(a|aa)r(i|ee)sh|b(a|aa)ris|bars(a|aa)t)';
 export const SNOW = '(बर्फ़|बरफ़|barf|baraf|barph)';
 export const WIND = '(हवा|वायु|हवाएं|हवाओं|ha(w|v)(a|aa|aye|ayen|ayein))';
 export const SUN = '(सूरज|सूर्य|s(u|oo)raj)';
 export const SUNSHINE = '(धूप|धुप|dh(oo|u)p)';
-export const CLOTHES = '(कपड़े|कपड़ों|कपड़ा|kap(d|r|ad)(e|on))';
+export const CLOTHES = '(कपड़े|कपड़ों|कपड़ा|kap(d|r|ad)(e|a|o|on))';
 export const WARM = '(गर्म|गरम|garam|garm)';
 export const COOL = '(ठंडा|ठण्डा|ठंडी|thand(a|i))';
 
@@ -19,7 +19,7 @@ export const MOST = '(सबसे|सब से|sabse|sab se|sbse)';
 export const GOOD = '(अच्छ(ा|ी|े)|बढ़िया|सही|ठीक|a(cch|ch|chh|chch)(a|i|e)|ba(d|dh)iya|sahi|th(i|ee)k)';
 export const WHICH = '(कौन(| )(सा|से)|किस|k(au|o)n(| )(sa|se)|kis)';
 export const WHEN = '(कब|kab|kb)';
-export const HOW_MUCH = '(कितन(ा|ी|े)|kit(|a)n(a|i|e))';
+export const HOW_MUCH = '(कितन(ा|ी|े)|k(it|ita|t)n(a|i|e))';
 export const DAY = '(दिन|din)';
 export const OUTSIDE = '(बाहर|b(a|aa)h(a|e|)r)';
 
