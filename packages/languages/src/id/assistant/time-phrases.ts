@@ -28,6 +28,8 @@ export const time: TimePhrases = {
     daysAhead === 0 ? PARTS[part][0] : `${day.replace('hari ', '')} ${PARTS[part][1]}`,
   at: (clock) => `pukul ${clock}`,
   between: (from, to) => `pukul ${from} hingga ${to}`,
+  from: (clock) => `mulai pukul ${clock}`,
+  until: (clock) => `hingga pukul ${clock}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `dari ${labels[first]} hingga ${labels[last]}`,
   inMinutes: { other: 'sekitar # menit lagi' },

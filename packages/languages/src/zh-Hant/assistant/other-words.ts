@@ -1,12 +1,19 @@
 import type { OtherWords } from '../../assistant/lexicon';
-import { otherWords as shared } from '../../zh/assistant/other-words';
+import { NOT_IN_JAPANESE, otherWords as shared } from '../../zh/assistant/other-words';
 import { addedTo } from './added-to';
+
+/** Common characters that Japanese writes otherwise, and 周, which would else count only for the neighbours. */
+const TRADITIONAL = [
+  '周寫傳檢讀邊覺學國體氣嗎麼這會溫帶點樣說沒們關樂聽幫號發來對應鬧裡裏禮曬颱灣臺從將當與讓啟燈綠變戰舉顯斷經錄',
+  '雜數獸擇轉價兩內刪區參單圖團夠媽實專廣廳彈戲戶擊據條樓權歐歡歲歷涼淨滿營狀獎產畫碼稱總繼續聲腦腳臉舊萬藝藥處',
+  '裝褲觀證譯賣賽輕辦遲鄉錢鐵閒隨險雙雞靜顏餘驗麵黃亂亞兒囉妳喔欸',
+].join('');
+const CANTONESE = '嘅唔冇咗喺啲嚟咁咩乜嘢哋睇嗰';
 
 export const otherWords: OtherWords = {
   ...shared,
   scripts: ['han', 'traditional'],
-  letters:
-    '周寫傳檢讀邊覺學國體氣嗎麼這會溫帶點樣說沒們關樂聽幫號發來對應鬧裡裏禮曬颱灣臺從將當與讓嘅唔冇咗喺啲嚟咁咩乜嘢哋睇',
+  letters: TRADITIONAL + CANTONESE + NOT_IN_JAPANESE,
   how: `點樣, ${shared.how}`,
   courtesies: addedTo(shared.courtesies, {
     greeting: '哈囉, 安安, 午安, 妳好, 早晨呀, 哩賀',
@@ -28,7 +35,7 @@ export const otherWords: OtherWords = {
     啲, 嚟, 咩, 乜, 嘢, 㗎, 喎, 啩, 呀, 未, 仲, 幾多, 點樣, 我哋, 使, 洗唔洗, 駛, 睇, 吓, 話, 俾, 畀, 知, 搽,
     返(工|學), 掛, 成日, 著, 咧, 嘞, 吼, 餒, 還好, 還蠻, 好像, 會否, 係咪, 有冇, 會唔會, 使唔使, 阿(嬤|公), 細路(|仔),
     ㄇ, ㄋ, ㄚ, 搭, 回診, 補習, 安親班, 長輩, 毛小孩, 小孩子, 阿(姨|伯), 北上, 南下, 返鄉, 請教, 想說, 這樣子, 有夠,
-    好煩, 拜託, 甘會, 敢會, 攞, 食飯, 佢, 嗰, 喇, 囖, 呀嘛, 好似, 想知, 阿(媽|爸|仔|女), 湊(仔|女), 收入嚟,
-    ${shared.filler}`,
+    好煩, 拜託, 甘會, 敢會, 攞, 食飯, 佢, 嗰, 喇, 囖, 呀嘛, 好似, 想知, 阿(媽|爸|仔|女), 湊(仔|女), 收入嚟, 瞓覺, 爆表,
+    便當, 教學, ㄉ, ${shared.filler}`,
   occasions: `班機, 捷運, 公車, 巴士, 飲茶, 喜酒, ${shared.occasions}`,
 };

@@ -27,6 +27,8 @@ export const time: TimePhrases = {
   part: ({ part, day, daysAhead }) => (daysAhead === 0 && PARTS[part] === '晚上' ? '今晚' : `${day}${PARTS[part]}`),
   at: (clock) => clock,
   between: (from, to) => `${from}到${to}`,
+  from: (clock) => `${clock}以後`,
+  until: (clock) => `${clock}以前`,
   dayAndHours: (day, hours) => `${day}${hours}`,
   dayRange: (first, last) => `${WEEKDAYS[first]}到${WEEKDAYS[last]}`,
   inMinutes: { other: '約#分鐘後' },

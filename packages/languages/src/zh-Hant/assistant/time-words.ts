@@ -21,22 +21,23 @@ export const timeWords: TimeWords = {
   timeUnits: addedTo(shared.timeUnits, {
     minute: '30 半個鐘',
     hour: '個鐘',
+    day: '3 (呢|嚟緊)幾日',
   }),
   periods: addedTo(shared.periods, {
     now: '而家, 依家, 宜家, 家陣, 現時, 即時, 此時, 當下, 落緊(雨|雪)?',
     soon: '等等, 一陣(|間), 陣間, 等陣, 就快',
     later: '遲(啲|些), 晏啲',
-    weekend: '假日, 週休(|二日)',
+    weekend: '假日, 週休(|二日), 這六日',
     workweek: '平日, 週間, 上班日',
     past: '(琴|尋|噚)(日|晚), 前日, 舊年',
     beyond: '出年, 農曆(新年|年), 颱風季, 尾牙, 中元(|節)',
   }),
   links: addedTo(shared.links, {
     this: '今個, 呢個, 呢',
-    next: '嚟緊, 之後(的|這), 往後, 呢幾',
+    next: '嚟緊, 之後(的|這), 往後',
     and: '同, 同埋, 定, 定係, 或是, 以及',
     from: '<過後, 由',
     not: '唔係',
   }),
-  weekdays: `3 小週末, ${shared.weekdays}`,
+  weekdays: `3 小週末, 57 五六日, ${shared.weekdays}`,
 };
