@@ -72,16 +72,20 @@ export const forecastSentences: ForecastSentences = {
     chance
       ? `${clause(when, 'ist', FALLS[what].noun)} unwahrscheinlich (${chance}).`
       : `${when || 'es'} ist kein ${FALLS[what].noun} zu erwarten.`,
-  fallDays: ({ what, when, likely, possible }) =>
-    likely
-      ? `${clause(when, FALLS[what].verb)} wahrscheinlich ${likely}${maybe`, vielleicht auch ${possible}`}.`
-      : `${clause(when, 'kann')} ${possible} ${FALLS[what].infinitive}.`,
+  fallDays: ({ what, when, likely, possible }) => {
+    const { verb, infinitive } = FALLS[what];
+    const days = likely
+      ? `${likely} ${verb} es wahrscheinlich${maybe`, vielleicht auch ${possible}`}`
+      : `${possible} kann es ${infinitive}`;
+    return `${maybe`${when} ist ${FALLS[what].noun} in Sicht – `}${days}.`;
+  },
   fallNow: ({ what, isFalling }) => `Es ${FALLS[what].verb} gerade${isFalling ? '' : ' nicht'}.`,
   amount: ({ what, when, amount }) => `${when} voraussichtlich etwa ${amount} ${FALLS[what].noun}.`,
   rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `Es ${isLikely ? 'dürfte' : 'könnte'} ${when} zu ${FALLS[what].infinitive} beginnen${maybe` und ${stops} wieder aufhören`}.`,
-  stops: ({ what, when, starts }) => `${FALLS[what].spell} dürfte ${maybe`${starts} einsetzen und `}${when} aufhören.`,
+  stops: ({ what, when, starts }) =>
+    `${FALLS[what].spell} dürfte ${when} aufhören.${maybe` Er beginnt voraussichtlich ${starts}.`}`,
   continues: ({ what, when }) => `${FALLS[what].spell} hört ${when} voraussichtlich nicht auf.`,
   event: ({ what, when, mainly }) =>
     `${when || 'es'} ist mit ${EVENTS[what]} zu rechnen${maybe`, vor allem ${mainly}`}.`,

@@ -46,7 +46,9 @@ export const offTopic: Words = `spielt?, abspielen, *musik, lied, song, album, s
   liebst du, hobby?, kiesewetter, windows, windel?, windpocken, schneeball*?, blitzer, nebelscheinwerfer, sonnenstudio,
   reifendruck, hitzewallung*, (im|liegt im|neue|neuen|neuesten|aktuellen) trend(|s), trends, masse?, schach,
   (nächste|nächsten|letzte|erste) (zug|bahn|bus|flug|termin|meeting), öffne?, auf den straßen?, teilnehmen?, leute aus?,
-  mach(|e) (|mal |bitte )(das|die|den|mir|meine)?`;
+  mach(|e) (|mal |bitte )(das|die|den|mir|meine)?, passen (zu|zum|zur)?, meteorolog(e|in), meteorologie, *geräusch,
+  dreieck, winkel?, wäscht man, bei wie(| )viel grad?, (aktuelle|gegenwärtige|genaue) zeit?, zeit in?, deinen tag?,
+  wie kann ich?, fühlt sich (ein|eine)?`;
 
 export const occasions: Words = `*termin, besprechung, meeting, treffen, verabredung, flug, zug, bahn, bahnhof, bus,
   hotel, chef, *arzt, kino, theater, museum, oper, einkauf*, supermarkt, foto, habe ich, mach, mache, erkält*, spielen,

@@ -1,11 +1,13 @@
 import type { Words } from '../../assistant/lexicon';
 
 const TOWNS = `garmisch>garmisch-partenkirchen, (muc|minga)>münchen, kölle>köln, (ddorf|d dorf)>düsseldorf,
-  (stuggi|schtuttgart)>stuttgart, nbg>nürnberg, bln>berlin, (gladbach|mgladbach)>mönchengladbach,
-  lautern>kaiserslautern, züri>zürich, (spo|st peter ording)>sankt peter-ording, timmendorf>timmendorfer strand,
-  rothenburg>rothenburg ob der tauber, (villingen|schwenningen)>villingen-schwenningen,
+  (stuggi|schtuttgart)>stuttgart, nbg>nürnberg, bln>berlin, (gladbach|mgladbach)>mönchengladbach, züri>zürich,
+  (spo|st peter ording)>sankt peter-ording, timmendorf>timmendorfer strand, rothenburg>rothenburg ob der tauber,
+  (villingen|schwenningen)>villingen-schwenningen,
   (wannsee|müggelsee|tempelhofer feld|prenzlberg|alexanderplatz)>berlin, (alster|st pauli|reeperbahn)>hamburg,
-  (schwabing|englischen garten|isar)>münchen, maschsee>hannover, schalke>gelsenkirchen, (prater|donauinsel)>wien`;
+  (schwabing|englischen garten|isar)>münchen, maschsee>hannover, schalke>gelsenkirchen, (prater|donauinsel)>wien,
+  in gießen>gießen, baden baden>baden-baden, in zug>zug, europa(| )park>rust, phantasialand>brühl, heide(| )park>soltau,
+  legoland>günzburg, neuschwanstein>füssen`;
 
 /** Each goes by a town at or in it. */
 const LANDSCAPES = `(ffm|mainhattan)>frankfurt am main, hh>hamburg, nrw>düsseldorf, (ruhrgebiet|ruhrpott)>essen,
@@ -24,7 +26,7 @@ const ABROAD = `(malle|mallorca)>palma, holland>niederlande, teneriffa>santa cru
   kreta>heraklion, südtirol>bozen, toskana>florenz, gardasee>riva del garda, comer see>como, lago maggiore>locarno,
   elsass>straßburg, algarve>faro, istrien>pula, (plattensee|balaton)>siófok`;
 
-const TOO_WIDE = `(küste|berge|den bergen|alpen|zugspitze|ostsee|nordsee|dolomiten|mittelmeer|adria|karibik)>,
+const TOO_WIDE = `(küste|die berge|den bergen|alpen|zugspitze|ostsee|nordsee|dolomiten|mittelmeer|adria|karibik)>,
   (europa|asien|afrika|skandinavien)>`;
 
 export const placeNicknames: Words = `${TOWNS}, ${LANDSCAPES}, ${ABROAD}, ${TOO_WIDE}`;

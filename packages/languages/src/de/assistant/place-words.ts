@@ -14,7 +14,7 @@ export const placeWords: PlaceWords = {
     bei uns (hier|daheim), hier bei (mir|uns), hierzulande, dahoam, dahei, in der (gegend|umgebung|region)`,
   spots: `(am|an den|zum|auf dem) (see|fluss|kanal|deich|platz|markt|berg),
     (im|in den) (wald|park|grünen|dorf|tal|stall), auf dem (land|feld|acker|hof|wasser), in (der|die) stadt,
-    (innenstadt|altstadt|zentrum|büro|schule|kita|kindergarten|uni|campus|stadion|sportplatz|spielplatz|golfplatz|tennisplatz|campingplatz|baustelle|pool|freibad|club|verein|friedhof|flughafen|autobahn|schrebergarten|stadtpark|koppel|weide|zoo|biergarten),
+    (innenstadt|altstadt|zentrum|büro|schule|kita|kindergarten|uni|campus|stadion|sportplatz|spielplatz|golfplatz|tennisplatz|campingplatz|baustelle|pool|freibad|club|verein|friedhof|flughafen|autobahn|schrebergarten|stadtpark|koppel|zoo|biergarten),
     (auf|bei) der arbeit`,
   ordinaryEndings: `ung, ungen, keit, heit, schaft, ieren, iert, lich, liche, lichen, isch, ische, ischen, bar, sam,
     tion, tät, ete, eten, lein`,

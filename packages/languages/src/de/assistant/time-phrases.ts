@@ -32,6 +32,8 @@ export const time: TimePhrases = {
   },
   at: (clock) => `um ${withUhr(clock)}`,
   between: (from, to) => `von ${from} bis ${withUhr(to)}`,
+  from: (clock) => `ab ${withUhr(clock)}`,
+  until: (clock) => `bis ${withUhr(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `von ${labels[first]} bis ${labels[last]}`,
   inMinutes: { other: 'in etwa # Minuten' },

@@ -64,7 +64,7 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when}, le ressenti ${isNow ? 'est' : 'sera'} ${ofDegrees(feelsLike)}, pour une température ${ofDegrees(temperature)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${FALLS[what]} ${isLikely ? 'probable' : 'possible'} ${when}${maybe` (${chance})`}${maybe`, surtout ${hours}`}${maybe`, avec environ ${amount}`}.`,
+    `${FALLS[what]} ${isLikely ? 'probable' : 'possible'} ${when}${maybe` (${chance})`}${maybe`, surtout ${hours}`}${maybe`, pour un cumul d’environ ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `Faible risque de ${FALLS[what]} ${when} (${chance}).` : `Pas de ${FALLS[what]} prévue ${when}.`,
   fallDays: ({ what, when, likely, possible }) =>
@@ -74,7 +74,8 @@ export const forecastSentences: ForecastSentences = {
   rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
     `La ${FALLS[what]} ${isLikely ? 'devrait' : 'pourrait'} commencer ${when}${maybe` et s’arrêter ${stops}`}.`,
-  stops: ({ what, when, starts }) => `La ${FALLS[what]} devrait ${maybe`commencer ${starts} et `}s’arrêter ${when}.`,
+  stops: ({ what, when, starts }) =>
+    `La ${FALLS[what]} devrait s’arrêter ${when}${maybe`, après avoir commencé ${starts}`}.`,
   continues: ({ what, when }) => `La ${FALLS[what]} ne devrait pas s’arrêter ${when}.`,
   event: ({ what, when, mainly }) => `${EVENTS[what][0]} ${when}${maybe`, surtout ${mainly}`}.`,
   noEvent: ({ what, when }) => `${EVENTS[what][1]} ${when}.`,

@@ -29,7 +29,7 @@ export const offTopic: Words = `jouez, jouons, écout(e|er)?, chanson, chante(|r
   (lecture|pause|reprends|reprendre|répète|répéter|aléatoire|épisode|émission|chaîne|station|titre|morceau)?,
   (artiste|jazz|rock|rap|pop|classique|audio|préféré|préférée|favoris)?,
   (jeu|livre|série|acteur|histoire|score|résultat|couleur|luminosité|écran|haut-parleur)?,
-  (silencieux|mode|robot|décris|décrire|objet|réseaux|sociaux)?, le son?, heure (actuelle|locale|exacte)?, alerte-moi,
+  (silencieux|mode|robot|décris|décrire|objet|réseaux|sociaux)?, heure (actuelle|locale|exacte)?, alerte-moi,
   (quel|quelle) (état|pays|semaine|année)?,
   (coupe|couper|silence|muet|sourdine|ajuste|réduire|réduis|assombrir|tamise|prépare|préparer|nettoie|capte)?,
   (capter|redémarre|sauter|vider|déplacer|sélectionner|publier|réveiller)?,
@@ -57,7 +57,10 @@ export const offTopic: Words = `jouez, jouons, écout(e|er)?, chanson, chante(|r
   combien de temps (pour|faut-il|met|prend|dure le)?,
   (passe-temps|temps de cuisson|temps de jeu|roi soleil|boule de neige|autant en emporte le vent),
   (mes|quels|quelles|prochain|prochaine) (réunion|rendez-vous|rdv|train|vol|bus|concert)?, jouer?, ça fait combien?,
-  heures de (différence|décalage), (entendre|tube|pointure|stocks)?, qui vient à?, ai-je du temps?`;
+  heures de (différence|décalage), (entendre|tube|pointure|stocks)?, qui vient à?, ai-je du temps?, météorologue,
+  (bruit|bruits|son|sons) de (|la )(pluie|vague|tonnerre), (monte|baisse|augmente|règle|diminue) la température,
+  j’ai du temps?, frais de (port|livraison|dossier|notaire), quoi de neuf, à combien de degrés (laver|cuire)?,
+  (taille|pointure) de?, combien de temps fait?, colis?, (psg|om)?, le son?`;
 
 export const occasions: Words = `(réunion|rendez-vous|rdv|train|gare|vol|avion|bus|métro|tram|ferry|hôtel|concert|cinéma|ciné|théâtre|dentiste|médecin|kiné|coiffeur),
   (patron|client|shopping|courses|resto|visiter|musée|exposition|expo|spectacle|repas|photo|magasin|entretien|examen|conférence|séminaire)`;

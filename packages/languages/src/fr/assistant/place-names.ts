@@ -42,7 +42,8 @@ const TOWNS = `paname>paris, roissy>roissy-en-france, barcelonne>barcelona, (bxl
   la défense>courbevoie, (croix-rousse|part-dieu|tête d’or|fourvière)>lyon, calanques>cassis, (|l’)alpe d’huez>huez,
   mont-blanc>chamonix-mont-blanc, (dune du pilat|cap ferret|bassin d’arcachon)>arcachon, (|lac )léman>lausanne,
   mont-(saint|st)-michel>pontorson, casa>casablanca, ouaga>ouagadougou, kin>kinshasa, tana>antananarivo,
-  tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais`;
+  tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais, puy du fou>les epesses,
+  parc astérix>plailly, futuroscope>poitiers`;
 
 export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS},
   (alpes|pyrénées|cévennes|massif central|méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;

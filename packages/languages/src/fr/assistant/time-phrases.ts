@@ -17,6 +17,7 @@ const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
 
 /** Running text has "18 h" and "7 h 30". Spoken and twelve-hour times stay as they are. */
 const inProse = (clock: string) => clock.replace(/^0?(\d+):(\d\d)$/, '$1\u00a0h\u00a0$2').replace(/\u00a000$/, '');
+const asEnd = (clock: string) => (clock === '00:00' ? 'minuit' : inProse(clock));
 
 export const time: TimePhrases = {
   now: 'en ce moment',
@@ -28,7 +29,9 @@ export const time: TimePhrases = {
   sameTime: '',
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `à ${inProse(clock)}`,
-  between: (from, to) => `entre ${inProse(from)} et ${inProse(to)}`,
+  between: (from, to) => `entre ${inProse(from)} et ${asEnd(to)}`,
+  from: (clock) => `à partir de ${inProse(clock)}`,
+  until: (clock) => `jusqu’à ${asEnd(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => lower(`de ${labels[first]} à ${labels[last]}`),
   inMinutes: { one: 'dans environ une minute', other: 'dans environ # minutes' },
