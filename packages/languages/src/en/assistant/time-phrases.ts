@@ -26,6 +26,8 @@ export const time: TimePhrases = {
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `at ${clock}`,
   between: (from, to) => `from ${from} to ${to}`,
+  from: (clock) => `from ${clock}`,
+  until: (clock) => `until ${clock}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `from ${labels[first]} to ${labels[last]}`,
   inMinutes: { other: 'in about # minutes' },

@@ -28,6 +28,8 @@ export const time: TimePhrases = {
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : day + PARTS[part][1]),
   at: (clock) => `om ${withUur(clock)}`,
   between: (from, to) => `van ${from} tot ${withUur(to)}`,
+  from: (clock) => `vanaf ${withUur(clock)}`,
+  until: (clock) => `tot ${withUur(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => lower(`van ${labels[first]} tot en met ${labels[last]}`),
   inMinutes: { other: 'over ongeveer # minuten' },
