@@ -1,8 +1,8 @@
 import type { PlaceWords } from '../../assistant/lexicon';
 
 export const placeWords: PlaceWords = {
-  placeCues: `en, y en, cerca de, (ciudad|pueblo|provincia) de, viaj(e|o|ar) a, de?, para?, y para?, por?, tiempo?,
-    clima?, qué tal?, (localidad|municipio|isla|comuna) de, cómo (está|anda) (en|por)`,
+  placeCues: `y en, cerca de, (ciudad|pueblo|provincia) de, viaj(e|o|ar) a, de?, para?, y para?, por?, tiempo?, clima?,
+    qué tal?, (localidad|municipio|isla|comuna) de, cómo (está|anda) (en|por), en`,
   placeForms: '',
   placeNicknames: `(cdmx|df)>ciudad de méxico, bcn>barcelona, (caba|bs as)>buenos aires, mallorca>palma,
     menorca>ciutadella, lanzarote>arrecife, gran canaria>las palmas de gran canaria, tenerife>santa cruz de tenerife,
@@ -27,7 +27,8 @@ export const placeWords: PlaceWords = {
   spots: `(piscina|alberca|pileta|club|parque|oficina|cole|colegio|escuela|instituto|universidad|uni|facultad|campus),
     (gimnasio|iglesia|estadio|cancha|playa|lago|embalse|pantano|río|costa|bahía|puerto|aeropuerto|zoo|jardín|patio),
     (finca|rancho|granja|bosque|monte|montaña|sierra|cerro|valle|campo|afueras|centro|polígono|plaza|obra),
-    centro comercial, (campo|club) de golf, (en|por) (la ciudad|el pueblo|el barrio|el trabajo), (al|en el) parque`,
+    centro comercial, (campo|club) de golf, (en|por) (la ciudad|el pueblo|el barrio|el trabajo), (al|en el) parque,
+    en el (jardín|patio)`,
   ordinaryEndings: `mente, ando, iendo, arme, erme, irme, arse, erse, irse, arlo, arla, arnos, amos, emos, imos, aría,
     ería, ción, ciones, miento, ísimo, ísima, aron, ieron, aba, aban`,
 };

@@ -27,6 +27,8 @@ export const time: TimePhrases = {
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: (clock) => `a ${theHour(clock)}`,
   between: (from, to) => `entre ${theHour(from)} y ${theHour(to)}`,
+  from: (clock) => `a partir de ${theHour(clock)}`,
+  until: (clock) => `hasta ${theHour(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => lower(`del ${labels[first]} al ${labels[last]}`),
   inMinutes: { other: 'en unos # minutos' },

@@ -27,6 +27,8 @@ export const time: TimePhrases = {
   part: ({ part, day, daysAhead }) => (daysAhead === 0 ? PARTS[part][0] : `${day} ${PARTS[part][1]}`),
   at: atHour,
   between: (from, to) => `${fromHour(from)} ${atHour(to)}`,
+  from: (clock) => `${fromHour(clock)} in poi`,
+  until: (clock) => `fino ${atHour(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => lower(`da ${labels[first]} a ${labels[last]}`),
   inMinutes: { one: 'tra circa un minuto', other: 'tra circa # minuti' },

@@ -1,7 +1,7 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
 import { listWith, lower } from '../../assistant/wording';
-import { atHour, fromHour } from '../grammar';
+import { atHour, fromHour, untilHour } from '../grammar';
 
 const PARTS: Record<DayPart, string> = {
   earlyHours: 'de madrugada',
@@ -27,6 +27,8 @@ export const time: TimePhrases = {
   part: ({ part, day }) => `${day} ${PARTS[part]}`,
   at: atHour,
   between: (from, to) => `${fromHour(from)} ${atHour(to)}`,
+  from: (clock) => `a partir ${fromHour(clock)}`,
+  until: untilHour,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => lower(`de ${labels[first]} a ${labels[last]}`).replace(/-feira/g, ''),
   inMinutes: { one: 'em cerca de # minuto', other: 'em cerca de # minutos' },
