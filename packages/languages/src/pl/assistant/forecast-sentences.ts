@@ -98,8 +98,8 @@ export const forecastSentences: ForecastSentences = {
     return `${when} ${isMet ? '' : 'nie '}powinno być ${past} niż ${limit}: ${utmost} ${figure}.`;
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
-  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
-    `${when} wiatr${maybe` ${direction}`} ${isPeak ? 'osiągnie' : 'ma prędkość'} ${speed} (${force} w skali Beauforta)${maybe`, w porywach ${gusts}`}.`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${when} wiatr${maybe` ${direction}`} ${isPeak ? 'osiągnie' : 'ma prędkość'} ${speed} (${force} w skali Beauforta, ${lower(name)})${maybe`, w porywach ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} wiatr powinien osłabnąć do ${force} w skali Beauforta.`,
   gusts: ({ when, speed }) => `Najsilniejsze porywy ${when} to ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -34,6 +34,8 @@ export const time: TimePhrases = {
   part: ({ part, day }) => `${day} ${PARTS[part]}`,
   at: (clock) => `o ${clock}`,
   between: (from, to) => `od ${from} do ${to}`,
+  from: (clock) => `od ${clock}`,
+  until: (clock) => `do ${clock}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last) => `od ${OF_DAY[first]} do ${OF_DAY[last]}`,
   inMinutes: { one: 'za około minutę', many: 'za około # minut', other: 'za około # minuty' },

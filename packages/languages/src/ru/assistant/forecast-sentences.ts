@@ -100,8 +100,8 @@ export const forecastSentences: ForecastSentences = {
     return `${when} ${isMet ? '' : 'не '}ожидается ${past} чем ${limit}: ${utmost} ${figure}.`;
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
-  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
-    `${when} ветер${maybe` ${direction},`} ${isPeak ? 'максимум ' : ''}${speed} (${points(force)})${maybe`, в порывах ${gusts}`}.`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${when} ветер${maybe` ${direction},`} ${isPeak ? 'максимум ' : ''}${speed} (${points(force)}, ${lower(name)})${maybe`, в порывах ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} ветер должен ослабнуть ${upTo(force)}.`,
   gusts: ({ when, speed }) => `Самые сильные порывы ${when} — ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -57,6 +57,8 @@ export const time: TimePhrases = {
     (part === 'lateNight' && daysAhead > 1 && nightAfter(day)) || `${day} ${PARTS[part]}`,
   at: (clock) => `в ${clock}`,
   between: (from, to) => `с ${genitive(from)} до ${genitive(to)}`,
+  from: (clock) => `после ${genitive(clock)}`,
+  until: (clock) => `до ${genitive(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last) => `${FROM_DAY[first]} по ${THROUGH_DAY[last]}`,
   inMinutes: { one: 'примерно через # минуту', many: 'примерно через # минут', other: 'примерно через # минуты' },

@@ -90,8 +90,8 @@ export const forecastSentences: ForecastSentences = {
     return `${when} ${limit} ${past} ${isMet ? 'bekleniyor' : 'beklenmiyor'}: en ${utmost} değer ${figure}.`;
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
-  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
-    `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${speed} hızında (${force} bofor)${maybe`, ani esintilerde ${gusts}`}.`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${speed} hızında (${force} bofor, ${lower(name)})${maybe`, ani esintilerde ${gusts}`}.`,
   windDrops: ({ when, force }) => `Rüzgârın ${when} hafifleyip ${force} bofora inmesi bekleniyor.`,
   gusts: ({ when, speed }) => `${when} rüzgâr zaman zaman ${speed} hıza ulaşıyor.`,
   humidity: ({ when, isNow, percent, level }) =>

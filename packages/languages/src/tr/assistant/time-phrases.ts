@@ -1,6 +1,6 @@
 import type { DayPart } from '../../assistant/concepts';
 import type { Joiners, TimePhrases } from '../../assistant/replies';
-import { atTime, lower } from '../grammar';
+import { atTime, lower, untilTime } from '../grammar';
 
 const PARTS: Record<DayPart, [today: string, tomorrow: string, afterWeekday: string]> = {
   earlyHours: ['bugün sabaha karşı', 'yarın sabaha karşı', 'sabaha karşı'],
@@ -49,6 +49,9 @@ export const time: TimePhrases = {
     daysAhead === 0 || daysAhead === 1 ? PARTS[part][daysAhead] : `${bare(day)} ${PARTS[part][2]}`,
   at: (clock) => `saat ${atTime(clock)}`,
   between: (from, to) => `saat ${from} ile ${to} arasında`,
+  // The ablative is the locative and an n: "13:00’ten".
+  from: (clock) => `saat ${atTime(clock)}n itibaren`,
+  until: (clock) => `saat ${untilTime(clock)}`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last) => `${FROM_DAY[first]} ${TO_DAY[last]} kadar`,
   inMinutes: { other: 'yaklaşık # dakika sonra' },
