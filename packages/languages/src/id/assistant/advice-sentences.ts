@@ -116,6 +116,8 @@ const QUALITIES: Record<Quality, string> = {
   fine: 'bagus cuacanya',
 };
 
+const TURNS: Partial<Record<Quality, string>> = { warm: 'menghangat', wet: 'lebih basah', fine: 'membaik' };
+
 const RATINGS = { good: 'cocok', fair: 'kurang ideal', poor: 'tidak cocok' };
 
 const more = ({ quality, gap }: Comparison) =>
@@ -130,7 +132,7 @@ export const adviceSentences: AdviceSentences = {
   bestTime: ({ activity, when }) => `Waktu terbaik untuk ${ACTIVITIES[activity]} adalah ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when}, yang paling ${QUALITIES[quality]} adalah ${best}: ${figure}.`,
   turn: ({ quality, isFound, when }) =>
-    `${when} diperkirakan ${isFound ? 'mulai' : 'tidak akan jauh'} lebih ${QUALITIES[quality]}.`,
+    `${when} cuaca diperkirakan ${isFound ? 'mulai' : 'belum akan'} ${TURNS[quality] ?? `lebih ${QUALITIES[quality]}`}.`,
   compareTimes: (sides) =>
     `${sides.when} ${more(sides)}: ${sides.figure}, sedangkan ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>

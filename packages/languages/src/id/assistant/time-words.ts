@@ -84,7 +84,7 @@ export const timeWords: TimeWords = {
     until: 'sampai, sampe, smp, hingga, s d, sebelum, (sampek|ampe|nyampe|sd|smpe|smpai|nepi|tekan)',
     between: 'antara',
     and: 'dan, atau, ato, serta, sama, ama, vs, daripada, dibanding(|kan), dan di, (atw|ataukah|utawa|atawa)',
-    clock: 'jam, pukul, pkl, jm, <(wib|wita|wit)',
+    clock: 'jam, pukul, pkl, jm, <(wib|wita|wit), (nanti|ntar|entar|nnti) jam',
     am: '',
     pm: '',
     minutesPast: '<lewat',

@@ -48,9 +48,9 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '開車',
   gardening: '在戶外工作',
-  painting: '做需要等乾的戶外工作',
+  painting: '做怕雨的戶外工作',
   spraying: '噴藥',
-  laundry: '晾曬衣物',
+  laundry: '晾曬',
   carWash: '洗車',
 };
 
@@ -98,7 +98,7 @@ const RATINGS = { good: '很適合', fair: '不太適合', poor: '不適合' };
 
 function compared({ quality, gap, figure, other, otherFigure }: Comparison, first: string) {
   const verdict = quality ? `${first}${QUALITIES[quality].join('比較')}${maybe`，差了${gap}`}` : '兩者差不多';
-  return `${verdict}：${first}是${figure}，${other}是${otherFigure}。`;
+  return `${verdict}：${first}${figure}，${other}${otherFigure}。`;
 }
 
 export const adviceSentences: AdviceSentences = {
@@ -108,7 +108,7 @@ export const adviceSentences: AdviceSentences = {
     `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
   goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}的話，${hours}比較適合。`,
   bestTime: ({ activity, when }) => `${when}最適合${ACTIVITIES[activity]}。`,
-  extreme: ({ quality, when, best, figure }) => `${when}以${best}${QUALITIES[quality].join('最')}（${figure}）。`,
+  extreme: ({ quality, when, best, figure }) => `${when}${QUALITIES[quality].join('最')}的是${best}（${figure}）。`,
   turn: ({ quality, isFound, when }) => `${when}${TURNS[quality].join(isFound ? '會' : '不會明顯')}。`,
   compareTimes: (sides) => compared(sides, sides.when),
   comparePlaces: (sides) => `${sides.when}${compared(sides, sides.place)}`,

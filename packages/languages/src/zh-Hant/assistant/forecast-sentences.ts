@@ -85,6 +85,6 @@ export const forecastSentences: ForecastSentences = {
   conversion: ({ from, to }) => `${from}等於${to}。`,
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer}已發布${kind}，${starts ? `${starts}起生效` : '目前生效中'}${maybe`，持續到${ends}`}。`,
-  noWarnings: ({ when }) => `${when}暫時沒有官方警特報。`,
+  noWarnings: ({ when }) => `${when}暫無官方警特報。`,
   hazard: ({ when, hazards }) => `依據預報，${when}要留意${hazards}（非官方警特報）。`,
 };

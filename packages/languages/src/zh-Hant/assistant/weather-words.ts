@@ -7,11 +7,11 @@ const COOLER = '轉凍, (凍|涼)啲';
 
 export const weatherWords: WeatherWords = {
   topics: addedTo(shared.topics, {
-    weather: '氣象(報告|署), 天文台?, 天色?, 預測?, 天氣概況, 天時?, 最好天',
+    weather: '氣象(報告|署), 天文台?, 天色?, 預測?, 天氣概況, 天時?, 最好天, 好返(|天)',
     temperature: '氣溫幾多',
     low: '下探(|到)(幾|多少)度, 最低幾多度, (冚|蓋)被, 電毯?',
-    hot: `熱唔熱, ${WARMER}, 使唔使開冷氣`,
-    cold: `涼意, 凍唔凍, ${COOLER}, (好|會|幾)凍, 涼唔涼, 濕冷`,
+    hot: `熱唔熱, ${WARMER}, 使唔使開冷氣, (熱|暖)過`,
+    cold: `涼意, 凍唔凍, ${COOLER}, (好|會|幾)凍, 涼唔涼, 濕冷, 凍過`,
     rain: `(豪|豪大|驟|西北|微)雨, 雨勢, 有冇雨, 落(緊|大|唔落)雨, 落水?, 鋒面, (滯留|梅雨)鋒(|面), 西南氣流, 水氣?,
       雨彈, 落唔落, 會落?, 下ㄩ, 過雲雨, 落狗屎, 落幾耐?`,
     dry: '(冇|唔落)雨',
@@ -41,7 +41,7 @@ export const weatherWords: WeatherWords = {
     stops: '幾耐, 到幾時, 趨緩, 落幾耐',
     byHour: '逐時, 每個鐘',
     howMuch: '幾(大|多雨|公分|毫米), 累積, 大唔大, 大嗎',
-    more: `${WARMER}, ${COOLER}, 好啲, 邊(個|度), 較`,
+    more: `${WARMER}, ${COOLER}, 好啲, 邊(個|度), 較, 好返(|天), (凍|熱|暖|好)過`,
     suitable: '看得(到|見), 睇(唔睇|)到, 去(唔去|)得, 啱, 得唔得, 可唔可以, 適唔適合, 好唔好, 使唔使, 曬(唔曬|)到衫',
     outside: '出(面|邊), 街外',
     why: '點解, 為甚麼, 係咪真, 幾趴',
@@ -49,6 +49,7 @@ export const weatherWords: WeatherWords = {
     without: '唔, 冇, 唔會',
     thatTime: '嗰(日|陣|時), 那陣子',
     best: '最好天',
+    than: '(凍|熱|暖|好)過',
   }),
   units: addedTo(shared.units, { ms: '公尺(|每秒)', millimetres: '公(分|釐)', inches: '(|英)吋', mph: '英哩' }),
 };

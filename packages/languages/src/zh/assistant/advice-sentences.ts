@@ -52,7 +52,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '开车',
   gardening: '在户外干活',
-  painting: '做需要晾干的户外活',
+  painting: '干怕雨的户外活',
   spraying: '打药',
   laundry: '晾晒',
   carWash: '洗车',
@@ -109,7 +109,7 @@ export const adviceSentences: AdviceSentences = {
     `${maybe`${obstacle && OBSTACLES[obstacle]}，`}${RATINGS[rating]}${ACTIVITIES[activity]}。`,
   goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}的话，${hours}比较合适。`,
   bestTime: ({ activity, when }) => `${when}最适合${ACTIVITIES[activity]}。`,
-  extreme: ({ quality, when, best, figure }) => `${when}，${best}${QUALITIES[quality][1]}（${figure}）。`,
+  extreme: ({ quality, when, best, figure }) => `${when}${QUALITIES[quality][1]}的是${best}（${figure}）。`,
   turn: ({ quality, isFound, when }) => `${when}${TURNS[quality].join(isFound ? '会' : '不会明显')}。`,
   compareTimes: (sides) =>
     `${more(sides, sides.when)}：${sides.when}${sides.figure}，${sides.other}${sides.otherFigure}。`,
