@@ -65,7 +65,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'لرصد النجوم',
   driving: 'للقيادة',
   gardening: 'للعمل في الخارج',
-  painting: 'للأعمال التي تحتاج إلى جفاف',
+  painting: 'لأعمال الدهان والصبّ',
   spraying: 'للرش',
   laundry: 'لنشر الغسيل',
   carWash: 'لغسل السيارة',

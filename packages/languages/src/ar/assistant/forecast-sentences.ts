@@ -59,8 +59,7 @@ export const forecastSentences: ForecastSentences = {
   rainStrength: ({ strength }) => `الأمطار ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${isLikely ? 'يُتوقع أن' : 'قد'} يبدأ ${FALLING[what]} ${when}${maybe` ويتوقف ${stops}`}.`,
-  stops: ({ what, when, starts }) =>
-    starts ? `يُتوقع أن يبدأ ${FALLING[what]} ${starts} ويتوقف ${when}.` : `يُتوقع أن يتوقف ${FALLING[what]} ${when}.`,
+  stops: ({ what, when, starts }) => `يُتوقع أن يتوقف ${FALLING[what]} ${when}${maybe`، بعد أن يبدأ ${starts}`}.`,
   continues: ({ what, when }) => `يُتوقع أن يستمر ${FALLING[what]} ${when}.`,
   event: ({ what, when, mainly }) => `يُتوقع ${EVENTS[what]} ${when}${maybe`، خاصةً ${mainly}`}.`,
   noEvent: ({ what, when }) => `لا يُتوقع ${EVENTS[what]} ${when}.`,

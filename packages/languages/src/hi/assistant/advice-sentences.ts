@@ -70,7 +70,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'तारे देखने',
   driving: 'गाड़ी चलाने',
   gardening: 'बाहर काम करने',
-  painting: 'सूखे मौसम वाले काम',
+  painting: 'इस काम',
   spraying: 'छिड़काव',
   laundry: 'बाहर कपड़े सुखाने',
   carWash: 'गाड़ी धोने',

@@ -86,6 +86,6 @@ const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, li
   (ch(|h)ot(a|i|e)|bad(a|i|e)|ekdum|itta|kitta|kitti|bhot|boht|jyda|zor|jordar|tagdi|bhayankar|bhishan),
   (kadake|achanak|w(a|aa)pas|aage|waise|vaise|yahi|wahi|dono|sabhi|roz|dobara|baar|upar|niche|isliye|taki|jo),
   (mat|mt|ni|nahee|naa|kyu ki), (hga|hgi|hoyega|hoyegi|mje|mjhe|apan|apun|hm|hme|humko|tu),
-  (tujhe|tumko|apko|batado|btado|ky|kyaa|ks|ksa|abe), (oye)`;
+  (tujhe|tumko|apko|batado|btado|ky|kyaa|ks|ksa|abe), (oye), (diya|kiya|liya|jari|jaari|andar|ho (jayega|jayegi|jaye))`;
 
 export const filler: Words = `${NOT_PAST}, ${HOW_LIKELY}, ${NEGATED_VERBS}, ${DEVANAGARI}, ${LATIN}`;

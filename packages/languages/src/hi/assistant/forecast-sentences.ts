@@ -89,7 +89,7 @@ export const forecastSentences: ForecastSentences = {
     chance ? `${when} ${FALLS[what]} की संभावना कम है (${chance})।` : `${when} ${FALLS[what]} के आसार नहीं हैं।`,
   fallDays: ({ what, when, likely, possible }) =>
     likely
-      ? `${when} ${likely} ${FALLS[what]} की काफ़ी संभावना है${maybe`, साथ ही ${possible} भी हो सकती है`}।`
+      ? `${when} ${FALLS[what]} की सबसे ज़्यादा संभावना ${likely} है।${maybe` ${possible} भी हो सकती है।`}`
       : `${when} ${possible} ${FALLS[what]} हो सकती है।`,
   fallNow: ({ what, isFalling }) => `अभी ${FALLS[what]} ${isFalling ? '' : 'नहीं '}हो रही है।`,
   amount: ({ what, when, amount }) => `${when} करीब ${amount} ${FALLS[what]} होने का अनुमान है।`,
@@ -98,7 +98,7 @@ export const forecastSentences: ForecastSentences = {
     isLikely
       ? `${FALLS[what]} ${when} शुरू होने${maybe` और ${stops} रुकने`} के आसार हैं।`
       : `${FALLS[what]} ${when} शुरू हो सकती है${maybe` और ${stops} रुक सकती है`}।`,
-  stops: ({ what, when, starts }) => `${FALLS[what]} ${maybe`${starts} शुरू होकर `}${when} रुकने के आसार हैं।`,
+  stops: ({ what, when, starts }) => `${FALLS[what]} ${when} रुकने के आसार हैं।${maybe` इसके ${starts} शुरू होने का अनुमान है।`}`,
   continues: ({ what, when }) => `${when} ${FALLS[what]} रुकने के आसार नहीं हैं।`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what]} के आसार हैं${maybe`, खासकर ${mainly}`}।`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what]} के आसार नहीं हैं।`,

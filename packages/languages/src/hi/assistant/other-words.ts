@@ -25,7 +25,8 @@ export const otherWords: OtherWords = {
       (sahi hai|chalo|hmm|mast|thk|okk|ohk|acha ji|koi b(aa|a)t nahi)`,
     complaint: `गलत, बेकार, बकवास, झूठ(|े|ा), बेवकूफ़, पागल, फ़ालतू, galat, bek(a|aa)r, bak(w|v)(a|aa)s, jh(oo|u)th,
       pagal, faltu, (घटिया|झूठी|मूर्ख|निकम्मे|कुछ नहीं (आता|पता)|समझ नहीं आता|समझते नहीं),
-      (ghatiya|bewakoof|jh(oo|u)the|glt|kuch nahi (aata|pata))`,
+      (ghatiya|bewakoof|jh(oo|u)the|glt|kuch nahi (aata|pata)), (तुमने|आपने) (|तो )(कहा|बताया|बोला) था,
+      (tumne|aapne) (|to )(kaha|bataya|bola) tha`,
     source: `सटीक, भरोस(ा|ेमंद), विश्वसनीय, स्रोत, (डेटा|डाटा|जानकारी|पूर्वानुमान|आंकड़े) कहां से, कितना सही,
       sat(i|ee)k, bharosa, (data|jankari) kah(a|an) se, kitna sahi, (सोर्स|source|accurate),
       (कैसे|कहां से) पता (चलता|करते), (kaise|kaha se) pata (chalta|karte)`,
@@ -74,6 +75,7 @@ export const otherWords: OtherWords = {
     (sunao|kholo|jalao|mangao|mangwa do|laga do|tv|battery|pizza|biryani|restaurant|petrol|gold|sensex|ipl|jeeta)?,
     (jitega|election|pm modi|rajdhani|capital|meaning|uber|video|reels|schedule|free|event)?,
     (पेट्रोल|सोने का|जीता|जीतेगा|आईपीएल|वीडियो|रिचार्ज|मुहूर्त|तिथि|व्रत|एकादशी|नल|टंकी|बिरयानी|फ़्री)?,
-    का (क्या मतलब|मतलब क्या)?`,
+    का (क्या मतलब|मतलब क्या)?, (अभी|वर्तमान|स्थानीय|में) समय?, (abhi|me|mein) time?, क्या (हुआ|करें|करूं)?,
+    (सुनिश्चित|निर्धारित)?, (best|बेस्ट) (shoes|jacket|sunscreen|raincoat|जूते|जैकेट)?`,
   filler,
 };
