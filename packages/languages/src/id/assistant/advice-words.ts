@@ -75,7 +75,7 @@ export const adviceWords: AdviceWords = {
       (cuci|mencuci|nyuci|mengeringkan) ${CLOTHING}, nyuci,
       (dijemur|jemurin|ngejemurin|penjemuran|mepe|moe|moyan|jmur),
       (jemur|menjemur) (kopi|cengkeh|kakao|kopra|tembakau|rumput laut),
-      (baju|pakaian|sepatu|cucian) (|bakal |bisa |cepat |cepet )kering, (baju|sepatu|sprei|selimut) dicuci`,
+      (baju|pakaian|sepatu|cucian) (|bakal |bisa |cepat |cepet )kering, (baju|sepatu|sprei|selimut) dicuci, gabah`,
     carWash: '(cuci|mencuci|nyuci) (mobil|motor|kendaraan), (steam|nyuciin) (mobil|motor), (mobil|motor)(|nya) dicuci',
     painting: `(|me)ngecat, (pengecatan|dicat), cat (tembok|pagar|rumah|dinding), (|me)ngecor,
       (cor|pengecoran|plester|mlester|ngaci|nyemen|ngaspal|pengaspalan|waterproofing|pelitur)`,

@@ -1,8 +1,10 @@
 import type { PlaceWords } from '../../assistant/lexicon';
 
 export const placeWords: PlaceWords = {
-  placeCues: `di, d?, dan di, di (kota|daerah|wilayah|kabupaten|kecamatan|desa|sekitar|kawasan|pulau), di-?, ke?, untuk?, utk?, buat?, dekat?, kota?, daerah?, wilayah?, kabupaten, kab,
-    (|bagaimana |gimana )cuaca?, suhu?, (kalau|kalo|klo)?, (bagaimana|gimana) dengan?`,
+  countries: ['ID'],
+  placeCues: `di, d?, dan di, di (kota|daerah|wilayah|kabupaten|kecamatan|desa|sekitar|kawasan|pulau), di-?, ke?,
+    untuk?, utk?, buat?, dekat?, kota?, daerah?, wilayah?, kabupaten, kab, (|bagaimana |gimana )cuaca?, suhu?,
+    (kalau|kalo|klo)?, (bagaimana|gimana) dengan?`,
   placeForms: '-nya>, -kah>',
   placeNicknames: `(jkt|dki|dki jakarta|jabodetabek|jaksel|jakbar|jaktim|jakut|jakpus)>jakarta,
     (jogja|yogya|jogjakarta|yogja|diy)>yogyakarta, solo>surakarta, bdg>bandung, sby>surabaya, smg>semarang,
@@ -24,7 +26,8 @@ export const placeWords: PlaceWords = {
     (|pelabuhan )merak>cilegon, (pelabuhan ratu|palabuhanratu)>pelabuhanratu, gunung(| )kidul>wonosari,
     kulon(| )progo>wates, parangtritis>bantul, (|danau )toba>parapat, (|tana )toraja>rantepao, belitung>tanjung pandan,
     bintan>tanjung pinang, jatinangor>cileunyi, ciater>lembang, minahasa>tondano, sumba>waingapu, nias>gunungsitoli,
-    flores>ende, mandalika>praya, kepulauan seribu>jakarta, (raja ampat|gunung gede)>, (|pelabuhan )bakauheni>kalianda`,
+    flores>ende, mandalika>praya, kepulauan seribu>jakarta, (raja ampat|gunung gede)>, (|pelabuhan )bakauheni>kalianda,
+    (pasar minggu|tanah abang|pasar senen)>jakarta, lubuk linggau>lubuklinggau`,
   here: `(|di|di )sini, di(| )rumah, lokal, setempat,
     (daerah|kota|lokasi|tempat|wilayah|area|sekitar|dekat)(ku| saya| aku| gue| kami| kita| ini| asal),
     di (daerah|kota|wilayah|sekitar)(ku| saya| aku| gue| kami| kita| ini| asal), (kene|dieu|didieu|dsini|d sini)`,

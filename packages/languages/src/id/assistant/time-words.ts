@@ -9,9 +9,10 @@ const AFTER = '(habis|abis|setelah|selepas|bada|bakda)';
 const NIGHT = '(malam|malem|mlm)';
 
 export const timeWords: TimeWords = {
-  numbers: `0 (nol|kosong), 1 satu, 2 dua, 3 tiga, 3 (beberapa|bbrp), 4 empat, 5 lima, 6 enam, 7 tujuh, 8 (delapan|lapan), 9 sembilan, 10 sepuluh, 11 sebelas,
-    12 dua(| )belas, 13 tiga(| )belas, 14 empat(| )belas, 15 lima(| )belas, 16 enam(| )belas, 17 tujuh(| )belas, 18 delapan(| )belas, 19 sembilan(| )belas,
-    100 seratus, 1000 seribu`,
+  numbers: `0 (nol|kosong), 1 satu, 2 dua, 3 tiga, 3 (beberapa|bbrp), 4 empat, 5 lima, 6 enam, 7 tujuh,
+    8 (delapan|lapan), 9 sembilan, 10 sepuluh, 11 sebelas, 12 dua(| )belas, 13 tiga(| )belas, 14 empat(| )belas,
+    15 lima(| )belas, 16 enam(| )belas, 17 tujuh(| )belas, 18 delapan(| )belas, 19 sembilan(| )belas, 100 seratus,
+    1000 seribu`,
   multipliers: '10 puluh, 100 ratus, 1000 ribu',
   ordinals: '1 pertama?',
   days: `0 ((hari|hr|har|hri)(| )(ini|ni)|sisa hari ini), 1 (besok|bsk|bsok|besok hari|esok|esok hari|besuk),
@@ -24,10 +25,10 @@ export const timeWords: TimeWords = {
     6 (sbtu|sbt|setu), 2 (slasa|seloso), 6 (malmingan|satnight), 24 (pertengahan|tengah) (minggu|pekan),
     12 awal (minggu|pekan)`,
   months: `1 ${MONTH}(januari|jan), 2 ${MONTH}(februari|pebruari|feb), 3 ${MONTH}maret, 4 ${MONTH}(april|apr),
-    5 ${MONTH}mei, 6 ${MONTH}juni, 7 ${MONTH}juli, 8 ${MONTH}(agustus|agu|agt),
-    9 ${MONTH}(september|sep|sept), 10 ${MONTH}(oktober|okt), 11 ${MONTH}(november|nopember|nov), 12 ${MONTH}desember, 12 des?`,
-  holidays: `101 tahun baru, 214 valentine, 421 hari kartini, 817 (hari kemerdekaan|tujuh belasan|agustusan), 1031 halloween, 1224 malam natal, 1225 (|hari )natal,
-    1231 (malam tahun baru|akhir tahun)`,
+    5 ${MONTH}mei, 6 ${MONTH}juni, 7 ${MONTH}juli, 8 ${MONTH}(agustus|agu|agt), 9 ${MONTH}(september|sep|sept),
+    10 ${MONTH}(oktober|okt), 11 ${MONTH}(november|nopember|nov), 12 ${MONTH}desember, 12 des?`,
+  holidays: `101 tahun baru, 214 valentine, 421 hari kartini, 817 (hari kemerdekaan|tujuh belasan|agustusan),
+    1031 halloween, 1224 malam natal, 1225 (|hari )natal, 1231 (malam tahun baru|akhir tahun)`,
   dateOrder: 'dayFirst',
   parts: {
     earlyHours: 'dini(| )hari, sahur, subuh, shubuh, tahajud',
