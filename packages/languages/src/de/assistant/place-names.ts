@@ -27,6 +27,6 @@ const ABROAD = `(malle|mallorca)>palma, holland>niederlande, teneriffa>santa cru
   elsass>straßburg, algarve>faro, istrien>pula, (plattensee|balaton)>siófok`;
 
 const TOO_WIDE = `(küste|die berge|den bergen|alpen|zugspitze|ostsee|nordsee|dolomiten|mittelmeer|adria|karibik)>,
-  (europa|asien|afrika|skandinavien)>`;
+  (europa|asien|afrika|skandinavien)>, (nord|süd|ost|west|mittel)deutschland>, (der elbe|der donau|der weser)>`;
 
 export const placeNicknames: Words = `${TOWNS}, ${LANDSCAPES}, ${ABROAD}, ${TOO_WIDE}`;

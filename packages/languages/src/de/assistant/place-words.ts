@@ -4,7 +4,8 @@ import { placeNicknames } from './place-names';
 export const placeWords: PlaceWords = {
   placeCues: `in, und in, wie (ist es|ists) in, in (der|den)?, nähe von, im raum, rund um,
     (reise|fahre|fliege|fahren|fliegen) nach, nach?, f(ü|ue)r?, und für?, bei?, auf?, von?, im?, am?, an der?,
-    was ist mit?, wetter?, <wetter?, wetter(bericht|vorhersage)?, vorhersage?`,
+    was ist mit?, wetter?, <wetter?, wetter(bericht|vorhersage)?, vorhersage?, nähe, (land|)kreis, raum?, region?,
+    gegend (um|von), umgebung von, richtung?`,
   placeForms: '-s>, -er>, -en>e, -ner>en',
   placeNicknames,
   countries: ['DE', 'AT', 'CH', 'LI'],
@@ -17,5 +18,6 @@ export const placeWords: PlaceWords = {
     (innenstadt|altstadt|zentrum|büro|schule|kita|kindergarten|uni|campus|stadion|sportplatz|spielplatz|golfplatz|tennisplatz|campingplatz|baustelle|pool|freibad|club|verein|friedhof|flughafen|autobahn|schrebergarten|stadtpark|koppel|zoo|biergarten),
     (auf|bei) der arbeit`,
   ordinaryEndings: `ung, ungen, keit, heit, schaft, ieren, iert, lich, liche, lichen, isch, ische, ischen, bar, sam,
-    tion, tät, ete, eten, lein`,
+    tion, tät, ete, eten, lein, fest, feier, party, tour, fahrt, arbeit, arbeiten, platz, zeit, tag, kurs, spiel, weg,
+    stand, dienst, probe, stunde, gefahr, plan, pflanzen, blumen, bäume`,
 };

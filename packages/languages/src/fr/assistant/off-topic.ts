@@ -60,7 +60,12 @@ export const offTopic: Words = `jouez, jouons, écout(e|er)?, chanson, chante(|r
   heures de (différence|décalage), (entendre|tube|pointure|stocks)?, qui vient à?, ai-je du temps?, météorologue,
   (bruit|bruits|son|sons) de (|la )(pluie|vague|tonnerre), (monte|baisse|augmente|règle|diminue) la température,
   j’ai du temps?, frais de (port|livraison|dossier|notaire), quoi de neuf, à combien de degrés (laver|cuire)?,
-  (taille|pointure) de?, combien de temps fait?, colis?, (psg|om)?, le son?`;
+  (taille|pointure) de?, combien de temps fait?, colis?, (psg|om)?, le son?, une glace?, temps (passe|file),
+  force (à toi|à vous|de l’ordre), pourquoi le ciel, j’ai (un|pris un|attrapé un) coup de soleil,
+  un (lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)?, (que|quoi) faire?,
+  (besoin de|il est|perte de|gagner du|perdre du) temps?, où sont?, prochain match?, (qu’est-ce|ce) qu’il y a?,
+  (mets|son) au (max|maximum)`;
 
 export const occasions: Words = `(réunion|rendez-vous|rdv|train|gare|vol|avion|bus|métro|tram|ferry|hôtel|concert|cinéma|ciné|théâtre|dentiste|médecin|kiné|coiffeur),
-  (patron|client|shopping|courses|resto|visiter|musée|exposition|expo|spectacle|repas|photo|magasin|entretien|examen|conférence|séminaire)`;
+  (patron|client|shopping|courses|resto|visiter|musée|exposition|expo|spectacle|repas|photo|magasin|entretien|examen|conférence|séminaire),
+  festival`;

@@ -28,7 +28,8 @@ const PROVINCES = `côte d’azur>nice, provence>marseille, camargue>arles, lang
   beaujolais>villefranche-sur-saône, vercors>villard-de-lans, luberon>apt, cotentin>cherbourg-en-cotentin,
   sologne>romorantin-lanthenay, morvan>autun, anjou>angers, berry>bourges, côte basque>biarritz,
   côte d’opale>boulogne-sur-mer, baie de somme>abbeville, (verdon|gorges du verdon)>castellane, paca>marseille,
-  laurentides>saint-jérôme, charlevoix>baie-saint-paul, abitibi>val-d’or`;
+  laurentides>saint-jérôme, charlevoix>baie-saint-paul, abitibi>val-d’or, région lyonnaise>lyon, dans le nord>lille,
+  (saint|st)-malo>saint-malo, (sud-ouest|sud-est|nord-est|nord-ouest|dans le sud|dans le midi)>`;
 
 const TOWNS = `paname>paris, roissy>roissy-en-france, barcelonne>barcelona, (bxl|bx)>bruxelles, mtl>montréal,
   havre>le havre, mans>le mans, caire>le caire, cap>le cap, aix>aix-en-provence, clermont>clermont-ferrand,
@@ -43,7 +44,10 @@ const TOWNS = `paname>paris, roissy>roissy-en-france, barcelonne>barcelona, (bxl
   mont-blanc>chamonix-mont-blanc, (dune du pilat|cap ferret|bassin d’arcachon)>arcachon, (|lac )léman>lausanne,
   mont-(saint|st)-michel>pontorson, casa>casablanca, ouaga>ouagadougou, kin>kinshasa, tana>antananarivo,
   tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais, puy du fou>les epesses,
-  parc astérix>plailly, futuroscope>poitiers`;
+  parc astérix>plailly, futuroscope>poitiers, montpelier>montpellier, (saint|st)-jean-de-luz>saint-jean-de-luz,
+  cap d’agde>agde, hossegor>capbreton, argelès>argelès-sur-mer, cap d’antibes>antibes, juan-les-pins>antibes,
+  canet>canet-en-roussillon, romans>romans-sur-isère, chalon>chalon-sur-saône, digne>digne-les-bains,
+  serre-chevalier>briançon, (la plagne|les arcs)>bourg-saint-maurice, avoriaz>morzine, porquerolles>hyères`;
 
 export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS},
   (alpes|pyrénées|cévennes|massif central|méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;

@@ -15,5 +15,5 @@ export const placeWords: PlaceWords = {
     (au|du|sur le) (lac|port|marché|golf|camping|boulot|travail|village|terrain), en (ville|forêt),
     à la (campagne|ferme|plage|rivière)`,
   ordinaryEndings: `tion, tions, ement, ements, aient, erait, erais, erons, eront, issent, iser, ifier, euse, able,
-    isme, iste`,
+    isme, iste, er, ir, dre, ant, age, ure, eur, ée, ées, erie, ance, ence, ité, ade, aire`,
 };

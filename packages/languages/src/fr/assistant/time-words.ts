@@ -44,7 +44,8 @@ export const timeWords: TimeWords = {
     evening: `(|au |à )soir, soirée, (à l’|l’)heure (du dîner|du souper|de l’apéro), après le (dîner|souper),
       pour l’apéro, cesoir, ssoir, asoir, quel soir, quelle soirée`,
     night: 'du jour au lendemain, soir et (cette|la) nuit',
-    lateNight: `nuit, nocturne, nuit (suivante|d’après), ${NIGHTS.join()}`,
+    lateNight: `nuit, nocturne, nuit (suivante|d’après), ${NIGHTS.join()}, fin de soirée, tard (le|ce) soir,
+      tard dans la (nuit|soirée)`,
     daytime: 'en journée, (pendant|durant) la journée',
   },
   namedHours: '12 midi, 24 minuit',
@@ -94,6 +95,7 @@ export const timeWords: TimeWords = {
     date: 'le, <er',
     not: 'pas, au lieu de, plutôt que',
     pastTense: `faisait, pleuvait, neigeait, a (|-t-il )(plu|neigé|gelé|fait), y (avait|a eu), y a-t-il eu,
-      (quel|quelle) (était|a été), est(|-il) tombé, il a fait combien, (ça a|ca a) (gelé|soufflé), sont tombés`,
+      (quel|quelle) (était|a été), est(|-il) tombé, il a fait combien, (ça a|ca a) (gelé|soufflé), sont tombés,
+      (il est|est-il) tombé combien`,
   },
 };
