@@ -122,7 +122,7 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${RATINGS[rating]} for ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `For ${ACTIVITIES[activity]}, your best bet is ${hours}.`,
+  goodHours: ({ activity, hours }) => `For ${ACTIVITIES[activity]}, the weather is best ${hours}.`,
   bestTime: ({ activity, when }) => `The best time for ${ACTIVITIES[activity]} is ${when}.`,
   extreme: ({ quality, when, best, figure }) => `${when} it’s ${QUALITIES[quality][1]} ${best}: ${figure}.`,
   turn: ({ quality, isFound, when }) =>

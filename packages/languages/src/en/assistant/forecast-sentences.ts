@@ -9,7 +9,7 @@ const EVENTS: Record<WeatherEvent, [expected: string, none: string]> = {
   fog: ['Fog is forecast', 'No fog is forecast'],
   frost: ['Expect frost', 'No frost is expected'],
   ice: ['It could be icy', 'No ice is expected'],
-  heat: ['Great heat is forecast', 'No heat wave is in sight'],
+  heat: ['Very hot weather is forecast', 'No heat wave is in sight'],
 };
 
 const itIs = (isNow: boolean) => (isNow ? 'It’s' : 'It will be');

@@ -126,8 +126,6 @@ const RATINGS = { good: 'prima weer', fair: 'geen ideaal weer', poor: 'geen goed
 const more = ({ quality, gap }: Comparison) =>
   quality ? `${maybe`${gap} `}${QUALITIES[quality][0]}` : 'ongeveer hetzelfde';
 
-const contrast = ({ quality }: Comparison) => (quality ? 'tegenover' : 'en');
-
 const both = ({ figure, otherFigure }: Comparison) =>
   figure === otherFigure ? `allebei ${figure}` : `${figure} en ${otherFigure}`;
 
@@ -136,7 +134,7 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `Het is ${RATINGS[rating]} ${PURPOSES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
-  goodHours: ({ activity, hours }) => `De beste uren ${PURPOSES[activity]} zijn ${hours}.`,
+  goodHours: ({ activity, hours }) => `${hours} heb je het beste weer ${PURPOSES[activity]}.`,
   bestTime: ({ activity, when }) => `De beste tijd ${PURPOSES[activity]} is ${when}.`,
   extreme: ({ quality, when, best, figure }) =>
     quality === 'windy'
@@ -145,7 +143,9 @@ export const adviceSentences: AdviceSentences = {
   turn: ({ quality, isFound, when }) =>
     `${clause(when, 'wordt')} ${isFound ? '' : 'niet veel '}${QUALITIES[quality][0]}.`,
   compareTimes: (sides) =>
-    `${clause(sides.when, 'is')} ${more(sides)}: ${sides.figure}, ${contrast(sides)} ${sides.other} ${sides.otherFigure}.`,
+    sides.quality
+      ? `${clause(sides.when, 'is')} ${more(sides)} dan ${sides.other}: ${sides.figure}, tegenover ${sides.otherFigure}.`
+      : `${clause(sides.when, 'is')} ${more(sides)} als ${sides.other}: ${both(sides)}.`,
   comparePlaces: (sides) =>
     sides.quality
       ? `In ${sides.place} is het ${sides.when} ${more(sides)}: ${sides.figure}, tegenover ${sides.otherFigure} in ${sides.other}.`

@@ -75,7 +75,7 @@ export const forecastSentences: ForecastSentences = {
       : `${clause(when, 'wordt', 'er')} geen ${FALLS[what]} verwacht.`,
   fallDays: ({ what, when, likely, possible }) =>
     likely
-      ? `${clause(when, `${FALLS[what]}t`)} waarschijnlijk ${likely}${maybe`, en misschien ook ${possible}`}.`
+      ? `${clause(when, 'valt', 'er')} vooral ${likely} ${FALLS[what]}${maybe`, en misschien ook ${possible}`}.`
       : `${clause(when, 'is', 'er')} ${possible} kans op ${FALLS[what]}.`,
   fallNow: ({ what, isFalling }) => `Het ${FALLS[what]}t nu${isFalling ? '' : ' niet'}.`,
   amount: ({ what, when, amount }) => `${clause(when, 'valt', 'er')} ongeveer ${amount} ${FALLS[what]}.`,
