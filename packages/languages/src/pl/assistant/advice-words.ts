@@ -32,7 +32,7 @@ export const adviceWords: AdviceWords = {
       narzucić?, w czym (|mam )(iść|wyjść|jechać|biegać|chodzić|pójść)?, pakować?, pakuję?, do walizki?,
       co (zabrać|wziąć|brać) (ze sobą|z ubrań|z ciuchów)?, co (zabrać|spakować)?, outfit*?, stylówk*?,
       długi(|m) rękaw*?, koszul(a|ę|i)?, dres(|y|ie|ach)?, jeans*?, legins*?,
-      a (dziecku|dziecko|małemu|małej|córce|synowi)?`,
+      a (dziecku|dziecko|małemu|małej|córce|synowi)?, jak (|mam )się ubrać, w co się ubrać, co ubrać`,
     sunscreen: `filtr(|a|u|em)?, spf, kapelusz*?, (spalę|spiekę|poparzę) się?, się (spalę|spiekę)?,
       krem(|u|em) (z filtrem|do opalania|przeciwsłoneczn*|na słońce|od słońca|uv),
       (balsam|olejek|olejku|mleczk(o|a)) (z filtrem|do opalania|przeciwsłoneczn*), (|po|na|wy)smarować?,

@@ -9,7 +9,8 @@ export const WHEN_TO_WALK = '(ne zaman|kaçta) (gezdir|yürü)(sem|sek|eyim|yeyi
 export const STARS_VISIBLE = 'yıldızlar(|ı) (görün|gözük|gör)(ür|ecek|ebilir)';
 const SHALL = '(sam|sem|sak|sek|ayım|eyim|alım|elim)';
 /** "Shall we …?" asks for advice just as "can we …?" does. */
-export const SHALL_DO = `(yap|git|gid|çık|bin|gir|yak)${SHALL}, (biç|dik|ek|dök|at|kur|ser)${SHALL}, (koş|yüz|gez|uçur|otur|açıl|sil)${SHALL}`;
+export const SHALL_DO = `(yap|git|gid|çık|bin|gir|yak)${SHALL}, (biç|dik|ek|dök|at|kur|ser)${SHALL},
+  (koş|yüz|gez|uçur|otur|açıl|sil)${SHALL}`;
 export const CAN_WORK =
   '(dik|ek|dök|at|kur|ser|sil|çalış)(abilir|ebilir|ılır|ulur), boya(nır|yabilir|sam|sak|yayım|yalım)';
 export const WHEN_TO_GO = '(ne zaman|kaçta|saat kaçta) (|dışarı )çık(sam|sak|ayım|alım|malı)';
@@ -30,9 +31,9 @@ export const adviceWords: AdviceWords = {
     shorts: `şort?, sandalet?, tişört?, t(| )shirt?, kısa kol(|lu)?, terlik?, etek?, elbise?, askılı?, ete(ği|kle)?,
       atlet?, kapri?, (ince|yazlık|hafif) giy*, yazlıklar*?, parmak arası?, tşört?, mayo?, bikini?`,
     clothes: `giy(|in)(meli|mem|mek|eyim|sem|sek|sin|elim|ebilir|ilir|ecek|eceğ|er)*?, giydir*?, giysi?, kıyafet?,
-      pantolon?, ayakkabı?, uzun kol(|lu)?, eşofman?, (valize|bavula) ne?, (ne|nasıl) giy*, giyim?, kombin?,
-      gömle(k|ğ)?, kot?, tayt?, üst baş?, yanı(ma|mıza) ne(|ler) al*?, (valiz|bavul)?, kılık?,
-      giy(|in)(iyim|im|cem|icem|mesi|sinler)?, (peki|ya) (çocuğa|bebeğe)?`,
+      pantolon?, ayakkabı?, uzun kol(|lu)?, eşofman?, (valize|bavula) ne?, giyim?, kombin?, gömle(k|ğ)?, kot?, tayt?,
+      üst baş?, yanı(ma|mıza) ne(|ler) al*?, (valiz|bavul)?, kılık?, giy(|in)(iyim|im|cem|icem|mesi|sinler)?,
+      (peki|ya) (çocuğa|bebeğe)?, (ne|nasıl) giy(|in|dir)(sem|sek|eyim|elim|meli|ilir|sin), (ne|nasıl) giy*`,
     sunscreen: `güneş (krem|koruyucu|losyon|yağı)*, spf, güneşte yan*, güneş yanığı, şapka?, krem sür*?,
       koruyucu (krem|sür)*, (|kaç )faktör?, yanar mıyım?, güneşten korun*`,
     sunglasses: 'güneş gözlü*, gözlük (al|tak|gerek|lazım)*?',
@@ -53,7 +54,7 @@ export const adviceWords: AdviceWords = {
       yürü(sek|yelim|yeyim|yeceğ*|cem|yüşe), yayan?, yaya, (bebek arabası|puset), gezdir*, tur at*, yürüş, köpeği`,
     running: `koşu, koş(mak|maya|sam|ayım), koş${CAN}, maraton, koş(sak|alım|acağ*|cam|ucam|uya), yarı maraton,
       jogging, tempolu`,
-    cycling: 'bisiklet, pedal, scooter, paten, bisklet, bisiklet sür(mek|meye|üşü), skuter, kaykay, velespit',
+    cycling: 'bisiklet, pedal, scooter, paten, bisklet, bisiklet sür(mek|meye|üşü), skuter, kaykay',
     motorbike: 'moto(|r)siklet, motor, motorla, motor sür(mek|meye), mobilet, atv, motorcu, moto kurye, motokurye',
     hiking: `(doğa|dağ) yürüyüşü, trekking, tırman*, dağa, dağcılı(k|ğ), zirve, yaylaya, ormana, kanyon, mantar topla*,
       hiking, treking, patika, likya yolu`,
@@ -74,7 +75,7 @@ export const adviceWords: AdviceWords = {
     kite: 'uçurtma',
     drone: 'dron(|e)',
     stargazing: `yıldızlar, yıldız gözlem*, (meteor|göktaşı) yağmuru, teleskop, samanyolu, ${STARS_VISIBLE},
-      yıldız (izle|kay|seyret|fotoğraf)*, gözlem, perseid*, kuyruklu yıldız, yıldız çek*`,
+      yıldız (izle|kay|seyret|fotoğraf)*, gözlem, perseid*, yıldız çek*`,
     driving: `(araba|araç) (kullan|sür)*, arabayla, sürüş, uzun yol, otoban, otoyol, direksiyon,
       (tır|kamyon|araç)(la|ıyla), şoför*, yola çık(ılır|abilir)`,
     gardening: `bahçe iş*, bahçede çalış*, çim(|leri) biç(me|mek|sem|eyim), biç(ebilir|ilir), fidan, fide,
@@ -87,8 +88,7 @@ export const adviceWords: AdviceWords = {
     painting: `boya, boya(ma|mak|nır|sam|sak|yayım|yalım|yabilir|yacağ*|tacağ*|cam), badana, dış cephe, beton, şap,
       sıva, çimento, harç, vernik*, mantolama, izolasyon, asfalt dök*, ot biç*, saman, balya, yonca,
       (salça|tarhana|biber|kayısı) (kurut|ser)*`,
-    spraying: `ilaçla*, ilaç (at|sık|ver)*, zirai ilaç, bordo bulamacı, pülverizatör, ot ilacı,
-      ilaç (at|sık)(ılır|abilir|sam|ayım)`,
+    spraying: 'ilaçla*, ilaç (at|sık|ver)*, zirai ilaç, ot ilacı, ilaç (at|sık)(ılır|abilir|sam|ayım)',
     laundry: `çamaşır, kurutabilir, ${WILL_DRY}, çamaşr, halı(|yı|ları) (yıka|ser|as)*, çarşaf, nevresim,
       kurut(mak|ma|sam), yün yıka*`,
     carWash: `(araba|arabayı|arabamı|aracı|aracımı|oto) yıka(ma|mak|tmak), yıka(nır|yabilir|tabilir), ${SHALL_WASH},

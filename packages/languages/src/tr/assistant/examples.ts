@@ -54,7 +54,7 @@ export const examples: Examples = {
   'hafta ortası yağış var mı': 'rain Tue-Thu',
   'cuma namazında yağmur var mı': 'rain Fri 11:00-14:00',
   'sabaha kırağı yapar mı': 'frost Tue 00:00-06:00',
-  'çarşamba pazarda yağmur var mı': 'rain Wed @Bursa',
+  'cumartesi gölgede kaç derece': 'temperature Sat',
   'bu hafta rahmet düşer mi': 'rain Mon-Sun',
   'kirazlara dolu vurur mu': 'hail Mon-Sun',
   'cuma kaç saat güneş var': 'sunHours Fri',

@@ -2,7 +2,8 @@ import type { PlaceWords } from '../../assistant/lexicon';
 
 export const placeWords: PlaceWords = {
   placeCues: `-(de|da|te|ta)?, -(deki|daki|teki|taki)?, <için?, <hava(| )durumu?,
-    <(ilinde|ilçesinde|şehrinde|köyünde|kasabasında|beldesinde), <(civarında|yakınlarında|tarafında)?, peki?`,
+    <(ilinde|ilçesinde|şehrinde|köyünde|kasabasında|beldesinde), <(civarında|yakınlarında|tarafında)?, peki?,
+    <(gidiyor(um|uz)|gideceğ(im|iz)|gid(icem|icez|ecem|iyoz|iyom)|git(cem|cez)|kaçalım)?`,
   placeForms: `-(nde|nda|ndeki|ndaki|ye|ya|e|a|nin|nun|in|un|den|dan|ten|tan|yi|yu|i|u|yle|yla|le|la|ne|na)>,
     -(de|da|te|ta)(yim|yiz|yken)>, -(be|bin)>p, -(ğe|ğa)>k`,
   placeNicknames: `antep>gaziantep, urfa>sanliurfa, maraş>kahramanmaras, afyon>afyonkarahisar, ist>istanbul,
