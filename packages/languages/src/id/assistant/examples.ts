@@ -44,6 +44,7 @@ export const examples: Examples = {
   'malem ini perlu selimut tebel ga': 'low Mon 18:00-06:00',
   'besok sidang skripsi hujan ga': 'rain Tue',
   'garut besok hujan ga': 'rain Tue @Garut',
+  'sabtu besok cerah?': 'sun Sat',
   'sesuk udan ora': 'rain Tue',
   'isukan hujan teu': 'rain Tue',
   'besok hujan ga > deres?': 'rain:howMuch Tue',

@@ -91,7 +91,7 @@ export const weatherWords: WeatherWords = {
   asks: {
     when: `kapan, kpn, (jam|pukul) (berapa|brp), (jam|jm) (brapa|brpa|piro|sabaraha|berapaan), jm (brp|berapa), iraha,
       bilo, (terang|gelap) ${WHAT_TIME}, ${WHAT_TIME} (terang|gelap), waktu (terbaik|yang pas|yang tepat|yg pas),
-      (nanti|ntar|entar|nnti) jam (berapa|brp)`,
+      (nanti|ntar|entar|nnti) jam (berapa|brp), waktu (yang|yg) (bagus|cocok|baik|enak|aman)`,
     whichDay: `hari (apa|mana|yang mana), hari terbaik, (hr|dina|dino|poe) (apa|opo|naon),
       hari (apaan|apa aja|apa saja), tanggal berapa yang, ada hari,
       (yang|yg) (tidak|tdk|tak|gak|ga|gk|nggak|ngga|enggak) (hujan|ujan)`,
@@ -111,7 +111,7 @@ export const weatherWords: WeatherWords = {
       ${HEAVY_OR_LIGHT}, gede (gak|ga|nggak)`,
     best: `terbaik, hari terbaik, paling (baik|bagus|cocok|pas|enak|tepat), ideal, (enak|bagus)nya,
       waktu (terbaik|yang pas|yang tepat|yg pas), paling (aman|oke|nyaman|ideal|mendukung), (cocok|aman|baik|pas)nya,
-      best`,
+      best, waktu (yang|yg) (bagus|cocok|baik|enak|aman)`,
     most: `paling, ter(panas|hangat|dingin|sejuk|basah|kering|cerah|kencang|tinggi|buruk),
       paling (sedikit|rendah|buruk|jelek)`,
     least: 'ter(endah|lemah|buruk), paling (sedikit|rendah|buruk|jelek)',
