@@ -7,7 +7,7 @@ export const otherWords: OtherWords = {
     krl, stasiun, terminal, halte, bus, pertandingan, konser, kelas, ujian, seminar, wawancara, undangan, nonton, toko,
     warung, kafe, sungai, danau, pacar, tidur, sayur, buah, (batuk|pilek|flu|sakit), masuk angin, dokter, bioskop,
     hotel, restoran, foto, (persib|persija|persebaya|arema|timnas), museum, pameran, bank, gojek, grab, taksi, macet,
-    perubahan`,
+    perubahan, waktu`,
   courtesies: {
     greeting: `halo, hallo, hai, hei, hey, (selamat|met) (pagi|siang|sore|malam), assalam(|u)(| )alaikum, permisi,
       apa kabar, (pagi|siang|sore|malam) (min|kak), punten, sampurasun, horas,
@@ -155,6 +155,6 @@ export const otherWords: OtherWords = {
     (dak|full|dibawain|bawain|semangat), (beli|cari|nyari) (makan|sarapan|jajan|takjil),
     (ngopi|jajan|takziah|melayat|kontrol|skripsi|silaturahmi|reuni|bukber|dapet),
     (sidang|simpang|sayang|sing|salam|macam|makam|malah|hutan|pantas|pantes|minggir|sabun|subur|petik|kabar),
-    dari tadi, drtd, nyengat, nyapu, imunisasi, waktu`,
+    dari tadi, drtd, nyengat, nyapu, imunisasi`,
   how: 'aman, amankah, aman (gak|ga|nggak|ngga|gk|tidak|kah|kan)(| ya| sih)',
 };
