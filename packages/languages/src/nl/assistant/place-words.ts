@@ -22,7 +22,7 @@ export const placeWords: PlaceWords = {
     brouwersdam>ouddorp, zeeuws vlaanderen>terneuzen,
     (randstad|markermeer|waddenzee|oosterschelde|eifel|dolomieten|vogezen|zwarte woud|canarische eilanden)>,
     zuid frankrijk>, (|de )efteling>waalwijk, pinkpop>heerlen, ameland>nes, egmond>egmond aan zee,
-    noordwijk aan zee>noordwijk, katwijk>katwijk aan zee`,
+    noordwijk aan zee>noordwijk, katwijk>katwijk aan zee, de kuip>rotterdam, (|johan cruijff )arena>amsterdam`,
   here: `hier, thuis, bij (mij|ons), lokaal, lokale, plaatselijk, in de buurt, waar ik (ben|woon), woonplaats,
     thuisstad,
     (mijn|mn|onze|ons|deze|dit) (|huidige |eigen )(buurt|stad|dorp|plaats|locatie|regio|omgeving|gebied|streek|gemeente),
