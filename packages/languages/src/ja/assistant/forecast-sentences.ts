@@ -68,7 +68,7 @@ export const forecastSentences: ForecastSentences = {
   starts: ({ what, isLikely, when, stops }) =>
     `${FALLS[what]}は${at(when)}降り始める${isLikely ? '見込みです' : 'かもしれません'}。${maybe`やむのは${stops}でしょう。`}`,
   stops: ({ what, when, starts }) =>
-    `${FALLS[what]}は${maybe`${starts && at(starts)}降り始め、`}${at(when)}やむ見込みです。`,
+    `${FALLS[what]}は${at(when)}やむ見込みです。${maybe`降り始めは${starts}でしょう。`}`,
   continues: ({ what, when }) => `${asFor(when)}${FALLS[what]}が降り続く見込みです。`,
   event: ({ what, when, mainly }) => `${asFor(when)}${maybe`${mainly}を中心に`}${EVENTS[what]}おそれがあります。`,
   noEvent: ({ what, when }) => `${asFor(when)}${EVENTS[what]}心配はなさそうです。`,

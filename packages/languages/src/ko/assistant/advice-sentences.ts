@@ -81,7 +81,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '별 보기',
   driving: '운전하기',
   gardening: '밖에서 일하기',
-  painting: '칠이나 건조 작업을 하기',
+  painting: '페인트칠이나 건조 작업을 하기',
   spraying: '약을 치기',
   laundry: '빨래를 밖에 널기',
   carWash: '세차하기',
@@ -136,7 +136,7 @@ export const adviceSentences: AdviceSentences = {
   clothes: ({ feel }) => CLOTHES[feel],
   activity: ({ activity, rating, obstacle }) =>
     `${maybe`${obstacle && OBSTACLES[obstacle]} `}${ACTIVITIES[activity]}${RATINGS[rating]}.`,
-  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}에는 ${hours}가 낫겠습니다.`,
+  goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}에는 ${hours}가 좋겠습니다.`,
   bestTime: ({ activity, when }) => `${ACTIVITIES[activity]}에 가장 좋은 때는 ${when || '그때'}입니다.`,
   extreme: ({ quality, when, best, figure }) =>
     `${asFor(when)} ${best} ${QUALITIES[quality].join(' 가장 ')}(${figure}).`,

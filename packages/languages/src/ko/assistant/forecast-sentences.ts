@@ -52,13 +52,13 @@ function skyAnd(sky: string): string {
 }
 
 const endWithWind = (tense: 'now' | 'ahead', breeze?: Breeze, force?: string) =>
-  breeze ? `이고 바람은 ${BREEZES[breeze][tense]}(풍력 ${force}).` : '입니다.';
+  breeze ? `이며, 바람은 ${BREEZES[breeze][tense]}(풍력 ${force}).` : '입니다.';
 
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
-    `현재 ${skyAnd(sky)}, 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
+    `현재 ${skyAnd(sky)} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${sky ? `${asFor(when)} ${skyAnd(sky)}` : when} ${isDry ? '비 소식은 없으며, ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
+    `${sky ? `${asFor(when)} ${skyAnd(sky)}` : when} ${isDry ? '비 소식 없이 ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
   days: ({ when, highs, low }) => `${when} 최고 기온은 ${highs}이고, 최저 기온은 ${low}까지 내려가겠습니다.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}로 ${FEELS[feel][isNow ? 'now' : 'ahead']}.`,
@@ -86,7 +86,7 @@ export const forecastSentences: ForecastSentences = {
   starts: ({ what, isLikely, when, stops }) =>
     `${at(when)} ${FALLING[what]} ${isLikely ? '시작되겠' : '시작될 수 있'}${maybe`고, ${stops && at(stops)} 그치겠`}습니다.`,
   stops: ({ what, when, starts }) =>
-    `${FALLING[what]} ${maybe`${starts && at(starts)} 시작해 `}${at(when)} 그치겠습니다.`,
+    `${at(when)} ${FALLING[what]} 그치겠습니다.${maybe` 내리기 시작하는 때는 ${starts}입니다.`}`,
   continues: ({ what, when }) => `${asFor(when)} ${FALLING[what]} 그치지 않고 이어지겠습니다.`,
   event: ({ what, when, mainly }) =>
     `${asFor(when)} ${maybe`주로 ${mainly && at(mainly)} `}${asSubject(EVENTS[what])} 예상됩니다.`,
