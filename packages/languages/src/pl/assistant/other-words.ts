@@ -81,7 +81,7 @@ export const otherWords: OtherWords = {
     kalkulator*, skontaktuj, zażaleni*, gaze(ta|ty|cie|tę), artyku(ł|le|ły), sondaż*, kampani*, poleć, autor*, słynie,
     graniczy, kawał(ek|ki), przekonwertuj?, protest*, strajk*, ekspres(|u),
     ile (dni|miesięcy|tygodni) (jest|ma) (w|rok), co (robię|robimy), która jest teraz, jaka (|jest )godzina jest,
-    (pokaż|podaj) (|mi )godzinę?`,
+    (pokaż|podaj) (|mi )godzinę?, równa się, na (północ|południe|wschód|zachód) od?`,
   occasions: `spotkani*, wizyt*, pociąg*, lot(|u|y), autobus*, hotel*, restauracj*, kin(o|ie|a), zakup*, tras(a|ę),
     teatr*, egzamin*, samolot*, tramwaj*, wystaw(a|ę|ie), muzeum, konferencj*, zebrani*, zawod(y|ach), festiwal*,
     koncert*, mecz(|u), imprez*, urlop*, urodzin*, randk*, aplikacj*`,

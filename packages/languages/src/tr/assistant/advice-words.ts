@@ -13,7 +13,7 @@ export const SHALL_DO = `(yap|git|gid|çık|bin|gir|yak)${SHALL}, (biç|dik|ek|d
   (koş|yüz|gez|uçur|otur|açıl|sil)${SHALL}`;
 export const CAN_WORK =
   '(dik|ek|dök|at|kur|ser|sil|çalış)(abilir|ebilir|ılır|ulur), boya(nır|yabilir|sam|sak|yayım|yalım)';
-export const WHEN_TO_GO = '(ne zaman|kaçta|saat kaçta) (|dışarı )çık(sam|sak|ayım|alım|malı)';
+export const WHEN_TO_GO = '(ne zaman|kaçta|saat kaçta) dışarı çık(sam|sak|ayım|alım|malı)';
 export const DAY_TO_GO = 'hangi gün (gitsem|gitsek|gideyim|gidelim|çıksam|çıksak|çıkalım|yapsak|yapalım|yapayım)';
 
 export const adviceWords: AdviceWords = {

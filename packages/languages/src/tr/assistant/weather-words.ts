@@ -129,6 +129,8 @@ export const weatherWords: WeatherWords = {
       ${WHEN_TO_GO}, (|saat )kaç gibi, kaç (sularında|civarı), nezmn, ne zmn, nzaman, ne ara, kaçtan (sonra|itibaren),
       hangi (vakit|aralık*|zaman), en (iyi|uygun|güzel) (saat|zaman|vakit)*, saat aralığı, kaçla kaç arası,
       kaç dakika(ya| sonra), yaz ne zaman gel*, en (sıcak|soğuk|serin) (saat|zaman|vakit)*, ne kadar (var|kaldı)`,
+    whatTime: `(|saat )kaçta, hangi saat*, (|saat )kaç gibi, kaç (sularında|civarı),
+      en (iyi|uygun|güzel|sıcak|soğuk|serin) saat*`,
     whichDay: `hangi gün(|ü|ler|lerde), ${BEST_DAY}, ${DAY_TO_GO}, gün(|ü|ler|leri) hangi(si|leri),
       hangi gün (|daha )(iyi|uygun|güzel|müsait), ne gün(|ü), hangi güne, kaç gün (yağacak|yağar|yağmurlu)`,
     starts: `başla(r|yacak|yor), başlıyor, yaklaşıyor, bastır*, ${WINTER_TYRES}, başl(ıyo|icak|ıcak|ayacağı),
