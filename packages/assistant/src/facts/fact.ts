@@ -23,7 +23,7 @@ export type TimeName =
   | { as: 'days'; dates: LocalDate[] }
   | { as: 'dayRange'; first: LocalDate; last: LocalDate }
   | { as: 'part'; date: LocalDate; part: DayPart }
-  | { as: 'at'; time: LocalTime }
+  | { as: 'at' | 'from' | 'until'; time: LocalTime }
   | { as: 'between'; from: LocalTime; to: LocalTime }
   | { as: 'dayAndHours'; day: Figure; hours: Figure }
   | { as: 'times'; times: Figure[] };

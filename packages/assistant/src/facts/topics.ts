@@ -90,7 +90,10 @@ const temperature: Answerer = (span, scene, matter) => ({
 const extreme =
   (which: 'high' | 'low'): Answerer =>
   (span, scene, matter) => {
-    const wantsBoth = matter.subjects.includes('high') && matter.subjects.includes('low');
+    // "And at night?" after the day's high does not want the night's.
+    const wantsBoth =
+      matter.subjects.includes('high') &&
+      (matter.subjects.includes('low') || (span.shape === 'hours' && !span.figures.isDay));
     const tell: Teller = (part) => (wantsBoth ? highLowFact(part) : extremeFact(which, part));
     return telling(tell, which === 'high' ? 'tempC' : undefined)(widened(span, scene.calendar), scene, matter);
   };

@@ -1,9 +1,11 @@
 import type { PlainText } from '../text/normalise';
 import { isStrong, opensTime, type Senses } from '../text/senses';
-import type { Token, Utterance } from '../text/token';
+import type { Utterance } from '../text/token';
 import { type Evidence, evidenceIn, type Strength } from './evidence';
 import { isWellKnown } from './places/candidate';
 import type { Question } from './question';
+import { isActivity } from './subjects';
+import { isOneDay } from './time/when';
 
 /** A `fragment` is about the weather only if the conversation already is. */
 export type Standing = 'weather' | 'fragment' | 'courtesy' | 'other';
@@ -31,34 +33,52 @@ export const POINTS = {
 
 const MOST_UNEXPLAINED_IN_FRAGMENT = 2;
 const MOST_UNEXPLAINED_IN_THANKS = 3;
+const MOST_FILLER_BESIDE_TIME = 2;
 const SHORT_TOKENS = 4;
 
-const seeksAdvice = (said: Senses, { ask, byDay, whens }: Question) =>
-  ask !== 'stops' && (byDay || said.suitable || (ask === 'best' && (said.when || whens.length > 0)));
+const seeksAdvice = (said: Senses, { ask, byDay, whens, subjects }: Question) =>
+  ask !== 'stops' &&
+  (byDay ||
+    said.suitable ||
+    (ask === 'when' && said.when && !said.starts && isActivity(subjects[0] ?? 'weather')) ||
+    (ask === 'best' && (said.when || whens.length > 0)));
 
-function hasForecastForm(tokens: readonly Token[], { ask, quantity, whens, places, measures }: Question): boolean {
-  if (quantity) return tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
+function hasForecastForm({ tokens, said }: Utterance, { ask, quantity, whens, places, measures }: Question): boolean {
+  const isMarked = quantity?.kind === 'force' || (said.above ?? said.below ?? said.more ?? said.less);
+  if (quantity) return !!isMarked && tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
   const isChoice = (ask === 'more' || ask === 'best') && Math.max(whens.length, places.length) > 1;
   return isChoice || ask === 'byHour' || measures.units !== undefined;
 }
 
-function isRemark({ tokens, said }: Utterance, question: Question, { strength, hasTime, hasPlace }: Evidence): boolean {
-  const isTemperature = question.subjects[0] === 'temperature';
-  if (tokens.length === 1) return strength === 'weak' && !isTemperature;
+function isRemark(
+  { said }: Utterance,
+  question: Question,
+  { strength, hasTime, hasPlace, isOneWord }: Evidence,
+): boolean {
+  const [subject] = question.subjects;
+  const isTemperature = subject === 'temperature';
+  if (isOneWord)
+    return (
+      strength === 'weak' &&
+      !isTemperature &&
+      !['hot', 'cold', 'sun', 'wind', 'rain', 'cloud', 'coat'].includes(subject ?? '')
+    );
+  if (question.quantity?.kind === 'threshold' && !hasTime && !(said.above ?? said.below ?? said.when))
+    return !said.more;
   if (question.ask === 'most' && !hasTime && !question.byDay && !said.when) return true;
   if (isTemperature || hasPlace || !said.pastTense) return false;
   return !(said.period ?? said.weekday ?? said.part ?? said.last);
 }
 
 function pointsOf(utterance: Utterance, question: Question, evidence: Evidence): number {
-  const { tokens, said } = utterance;
+  const { said } = utterance;
   const { strength, hasTime, looksAhead, hasPlace, hasSeveral, doubt, otherDomains } = evidence;
   let points = SUBJECT_POINTS[strength] + doubt * POINTS.unexplainedWord + otherDomains * POINTS.otherDomain;
   if (isRemark(utterance, question, evidence)) return points + POINTS.remark;
   if (hasTime) points += POINTS.time + (looksAhead ? POINTS.lookingAhead : 0);
   if (hasSeveral) points += POINTS.secondSubject;
   if (hasPlace && strength !== 'activity' && strength !== 'none') points += POINTS.place;
-  if (hasForecastForm(tokens, question)) points += POINTS.forecastForm;
+  if (hasForecastForm(utterance, question)) points += POINTS.forecastForm;
   if (seeksAdvice(said, question)) points += POINTS.advice + (strength === 'activity' ? POINTS.adviceOnActivity : 0);
   if (strength === 'activity' && question.whens.some(({ clock }) => clock)) points += POINTS.hourOfActivity;
   if (said.outside) points += POINTS.outside + (strength === 'none' && !said.outside.weak ? POINTS.outsideAlone : 0);
@@ -70,19 +90,21 @@ const isPlaceWord = ({ subject, place, placeCue, followUp, how, and }: Senses) =
   subject ?? place ?? placeCue ?? followUp ?? how ?? and;
 const linksTime = (senses: Senses) => opensTime(senses) ?? senses.between ?? senses.from ?? senses.until;
 
-/** In a weather app, "Rome tomorrow" and "what about Friday?" can mean nothing else. */
+/** In a weather app, "Rome tomorrow", "what about Friday?" and "the next three days" can mean nothing else. */
 function isTimeOrPlaceAlone({ tokens, said }: Utterance, { places, whens }: Question, evidence: Evidence): boolean {
-  const { hasTime, strength, doubt } = evidence;
-  const looksAhead = evidence.looksAhead && whens.some(({ days }) => days);
+  const { hasTime, looksAhead, strength, doubt } = evidence;
+  if (doubt > 0 || Math.max(places.length, whens.length) > (said.and ? 2 : 1)) return false;
   const [place] = places;
   const isTown =
     place?.kind === 'listed' && place.matches.some((match) => !match.alias && (hasTime || isWellKnown(match)));
-  return (
-    doubt === 0 &&
-    (looksAhead || isTown || (hasTime && (strength !== 'none' || !!said.followUp))) &&
-    tokens.every(({ senses }) => isPlaceWord(senses) ?? (hasTime && (senses.isTimeWord || linksTime(senses)))) &&
-    Math.max(places.length, whens.length) <= (said.and ? 2 : 1)
+  const isPointed =
+    isTown || (looksAhead && whens.some(({ days }) => days)) || (hasTime && (strength !== 'none' || said.followUp));
+  if (!isPointed) return false;
+  const others = tokens.filter(
+    ({ senses }) => !(isPlaceWord(senses) ?? (hasTime && (senses.isTimeWord || linksTime(senses)))),
   );
+  const isTelling = (isTown && hasTime) || whens.some((when) => !isOneDay(when)) || (looksAhead && strength !== 'none');
+  return others.length <= (isTelling ? MOST_FILLER_BESIDE_TIME : 1) && others.every(({ senses }) => senses.filler);
 }
 
 function isFragment({ tokens, said }: Utterance, question: Question, evidence: Evidence): boolean {
@@ -100,10 +122,13 @@ function isCourtesy({ tokens, said }: Utterance, { doubt }: Evidence): boolean {
   return !!said.courtesy && doubt <= (isThanks ? MOST_UNEXPLAINED_IN_THANKS : Number(tokens.length <= SHORT_TOKENS));
 }
 
-/** "Where is the forecast from?", "you were wrong about the rain yesterday". */
+/** "Where is the forecast from?", "you were wrong about the rain yesterday", "OK, I'll take the umbrella, thanks". */
 function isAboutUs({ tokens, said }: Utterance, { hasTime, hasPlace, otherDomains, doubt }: Evidence): boolean {
   if (!said.courtesy || (hasTime && !said.pastTense) || hasPlace || otherDomains + doubt > 1) return false;
-  return tokens.some(({ senses: { courtesy } }) => courtesy?.name === 'source' || courtesy?.name === 'complaint');
+  const says = (name: string) => tokens.some(({ senses }) => senses.courtesy?.name === name);
+  const signsOff =
+    tokens[0]?.senses.courtesy?.name === 'agreement' && tokens.at(-1)?.senses.courtesy?.name === 'thanks';
+  return says('source') || says('complaint') || (signsOff && !said.suitable);
 }
 
 /** Whether a question is ours to answer. The first rule that applies decides. */

@@ -13,6 +13,8 @@ export type Strength = (typeof STRENGTHS)[number];
 export interface Evidence {
   strength: Strength;
   hasSeveral: boolean;
+  /** It is one word, without even a question mark. */
+  isOneWord: boolean;
   hasTime: boolean;
   /** A lone "today" or "this month" may be about anything, where "tomorrow" or "tonight" asks for a forecast. */
   looksAhead: boolean;
@@ -60,6 +62,7 @@ export function evidenceIn(tokens: readonly Token[], text: PlainText, { whens, p
   const evidence: Evidence = {
     strength: 'none',
     hasSeveral: false,
+    isOneWord: tokens.length === 1 && !/[ ?？؟]/.test(text.typed.trim()),
     hasTime: whens.length > 0,
     looksAhead: whens.some(looksAhead),
     hasPlace: places.length > 0 && !tokens.some(({ senses }) => senses.place?.weak),

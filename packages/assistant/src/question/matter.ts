@@ -39,9 +39,10 @@ function seeksDays({ tokens, said }: Utterance): boolean {
   const { timeUnit } = sensesAt(tokens, index);
   if (!timeUnit) return false;
   const isOfAKind = [-1, 1].some((offset) => isKindOfDay(sensesAt(tokens, index + offset)));
-  if (said.next) return isOfAKind && timeUnit.number === 0;
+  const lacksSomething = tokens.some((_, at) => isAbsentAt(tokens, at));
+  if (said.next) return (isOfAKind || (lacksSomething && !said.number)) && timeUnit.number === 0;
   if (said.day || said.weekday || sensesAt(tokens, index - 2).hence) return false;
-  return (isOfAKind && timeUnit.weak) || tokens.some((_, at) => isAbsentAt(tokens, at));
+  return (isOfAKind && timeUnit.weak) || lacksSomething;
 }
 
 /** "When does it get warmer?", "how long will the cold last?", "when is the good weather back?" */

@@ -4,6 +4,7 @@ import { SPENT, sensesAt, type Token, type Utterance } from '../text/token';
 import type { Matter, Quantity } from './question';
 
 const STRONGEST_FORCE = 12;
+const CHILLY_CELSIUS = 5;
 const HOTTEST_CELSIUS = 55;
 /** "above" may stand so many tokens from its number: "more than minus 5", "30 度 以上". */
 const REACH = [1, 2, 3];
@@ -49,9 +50,11 @@ function quantityAt(tokens: readonly Token[], index: number, hasMinusSign: boole
   const [nearest, other] = scales.sort((a, b) => a.distance - b.distance);
   const isOnlyTarget = nearest && !other && nearest.distance > 1.5;
   if (isOnlyTarget) return { kind: 'conversion', value, from: nearest.from === 'metric' ? 'imperial' : 'metric' };
-  return nearest && other && other.from !== nearest.from
-    ? { kind: 'conversion', value, from: nearest.from }
-    : undefined;
+  if (nearest && other && other.from !== nearest.from) return { kind: 'conversion', value, from: nearest.from };
+  // "Will it be 25 degrees?"
+  const isDegrees =
+    sensesAt(tokens, index + 1).subject?.name === 'temperature' && !tokens.some(({ senses }) => senses.between);
+  return isDegrees ? { kind: 'threshold', value, isAbove: value > CHILLY_CELSIUS } : undefined;
 }
 
 /** Finds the number that is a limit, a force or a temperature to convert, and hides it from the reading of times. */

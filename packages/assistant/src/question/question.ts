@@ -40,8 +40,10 @@ export interface Question extends Matter {
   wantsReason: boolean;
   /** It says "then" or "that day". */
   refersBack: boolean;
+  /** It says "warmer", not "warmest". */
+  isComparative: boolean;
   /** It names somewhere in a town, such as "the pool". */
   namesSpot: boolean;
   /** What a follow-up set aside, for a "which is warmer?" after it. */
-  replaced?: Pick<Question, 'whens' | 'places'>;
+  replaced: Pick<Question, 'whens' | 'places'> | undefined;
 }

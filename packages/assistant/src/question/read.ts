@@ -9,11 +9,11 @@ import { decide, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
 import { matterOf } from './matter';
 import { measuresOf, takeQuantity } from './quantities';
-import type { Matter, Mention, Question } from './question';
+import type { Mention, Question } from './question';
 import { Cursor } from './time/cursor';
 import { joinNumbers } from './time/numbers';
 import { readTimes } from './time/read-times';
-import { THIS_WEEK, type When } from './time/when';
+import { timesMeant } from './times-meant';
 
 export type Remark = Courtesy | 'source';
 
@@ -67,38 +67,13 @@ function withoutOrigins(places: Mention[], { tokens, said }: Utterance): Mention
   return kept.length > 0 && !said.more ? kept : places;
 }
 
-/** "When will it stop raining?" and "the next sunny day" look on from now, and name no time. */
-function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater, isLength }: When): boolean {
-  if (isLength) return ask === 'when' || ask === 'best';
-  return (
-    ['when', 'stops', 'most', 'best', 'turns'].includes(ask) &&
-    !days &&
-    (moment === 'now' || moment === 'soon' || (!!daysLater && byDay))
-  );
-}
-
-/** "The coldest night" is one of the week's. */
-const acrossTheWeek = ({ ask }: Matter, when: When): When =>
-  ask === 'most' && when.part && !when.days && !when.clock ? { ...when, ...THIS_WEEK } : when;
-
-/** "I work until ten, is it cold then?" */
-const atItsEnd = (when: When): When =>
-  when.until?.clock && !when.clock ? { ...when, ...when.until, until: undefined } : when;
-
-/** "Is it freezing out?" */
-const isAboutNow = ({ ask, subjects }: Matter, said: Senses) =>
-  said.outside && ask === 'whether' && ['frost', 'ice', 'fog', 'sun', 'cloud', 'snow'].includes(subjects[0] ?? '');
-
 function questionOf(utterance: Utterance, places: Mention[], { text, vocabulary }: Tokenised): Question {
   const { tokens, said } = utterance;
   const { quantity, rest } = takeQuantity(utterance, ({ start }) =>
     MINUS_SIGNS.includes(text.typed[(text.origins[start] ?? 0) - 1]),
   );
   const matter = matterOf(utterance, quantity);
-  const refersBack = !!said.thatTime;
-  const whens = readTimes({ tokens: rest, said }, text.plain, vocabulary.language.lexicon)
-    .filter((when) => !isOutlook(matter, when))
-    .map((when) => acrossTheWeek(matter, refersBack ? atItsEnd(when) : when));
+  const whens = timesMeant(readTimes({ tokens: rest, said }, text.plain, vocabulary.language.lexicon), matter, said);
   // "Will it get warmer this week?" has nothing to compare with but its own days.
   const days = whens.length === 1 ? whens[0]?.days : undefined;
   const isWithinWeek =
@@ -112,11 +87,13 @@ function questionOf(utterance: Utterance, places: Mention[], { text, vocabulary 
     isReversed,
     byDay,
     quantity,
-    whens: whens.length === 0 && isAboutNow(matter, said) ? [{ moment: 'now' }] : whens,
+    whens,
     places: withHere(withoutOrigins(places, utterance), said),
     measures: measuresOf(tokens, matter),
     wantsReason: !!said.why && subjects.length === 0,
-    refersBack,
+    refersBack: !!said.thatTime,
+    replaced: undefined,
+    isComparative: !!said.more,
     namesSpot: !!said.spot,
   };
 }
@@ -128,7 +105,7 @@ export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
   if (isPlainlyOther(mended, tokenised.text)) return { language, standing: 'other' };
 
   const explained = explainPlaces(tokenised, mended, finder);
-  const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon));
+  const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon), tokenised.text);
   const utterance = { tokens, said: mergedSenses(tokens) };
   const question = questionOf(utterance, explained.places, tokenised);
   const standing = decide(utterance, tokenised.text, question);

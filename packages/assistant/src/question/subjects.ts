@@ -83,7 +83,8 @@ export function subjectsOf({ tokens, said }: Utterance, isSearch: boolean): Subj
   if (distinct.has('hot') && distinct.has('cold')) {
     distinct.delete('hot');
     distinct.delete('cold');
-    distinct.add('temperature');
+    // "It's so hot, when does it get colder?"
+    distinct.add(tokens.find(({ senses }) => senses.more && senses.subject)?.senses.subject?.name ?? 'temperature');
   }
   const all = [...distinct];
   if (all.length === 1) return all;

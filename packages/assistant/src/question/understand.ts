@@ -4,7 +4,6 @@ import type { PlaceFinder } from '../look-ups';
 import { type Tokenised, tokenise } from '../text/detect';
 import { seemsForeign } from '../text/foreign';
 import { normalise, type PlainText } from '../text/normalise';
-import { namesTime } from '../text/senses';
 import type { Token } from '../text/token';
 import { inContext } from './context';
 import type { Question } from './question';
@@ -25,14 +24,17 @@ export type Understanding = { language: AssistantLanguage } & (
   | { kind: 'otherTopic' | 'otherLanguage' }
 );
 
-export type Conversation = Pick<ChatRequest, 'text' | 'history' | 'lang'>;
+export type Conversation = Pick<ChatRequest, 'text' | 'history' | 'lang'> & Partial<Pick<ChatRequest, 'place'>>;
 
 const tokensOf = (typed: string, languages: readonly AssistantLanguage[], expected: AssistantLanguage) =>
   tokenise(normalise(typed.slice(0, CHAT_LIMITS.characters)), languages, expected);
 
+const sharesScript = (a: AssistantLanguage, b: AssistantLanguage) =>
+  a.lexicon.scripts.some((script) => b.lexicon.scripts.includes(script));
+
 /**
- * Small words are alike in many languages, so without a subject the expected one holds if it explains the whole text.
- * Outside a conversation, that goes only for a town's name: "Ciudad de México".
+ * Names and small words are words in other languages too ("meteo a Como", "et Nice"), so the expected language holds
+ * if it explains the whole text. Outside a conversation, the text must also name a town.
  */
 function readRatherIn(
   expected: AssistantLanguage,
@@ -40,37 +42,34 @@ function readRatherIn(
   finder: PlaceFinder,
   isFirst: boolean,
 ): Reading {
-  const { text, tokens, vocabulary } = tokenised;
-  const { lexicon } = vocabulary.language;
-  const isOwn = ({ senses, end }: Token) =>
-    senses.subject ?? (isFirst && (senses.courtesy ?? (namesTime(senses) && !senses.holiday && text.edges[end])));
-  const mayBeExpected =
-    lexicon !== expected.lexicon && lexicon.scripts.some((script) => expected.lexicon.scripts.includes(script));
-  const reading = mayBeExpected && !tokens.some(isOwn) && read(tokenise(text, [], expected), finder);
-  const isWhole =
-    reading &&
-    'question' in reading &&
-    reading.isWhole &&
-    !reading.question.places.some(({ kind }) => kind === 'unknown');
-  return isWhole && (!isFirst || reading.question.places[0]?.kind === 'listed') ? reading : read(tokenised, finder);
+  const found = read(tokenised, finder);
+  if (found.language.lexicon === expected.lexicon || !sharesScript(found.language, expected)) return found;
+  const asExpected = tokenise(tokenised.text, [], expected);
+  const loses = (test: (token: Token) => unknown) => tokenised.tokens.some(test) && !asExpected.tokens.some(test);
+  if (loses(({ senses }) => senses.subject) || (isFirst && loses(({ senses }) => senses.day ?? senses.weekday)))
+    return found;
+  const usual = read(asExpected, finder);
+  if (!('question' in usual) || !usual.isWhole) return found;
+  const { places } = usual.question;
+  const isTold = isFirst
+    ? places[0]?.kind === 'listed' && found.standing !== 'courtesy'
+    : places[0]?.kind !== 'unknown';
+  return isTold ? usual : found;
 }
 
-/** "Meteo Torino" is as good French as Italian, so the town's country decides. */
-function inTownsLanguage(
+/** "Meteo Torino" is as good French as Italian, so the country of its town decides, or else the asker's. */
+function inLocalLanguage(
   reading: Reading,
   text: PlainText,
   languages: readonly AssistantLanguage[],
   finder: PlaceFinder,
+  home = '',
 ): Reading {
   const [place] = 'question' in reading ? reading.question.places : [];
-  const country = (place?.kind === 'listed' && place.matches[0]?.countryCode) || '';
-  const { lexicon } = reading.language;
+  const country = (place?.kind === 'listed' && place.matches[0]?.countryCode) || home;
+  const isLocal = ({ lexicon }: AssistantLanguage) => lexicon.countries?.includes(country);
   const local =
-    country &&
-    !lexicon.countries?.includes(country) &&
-    languages.find(
-      (other) => other.lexicon.countries?.includes(country) && other.lexicon.scripts[0] === lexicon.scripts[0],
-    );
+    !isLocal(reading.language) && languages.find((other) => isLocal(other) && sharesScript(other, reading.language));
   const tokenised = local && tokenise(text, [reading.language], local);
   return tokenised && tokenised.vocabulary.language === local ? read(tokenised, finder) : reading;
 }
@@ -93,7 +92,7 @@ function languageSoFar(
 
 /** Reads a message in the light of those before it. */
 export function understand(
-  { text, history, lang }: Conversation,
+  { text, history, lang, place }: Conversation,
   languages: readonly AssistantLanguage[],
   finder: PlaceFinder,
 ): Understanding {
@@ -101,7 +100,9 @@ export function understand(
   const tokenised = tokensOf(text, languages, expected);
   const first = readRatherIn(expected, tokenised, finder, history.length === 0);
   const reading =
-    first.language.lexicon === expected.lexicon ? first : inTownsLanguage(first, tokenised.text, languages, finder);
+    first.language.lexicon === expected.lexicon
+      ? first
+      : inLocalLanguage(first, tokenised.text, languages, finder, place?.countryCode);
   const { language } = reading;
   if (reading.standing === 'courtesy') return { language, kind: 'courtesy', courtesy: reading.courtesy };
 

@@ -71,6 +71,7 @@ export function linesOf(
         dropsTimes &&
         'when' in fact &&
         fact.say !== 'missing' &&
+        fact.say !== 'daysThatAre' &&
         !('other' in fact) &&
         (isSame(fact.when, given) || (fact.say === 'fallDays' && index > 0));
       given = timeGivenBy(fact) ?? given;

@@ -1,3 +1,4 @@
+import { daysBetween } from '@weather/core';
 import { answerAbout } from '../facts/answer';
 import { isComparable } from '../facts/scales';
 import type { Scene, Side } from '../facts/scene';
@@ -9,9 +10,12 @@ import { resolve } from '../spans/resolve';
 import type { Span } from '../spans/span';
 
 /** The time that the answer to an earlier question singled out, or else the time that it was about. */
-function spanChosenBy(earlier: Question, scene: Scene): Span | undefined {
+function spanChosenBy(earlier: Question, when: When, scene: Scene): Span | undefined {
   const [span] = spansAt(scene, earlier.whens, earlier, true);
-  return span && (answerAbout(earlier.subjects[0] ?? 'weather', span, scene, earlier).chosen ?? span);
+  const chosen = span && (answerAbout(earlier.subjects[0] ?? 'weather', span, scene, earlier).chosen ?? span);
+  if (!chosen?.dates[0] || !(when.part ?? when.clock ?? when.until ?? when.daysLater)) return chosen;
+  const first = daysBetween(scene.calendar.today, chosen.dates[0]);
+  return resolve({ ...when, days: { kind: 'ahead', first, count: chosen.dates.length } }, scene.calendar);
 }
 
 function spansAt(scene: Scene, whens: When[], question: Question, isOnlyPlace: boolean) {
@@ -19,7 +23,7 @@ function spansAt(scene: Scene, whens: When[], question: Question, isOnlyPlace: b
   const comparesTimes = question.ask === 'more' && isOnlyPlace && question.subjects.some(isComparable);
   const asked = whens.length > 0 ? whens : [usualTime(question, calendar)];
   return (comparesTimes ? timesToCompare(whens) : asked).map((when) =>
-    when.chosenBy ? spanChosenBy(when.chosenBy, scene) : resolve(when, calendar),
+    when.chosenBy ? spanChosenBy(when.chosenBy, when, scene) : resolve(when, calendar),
   );
 }
 

@@ -5,6 +5,7 @@ export const DAY_MINUTES = 1440;
 const DIAL_MINUTES = DAY_MINUTES / 2;
 /** With nothing else to go by, "at 3" is in the afternoon. */
 const WAKING_MINUTES = 6 * 60;
+const INTO_PART_MINUTES = 2 * 60;
 
 /** An hour said with a part of the day is the one nearest to this: 午後10時 is 22:00, and "2 at night" is past midnight. */
 const CENTRE_HOURS: Record<DayPart, number> = {
@@ -43,10 +44,13 @@ export function readingsOf({ clock, part, until }: When): number[] {
   return onDial < WAKING_MINUTES ? [onDial + DIAL_MINUTES] : [onDial, onDial + DIAL_MINUTES];
 }
 
-/** The first reading of a span's end that lies after its start. "Until the evening" ends as the evening begins. */
+/** The first reading of a span's end that lies after its start. "Until the evening" ends a little way into it. */
 export function endAfter(start: number, until: When, isOpenStart: boolean): number {
   if (!until.clock && !until.part) return DAY_MINUTES;
-  const readings = until.part && !until.clock ? [minutesOfPart(until.part)[isOpenStart ? 0 : 1]] : readingsOf(until);
+  const readings =
+    until.part && !until.clock
+      ? [minutesOfPart(until.part)[isOpenStart ? 0 : 1] + (isOpenStart ? INTO_PART_MINUTES : 0)]
+      : readingsOf(until);
   const eitherHalf = until.clock && !until.clock.half && !until.part && !isOpenStart ? DIAL_MINUTES : DAY_MINUTES;
   const later = readings.flatMap((minutes) => [minutes, minutes + eitherHalf]).filter((minutes) => minutes > start);
   return Math.min(...later, start + DAY_MINUTES);

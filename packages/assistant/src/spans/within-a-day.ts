@@ -60,17 +60,16 @@ export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span |
   if (clock && !until && !onwards) return isLive(start) ? pointSpan(calendar, from) : undefined;
 
   const end = until
-    ? endAfter(start, until, !part && !clock)
+    ? endAfter(start, until, !clock && (!part || isNight(part)))
     : Math.max(partEnd, onwards && !clock ? DAY_MINUTES : 0, start + 60);
   const to = instantAt(calendar, date, end);
   if (to <= calendar.now) return undefined;
-  const between: TimeName = {
-    as: 'between',
-    from: localTimeAt(calendar, Math.max(from, calendar.now)),
-    to: localTimeAt(calendar, to),
-  };
+  const [first, last] = [localTimeAt(calendar, Math.max(from, calendar.now)), localTimeAt(calendar, to)];
+  let hours: TimeName = { as: 'between', from: first, to: last };
+  if (from <= calendar.now && end <= DAY_MINUTES) hours = { as: 'until', time: last };
+  else if (!until && end === DAY_MINUTES) hours = { as: 'from', time: first };
   const isJustPart = part && start === partStart && end === partEnd;
-  const name: TimeName = isJustPart ? { as: 'part', date, part } : onDay(dateOf(between.from), between);
+  const name: TimeName = isJustPart ? { as: 'part', date, part } : onDay(dateOf(first), hours);
   return hoursSpan(calendar, from, to, name, [date]);
 }
 

@@ -51,8 +51,11 @@ function writesAny({ lexicon }: AssistantLanguage, scripts: ScriptCounts): boole
 }
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
-function isTelling({ start, end, senses }: Token, { plain }: PlainText): boolean {
-  const isLong = (end - start) * weightOf(plain.charCodeAt(start)) >= SHORTEST_TELLING_STEM * LETTER;
+function isTelling({ start, end, senses }: Token, { codes }: PlainText, { scripts }: Vocabulary): boolean {
+  const code = codes[start] as number;
+  // A word on loan from English shows nothing.
+  if (code < 0x80 && !scripts.includes('latin')) return false;
+  const isLong = (end - start) * weightOf(code) >= SHORTEST_TELLING_STEM * LETTER;
   return isLong && (senses.subject !== undefined || isStrong(senses.offTopic) || namesTime(senses));
 }
 
@@ -75,7 +78,8 @@ export function tokenise(
       vocabulary,
       tokens,
       spelling,
-      score: score / LETTER + spelling + (tokens.some((token) => isTelling(token, text)) ? tellingWeight : 0),
+      score:
+        score / LETTER + spelling + (tokens.some((token) => isTelling(token, text, vocabulary)) ? tellingWeight : 0),
     };
   }
 

@@ -77,6 +77,7 @@ const noSenses = (): Senses => ({
   digits: undefined,
   place: undefined,
   when: undefined,
+  whatTime: undefined,
   whichDay: undefined,
   starts: undefined,
   stops: undefined,

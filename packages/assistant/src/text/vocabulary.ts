@@ -1,4 +1,5 @@
 import { commonWords } from '@weather/languages/assistant/common-words';
+import { ACTIVITIES } from '@weather/languages/assistant/concepts';
 import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Lexicon, Words } from '@weather/languages/assistant/lexicon';
 import { type Gapped, type GappedPhrase, gappedOf } from './gaps';
@@ -8,7 +9,7 @@ import { type Kind, NO_SENSES, namesTime, type Sense, type Senses, sensesOf } fr
 import { SPENT } from './token';
 import { Trie } from './trie';
 import { Typos } from './typos';
-import { nextLanguageBit, sketchWord } from './word-sketch';
+import { nextLanguageBit, sketchPhrase } from './word-sketch';
 
 export type Forms = Record<Form, Senses | undefined>;
 
@@ -100,7 +101,9 @@ function withSense(known: Senses, [kind, , name]: List, { form, number = 0, weak
 const SHORTEST_WEAK_GUESS = 7;
 const isWorthGuessing = (word: string, senses: Senses) =>
   (namesTime(senses) && senses.period?.name !== 'beyond') ||
-  (senses.subject && (!senses.subject.weak || word.length >= SHORTEST_WEAK_GUESS));
+  (senses.subject &&
+    (word.length >= SHORTEST_WEAK_GUESS ||
+      !(senses.subject.weak || ACTIVITIES.some((name) => name === senses.subject?.name))));
 
 /** "llovió" is listed as a past tense, and is rain by the stem `llov*`. */
 function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {
@@ -117,12 +120,12 @@ function inheritSubject(word: string, forms: Forms, words: Map<string, Forms>) {
 function compile(language: AssistantLanguage): Vocabulary {
   const phrases = new Trie<Forms>();
   const words = new Map<string, Forms>();
-  const gapped: GappedPhrase[] = [];
+  const gapped = new Map<string, GappedPhrase>();
+  const bit = nextLanguageBit();
   const suffixInitials = new Set<number>();
   for (const list of listsOf(language.lexicon)) {
     for (const entry of entriesOf(list[1]).flatMap(variantsOf)) {
       const [opening = '', closing] = entry.plain.split(GAP);
-      if (closing) gapped.push({ opening, closing, senses: withSense(NO_SENSES, list, entry) });
       const forms = phrases.ensure(entry.plain, () => ({
         stem: undefined,
         prefix: undefined,
@@ -130,14 +133,14 @@ function compile(language: AssistantLanguage): Vocabulary {
         tail: undefined,
       }));
       forms[entry.form] = withSense(forms[entry.form] ?? NO_SENSES, list, entry);
+      if (closing && forms.stem) gapped.set(entry.plain, { opening, closing, senses: forms.stem });
+      sketchPhrase(entry.plain, entry.form === 'prefix', bit);
       if (entry.form === 'suffix') suffixInitials.add(entry.plain.charCodeAt(0));
       if (!entry.plain.includes(' ')) words.set(entry.plain, forms);
     }
   }
   const typos = new Typos();
-  const bit = nextLanguageBit();
   for (const [word, forms] of words) {
-    sketchWord(word, forms.prefix !== undefined, bit);
     inheritSubject(word, forms, words);
     if (forms.stem && !word.endsWith(ANY_ENDING) && isWorthGuessing(word, forms.stem)) typos.add(word, forms.stem);
   }
@@ -157,7 +160,7 @@ function compile(language: AssistantLanguage): Vocabulary {
     ownSpellings,
     phrases,
     tails,
-    gapped: gappedOf(gapped),
+    gapped: gappedOf([...gapped.values()]),
     typos,
     placeSpelling,
   };

@@ -1,6 +1,6 @@
 import { completeMeasures, HAZARDS, POLLEN_LEVELS, POLLENS, WARNING_KINDS, WEATHER_CODES } from '@weather/core';
 import { assistantLanguages } from '@weather/languages/assistant/all';
-import { ACTIVITIES, GEAR } from '@weather/languages/assistant/concepts';
+import { ACTIVITIES, GEAR, PART_HOURS } from '@weather/languages/assistant/concepts';
 import { describe, expect, test } from 'vitest';
 import { createVoice } from './voice';
 
@@ -24,9 +24,8 @@ const when = [
   ...days,
   { as: 'days', dates: DATES.slice(0, 3) },
   { as: 'dayRange', first: DATES[2], last: DATES[6] },
-  ...words('earlyHours morning midday afternoon evening night daytime').flatMap((part) =>
-    DATES.slice(0, 3).map((date) => ({ as: 'part', date, part })),
-  ),
+  ...Object.keys(PART_HOURS).flatMap((part) => DATES.slice(0, 3).map((date) => ({ as: 'part', date, part }))),
+  ...words('from until').map((as) => ({ as: 'dayAndHours', day: days[0], hours: { as, time: at('13:00') } })),
   ...words('00:00 01:15 12:00 19:30').map((hour) => ({
     as: 'dayAndHours',
     day: days[1],
@@ -43,7 +42,7 @@ const name = each('beaufortName', [...Array(13).keys()]);
 const proper = [{ as: 'names', names: ['§'] }];
 const last = [{ as: 'date', date: TODAY }];
 const kinds = WARNING_KINDS.map((kind) => ({ as: 'warningKinds', kinds: [kind] }));
-const event = words('storm thunder gale fog frost ice');
+const event = words('storm thunder gale fog frost ice heat');
 const feel = words('freezing cold cool mild warm hot');
 const quality = words('warm cold wet dry windy calm sunny cloudy fine');
 const breeze = words('calm light moderate strong gale');
@@ -86,8 +85,12 @@ const VALUES = {
     direction: optional(each('windFrom', [0, 45, 270])),
     gusts: optional(speed),
   },
+  rainStrength: { strength: words('light moderate heavy') },
+  sunHours: { when, length: each('minutes', [60, 120, 300, 1260]) },
+  breeze: { breeze },
+  turn: { quality, isFound: either, when },
   clears: { isClearing: either, when },
-  daysThatAre: { kind: words('sunny dry warm'), isFound: either, when },
+  daysThatAre: { kind: words('sunny dry warm calm'), isFound: either, when },
   threshold: { isAbove: either, isMet: either, limit: speed, when, figure },
   conversion: {
     from: [{ as: 'scaled', celsius: 20, units: 'metric' }],
@@ -120,7 +123,7 @@ const VALUES = {
   activity: {
     activity: ACTIVITIES,
     rating: words('fair poor'),
-    obstacle: optional(words('warning thunder ice fog heat cold calm cloud dark light')),
+    obstacle: optional(words('warning thunder ice fog heat cold calm cloud dark light rainAfter')),
   },
   goodHours: { activity: ACTIVITIES, hours },
   bestTime: { activity: ACTIVITIES, when },
@@ -130,7 +133,7 @@ const VALUES = {
   source: { name: optional(proper), updated: when.slice(-1) },
   note: {
     note: words(
-      'greeting thanks farewell agreement help declined lacking complaint someSun noSun overLand noSnowDepth warningsNotCovered pollenNotCovered warningsUnavailable airUnavailable forecastUnavailable placeOffline dry',
+      'greeting thanks farewell agreement help declined lacking complaint someSun noSun overLand noSnowDepth noHail maybeHail accuracy warningsNotCovered pollenNotCovered warningsUnavailable airUnavailable forecastUnavailable placeOffline dry',
     ),
   },
   outOfRange: { last },

@@ -28,7 +28,8 @@ const isolate = (name: string) => `\u2068${name}\u2069`;
 /** Closes the gap that an unsaid time leaves, and drops the second full stop of "7 p. m..". */
 const tidied = (sentence: string) => sentence.replace(/^[ ,，、،]+| +(?=[ ,.:،])|\.(?=\.$)/g, '');
 
-const capitalised = (text: string) => text.replace(/^[¿¡]?\p{Ll}/u, (start) => start.toUpperCase());
+const capitalised = (text: string, lang: string) =>
+  text.replace(/^[¿¡]?\p{Ll}/u, (start) => start.toLocaleUpperCase(lang));
 
 /** Puts figures and facts into one language's words, for the eye or for the ear. */
 export function createVoice({ language: { terms, replies }, measures, medium, today, namesScale }: Audience) {
@@ -68,7 +69,9 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
       case 'part':
         return time.part({ part: figure.part, day: day(figure.date), daysAhead: daysAhead(figure.date) });
       case 'at':
-        return time.at(format.time(figure.time));
+      case 'from':
+      case 'until':
+        return time[figure.as](format.time(figure.time));
       case 'between':
         return time.between(format.time(figure.from), format.time(figure.to));
       case 'dayAndHours':
@@ -120,7 +123,7 @@ export function createVoice({ language: { terms, replies }, measures, medium, to
   function say(fact: Fact): string {
     const worded: Record<string, unknown> = {};
     for (const [key, value] of Object.entries(fact)) worded[key] = typeof value === 'object' ? word(value) : value;
-    return capitalised(tidied(sentences[fact.say](worded as never)));
+    return capitalised(tidied(sentences[fact.say](worded as never)), terms.lang);
   }
 
   return { format, word, say, name, list };

@@ -41,6 +41,8 @@ export interface AdviceWords {
 export type Ask =
   // "when", "what time". "Best time" is this and `best`.
   | 'when'
+  // Those of `when` that ask for an hour: "what time".
+  | 'whatTime'
   | 'whichDay'
   // Also "coming", "on the way": with no time, the whole week is searched.
   | 'starts'
@@ -89,7 +91,7 @@ export interface TimeWords {
   /** Units may come before tens: "einundzwanzig". */
   unitsFirst?: boolean;
 
-  /** Numbered from today, which is 0. A weak one ("all day?") gives way to any other day. */
+  /** Numbered from today, which is 0; 12 is days 1 to 2. A weak one ("all day?") gives way to any other day. */
   days: Words;
   /** Numbered from Monday, which is 1. Two digits make a run of days: `24 midweek` is Tuesday to Thursday. */
   weekdays: Words;

@@ -108,11 +108,11 @@ export const terms: Terms = {
     'Ouragan',
   ],
   windFrom: {
-    n: 'de nord',
+    n: 'du nord',
     ne: 'de nord-est',
     e: 'd’est',
     se: 'de sud-est',
-    s: 'de sud',
+    s: 'du sud',
     sw: 'de sud-ouest',
     w: 'd’ouest',
     nw: 'de nord-ouest',

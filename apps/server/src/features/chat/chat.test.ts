@@ -74,7 +74,7 @@ test('a warning leads any answer about its hours, and no other', async () => {
     /^Wind warning from Sample weather service, in force now and ending today at 21:00/,
   );
   expect((await ask('can I go for a run this afternoon?')).text).toMatch(
-    /^Wind warning.*no weather for a run: there’s an official warning/,
+    /^Wind warning.*doesn’t look good for a run: there’s an official warning/,
   );
   expect((await ask('when can I go for a run?')).text).not.toContain('is today');
   const history = [{ role: 'user', text: 'rain on Friday?' }];

@@ -209,8 +209,13 @@ test.each(['in Xq ', '上海雨', 'بفلان ', 'from 1 to 2 ', 'ﷺ'])(
           count++;
           return lookUp(...names);
         };
+      // One language for each script, so that both lengths are read in the same one.
+      const { en, zh, ar } = assistantLanguages;
       const { named, nearlyNamed, byId } = loadDirectory();
-      const chat = sampleChat({ findPlaces: { named: counted(named), nearlyNamed: counted(nearlyNamed), byId } });
+      const chat = sampleChat({
+        languages: [en, zh, ar],
+        findPlaces: { named: counted(named), nearlyNamed: counted(nearlyNamed), byId },
+      });
       chat.assistant.understand(chat.requestOf([`weather in Oslo ${piece.repeat(length)}`.slice(0, length)]));
       return count;
     };

@@ -5,7 +5,7 @@ import { typedBetween } from '../../text/normalise';
 import { isActivity, isGear } from '../subjects';
 import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown, LARGE_CITY, SMALL_TOWN } from './candidate';
 import type { Found } from './name';
-import { FAINT_CUE, type Word } from './words';
+import { FAINT_CUE, isSubject, type Word } from './words';
 
 const SHORTEST_MISSPELT_NAME = 6;
 const SHORTEST_LONE_NAME = 4;
@@ -25,14 +25,14 @@ function closesPhrase({ words: run }: Candidate, words: Word[]): boolean {
   return (
     !!last.cueAfter ||
     next.length <= 1 ||
-    next.some(({ standing }) => standing === 'time' || (last.isUnspaced && standing === 'subject'))
+    next.some((word) => word.standing === 'time' || (last.isUnspaced && isSubject(word)))
   );
 }
 
 /** "Calistoga, please": its capital might be only the sentence's, but there is little else that it could be. */
 function isWholeMessage({ start, words: run }: Candidate, words: Word[]): boolean {
   const rest = words.slice(run.length).filter(({ standing }) => standing !== 'time');
-  return start === 0 && run.length <= MOST_WORDS_ALONE && rest.length <= 1 && rest[0]?.standing !== 'subject';
+  return start === 0 && run.length <= MOST_WORDS_ALONE && rest.length <= 1 && !isSubject(rest[0]);
 }
 
 /** "Kenwood, California" is not Los Angeles and 上高地 is not China's 高地, but "downtown Chicago" is Chicago. */
@@ -76,7 +76,7 @@ function smallTownsNamed(
 ) {
   const others = words.filter((word) => word.standing !== 'time' && word.startsToken && !run.includes(word));
   const isLongEnough = name.length >= (run[0]?.isDense ? 2 : SHORTEST_LONE_NAME);
-  const isAtEdge = start === 0 || (end === text.plain.length && others.every(({ standing }) => standing === 'subject'));
+  const isAtEdge = start === 0 || (end === text.plain.length && others.every(isSubject));
   if (!isAtEdge || !isLongEnough || others.length > MOST_WORDS_BESIDE_LONE_NAME) return [];
   const { countries } = vocabulary.language.lexicon;
   const isMarked = start === 0 && OPENING_CAPITAL.test(text.typed);
@@ -96,8 +96,12 @@ export function findUnlisted(
   const { text, vocabulary } = tokenised;
   const hasApostrophe = ({ start, end }: Word) =>
     vocabulary.placeSpelling.hasSuffixCues && /['’]/.test(typedBetween(text, start, end));
+  // "Point Reyes" is not Reyes.
+  const opensName = ({ end, cueBefore }: Word) => cueBefore && listed.some(({ start }) => start === end + 1);
   const runs = spellsOf(words, isLeft)
-    .filter((run) => run.some((word) => isUnknown(word) || (word.standing === 'pieced' && hasApostrophe(word))))
+    .filter((run) =>
+      run.some((word) => isUnknown(word) || opensName(word) || (word.standing === 'pieced' && hasApostrophe(word))),
+    )
     .map((run) => candidateOf(run, tokenised));
   const isOnly = runs.length === 1;
   return runs.flatMap((run) => {

@@ -14,9 +14,9 @@ import { isUnexplained, sensesAt, type Token } from '../../text/token';
 
 /**
  * How well the lexicon accounts for a word: not at all, only by piecing it together, as a small word,
- * or as one that the question turns on.
+ * or as one that the question turns on. A `compound` has such a word among its pieces, as Wies-baden does.
  */
-type Standing = 'unexplained' | 'pieced' | 'minor' | 'subject' | 'time';
+type Standing = 'unexplained' | 'pieced' | 'minor' | 'compound' | 'subject' | 'time';
 
 /** What names are made of: a word, or one character of text without spaces. Tokens may cut a name anywhere. */
 export interface Word {
@@ -35,6 +35,7 @@ export interface Word {
   cueAfter: Sense<'placeCue'> | undefined;
 }
 
+export const isSubject = (word: Word | undefined) => word?.standing === 'subject' || word?.standing === 'compound';
 export const isOpen = ({ standing }: Word) => standing === 'unexplained' || standing === 'pieced';
 
 function standingOf(tokens: Token[], first: number, last: number): Standing {
@@ -43,7 +44,7 @@ function standingOf(tokens: Token[], first: number, last: number): Standing {
   if (namesTime(senses) || senses.digits) return 'time';
   for (let index = first; index <= last; index++) {
     const { subject, here } = sensesAt(tokens, index);
-    if (subject ?? here) return 'subject';
+    if (subject ?? here) return last > first ? 'compound' : 'subject';
   }
   if (last > first) return 'pieced';
   return isStrong(senses.offTopic) ? 'subject' : 'minor';
@@ -128,7 +129,8 @@ export function longestNameAt(words: Word[], index: number): number {
   if (!first) return 0;
   const isPointedTo = first.cueBefore ?? first.cueAfter ?? second?.cueAfter;
   const leadsUnknown = second && isOpen(second) && !isStrong(second.cueBefore);
-  if (!(isOpen(first) || leadsUnknown || isPointedTo || first.isCapitalised || first.isUnspaced)) return 0;
+  if (!(isOpen(first) || leadsUnknown || isPointedTo || first.isCapitalised || first.isUnspaced))
+    return Number(first.standing === 'compound');
 
   let length = 0;
   for (let known = 0; length < (first.isUnspaced ? MOST_CHARACTERS : MOST_WORDS); length++) {

@@ -1,6 +1,6 @@
 import { isStrong } from '../../text/senses';
 import { type Cursor, leads, trails } from './cursor';
-import { dayAhead, OUT_OF_RANGE, type When } from './when';
+import { type Days, dayAhead, OUT_OF_RANGE, type When } from './when';
 
 /** "tomorrow pm" */
 const HALVES = [
@@ -17,6 +17,12 @@ function whichOne(cursor: Cursor, modifier: Modifier | undefined) {
   if (modifier === 'last') return { week: -1 };
   if (modifier !== 'next') return {};
   return cursor.lexicon.nextMeansNextWeek ? { week: 1 } : { notToday: true };
+}
+
+/** 12 is tomorrow and the day after. */
+function runOfDays(number: number): Days {
+  const [first, last] = [Math.floor(number / 10), number % 10];
+  return first && last > first ? { kind: 'ahead', first, count: last - first + 1 } : dayAhead(number);
 }
 
 /** 57 is Friday to Sunday. */
@@ -64,7 +70,8 @@ export function readNamedTime(cursor: Cursor): When | undefined {
   if (isPast) return OUT_OF_RANGE;
   const givesWay =
     day?.weak && cursor.tokens.some(({ senses }) => isStrong(senses.day) || senses.weekday || senses.month);
-  if (day && !givesWay) return { days: dayAhead(day.number) };
+  if (day && !givesWay)
+    return day.weak ? { days: runOfDays(day.number), isImplied: true } : { days: runOfDays(day.number) };
   if (!period || period.weak) return undefined;
   const { name } = period;
   if (name === 'dayAfter') return { daysLater: 1 };

@@ -1,8 +1,10 @@
-import { isStrong, numeralSenses, plainSense, sensesOf } from '../../text/senses';
+import type { PlainText } from '../../text/normalise';
+import { isStrong, numeralSenses, plainSense, type Senses, sensesOf } from '../../text/senses';
 import type { Token } from '../../text/token';
 import type { Cursor } from './cursor';
 
 const YEAR_DIGITS = 4;
+const UNTIL = sensesOf({ until: plainSense() });
 const RANGE = /^([\d:]+)-([\d:]+)$/;
 
 /** Whether `next` fills the empty places of `total`: twenty|three, soixante|dix, two thousand|and five. */
@@ -70,13 +72,21 @@ function splitRange({ start, end }: Token, plain: string): Token[] | undefined {
   return [
     { start, end: start, senses: sensesOf({ from: plainSense() }) },
     { start, end: dash, senses: numeralSenses(from) },
-    { start: dash, end: dash + 1, senses: sensesOf({ until: plainSense() }) },
+    { start: dash, end: dash + 1, senses: UNTIL },
     { start: dash + 1, end, senses: numeralSenses(to) },
   ];
 }
 
+/** The dash of "9am-1pm" and "Wed-Fri" is lost in folding. */
+function followsDash({ start, senses }: Token, before: Senses, { typed, origins }: PlainText): boolean {
+  const mayBeRange = senses.weekday
+    ? before.weekday
+    : senses.digits && (before.am ?? before.pm ?? before.clock ?? before.digits);
+  return !!mayBeRange && /[-–~〜] ?$/.test(typed.slice(Math.max(0, (origins[start] ?? 0) - 2), origins[start]));
+}
+
 /** Makes one token of each number, however many words it takes. */
-export function joinNumbers(cursor: Cursor): Token[] {
+export function joinNumbers(cursor: Cursor, text: PlainText): Token[] {
   const joined: Token[] = [];
   for (let token = cursor.tokens[0]; token; token = cursor.tokens[cursor.position]) {
     const { digits, number, ordinal, multiplier } = token.senses;
@@ -85,6 +95,8 @@ export function joinNumbers(cursor: Cursor): Token[] {
     if (senses) joined.push({ start: token.start, end: (cursor.tokens[cursor.position - 1] as Token).end, senses });
     else {
       const range = digits && !cursor.peek(-1).date?.leads && splitRange(token, cursor.plain);
+      if (followsDash(token, cursor.peek(-1), text))
+        joined.push({ start: token.start, end: token.start, senses: UNTIL });
       if (range) joined.push(...range);
       else joined.push(token);
       cursor.position++;

@@ -88,9 +88,6 @@ function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClos
   const { start, end } = pieces[index] as Piece;
   const link = (offset: number, kind: Link) => linkOf(tokens, pieces, index + offset, kind);
   if (pieces.length > 1 && (sensesAt(tokens, start - 1).not?.leads || sensesAt(tokens, end).not?.trails)) return 'not';
-  // The dash of "9am-1pm" is lost in folding.
-  if (index > 0 && pieces[index - 1]?.end === start && [index - 1, index].every((at) => pieces[at]?.when.clock?.half))
-    return 'until';
   if (isClose && (link(-1, 'between')?.leads || link(0, 'between')?.trails)) return 'until';
   // "a las" both starts a clock time and means "to".
   const from = link(-1, 'from');
@@ -112,7 +109,7 @@ export function linkedPieces(cursor: Cursor, said: Senses): LinkedPiece[] {
   return readPieces(cursor, said).map(({ when, start, end, isBare }, index, pieces) => {
     const gap = index > 0 ? tokens.slice(pieces[index - 1]?.end, start) : undefined;
     const role =
-      (said.from ?? said.until ?? said.between ?? gap) &&
+      (said.from ?? said.until ?? said.between ?? said.not ?? gap) &&
       roleOf(tokens, pieces, index, !!gap && gap.length <= LINK_REACH);
     return { when, start, end, isBare, role, isAnother: !!gap && role !== 'until' && holds(gap, 'and') };
   });

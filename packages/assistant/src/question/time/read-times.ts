@@ -53,6 +53,8 @@ function extend(current: When, { when, role, isAnother }: LinkedPiece): When | u
     const until = combine(current.until ?? {}, when);
     return until && merged(current, { until });
   }
+  // In "my night shift ends at 7 tomorrow morning", an hour has one part of the day: the last.
+  if (current.clock && current.part && when.part && !when.days && !role) return merged(current, when);
   const combined = combine(current, role === 'from' ? merged(when, { onwards: true }) : when);
   return combined ?? (current.onwards ? merged(current, { until: when }) : undefined);
 }
@@ -104,7 +106,7 @@ function inTense(whens: When[], { tokens, said }: Utterance): When[] {
     return whens.length === 0 ? [OUT_OF_RANGE] : whens.map((when) => (looksBack(when) ? OUT_OF_RANGE : when));
   }
   const isPresent = whens.length === 0 && !!said.period && tokens.some(({ senses }) => senses.period?.name === 'now');
-  return isPresent ? [{ moment: 'now' }] : whens;
+  return isPresent ? [{ moment: 'now', isImplied: true }] : whens;
 }
 
 /** The times that a question names. Its numbers must be joined already. */

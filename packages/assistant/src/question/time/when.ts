@@ -39,6 +39,8 @@ export interface When {
   part?: DayPart;
   clock?: Clock;
   moment?: 'now' | 'soon' | 'later';
+  /** Only a tense said so, or a word such as "all day". */
+  isImplied?: boolean;
   /** Minutes from now: a point if both are the same. */
   ahead?: { from: number; to: number };
   /** "three days", with nothing to say from when. */
