@@ -50,7 +50,8 @@ const DEVANAGARI = `-ों, -ें, का, के, की, को, में,
   (करा|करवा|लगवा|डलवा|बचा|सो|नहा|बुला)(|ओ|एं|ऊं|ना|नी|ने|ते|एगा|एंगे),
   (छोट(ा|ी|े)|बड़(ा|ी|े)|नय(ा|ी)|नए|खास|एकदम|बेहद|ज़ोर|जोरों|तगड़ी|ज़बरदस्त|आखिर|अचानक|वापस|वहीं|यही|वही|ऐसे ही),
   (आराम|मुश्किल|खाली|ठीक ठाक|मामूली|बिलकुल|कृप्या|ज़्यादातर),
-  (बा|बाटे|होई|होखी|रहब|हमका|हमरे|बताव|बतावा|कइसन|आई का|पड़ी का|हैगा|होवेगी|आवेगी|होएगी|होयेगी), (बताईए|बताईये)`;
+  (बा|बाटे|होई|होखी|रहब|हमका|हमरे|बताव|बतावा|कइसन|आई का|पड़ी का|हैगा|होवेगी|आवेगी|होएगी|होयेगी), (बताईए|बताईये),
+  (बाल|सिर) (धोऊं|धो लूं), (गंद(ा|ी)|नर्सरी|झड़|मुन्ने|बाबा|अम्मा|स्कूली)`;
 
 /** Of English it holds only the nouns that Hindi borrows, so that a question in English is still better explained as English. */
 const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, liye, lie,
@@ -86,6 +87,7 @@ const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, li
   (ch(|h)ot(a|i|e)|bad(a|i|e)|ekdum|itta|kitta|kitti|bhot|boht|jyda|zor|jordar|tagdi|bhayankar|bhishan),
   (kadake|achanak|w(a|aa)pas|aage|waise|vaise|yahi|wahi|dono|sabhi|roz|dobara|baar|upar|niche|isliye|taki|jo),
   (mat|mt|ni|nahee|naa|kyu ki), (hga|hgi|hoyega|hoyegi|mje|mjhe|apan|apun|hm|hme|humko|tu),
-  (tujhe|tumko|apko|batado|btado|ky|kyaa|ks|ksa|abe), (oye), (diya|kiya|liya|jari|jaari|andar|ho (jayega|jayegi|jaye))`;
+  (tujhe|tumko|apko|batado|btado|ky|kyaa|ks|ksa|abe), (oye), (diya|kiya|liya|jari|jaari|andar|ho (jayega|jayegi|jaye)),
+  baal (dhou|dho lu), gand(a|i), wise`;
 
 export const filler: Words = `${NOT_PAST}, ${HOW_LIKELY}, ${NEGATED_VERBS}, ${DEVANAGARI}, ${LATIN}`;

@@ -137,5 +137,5 @@ export const forecastSentences: ForecastSentences = {
   warning: ({ kind, issuer, starts, ends }) =>
     `${issuer} की ओर से ${kind} ${starts ? `${starts} लागू होगी` : 'अभी लागू है'}${maybe` और ${ends} खत्म होगी`}।`,
   noWarnings: ({ when }) => `ताज़ा जानकारी के मुताबिक ${when} कोई आधिकारिक चेतावनी नहीं है।`,
-  hazard: ({ when, hazards }) => `पूर्वानुमान के मुताबिक ${when} सावधान रहें: ${hazards} (यह आधिकारिक चेतावनी नहीं है)।`,
+  hazard: ({ when, hazards }) => `${when} ${hazards} की आशंका है (यह आधिकारिक चेतावनी नहीं है)।`,
 };

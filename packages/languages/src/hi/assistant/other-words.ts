@@ -34,7 +34,8 @@ export const otherWords: OtherWords = {
       (तुम|आप) कौन, (तुम्हारा|आपका) नाम, madad, kya (|kya )(kar|puch|pooch) sak(te|ti|ta), (tum|aap|tu) k(au|o)n,
       (tumhara|aapka) n(aa|a)m, क्या क्या (बताते|जानते|करते), kya kya (bata|bta) sak(te|ti), kya kya (karte|jante),
       कौन (हो|हैं) (तुम|आप), k(au|o)n ho (tum|aap), help, (रोबोट|इंसान|robot|insaan|bot) (हो|ho),
-      क्या क्या बता सक(ते|ती), (तुम|आप) क्या बता सक(ते|ती), (tum|aap) kya bata sak(te|ti)`,
+      क्या क्या बता सक(ते|ती), (तुम|आप) क्या बता सक(ते|ती), (tum|aap) kya bata sak(te|ti), किस काम (के|की|आते),
+      kis kaam (ke|ki|aate)`,
   },
   how: 'कैसा(| है), k(ai|e)sa(| hai| h)',
   offTopic: `गान(ा|े|ों), गीत, संगीत, ग़ज़ल, भजन, कविता, शायरी, निबंध, कहानी, चुटकुल*, जोक, फ़िल्म, मूवी, ए(ल्|ल)बम,
@@ -76,6 +77,7 @@ export const otherWords: OtherWords = {
     (jitega|election|pm modi|rajdhani|capital|meaning|uber|video|reels|schedule|free|event)?,
     (पेट्रोल|सोने का|जीता|जीतेगा|आईपीएल|वीडियो|रिचार्ज|मुहूर्त|तिथि|व्रत|एकादशी|नल|टंकी|बिरयानी|फ़्री)?,
     का (क्या मतलब|मतलब क्या)?, (अभी|वर्तमान|स्थानीय|में) समय?, (abhi|me|mein) time?, क्या (हुआ|करें|करूं)?,
-    (सुनिश्चित|निर्धारित)?, (best|बेस्ट) (shoes|jacket|sunscreen|raincoat|जूते|जैकेट)?`,
+    (सुनिश्चित|निर्धारित)?, (best|बेस्ट) (shoes|jacket|sunscreen|raincoat|जूते|जैकेट)?, kah(a|an) hai?, का समय?,
+    (में|से) क्या हुआ है?, अगला मैच?`,
   filler,
 };

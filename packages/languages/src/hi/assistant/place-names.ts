@@ -37,8 +37,8 @@ export const placeNicknames: Words = `(dilli|dehli|एनसीआर|दिल�
   ऑकलैंड>auckland, फुकेट>phuket, (हिमालय|यूरोप|एशिया|अफ़्रीका|अंटार्कटिका|(उत्तर|दक्षिण) भारत|पूर्वोत्तर)>,
   (lko|lakhnau|lucknw|हज़रतगंज|गोमती नगर|gomti nagar|hazratganj)>lucknow, (काशी|kashi|banaras)>varanasi,
   (इलाहाबाद|prayag)>prayagraj, (hyd|सिकंदराबाद)>hyderabad, (vizag|वाइज़ैग)>visakhapatnam, (ggn|गुड़गांव)>gurgaon,
-  कलकत्ता>kolkata, मसूरी>mussoorie, बाराबंकी>barabanki, (लद्दाख|ladakh)>leh, (जिम कॉर्बेट|jim corbett)>ramnagar,
-  (ताज महल|taj mahal)>agra, (मैक्लोडगंज|mcleodganj|धर्मशाला)>dharamsala, (coorg|कूर्ग)>madikeri,
-  (रोहतांग|rohtang|स्पीति|spiti|चारधाम|char dham)>, केदारनाथ>kedarnath, बद्रीनाथ>badrinath, गुलमर्ग>gulmarg,
-  डलहौज़ी>dalhousie, शिरडी>shirdi, (bandra|andheri|dadar|juhu)>mumbai,
-  (कनॉट प्लेस|connaught place|इंडिया गेट|india gate)>new delhi, आंध्र प्रदेश>andhra pradesh, vaishno devi>katra`;
+  कलकत्ता>kolkata, मसूरी>mussoorie, (लद्दाख|ladakh)>leh, (जिम कॉर्बेट|jim corbett)>ramnagar, (ताज महल|taj mahal)>agra,
+  (मैक्लोडगंज|mcleodganj|धर्मशाला)>dharamsala, (coorg|कूर्ग)>madikeri,
+  (रोहतांग|rohtang|स्पीति|spiti|चारधाम|char dham)>, डलहौज़ी>dalhousie, शिरडी>shirdi,
+  (bandra|andheri|dadar|juhu)>mumbai, (कनॉट प्लेस|connaught place|इंडिया गेट|india gate)>new delhi,
+  आंध्र प्रदेश>andhra pradesh, vaishno devi>katra, (गुलमर्ग|gulmarg)>, (बाराबंकी|barabanki)>nawabganj`;

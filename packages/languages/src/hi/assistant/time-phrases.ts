@@ -29,7 +29,7 @@ export const time: TimePhrases = {
   part: ({ part, day }) => `${bare(day)} ${PARTS[part]}`,
   at: atTime,
   between: (from, to) => `${from} से ${oClock(to)} तक`,
-  from: (clock) => `${oClock(clock)} से`,
+  from: (clock) => `${oClock(clock)} के बाद`,
   until: (clock) => `${oClock(clock)} तक`,
   dayAndHours: (day, hours) => `${day} ${hours}`,
   dayRange: (first, last, labels) => `${labels[first]} से ${labels[last]} तक`,

@@ -71,7 +71,7 @@ export const timeWords: TimeWords = {
     hour: 'घ(ं|ण्|न्)ट(ा|े|ों|ो), ghant(a|e|o|on), hour(|s)',
     day: `दिन, दिनों, दिनो, ${IN_THE_DAY}, दिवसीय, din, dino(|n), day(|s), 7 (साप्ताहिक|विस्तारित|weekly), डेज़,
       7 (आने वाले|आगामी|आगे के|अगले) दिन(ों|ो)(| में), 7 ((aane|ane) (w|v)ale|aage ke|agle) dino(|n)(| me| mein)`,
-    week: `${WEEK}, ${WEEK} (भर|bhar), 2 पखवाड़(ा|े), (हफ़्ते|hafte) (भर|bhar) ${IN}`,
+    week: `${WEEK}, ${WEEK} (भर|bhar), 2 पखवाड़(ा|े)`,
     month: 'महीन(ा|े|ों), महिन(ा|े), माह, mah(i|ee)n(a|e), month, 1 मासिक',
     year: 'साल, वर्ष, saal',
   },

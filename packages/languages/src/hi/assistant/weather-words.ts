@@ -34,7 +34,8 @@ const BEST_TIME = `(|सबसे )(सही|अच्छा|बढ़िया
 const IMPROVES = `सुधरेगा, सुधरने, sudh(|a)rega, (ठीक|सही|बेहतर) (हो जाएगा|कब होगा), (th(i|ee)k|sahi) (ho jayega|kab hoga)`;
 const IMPROVES_WHEN = `कब (|तक |से )(ठीक|सही|अच्छा) होगा, kab (|tak |se )(th(i|ee)k|sahi|a(cch|ch)a) hoga`;
 /** Asking whether a device is needed, which is no order to it. */
-const DEVICE_NEEDED = '(चलाना पड़ेगा|चलाऊं|चलाने की ज़रूरत|की ज़रूरत|chalana padega|chala(u|un)|ki (z|j)ar(u|oo)rat)';
+const DEVICE_NEEDED =
+  '(चलाना पड़ेगा|चलाऊं|(|चलाने )की ज़रूरत|चाहिए|निकाल लें|chalana padega|chala(u|un)|chahiye|ki (z|j)ar(u|oo)rat)';
 const COMPARED = 'के मुकाबले, की तुलना में, की अपेक्षा, ke mu(k|q)able';
 
 export const weatherWords: WeatherWords = {
@@ -68,7 +69,7 @@ export const weatherWords: WeatherWords = {
       bh(ee|i)g(|unga|ungi|enge)?, m(o|a)ns(oo|u)n, rain, rainy, रेनी, raining, rainfall,
       (बरखा|बरषा|वर्शा|मेह|मावठ|झींसी|बारीस|barkha|barsh|baarsh|barrish|barishh|drizzle),
       (rimjhim|boonde|chh(ee|i)nte|fuhar|g(ee|i)l(a|i)|bh(ee|i)g(ne|na|ega|egi))?, baras r(a|)h(a|i|e), (बूंद|boond)?,
-      (लगातार|lagatar) ${RAIN}, (ढक|ढंक) (दूं|दें|लूं)?, dhak (du|de|lu)?`,
+      (लगातार|lagatar) ${RAIN}, (ढक|ढंक) (दूं|दें|लूं)?, dhak (du|de|lu)?, बारिश का समय`,
     dry: 'शुष्क?, सूखा?, s(u|oo)kha?, shushk?, dry?, (सूखे|s(u|oo)khe)?',
     snow: `फावड़(ा|े)?, ${SNOW}?, ${SNOW} ${FALLS}, बर्फ़(| )(ब|व)ारी, हिमपात, बर्फ़ील(ा|े) तूफ़ान, स्नो(| )फ़ॉल, स्नो?, bar(|a)f(| )b(a|aa)ri, himp(a|aa)t, snow, snow(| )fall, snowing`,
     thunder: `गरज*, बादल गरज*, मेघ(| )गर्जन, गड़गड़ाहट, वज्रपात, (आकाशीय|आसमानी) बिजली, (बिजली|bijli) ${FALLS},
@@ -107,18 +108,20 @@ export const weatherWords: WeatherWords = {
     sunrise: `सूर्योदय, सूर्य उदय, सन(| )राइज़, ${SUN} (|${AT_WHAT_TIME} )(उग|ug)*, ${SUN} (निकलने|nikalne),
       (${SUN} ${AT_WHAT_TIME}|${AT_WHAT_TIME} ${SUN}) (निकलेगा|निकलता|nik(|a)lega|nikalta), पौ फट*,
       उजाला (कब|कितने बजे), s(u|oo)ryoday(|a), sunrise, sun rise, ujala (kab|kitne baje),
-      (सुर्योदय|सूर्योदय का समय क्या), (दिन|din) ${AT_WHAT_TIME} (निकलेगा|niklega)`,
+      (सुर्योदय|सूर्योदय का समय क्या), (दिन|din) ${AT_WHAT_TIME} (निकलेगा|niklega),
+      (सूर्योदय|सनराइज़|सूरज निकलने|सूरज उगने) का समय`,
     sunset: `सूर्यास्त, सन(| )सेट, ${SUN} (|${AT_WHAT_TIME} )(डूब|ढल|छिप|अस्त|doob|dub|dhal|chhip)*,
       (दिन|din) ${AT_WHAT_TIME} (ढल|छिप|डूब|dhal|chhip|chip)*, s(u|oo)ryast(|a),
       (अंधेरा|अन्धेरा|andhera) (कब|कितने बजे|होगा|हो जाएगा|kab|kitne baje|hoga), sunset, sun set, सुर्यास्त,
-      (गोल्डन आवर|golden hour)`,
+      (गोल्डन आवर|golden hour), (सूर्यास्त|सनसेट|सूरज डूबने) का समय`,
     daylight:
       'दिन की (लंबाई|लम्बाई|अवधि|रोशनी), दिन कितना (लंबा|लम्बा|बड़ा|छोटा), दिन कितने घंटे का, din kitna (lamba|bada), din ki lambai',
     air: `(वायु|हवा की) (गुणवत्ता|क्वालिटी), एयर क्वालिटी, ए(| )क्यू(| )आई, प्रद(ू|ु)ष(ण|ित), प(ॉ|ो)ल्यूशन, स्मॉग,
       हवा (|कितनी )(खराब|साफ़|ज़हरीली|गंदी|प्रदूषित), मास्क?, mask?, air quality, pollution, prad(u|oo)shan, smog,
       ha(w|v)a (|kitni )(kharab|saaf|saf|gandi|ki quality),
       (धूल|धुआं|dh(oo|u)l|dust|अस्थमा|दमा|दमे|asthma|सांस लेने|saans lene)?,
-      (हवा|ha(w|v)a) (शुद्ध|ज़हरीली|zehrili|shudh), (polution|पलूशन|एक्यूआइ|ऐक्यूआई)`,
+      (हवा|ha(w|v)a) (शुद्ध|ज़हरीली|zehrili|shudh), (polution|पलूशन|एक्यूआइ|ऐक्यूआई),
+      (हवा|ha(w|v)a) (में|me|mein) (प्रदूषण|धूल|pollution|pradushan)`,
     pollen: 'पराग?, पराग(| )कण, पोलन, एलर्जी?, pollen, allergy?, parag(| )kan',
     warnings: `चेतावन(ी|ियां)?, अलर्ट?, (रेड|ऑरेंज|येलो) अलर्ट, चक्रवात*, साइक्लोन, बवंडर, बाढ़?, बादल फट*,
       cheta(v|w)(|a)ni?, warning?, alert?, (red|orange|yellow) alert, cyclone?, chakrav(a|aa)t, baadh?,
@@ -138,12 +141,13 @@ export const weatherWords: WeatherWords = {
     when: `${WHEN}, कितने बजे, किस (समय|वक्त|टाइम), कितनी देर (में|बाद), कब तक (आएगी|आएगा|शुरू), kitne (baje|bje),
       kis (time|samay|waqt), kitni der (me|mein|baad), kab tak (aa|a)(y|)egi, ${BEST_TIME}, ${IMPROVES_WHEN},
       (कौन(| )सा|कौन से) (समय|टाइम|वक्त), k(au|o)n(| )s(a|e) (time|samay), (कितने|kitne) (टाइम|time), ktne bje,
-      (कबसे|kabse|कब से|kab se|कै बजे), (कब|kab) (खराब|kharab) (होगा|hoga)`,
+      (कबसे|kabse|कब से|kab se|कै बजे), (कब|kab) (खराब|kharab) (होगा|hoga), बारिश का समय`,
     whatTime: `कितने बजे, किस (समय|वक्त|टाइम), kitne (baje|bje), kis (time|samay|waqt),
       (कौन(| )सा|कौन से) (समय|टाइम|वक्त), k(au|o)n(| )s(a|e) (time|samay)`,
     whichDay: `${WHICH} ${DAY}, (किस किस|किन) दिन(|ों), कौन कौन से दिन, kin (din|dino), kis kis din,
       k(au|o)n k(au|o)n se din, ${WHICH} (day|डे), (best|बेस्ट) (day|din|दिन), (कब कब|kab kab)`,
-    starts: 'शुरू, शुरु, shuru, suru, start, (कबसे|kabse|कब से|kab se), (लौटेगी|लौटेगा|lautegi|स्टार्ट)',
+    starts: `शुरू, शुरु, shuru, suru, start, (कबसे|kabse|कब से|kab se), (लौटेगी|लौटेगा|lautegi|स्टार्ट),
+      (वापस|फिर से|दोबारा) (आएगी|आएगा|पड़ेगी), w(a|aa)pas aa(y|)egi`,
     stops: `रुक(े|ने|ेगी|ेगा|ेंगी|), रूकेगी, थम(े|ने|ेगी|ेगा|), (बंद|खत्म) (होगी|होगा|हो जाएगी), ${WHEN} (तक|tak|tk),
       कितनी देर, ${CLEARS}, ruk(|egi|ega), tham(|egi|ega), (band|khatam|khatm) hog(i|a), kitni der,
       (बंद|खत्म) (होने|होंगे|हो जाएगा), (band|khatam) (hone|ho jayegi), rukne, (कबतक|kabtak),
@@ -174,7 +178,8 @@ export const weatherWords: WeatherWords = {
       (करूं|निकलूं|निकलें|खेलें|जाएं|धोऊं|कराऊं|करवाऊं|काटूं|डालूं|छिड़कूं|लें),
       (karu|karun|karein|niklu|khele|khelein|jaye|jayein|dhou|karau|karwau),
       (या|ya) (रुकूं|रुक जाऊं|रुकें|ruku|ruk jau|wait karu),
-      (सूख|s(u|oo)kh) (जाएंगी|जाएगी|जाएगा|पाएंगे|jayegi|jayega|payenge), (सूखेगी|सूखेगा|s(u|oo)khega)`,
+      (सूख|s(u|oo)kh) (जाएंगी|जाएगी|जाएगा|पाएंगे|jayegi|jayega|payenge), (सूखेगी|सूखेगा|s(u|oo)khega),
+      (भेज दूं|भेजूं|bhej du|bheju), (कपड़े|kapde) (डाले|फैलाए|उतार|dale|daale|utar), (धो लूं|dho lu)`,
     outside: `${OUTSIDE}, बाहरी?, खुले में, छत पर?, outside, (khule me|open me|outdoor|आउटडोर),
       (छत पे|ch(|h)at (pe|par)|terrace|टेरेस)?`,
     without: `(बिना|बगैर|bina), <(नहीं|नही|न|ना|nahi|nahin|nhi|na), <(नहीं|नही) (है|होगी|होगा|आएगी|रहेगी|पड़ेगी|चलेगी),
