@@ -41,4 +41,4 @@ export const placeNicknames: Words = `(dilli|dehli|एनसीआर|दिल�
   (मैक्लोडगंज|mcleodganj|धर्मशाला)>dharamsala, (coorg|कूर्ग)>madikeri,
   (रोहतांग|rohtang|स्पीति|spiti|चारधाम|char dham)>, डलहौज़ी>dalhousie, शिरडी>shirdi,
   (bandra|andheri|dadar|juhu)>mumbai, (कनॉट प्लेस|connaught place|इंडिया गेट|india gate)>new delhi,
-  आंध्र प्रदेश>andhra pradesh, vaishno devi>katra, (गुलमर्ग|gulmarg)>, (बाराबंकी|barabanki)>nawabganj`;
+  आंध्र प्रदेश>andhra pradesh, vaishno devi>katra, (गुलमर्ग|gulmarg)>, bara banki>barabanki`;
