@@ -62,7 +62,7 @@ export function entriesOf(words: Words): Entry[] {
       trails: !!trails || form === 'suffix',
     };
     return alternativesOf(pattern)
-      .map((phrase) => phrase.split(GAP).map(plainPhrase).join(GAP))
+      .map((phrase) => (/[*…]/.test(phrase) ? phrase.split(GAP).map(plainPhrase).join(GAP) : normalise(phrase).plain))
       .filter(Boolean)
       .map((plain) => ({ plain, ...marks }));
   });

@@ -1,8 +1,9 @@
 import { isDigit, isHangul, LETTER, type PlainText, SPACE, wordEnd } from './normalise';
+import type { Forms } from './phrases';
 import { NO_SENSES, namesTime, numeralSenses, type Senses } from './senses';
 import type { Token } from './token';
 import type { Visitor } from './trie';
-import type { Forms, Vocabulary } from './vocabulary';
+import type { Vocabulary } from './vocabulary';
 
 /** Makes one long phrase beat two short ones. */
 const TOKEN_COST = 0.4 * LETTER;

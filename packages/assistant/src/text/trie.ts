@@ -6,11 +6,11 @@ const OPEN_ENDING = ANY_ENDING.charCodeAt(0);
 /** An ending that is merely allowed explains less than one that is listed. */
 const OPEN_LETTER = LETTER / 2;
 
-/** A node is one number: the character that leads to the next node, as most branches do, and these marks. */
+/** A node is one number: the character that leads to the next node, as most branches do, two marks, and its value's. */
 const ONWARD = 0xffff;
 const HAS_OTHER_BRANCHES = 1 << 16;
 const HAS_OPEN_ENDING = 1 << 17;
-const HAS_VALUE = 1 << 18;
+const VALUE_SHIFT = 18;
 
 export interface Visitor<Value> {
   visit(value: Value, end: number, weight: number): void;
@@ -18,22 +18,27 @@ export interface Visitor<Value> {
 
 /** Phrases by their characters. */
 export class Trie<Value> {
-  private readonly nodes = [0];
+  private readonly nodes: Int32Array;
   private readonly branches = new Branches();
-  private readonly values: (Value | undefined)[] = [undefined];
+  private readonly values: Value[];
 
-  /** The phrase's value, which `create` makes if it has none yet. */
-  ensure(phrase: string, create: () => Value): Value {
-    let node = ROOT;
-    for (let index = 0; index < phrase.length; index++) {
-      const code = phrase.charCodeAt(index);
-      if (code === OPEN_ENDING) this.mark(node, HAS_OPEN_ENDING);
-      node = this.childOf(node, code) || this.addNode(node, code);
+  /** Phrases should share their values, of which there is room for some thousands. */
+  constructor(phrases: ReadonlyMap<string, Value>) {
+    this.values = [...new Set(phrases.values())];
+    if (this.values.length >= 2 ** (32 - VALUE_SHIFT))
+      throw new RangeError('The lexicon has too many different senses.');
+    const numbers = new Map(this.values.map((value, index) => [value, index + 1]));
+    this.nodes = new Int32Array([...phrases.keys()].join('').length + 1);
+    let last = ROOT;
+    for (const [phrase, value] of phrases) {
+      let node = ROOT;
+      for (let index = 0; index < phrase.length; index++) {
+        const code = phrase.charCodeAt(index);
+        node = this.childOf(node, code) || this.link(node, code, ++last);
+      }
+      this.mark(node, (numbers.get(value) as number) << VALUE_SHIFT);
     }
-    const value = this.values[node] ?? create();
-    this.values[node] = value;
-    this.mark(node, HAS_VALUE);
-    return value;
+    this.nodes = this.nodes.slice(0, last + 1);
   }
 
   /** Visits every phrase that the text holds from `start`, with how much of the text it explains. */
@@ -43,7 +48,8 @@ export class Trie<Value> {
     let weight = weightSoFar;
     for (let position = start; ; position++) {
       const marks = this.nodes[node] as number;
-      if (marks & HAS_VALUE) visitor.visit(this.values[node] as Value, position, weight);
+      const number = marks >>> VALUE_SHIFT;
+      if (number > 0) visitor.visit(this.values[number - 1] as Value, position, weight);
       if (marks & HAS_OPEN_ENDING) {
         const end = text.edges[position] ? position : wordEnd(text, position);
         this.match(text, end, visitor, this.childOf(node, OPEN_ENDING), weight + (end - position) * OPEN_LETTER);
@@ -66,10 +72,9 @@ export class Trie<Value> {
     this.nodes[node] = (this.nodes[node] as number) | marks;
   }
 
-  private addNode(parent: number, code: number): number {
-    const child = this.nodes.push(0) - 1;
-    this.values.push(undefined);
+  private link(parent: number, code: number, child: number): number {
     this.mark(parent, child === parent + 1 ? code : HAS_OTHER_BRANCHES);
+    if (code === OPEN_ENDING) this.mark(parent, HAS_OPEN_ENDING);
     if (child !== parent + 1) this.branches.add(parent, code, child);
     return child;
   }

@@ -1,11 +1,8 @@
 import type { Senses } from './senses';
 
-const SHORTEST = 5;
-const LONGEST = 24;
-
-const without = (word: string, index: number) => word.slice(0, index) + word.slice(index + 1);
-const swapped = (word: string, index: number) =>
-  word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
+const SHORTEST = 4;
+/** A word this short may only have letters swapped or doubled. */
+const SHORT = 5;
 
 /** One bit for each letter that the word holds. Letters that are 32 apart share theirs. */
 function lettersOf(word: string): number {
@@ -16,46 +13,44 @@ function lettersOf(word: string): number {
 
 const isAtMostOne = (letters: number) => (letters & (letters - 1)) === 0;
 
+function isOneSlipFrom(word: string, typed: string): boolean {
+  let at = 0;
+  while (at < word.length && word[at] === typed[at]) at++;
+  const agreeFrom = (inWord: number, inTyped: number) => word.slice(at + inWord) === typed.slice(at + inTyped);
+  if (typed.length > word.length) return agreeFrom(0, 1) && (typed.length > SHORT || typed[at] === typed[at - 1]);
+  if (typed.length < word.length) return agreeFrom(1, 0) && word.length > SHORT;
+  const isSwap = word[at] === typed[at + 1] && word[at + 1] === typed[at];
+  return isSwap ? agreeFrom(2, 2) : agreeFrom(1, 1) && word.length > SHORT;
+}
+
+const groupOf = (word: string, length: number) => word.charCodeAt(0) * 64 + length;
+
 /** Finds the word that is one slip away. The first letter must be right: it seldom slips, and it keeps guesses few. */
 export class Typos {
-  private readonly words = new Map<string, Senses>();
-  /** Each word with one letter left out, and where. */
-  private readonly shortened = new Map<string, { senses: Senses; index: number }>();
-  private readonly lettersByInitial = new Map<string, number[]>();
+  private readonly groups = new Map<number, { words: string[]; letters: number[]; senses: Senses[] }>();
 
   add(word: string, senses: Senses) {
-    if (word.length < SHORTEST - 1) return;
-    this.words.set(word, senses);
-    const initial = word.charAt(0);
-    this.lettersByInitial.set(initial, [...(this.lettersByInitial.get(initial) ?? []), lettersOf(word)]);
-    if (word.length <= SHORTEST) return;
-    for (let index = 1; index < word.length; index++) {
-      const key = without(word, index);
-      if (!this.shortened.has(key)) this.shortened.set(key, { senses, index });
-    }
+    if (word.length < SHORTEST) return;
+    const key = groupOf(word, word.length);
+    const group = this.groups.get(key) ?? { words: [], letters: [], senses: [] };
+    group.words.push(word);
+    group.letters.push(lettersOf(word));
+    group.senses.push(senses);
+    this.groups.set(key, group);
   }
 
   guess(typed: string): Senses | undefined {
-    if (typed.length < SHORTEST - 1 || typed.length > LONGEST || !this.mayBeNear(typed)) return undefined;
-    for (let index = 1; index < typed.length; index++) {
-      const found = this.words.get(swapped(typed, index)) ?? this.withWrongLetter(typed, index);
-      if (found) return found;
+    if (typed.length < SHORTEST) return undefined;
+    const own = lettersOf(typed);
+    for (const length of [typed.length, typed.length - 1, typed.length + 1]) {
+      const group = this.groups.get(groupOf(typed, length));
+      // One slip adds at most one letter and loses at most one, which rules out most words at once.
+      const found = group?.letters.findIndex(
+        (other, index) =>
+          isAtMostOne(own & ~other) && isAtMostOne(other & ~own) && isOneSlipFrom(group.words[index] as string, typed),
+      );
+      if (found !== undefined && found >= 0) return group?.senses[found];
     }
-    return this.shortened.get(typed)?.senses;
-  }
-
-  /** Spares most searches: one slip adds at most one letter, and loses at most one. */
-  private mayBeNear(typed: string): boolean {
-    const letters = lettersOf(typed);
-    const listed = this.lettersByInitial.get(typed.charAt(0)) ?? [];
-    return listed.some((other) => isAtMostOne(letters & ~other) && isAtMostOne(other & ~letters));
-  }
-
-  /** The letter at `index` is one too many, or stands for another. A short word may only have a letter doubled. */
-  private withWrongLetter(typed: string, index: number): Senses | undefined {
-    if (typed.length <= SHORTEST && typed[index] !== typed[index - 1]) return undefined;
-    const rest = without(typed, index);
-    const replaced = this.shortened.get(rest);
-    return this.words.get(rest) ?? (replaced?.index === index ? replaced.senses : undefined);
+    return undefined;
   }
 }
