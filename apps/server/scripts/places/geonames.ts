@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { UNKNOWN_ELEVATION } from '../../src/features/places/list-file';
 import { CORRECTED_POPULATIONS } from './corrected-populations';
+import { CORRECTED_REGIONS, regionKeyOf, TAIWAN_REGIONS } from './corrected-regions';
 import { readRows } from './rows';
 
 // The columns are described in https://download.geonames.org/export/dump/readme.txt
@@ -31,10 +32,10 @@ export interface Dump {
   countries: Country[];
 }
 
-const LEAST_POPULATION = 1000;
+export const LEAST_POPULATION = 1000;
 const ADMINISTRATIVE_SEAT = /^PPL(A\d?|C|G)$/;
 /** Here main names carry scholars' marks that no road sign has: Hyderābād. */
-const PLAINLY_SPELT = ['IN', 'PK', 'BD', 'NP'];
+export const PLAINLY_SPELT = ['IN', 'PK', 'BD', 'NP'];
 /** Longer tags mark links, postcodes, airport codes and the like. */
 const NAME_TAG = /^([a-z]{2,3}(-\w+)?|abbr|)$/;
 
@@ -43,14 +44,14 @@ function named(id = '', name = '', countryCode = '', untagged: string[] = []): N
 }
 
 function toTown(row: string[]) {
-  const [id, name, ascii = '', aliases = '', lat, lon, , feature = '', countryCode = '', , regionCode] = row;
+  const [id, name, ascii = '', aliases = '', lat, lon, , feature = '', countryCode = '', , region, county] = row;
   const [population, surveyedElevation, modelledElevation, zone = ''] = row.slice(14);
   return {
     ...named(id, PLAINLY_SPELT.includes(countryCode) ? ascii : name, countryCode, [ascii, ...aliases.split(',')]),
     lat: Number(lat),
     lon: Number(lon),
     feature,
-    regionKey: `${countryCode}.${regionCode}`,
+    regionKey: CORRECTED_REGIONS[Number(id)] ?? regionKeyOf(countryCode, region, county),
     population: CORRECTED_POPULATIONS[Number(id)] ?? Number(population),
     elevation: Number(surveyedElevation || modelledElevation || UNKNOWN_ELEVATION),
     zone,
@@ -83,7 +84,8 @@ export async function readDump(folder: string): Promise<Dump> {
     .filter((town) => town.population >= LEAST_POPULATION || ADMINISTRATIVE_SEAT.test(town.feature));
   const inhabited = new Set(towns.flatMap((town) => [town.countryCode, town.regionKey]));
   const isInhabited = ({ key }: { key: string }) => inhabited.has(key);
-  const regions = (await readRows(join(folder, 'admin1CodesASCII.txt'))).map(toRegion).filter(isInhabited);
+  const regionRows = await readRows(join(folder, 'admin1CodesASCII.txt'));
+  const regions = [...regionRows, ...TAIWAN_REGIONS].map(toRegion).filter(isInhabited);
   const countries = (await readRows(join(folder, 'countryInfo.txt'))).map(toCountry).filter(isInhabited);
 
   const places = new Map([...countries, ...regions, ...towns].map((place) => [place.id, place]));

@@ -59,7 +59,7 @@ function createNaming(countries: Country[], chinese: Chinese) {
       writeLabel(area.name, (lang) => {
         if (area.key === area.countryCode && lang !== 'home') return countryName(area.key, lang);
         const name = lang === 'en' ? area.name : shownName(area, lang, languagesOf(area)[0], chinese);
-        return name && asRegionName(name);
+        return name && asRegionName(area, name);
       }),
     index: (places: Named[], labels: string[]) =>
       packNames(places.map((place, row) => searchedNames(place, cell(labels, row), languagesOf(place)))),

@@ -4,7 +4,7 @@ import { stemOf } from '../../src/features/places/spelling';
 import { PLACE_LANGS } from '../../src/features/places/types';
 import { bitOf, Use } from '../../src/features/places/use';
 import { EVERYDAY_NAMES } from './everyday-names';
-import type { Named, TaggedName } from './geonames';
+import type { Named, TaggedName, Town } from './geonames';
 import { withoutDisambiguation } from './shown-names';
 
 const LONGEST_NAME = 80;
@@ -27,6 +27,9 @@ const RESPELLINGS: [RegExp, string][] = [
 /** "Antalya Province" and "State of Bahia" are asked for without their rank. */
 const AREA_RANK =
   /^(state|province|region|canton|emirate|republic|county)( of)? | (state|province|region|prefecture|governorate|department|district|county|oblast|krai)$/;
+/** German and French towns go by their first word: Garmisch, Rothenburg, Thonon. Shorter ones are mostly common words. */
+const FIRST_WORD = /^\p{L}{6,}(?=-\p{Lu}\p{L}+$| (an der|ob der|in der|am|im) |-(sur|en|les|le)-)/u;
+const LEAST_POPULATION_FOR_FIRST_WORD = 10_000;
 const ARABIC_ARTICLE = /^ال(?=...)/;
 
 const spellOutUmlauts = (name: string) => name.replace(/[äöü]/gi, '$&e');
@@ -41,6 +44,11 @@ function taggedUse({ tag, informal }: TaggedName, homeLanguages: string[]): numb
 function laterWords(name: string): string[] {
   const tails = Array.from(name.matchAll(/ (?=\S{3})/g), ({ index }) => name.slice(index + 1));
   return ARABIC_ARTICLE.test(name) ? [...tails, name.replace(ARABIC_ARTICLE, '')] : tails;
+}
+
+function firstWord({ name, countryCode, feature, population = 0 }: Named & Partial<Town>): string {
+  const isKnown = population >= LEAST_POPULATION_FOR_FIRST_WORD && feature !== 'PPLX' && !name.startsWith('Sainte');
+  return (isKnown && ['DE', 'AT', 'CH', 'FR'].includes(countryCode) && FIRST_WORD.exec(name)?.[0]) || '';
 }
 
 /** Each folded name by which a place is found, with its `Use`. Only areas have `codes`. */
@@ -64,6 +72,7 @@ export function searchedNames(place: Named & { codes?: string[] }, label: string
     add(withoutDisambiguation(tagged.name), isCode ? Use.code : taggedUse(tagged, homeLanguages));
   }
   for (const name of place.untagged) if (!NOISE.test(name)) add(name, Use.alias);
+  add(firstWord(place), Use.second);
   for (const name of EVERYDAY_NAMES[place.id] ?? []) add(name, Use.everyLanguage);
   for (const code of place.codes ?? []) add(code, Use.code);
 

@@ -8,7 +8,7 @@ import type { Named, TaggedName } from './geonames';
 const HAN = /^[\p{sc=Han}·・‧－-]+$/u;
 const LATIN = /^[\p{sc=Latin}\P{L}ʻʼ]+$/u;
 /** Names are often tagged with a language but spelt in Latin letters. */
-const SCRIPTS: Partial<Record<PlaceLang, RegExp>> = {
+export const SCRIPTS: Partial<Record<PlaceLang, RegExp>> = {
   ar: /^[\u0621-\u0652 -]+$/,
   hi: /^[\p{scx=Devanagari}\p{Cf} .-]+$/u,
   ja: /^[\p{scx=Han}\p{scx=Katakana}\p{sc=Hiragana}＝=]+$/u,
@@ -17,7 +17,12 @@ const SCRIPTS: Partial<Record<PlaceLang, RegExp>> = {
 };
 /** Abroad, an untagged name in one of these is as likely to be Serbian or Chinese. */
 const SHARED_SCRIPT = /[\p{sc=Cyrillic}\p{sc=Han}]/u;
-const REGION_TITLE = /^((Comunidad Autónoma|Estado|Provincia|Departamento) del?|Provinsi) /;
+const REGION_TITLE =
+  /^(((Comunidad|Ciudad) Autónoma|Estado|Provincia|Departamento) del?( las)?|Distrito +de(?! Col[uú]mbia)|Pro[vp]insi|Daerah Tingkat I) /;
+/** GeoNames gives China's provinces now with their rank and now without. */
+const CHINESE_RANK = /(省|市|([壮壯回]族|[维維]吾[尔爾])?自治[区區])$/;
+/** Russian writes these in lower case after a name. */
+const RUSSIAN_RANK = / (Область|Край|Округ|Район|Автономн(ый|ая))/g;
 const ONLY_HIRAGANA = /^\p{sc=Hiragana}+$/u;
 /** And the stretching stroke. Everyday writing has neither. */
 const ARABIC_VOWELS = /[\u064b-\u0652]|\u0640/g;
@@ -46,6 +51,10 @@ function chineseName(place: Named, lang: 'zh' | 'zh-Hant', chinese: Chinese): st
   const mixed = inHan(candidates(place, SIMPLIFIED_TAGS));
   const [japanese] = place.countryCode === 'JP' ? inHan(candidates(place, ['ja'])).map(chinese.fromJapanese) : [];
   const untagged = inHan(place.untagged);
+  // At home a name differs only in its characters, so one correction serves both kinds.
+  const corrected = ['CN', 'TW'].includes(place.countryCode) ? CORRECTED_NAMES[place.id] : undefined;
+  if (corrected?.zh) return chinese.toTraditional(corrected.zh);
+  if (corrected?.['zh-Hant']) return chinese.toSimplified(corrected['zh-Hant']);
   const name =
     mixed.find(isSimplified) ?? mixed[0] ?? traditional ?? japanese ?? untagged.find(isSimplified) ?? untagged[0];
   if (!name) return undefined;
@@ -87,7 +96,10 @@ export function asTownName(town: Named, lang: PlaceLang | 'home', name: string):
 }
 
 /** A region as people speak of it: Cataluña for Comunidad Autónoma de Cataluña. */
-export const asRegionName = (name: string) => name.replace(REGION_TITLE, '');
+export function asRegionName(region: Named, name: string): string {
+  const plain = name.replace(REGION_TITLE, '').replace(RUSSIAN_RANK, (rank) => rank.toLowerCase());
+  return region.countryCode === 'CN' ? plain.replace(CHINESE_RANK, '') : plain;
+}
 
 /** Unicode CLDR's names of countries are far more even than GeoNames'. */
 export function countryName(code: string, lang: string): string | undefined {

@@ -9,9 +9,18 @@ const places = createDirectory(list);
 const anyTown = fc.nat(list.towns.id.length - 1).map((row) => places.byId(String(list.towns.id[row]), 'en'));
 
 test('the list holds small towns, capitals of any size, and only zones that work', () => {
-  expect(list.towns.id.length).toBeGreaterThan(160_000);
+  expect(list.towns.id.length).toBeGreaterThan(185_000);
   expect(places.search('Ngerulmud', 'en')[0]).toMatchObject({ country: 'Palau' });
   for (const timeZone of list.zones) expect(() => new Intl.DateTimeFormat('en', { timeZone })).not.toThrow();
+});
+
+test('no two towns share an id, and the ids that users have stored stay', () => {
+  expect(new Set(list.towns.id).size).toBe(list.towns.id.length);
+  expect(['2643743', '542708411', '655183141'].map((id) => places.byId(id, 'en').name)).toEqual([
+    'London',
+    'Pyeongtaek',
+    'Yongin',
+  ]);
 });
 
 test.each([

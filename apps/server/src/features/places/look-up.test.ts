@@ -23,6 +23,23 @@ test.each([
   expect(likeliest(places.named(fold(name)))).toBe(meaning);
 });
 
+test.each([
+  ['Gramado', 'pt', 'Gramado, Rio Grande do Sul', 'America/Sao_Paulo'],
+  ['평택', 'ko', '평택, 경기도', 'Asia/Seoul'],
+  ['용인시', 'ko', '용인, 경기도', 'Asia/Seoul'],
+  ['軽井沢', 'ja', '軽井沢, 長野県', 'Asia/Tokyo'],
+  ['浦安', 'ja', '浦安, 千葉県', 'Asia/Tokyo'],
+  ['淡水', 'zh-Hant', '淡水, 新北市', 'Asia/Taipei'],
+  ['湖州', 'zh', '湖州, 浙江', 'Asia/Shanghai'],
+  ['Manali', 'hi', 'मनाली, हिमाचल प्रदेश', 'Asia/Kolkata'],
+  ['Garmisch', 'de', 'Garmisch-Partenkirchen, Bayern', 'Europe/Berlin'],
+  ['Medan', 'id', 'Medan, Sumatera Utara', 'Asia/Jakarta'],
+  ['Великий Новгород', 'ru', 'Великий Новгород, Новгородская область', 'Europe/Moscow'],
+])('%s is found, and shown in %s as at home', (name, lang, shown, timezone) => {
+  const place = places.byId(places.named(fold(name))[0].id, lang);
+  expect([`${place.name}, ${place.region}`, place.timezone]).toEqual([shown, timezone]);
+});
+
 test.each(['', 'lax', 'tx', 'amsterd', 'janeiro', 'northern'])('"%s" is no whole name of a place', (name) => {
   expect(places.named(name)).toEqual([]);
 });
