@@ -53,7 +53,7 @@ export const examples: Examples = {
   'Wir wollen am Donnerstag betonieren': 'painting Thu',
   'Ich hab um 14 Uhr Zahnarzt, werd ich da nass?': 'rain Mon 14:00',
   'isch es hüt chalt': 'cold Mon',
-  'Wie ist das Wetter in Gießen?': 'weather now @Giessen',
+  'Wie ist das Wetter in Gießen?': 'weather now @Gießen',
   'Wetter am Bodensee': 'weather now @Konstanz',
   'Regnet es morgen? > Wie doll?': 'rain:howMuch Tue',
   'Sonnenaufgang am Freitag > Und Untergang?': 'sunset Fri',

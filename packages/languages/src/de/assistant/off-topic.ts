@@ -49,10 +49,12 @@ export const offTopic: Words = `spielt?, abspielen, *musik, lied, song, album, s
   mach(|e) (|mal |bitte )(das|die|den|mir|meine)?, passen (zu|zum|zur)?, meteorolog(e|in), meteorologie, *geräusch,
   dreieck, winkel?, wäscht man, bei wie(| )viel grad?, (aktuelle|gegenwärtige|genaue) zeit?, zeit in?, deinen tag?,
   wie kann ich?, fühlt sich (ein|eine)?, *größe?, post(e|en),
-  ein (montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)?`;
+  ein (montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)?, ist es (mittag|mitternacht)?,
+  heute ist (montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)?`;
 
 export const occasions: Words = `*termin, besprechung, meeting, treffen, verabredung, flug, zug, bahn, bahnhof, hotel,
   chef, *arzt, kino, theater, museum, oper, einkauf*, supermarkt, foto, habe ich, mach, mache, erkält*, spielen, laden,
   geschäft, fluss, bier, absagen, feiertag, schneemann, eis essen, (zum|beim|das|ein) spiel, ausstellung, messe,
   prüfung, konferenz, vorstellungsgespräch, date, fähre, konzert, party, geburtstag, friseur,
-  (dem|des|unser|unserem|am) spiel(|s), (zum|der|den|dem|im|mein) bus`;
+  (dem|des|unser|unserem|am) spiel(|s), (zum|der|den|dem|im|mein) bus, bäcker, rathaus, praxis, werkstatt, eisdiele,
+  café, kneipe, disco, gottesdienst, *kommunion, konfirmation, einschulung, kreuzfahrt`;

@@ -79,7 +79,7 @@ export const timeWords: TimeWords = {
     now: `jetzt, jetz, gerade, grade, aktuell, momentan, derzeit, zur(| )zeit, (im|in diesem) (moment|augenblick),
       (aktuell|momentan|derzeitig|jetzig|gegenwärtig)${ENDING}?,
       (regnet|regnets|schneit|schneits|nieselt|hagelt|stürmt|gewittert)?, ez, etz, etzt, jez, jezt, atm,
-      am (regnen|schneien|schütten|nieseln)?`,
+      am (regnen|schneien|schütten|nieseln)?, (regnets|regnet es) grad`,
     soon: 'bald, gleich, demnächst, in kürze, in nächster zeit?, jeden moment, glei, sofort',
     later: 'sp(ä|ae)ter, nachher, danach, anschließend, hinterher, im anschluss',
     weekend: 'wochenend(|e|es), am we, we, wochende, wochenede, woende, weekend, sa (|und |u )so, sa bis so',

@@ -49,10 +49,14 @@ export const offTopic: Words = `jouez, jouons, écout(e|er)?, chanson, chante(|r
   (que|qu’est-ce que) signifie (un|une|le mot)?, marchés?, mon (jour|programme)?, (envoyée|envoyés|infos du jour)?,
   joue, (chauffage|clim|climatisation|climatiseur)?, (suis-je|je suis) (libre|dispo|disponible|occupé)?,
   (ai-je|j’ai) (quelque chose|qqch|un truc) de prévu, (volet|volets) roulant(|s),
-  (ampoule|éclairage|télécommande|lave-vaisselle|micro-ondes|bouilloire|enceinte connectée|chronomètre|compte à rebours|sonnerie|rappelles-moi|mémo|pense-bête),
+  ampoule, éclairage, télécommande, lave-vaisselle, micro-ondes, bouilloire, enceinte connectée, chronomètre,
+  compte à rebours, sonnerie, rappelles-moi, mémo, pense-bête,
   fais-moi penser, (épelle|épeler|étymologie|antonyme|devinette|racine carrée|multipli*|divisé|pile ou face),
   (que veut dire|ça veut dire quoi|c’est quoi (un|une))?,
-  (inventé|inventeur|habitants|superficie|biographie|est né|est mort|ministre|gouvernement|championnat|ligue|classement|gagné|joueur|équipe|loto|tirage|salaire|impôts|essence|péage|grève|embouteillage|quai|tgv|sncf|parking|ouverture|à emporter|livrer|calories|abonné|mot de passe|bande-annonce|gros titres|pneus)?,
+  inventé?, inventeur?, habitants?, superficie?, biographie?, est né?, est mort?, ministre?, gouvernement?,
+  championnat?, ligue?, classement?, gagné?, joueur?, équipe?, loto?, tirage?, salaire?, impôts?, essence?, péage?,
+  grève?, embouteillage?, quai?, tgv?, sncf?, parking?, ouverture?, à emporter?, livrer?, calories?, abonné?,
+  mot de passe?, bande-annonce?, gros titres?, pneus?,
   (heure d’été|heure d’hiver|changement d’heure), quel jour (on est|nous sommes)?, on est le combien,
   combien de temps (pour|faut-il|met|prend|dure le)?,
   (passe-temps|temps de cuisson|temps de jeu|roi soleil|boule de neige|autant en emporte le vent),
@@ -64,8 +68,10 @@ export const offTopic: Words = `jouez, jouons, écout(e|er)?, chanson, chante(|r
   force (à toi|à vous|de l’ordre), pourquoi le ciel, j’ai (un|pris un|attrapé un) coup de soleil,
   un (lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)?, (que|quoi) faire?,
   (besoin de|il est|perte de|gagner du|perdre du) temps?, où sont?, prochain match?, (qu’est-ce|ce) qu’il y a?,
-  (mets|son) au (max|maximum)`;
+  (mets|son) au (max|maximum), est-il (midi|minuit)?`;
 
-export const occasions: Words = `(réunion|rendez-vous|rdv|train|gare|vol|avion|bus|métro|tram|ferry|hôtel|concert|cinéma|ciné|théâtre|dentiste|médecin|kiné|coiffeur),
-  (patron|client|shopping|courses|resto|visiter|musée|exposition|expo|spectacle|repas|photo|magasin|entretien|examen|conférence|séminaire),
+export const occasions: Words = `réunion, rendez-vous, rdv, train, gare, vol, avion, bus, métro, tram, ferry, hôtel,
+  concert, cinéma, ciné, théâtre, dentiste, médecin, kiné, coiffeur,
+  patron, client, shopping, courses, resto, visiter, musée, exposition, expo, spectacle, repas, photo, magasin,
+  entretien, examen, conférence, séminaire,
   festival`;

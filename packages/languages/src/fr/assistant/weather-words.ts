@@ -4,9 +4,9 @@ import { SHALL_WE } from './advice-words';
 /** "Il fait", in each tense and with its inversion. It is what sets the weather's "temps" and "beau" apart. */
 const MAKES = '(fait|fé|fai|fait-il|fait-t-il|fait-tu|fera|fera-t-il|faire|fra|ferait|fasse|refait|refera|refaire)';
 const QUITE = '(|très |trop |bien |assez |vraiment )';
-const WARMING =
-  '(réchauffe|réchauffer|réchauffera|radoucir|radoucit|redoux|va chauffer|température(|s) (va|vont|va-t-elle|vont-elles) (monter|remonter|augmenter))';
-const COOLING = '(refroidi(r|t|ra)|rafraîchi(r|t|ra)|température(|s) (va|vont|va-t-elle|vont-elles) (baisser|chuter))';
+const WILL = 'température(|s) (va|vont|va-t-elle|vont-elles)';
+const WARMING = `(réchauff(e|er|era)|radouci(r|t)|redoux|va chauffer|${WILL} (monter|remonter|augmenter))`;
+const COOLING = `(refroidi(r|t|ra)|rafraîchi(r|t|ra)|${WILL} (baisser|chuter))`;
 const IMPROVING = '(s’améliore|s’améliorer|s’améliorera|s’arrange|s’arranger|amélioration)';
 const WORSENING = '(se (gâte|gâter|gâtera|dégrade|dégrader|dégradera)|dégradation|empire|empirer)';
 const RISING = '(température(|s) (monte|montent|remonte|remontent)|hausse des températures)';
@@ -42,7 +42,8 @@ export const weatherWords: WeatherWords = {
       (revient|reviendra|arrive|retour|à quand|pour quand|c’est quand) (le|du) beau temps, comment (ce|ça) sera?,
       comment (sera|va être) (la|le|l’)?, (sera|va être|s’annonce) comment?, (que|qu’est-ce que) (|ça )nous réserve?,
       qu’est-ce qui est annoncé?, (fait|fera|faire) comment?, pourrie?, (c’est|ce sera|ça sera) pareil?,
-      (dégueu|affreux|exécrable|splendide|superbe|printanier|automnal|hivernal|changeant|capricieux|menaçant|incertain|perturbé|agité|tristounet)?,
+      dégueu?, affreux?, exécrable?, splendide?, superbe?, printanier?, automnal?, hivernal?, changeant?, capricieux?,
+      menaçant?, incertain?, perturbé?, agité?, tristounet?,
       une dépression?, tourne au vinaigre?, ça va être comme ça?,
       fin (de ce|du) (temps pourri|mauvais temps|sale temps), (topo|récap|aperçu) pour?`,
     temperature: `température?, temp?, degré?, thermomètre?, mercure?, combien de degrés?,
@@ -121,7 +122,8 @@ export const weatherWords: WeatherWords = {
       (forcit|forcir|zeph|sirocco|foehn|libeccio|ventilé|ventera)?, vent (de face|dans le dos),
       (il|ça) vient de quel côté?, et d’où?, d’où il vient?, de quel côté?, harmattan, chergui`,
     gusts: `rafale, bourrasque,
-      (parasol|auvent|barnum|tonnelle|chapiteau|échafaudage|grue|nacelle|trampoline|s’envoler|voile d’ombrage|château gonflable)?,
+      parasol?, auvent?, barnum?, tonnelle?, chapiteau?, échafaudage?, grue?, nacelle?, trampoline?, s’envoler?,
+      voile d’ombrage?, château gonflable?,
       (le|mon) store?, store banne?`,
     calm: 'temps calme, pétole',
     humidity: `humid(e|ité), (degré|taux) d’humidité, hygrométrie, moite?, ${MAKES} lourd, temps lourd, lourdeur?,
