@@ -40,7 +40,8 @@ export const placeWords: PlaceWords = {
     hi>hawaii, oh>ohio, ok>oklahoma, id>idaho, or>oregon,
     (pennines|south coast|east coast|west coast|adirondacks|poconos|smokies|ozarks|western ghats)>,
     (edale|kinder scout|mam tor)>buxton, anfield>liverpool, fenway>boston, wrigley>chicago,
-    (central park|yankee stadium)>new york, mcg>melbourne`,
+    (central park|yankee stadium)>new york, mcg>melbourne, park city>park city, big bear>big bear lake,
+    key west>key west, sunshine coast>sunshine coast, byron bay>byron bay, noosa>noosa heads`,
   here: `here, downtown, home, home(| )town, local(|ly), nearby, (near|around) me, where i (am|live), close by,
     (my|our|this|current|my current|the current|my present) (area|city|town|location|place|position|spot|region|neighbo(|u)rhood),
     (round|around) (here|these parts|my way), my (neck of the woods|end|postcode|zip|zip code|village|suburb),
@@ -49,6 +50,6 @@ export const placeWords: PlaceWords = {
     lake, river, coast, bayou, bay, harbo(|u)r, marina, airport, mall, zoo, playground, garden, (|back)yard, farm,
     woods, forest, mountain, hill, valley, countryside, suburb, (in|into|around|across) town, (at|to) work,
     (club|clubhouse|pitch|field|oval|court|track|trail|ballpark|rink|lido|allotment|stables|paddock|barn|ranch|site|job site|building site|cabin|cottage|campsite|shore|seafront|pier|canal|reservoir|moors|fells|tops|desert|uni|college|daycare|nursery|temple|mosque|cemetery|hospital|pub|shops|supermarket|high street|city centre|city center|town centre|cbd|uptown),
-    (tesco|asda|aldi|lidl|sainsburys|morrisons|walmart|costco|ikea|bunnings|coles)`,
+    (tesco|asda|aldi|lidl|sainsburys|morrisons|walmart|costco|ikea|bunnings|coles), (bus|tram) stop`,
   ordinaryEndings: 'tion, tions, ment, ness, ously, fully, ically, able, ible, ised, ized, izing, ising',
 };

@@ -84,7 +84,7 @@ export const timeWords: TimeWords = {
       (next|in) may, (week|weekend) after next, (on|for) (my|our) (birthday|anniversary|wedding day), chinese new year,
       lunar new year, rosh hashanah, yom kippur, shavuot, purim, sukkot, kwanzaa, durga puja, ganesh chaturthi,
       raksha bandhan, (school|summer) holidays, (grandparents|earth|flag|arbor|election|inauguration) day,
-      a week (today|tomorrow|on)`,
+      a week (today|tomorrow|on), a (hot|wet|dry|good|cold|mild|harsh|bad|snowy) (summer|winter)`,
   },
   links: {
     this: 'this, these, this coming, the coming, coming, upcoming, current',
