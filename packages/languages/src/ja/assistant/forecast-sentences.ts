@@ -86,8 +86,8 @@ export const forecastSentences: ForecastSentences = {
       : `${asFor(when)}${limit}を${passes}らず、${utmost}${figure}の見込みです。`;
   },
   breeze: ({ breeze }) => `風は${BREEZES[breeze]}です。`,
-  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
-    `${asFor(when)}${maybe`${direction}で、`}風速は${isPeak ? '最大' : ''}${speed}（風力${force}）${maybe`、最大瞬間風速は${gusts}`}です。`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${asFor(when)}${maybe`${direction}で、`}風速は${isPeak ? '最大' : ''}${speed}（風力${force}・${name}）${maybe`、最大瞬間風速は${gusts}`}です。`,
   windDrops: ({ when, force }) => `風は${at(when)}風力${force}まで弱まる見込みです。`,
   gusts: ({ when, speed }) => `${of(when)}最大瞬間風速は${speed}です。`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -43,13 +43,8 @@ const BREEZES: Record<Breeze, { now: string; ahead: string }> = {
   gale: { now: '매우 강합니다', ahead: '매우 강하겠습니다' },
 };
 
-/** A label of the sky as a clause that leads on: 맑음 gives 맑고, and 소나기 gives 소나기가 오고. */
-function skyAnd(sky: string): string {
-  if (sky.endsWith('음')) return `${sky.slice(0, -1)}고`;
-  if (sky === '흐림') return '흐리고';
-  if (sky === '안개') return '안개가 끼고';
-  return sky.includes('뇌우') ? `${asSubject(sky)} 있을 수 있고` : `${asSubject(sky)} 오고`;
-}
+/** The sky comes as a label, such as 구름 많음, which reads as part of a sentence only in quotes. */
+const skyAnd = (sky: string) => `날씨는 ‘${sky}’이고,`;
 
 const endWithWind = (tense: 'now' | 'ahead', breeze?: Breeze, force?: string) =>
   breeze ? `이며, 바람은 ${BREEZES[breeze][tense]}(풍력 ${force}).` : '입니다.';
@@ -58,7 +53,7 @@ export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `현재 ${skyAnd(sky)} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${sky ? `${asFor(when)} ${skyAnd(sky)}` : when} ${isDry ? '비 소식 없이 ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
+    `${when} ${sky ? `${skyAnd(sky)} ` : ''}${isDry ? '비 소식 없이 ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
   days: ({ when, highs, low }) => `${when} 최고 기온은 ${highs}이고, 최저 기온은 ${low}까지 내려가겠습니다.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}로 ${FEELS[feel][isNow ? 'now' : 'ahead']}.`,
@@ -92,7 +87,7 @@ export const forecastSentences: ForecastSentences = {
     `${asFor(when)} ${maybe`주로 ${mainly && at(mainly)} `}${asSubject(EVENTS[what])} 예상됩니다.`,
   noEvent: ({ what, when }) => `${asFor(when)} ${EVENTS[what]} 예보가 없습니다.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${cover ? `${asFor(when)} ${skyAnd(sky)}, 구름양은 ${cover}` : `${when} 날씨는 ‘${sky}’`}입니다.${maybe` ${hours} 가장 맑겠습니다.`}`,
+    `${when} 날씨는 ‘${sky}’${maybe`이고, 구름양은 ${cover}`}입니다.${maybe` ${hours} 가장 맑겠습니다.`}`,
   sunHours: ({ when, length }) => `${when} 일조 시간은 약 ${length}입니다.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `${at(when)} 날이 개겠습니다.` : `${asFor(when)} 날이 개지 않겠습니다.`,
@@ -102,8 +97,8 @@ export const forecastSentences: ForecastSentences = {
     return `${asFor(when)} ${limit} ${passes}${isMet ? '' : '지 않'}겠습니다. ${utmost} ${figure}입니다.`;
   },
   breeze: ({ breeze }) => `바람이 ${BREEZES[breeze].now}.`,
-  wind: ({ when, isPeak, force, speed, direction, gusts }) =>
-    `${when} ${maybe`풍향은 ${direction}, `}풍속은 ${isPeak ? '최대 ' : ''}${speed}(풍력 ${force})${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
+  wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
+    `${when} ${maybe`풍향은 ${direction}, `}풍속은 ${isPeak ? '최대 ' : ''}${speed}(풍력 ${force}, ${name})${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
   windDrops: ({ when, force }) => `${at(when)} 바람이 풍력 ${force}까지 약해지겠습니다.`,
   gusts: ({ when, speed }) => `${when} 최대 순간 풍속은 ${speed}입니다.`,
   humidity: ({ when, isNow, percent, level }) =>
