@@ -4,7 +4,7 @@ export const examples: Examples = {
   'Wat voor weer is het?': 'weather now',
   'Gaat het morgen weer regenen?': 'rain Tue',
   'Regent het vanmorgen?': 'rain Mon 09:20-12:00',
-  'Hoe hard waait het morgenochtend?': 'wind Tue 06:00-12:00',
+  'Hoe hard waait het morgenochtend?': 'wind:howMuch Tue 06:00-12:00',
   'Welk weer wordt het vrijdag in de namiddag?': 'weather Fri 12:00-18:00',
   'Regent het morgen om half acht?': 'rain Tue 07:30',
   'het weer morgen om tien voor half acht': 'weather Tue 07:20',
