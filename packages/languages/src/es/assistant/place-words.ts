@@ -20,7 +20,7 @@ export const placeWords: PlaceWords = {
     tj>tijuana, vallarta>puerto vallarta, los cabos>cabo san lucas, neza>ciudad nezahualcóyotl,
     (conurbano|amba|gba)>buenos aires, bariloche>san carlos de bariloche, (bquilla|quilla)>barranquilla,
     (bta|bgta)>bogotá, (gye|guayas)>guayaquil, ccs>caracas, mvd>montevideo, conce>concepción, antofa>antofagasta,
-    machu picchu>cusco, vlc>valencia`,
+    machu picchu>cusco, vlc>valencia, aneto>benasque, moncayo>tarazona, teide>la orotava, ordesa>sabiñánigo`,
   here: `aquí, acá, casa, local, donde (estoy|vivo), cerca de mí,
     (mi|nuestra|esta) (zona|ciudad|ubicación|área|localidad|localización|región), mi (pueblo|barrio),
     (aki|aca mismo|por aquí|por acá|en mi casa|mi colonia|mi comuna|mi municipio|donde estamos|donde me encuentro)`,

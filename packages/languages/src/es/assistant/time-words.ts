@@ -33,7 +33,7 @@ export const timeWords: TimeWords = {
       sobremesa, (|a )primera hora de la tarde, vespertin(o|a), la tarde más`,
     lateAfternoon: `(|a )media tarde, (|a la )salida (del cole|del colegio|de la escuela|de clase),
       (hora de la|la) merienda, después (del cole|del colegio|de clase|de clases|de la escuela), (la |)tardecita,
-      (a la|para la) vuelta, al (regreso|volver)`,
+      (a la|para la) vuelta, al (regreso|volver), (hora de la|a la) salida`,
     evening: `tarde noche, (|a la )hora de (cenar|la cena),
       después (del trabajo|de trabajar|del curro|del laburo|de la oficina|de cenar), (la |)nochecita,
       (|a )última hora(| de la tarde| del día), (|al )salir (del trabajo|de trabajar|del curro|de la oficina),
@@ -59,7 +59,7 @@ export const timeWords: TimeWords = {
   periods: {
     now: `ahora, ahorita, ahora mismo, actualmente, actual(|es)?, en est(e|os) momento, (lloviendo|nevando)?, ya mismo,
       ahoritita, (chispeando|garuando|lloviznando|diluviando|granizando)?, (aora|orita|horita|ahoritica|ahorititita),
-      (justo ahora|a esta hora|en este instante|en tiempo real)`,
+      (justo ahora|a esta hora|en este instante|en tiempo real), helando?`,
     soon: `pronto, (en|dentro de) (un rato|poco|breve), enseguida, a punto de, está por, en un ratito,
       ahora en un rato, en nada, en un momento, de un momento a otro`,
     later: 'más tarde, luego, después?, al rato, al ratito, más al rato, más adelante, después de eso, y después',

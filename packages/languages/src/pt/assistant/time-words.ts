@@ -58,7 +58,7 @@ export const timeWords: TimeWords = {
   periods: {
     now: `agora, agr, agorinha, a(|c)tualmente, a(|c)tua(l|is)?, (neste|nesse|no|de) momento,
       (agora mesmo|a esta hora|nesse instante|neste instante|em tempo real|agra),
-      (chovendo|nevando|ventando|garoando|está a (chover|nevar))?`,
+      (chovendo|nevando|ventando|garoando|está a (chover|nevar))?, trovejando?`,
     soon: `em breve, daqui a (pouco|pouquinho|bocado|nada), já já, prestes a,
       (daqui (pouco|pouquinho)|jajá|daqui um pouco|não tarda)`,
     later: 'mais (tarde|logo), logo mais, logo?, depois?, (e depois|depois disso|mais (pra|para a) frente|dps)',
