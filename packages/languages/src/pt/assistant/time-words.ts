@@ -11,8 +11,8 @@ export const timeWords: TimeWords = {
     0 (oje|hoji|hje|hoje mesmo|ainda hoje|restante do dia), 2 (dps de amanhã|depois de amn|depois d’amanhã),
     0 (o dia todo|o dia inteiro|todo o dia|hora do dia|horário do dia)?, 1 (amnh|amanhn|amnhã|amh|amanh)`,
   weekdays: `1 (segunda(|-feira)|seg|2ª feira), 2 (terça(|-feira)|tersa|3ª feira), 3 (quarta(|-feira)|qua|4ª feira),
-    4 (quinta(|-feira)|5ª feira), 5 (sexta(|-feira)|sesta(|-feira)|sex|6ª feira), 6 (sábado|sáb|sabadão),
-    7 (domingo|dom|domingão), 24 (|a )(meio|meados|metade) (da|de|desta|dessa) semana`,
+    4 (quinta(|-feira)|5ª feira), 6 (sábado|sáb|sabadão), 7 (domingo|dom|domingão),
+    24 (|a )(meio|meados|metade) (da|de|desta|dessa) semana, 5 (sexta(|-feira)|sesta-feira|sex|6ª feira)`,
   // January is weak so that it can stand in "rio de janeiro".
   months: `1 janeiro?, 2 fevereiro, 3 março, 4 abril, 5 maio, 6 junho, 7 julho, 8 agosto, 9 setembro, 10 outubro,
     11 novembro, 12 dezembro`,

@@ -141,6 +141,8 @@ export const weatherWords: WeatherWords = {
       (a partir de|por volta de|em|lá pra) (que|qual|q) (horas|hora|horário), (qndo|qd|quand),
       (qual|que|em qual) período, melhor (hora|horário|altura|momento|período), (hora|horário) ideal, melhor janela,
       alguma (brecha|janela|aberta)`,
+    whatTime: `(|a )que hora(|s), (que|qual) horário, (q|k|a q) (hora|horas|hrs|hr), que (hrs|hr),
+      (a partir de|por volta de|em|lá pra) (que|qual|q) (horas|hora|horário), melhor (hora|horário)`,
     whichDay: `(que|qual|quais|qual o|quais os) dia(|s), (melhor|pior) dia, há (um|algum) dia,
       (que|qual) dia (para|pra), (q|algum|em que|em qual) dia(|s),
       (que|qual) dia (|você |vc )(recomenda|indica|aconselha|sugere|compensa), quantos dias`,
