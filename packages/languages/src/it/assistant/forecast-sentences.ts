@@ -45,9 +45,9 @@ const withWind = (breeze?: Breeze, force?: string) => maybe`, con vento ${breeze
 /** A range brings its own preposition: "di 15°", but "tra 10° e 15°". */
 const ofDegrees = (degrees: string) => (degrees.startsWith('tra ') ? degrees : `di ${degrees}`);
 
-/** Inside a sentence, a label that is an adjective needs a noun: "cielo coperto". "Sereno" also suits an evening. */
+/** Inside a sentence, a label that is an adjective needs a noun: "cielo coperto". */
 function skyPhrase(sky: string): string {
-  if (/soleggiato$/i.test(sky)) return lower(`cielo ${sky.replace(/soleggiato$/i, 'sereno')}`);
+  if (/soleggiato$/i.test(sky)) return lower(`tempo ${sky}`);
   return lower(/(sereno|nuvoloso|coperto)$/i.test(sky) ? `cielo ${sky}` : sky);
 }
 

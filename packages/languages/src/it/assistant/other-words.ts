@@ -5,6 +5,7 @@ export const otherWords: OtherWords = {
   letters: 'àèìòù',
   ownSpellings: `è, com’è, il meteo, meteo di, meteo per, meteo ad, mi piace, il mio, la mia, il volume, il calendario,
     definisci, riproduci, metti`,
+  loanWords: 'weather',
   courtesies: {
     greeting: `ciao, salve, buon(| )giorno, buona(| )sera, buon pomeriggio, come (stai|va),
       (ciaoo|ciaooo|ciau|buondì|bella raga|ehilà|uè|weilà|salve a tutti|tutto bene|come sta)`,
