@@ -33,7 +33,6 @@ export const POINTS = {
 
 const MOST_UNEXPLAINED_IN_FRAGMENT = 2;
 const MOST_UNEXPLAINED_IN_THANKS = 3;
-const MOST_FILLER_BESIDE_TIME = 2;
 const SHORT_TOKENS = 4;
 
 const seeksAdvice = (said: Senses, { ask, byDay, whens, subjects }: Question) =>
@@ -103,8 +102,11 @@ function isTimeOrPlaceAlone({ tokens, said }: Utterance, { places, whens }: Ques
   const others = tokens.filter(
     ({ senses }) => !(isPlaceWord(senses) ?? (hasTime && (senses.isTimeWord || linksTime(senses)))),
   );
-  const isTelling = (isTown && hasTime) || whens.some((when) => !isOneDay(when)) || (looksAhead && strength !== 'none');
-  return others.length <= (isTelling ? MOST_FILLER_BESIDE_TIME : 1) && others.every(({ senses }) => senses.filler);
+  const mostFiller = [
+    isTown && hasTime,
+    looksAhead && (isTown || strength !== 'none' || whens.some((when) => !isOneDay(when))),
+  ].filter(Boolean).length;
+  return others.length <= mostFiller && others.every(({ senses }) => senses.filler);
 }
 
 function isFragment({ tokens, said }: Utterance, question: Question, evidence: Evidence): boolean {

@@ -46,7 +46,10 @@ function readRatherIn(
   if (found.language.lexicon === expected.lexicon || !sharesScript(found.language, expected)) return found;
   const asExpected = tokenise(tokenised.text, [], expected);
   const loses = (test: (token: Token) => unknown) => tokenised.tokens.some(test) && !asExpected.tokens.some(test);
-  if (loses(({ senses }) => senses.subject) || (isFirst && loses(({ senses }) => senses.day ?? senses.weekday)))
+  if (
+    loses(({ senses }) => senses.subject && !senses.loan) ||
+    (isFirst && loses(({ senses }) => senses.day ?? senses.weekday))
+  )
     return found;
   const usual = read(asExpected, finder);
   if (!('question' in usual) || !usual.isWhole) return found;

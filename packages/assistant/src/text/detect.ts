@@ -22,6 +22,7 @@ const DECISIVE = 20;
 /** What another language must explain beyond the conversation's, so that "no" or "ok" does not switch it. */
 const SWITCH_MARGIN = 0.45;
 
+const LOAN_COST = 1;
 const SHORTEST_TELLING_STEM = 4;
 
 /** What a letter of each script counts for. Names and brands are written in Latin letters in every language. */
@@ -51,12 +52,10 @@ function writesAny({ lexicon }: AssistantLanguage, scripts: ScriptCounts): boole
 }
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
-function isTelling({ start, end, senses }: Token, { codes }: PlainText, { scripts }: Vocabulary): boolean {
+function isTelling({ start, end, senses }: Token, { codes }: PlainText): boolean {
   const code = codes[start] as number;
-  // A word on loan from English shows nothing.
-  if (code < 0x80 && !scripts.includes('latin')) return false;
   const isLong = (end - start) * weightOf(code) >= SHORTEST_TELLING_STEM * LETTER;
-  return isLong && (senses.subject !== undefined || isStrong(senses.offTopic) || namesTime(senses));
+  return isLong && !senses.loan && (senses.subject !== undefined || isStrong(senses.offTopic) || namesTime(senses));
 }
 
 /** Reads the text in the language that explains the most of it. `expected` wins where none stands out. */
@@ -79,7 +78,10 @@ export function tokenise(
       tokens,
       spelling,
       score:
-        score / LETTER + spelling + (tokens.some((token) => isTelling(token, text, vocabulary)) ? tellingWeight : 0),
+        score / LETTER +
+        spelling -
+        (tokens.some(({ senses }) => senses.loan) ? LOAN_COST : 0) +
+        (tokens.some((token) => isTelling(token, text)) ? tellingWeight : 0),
     };
   }
 

@@ -40,6 +40,7 @@ function listsOf(lexicon: Lexicon): List[] {
     ['here', lexicon.here],
     ['spot', lexicon.spots],
     ['occasion', lexicon.occasions],
+    ['loan', lexicon.loanWords ?? ''],
     ['how', lexicon.how ?? ''],
   ];
 }

@@ -26,6 +26,7 @@ export type Kind =
   | 'how'
   | 'offTopic'
   | 'occasion'
+  | 'loan'
   | 'filler'
   | 'digits'
   | 'place';
@@ -73,6 +74,7 @@ const noSenses = (): Senses => ({
   how: undefined,
   offTopic: undefined,
   occasion: undefined,
+  loan: undefined,
   filler: undefined,
   digits: undefined,
   place: undefined,

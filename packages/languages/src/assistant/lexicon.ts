@@ -191,6 +191,8 @@ export interface OtherWords {
   letters: string;
   /** Words exactly as typed, in lower case, that a close neighbour has with other accents: `é, há`. */
   ownSpellings?: Words;
+  /** Words of its other lists that are borrowed, and so no sign of this language: `weather`. */
+  loanWords?: Words;
   /** Known words may be written together: "Regenschirm", "morgenochtend". */
   compounds?: boolean;
   /** A capital in mid-sentence is no sign of a name. */

@@ -75,7 +75,9 @@ function smallTownsNamed(
   finder: PlaceFinder,
 ) {
   const others = words.filter((word) => word.standing !== 'time' && word.startsToken && !run.includes(word));
-  const isLongEnough = name.length >= (run[0]?.isDense ? 2 : SHORTEST_LONE_NAME);
+  const isLongEnough =
+    name.length >=
+    (run[0]?.isDense ? 2 : SHORTEST_LONE_NAME - Number(run.length < words.length && others.every(isSubject)));
   const isAtEdge = start === 0 || (end === text.plain.length && others.every(isSubject));
   if (!isAtEdge || !isLongEnough || others.length > MOST_WORDS_BESIDE_LONE_NAME) return [];
   const { countries } = vocabulary.language.lexicon;

@@ -81,7 +81,8 @@ function capitalTest({ text, vocabulary }: Tokenised) {
 function cueBefore(tokens: Token[], index: number) {
   let at = index - 1;
   while (isUnexplained(tokens[index] as Token) && namesTime(sensesAt(tokens, at))) at--;
-  const { placeCue, subject } = sensesAt(tokens, at);
+  const { placeCue, subject, and } = sensesAt(tokens, at);
+  if (and && !placeCue && isUnexplained(tokens[index] as Token)) return FAINT_CUE;
   return at === index - 1 || !(placeCue ?? subject) ? sensesAt(tokens, index - 1).placeCue : FAINT_CUE;
 }
 

@@ -8,6 +8,7 @@ export const otherWords: OtherWords = {
   ownSpellings: 'wetter',
   compounds: true,
   capitalisesNouns: true,
+  loanWords: 'weather, forecast',
   courtesies: {
     greeting: `hallo, hi, hey, huhu, moin, servus, grüezi, grüß (gott|dich), guten (morgen|tag|abend),
       wie (gehts|geht es)(| dir), na du, tach, hallöchen, moin moin, mahlzeit, grias di, sali, moinsen, gude, grüßi,

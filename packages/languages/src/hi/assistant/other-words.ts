@@ -8,6 +8,7 @@ export const otherWords: OtherWords = {
     (इंटरव्यू|शॉपिंग|कॉन्सर्ट|प्रोग्राम|रैली),
     (meeting|train|flight|market|ch(|h)utti|exam|paper|interview|shopping|concert|doctor|delivery|appointment),
     program`,
+  loanWords: 'weather(| report| update| forecast), forecast, temperature, rain, humidity, today, tomorrow',
   courtesies: {
     greeting: `नमस्ते, नमस्कार, प्रणाम, ह(े|ै)लो, हाय, सुप्रभात, राम राम, सलाम, आदाब, गुड (मॉर्निंग|इवनिंग),
       शुभ (प्रभात|संध्या), कैस(े|ी) हो, आप कैस(े|ी) हैं, क्या हाल, namast(e|ey), namask(a|aa)r, pranam, ram ram, hello,

@@ -8,6 +8,7 @@ export const otherWords: OtherWords = {
     warung, kafe, sungai, danau, pacar, tidur, sayur, buah, (batuk|pilek|flu|sakit), masuk angin, dokter, bioskop,
     hotel, restoran, foto, (persib|persija|persebaya|arema|timnas), museum, pameran, bank, gojek, grab, taksi, macet,
     perubahan, waktu`,
+  loanWords: 'weather, forecast, today, tomorrow',
   courtesies: {
     greeting: `halo, hallo, hai, hei, hey, (selamat|met) (pagi|siang|sore|malam), assalam(|u)(| )alaikum, permisi,
       apa kabar, (pagi|siang|sore|malam) (min|kak), punten, sampurasun, horas,
