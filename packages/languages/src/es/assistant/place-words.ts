@@ -25,7 +25,7 @@ export const placeWords: PlaceWords = {
     (mi|nuestra|esta) (zona|ciudad|ubicación|área|localidad|localización|región), mi (pueblo|barrio),
     (aki|aca mismo|por aquí|por acá|en mi casa|mi colonia|mi comuna|mi municipio|donde estamos|donde me encuentro)`,
   spots: `(piscina|alberca|pileta|club|parque|oficina|cole|colegio|escuela|instituto|universidad|uni|facultad|campus),
-    (gimnasio|iglesia|estadio|cancha|playa|lago|embalse|pantano|río|costa|bahía|puerto|aeropuerto|zoo|jardín|patio),
+    (gimnasio|iglesia|estadio|cancha|playa|lago|embalse|pantano), (río|costa|bahía|puerto|aeropuerto|zoo|jardín|patio),
     (finca|rancho|granja|bosque|monte|montaña|sierra|cerro|valle|campo|afueras|centro|polígono|plaza|obra),
     centro comercial, (campo|club) de golf, (en|por) (la ciudad|el pueblo|el barrio|el trabajo), (al|en el) parque,
     en el (jardín|patio)`,

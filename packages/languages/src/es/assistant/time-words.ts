@@ -1,10 +1,11 @@
 import type { TimeWords } from '../../assistant/lexicon';
 
 export const timeWords: TimeWords = {
-  numbers: `0 cero, 1 uno, 1 (un|una)?, 2 dos, 2 un par de, 3 tres, 3 (unos|unas|pocos|pocas)?, 4 cuatro, 5 cinco, 6 seis, 7 siete, 8 ocho, 9 nueve, 10 diez,
-    11 once, 12 doce, 13 trece, 14 catorce, 15 quince, 16 dieciséis, 17 diecisiete, 18 dieciocho, 19 diecinueve, 20 veinte,
-    21 veinti(ún|uno|una), 22 veintidós, 23 veintitrés, 24 veinticuatro, 25 veinticinco, 26 veintiséis, 27 veintisiete,
-    28 veintiocho, 29 veintinueve, 30 treinta, 40 cuarenta, 50 cincuenta, 60 sesenta, 70 setenta, 80 ochenta, 90 noventa`,
+  numbers: `0 cero, 1 uno, 1 (un|una)?, 2 dos, 2 un par de, 3 tres, 3 (unos|unas|pocos|pocas)?, 4 cuatro, 5 cinco,
+    6 seis, 7 siete, 8 ocho, 9 nueve, 10 diez, 11 once, 12 doce, 13 trece, 14 catorce, 15 quince, 16 dieciséis,
+    17 diecisiete, 18 dieciocho, 19 diecinueve, 20 veinte, 21 veinti(ún|uno|una), 22 veintidós, 23 veintitrés,
+    24 veinticuatro, 25 veinticinco, 26 veintiséis, 27 veintisiete, 28 veintiocho, 29 veintinueve, 30 treinta,
+    40 cuarenta, 50 cincuenta, 60 sesenta, 70 setenta, 80 ochenta, 90 noventa`,
   multipliers: '100 cien, 1000 mil',
   ordinals: '1 primero',
   days: `0 (hoy|hoy día|resto del día), 1 (mañana|mñn), 2 pasado mañana, 1 (mñna|mnn|maña),
