@@ -2,7 +2,7 @@ import type { PlainText } from '../text/normalise';
 import { isStrong, opensTime, type Senses } from '../text/senses';
 import type { Utterance } from '../text/token';
 import { type Evidence, evidenceIn, type Strength } from './evidence';
-import { isWellKnown } from './places/candidate';
+import { isCity } from './places/candidate';
 import type { Question } from './question';
 import { isActivity } from './subjects';
 import { isOneDay } from './time/when';
@@ -94,10 +94,11 @@ function isTimeOrPlaceAlone({ tokens, said }: Utterance, { places, whens }: Ques
   const { hasTime, looksAhead, strength, doubt } = evidence;
   if (doubt > 0 || Math.max(places.length, whens.length) > (said.and ? 2 : 1)) return false;
   const [place] = places;
-  const isTown =
-    place?.kind === 'listed' && place.matches.some((match) => !match.alias && (hasTime || isWellKnown(match)));
+  const isTown = place?.kind === 'listed' && place.matches.some((match) => !match.alias && (hasTime || isCity(match)));
   const isPointed =
-    isTown || (looksAhead && whens.some(({ days }) => days)) || (hasTime && (strength !== 'none' || said.followUp));
+    isTown ||
+    (looksAhead && whens.some(({ days, clock }) => days && (!clock || said.how))) ||
+    (hasTime && (strength !== 'none' || said.followUp));
   if (!isPointed) return false;
   const others = tokens.filter(
     ({ senses }) => !(isPlaceWord(senses) ?? (hasTime && (senses.isTimeWord || linksTime(senses)))),
