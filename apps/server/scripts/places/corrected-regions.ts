@@ -1,32 +1,7 @@
-/** Towns that their source puts in a neighbouring region. Model-written: GeoNames' region key, by town id. */
+/** Towns that GeoNames puts in a neighbouring region. Model-written: GeoNames' region key, by town id. */
 export const CORRECTED_REGIONS: Record<number, string> = {
   1849186: 'JP.04',
   6295587: 'ID.40',
-  135699344: 'JP.04',
-  156096405: 'TW.MIA',
-  225927137: 'TW.HUA',
-  232181147: 'TW.MIA',
-  238895714: 'KR.14',
-  282264486: 'CN.02',
-  285225293: 'CN.10',
-  293543071: 'TW.MIA',
-  302342086: 'TW.HUA',
-  428780685: 'TW.CYQ',
-  430898655: 'CN.10',
-  467600617: 'JP.40',
-  498839704: 'TW.CYQ',
-  517070421: 'TW.HSZ',
-  530002828: 'KR.14',
-  542234302: 'JP.40',
-  614135951: 'KR.13',
-  623182235: 'JP.32',
-  692813514: 'CN.32',
-  719930173: 'TW.CYQ',
-  739497598: 'JP.40',
-  747701608: 'TW.HSZ',
-  749368466: 'KR.05',
-  907204060: 'IN.36',
-  931309498: 'TW.CYQ',
 };
 
 /**

@@ -1,4 +1,4 @@
-/** What people type and GeoNames lacks, or has only among its noisy aliases. Model-written, by id. */
+/** What people type and GeoNames lacks, or has only among its noisy aliases. Model-written, by GeoNames id. */
 export const EVERYDAY_NAMES: Record<number, string[]> = {
   5128581: ['NYC', 'NY'],
   5368361: ['LA', 'L.A.'],
@@ -28,7 +28,7 @@ export const EVERYDAY_NAMES: Record<number, string[]> = {
   1277333: ['Bangalore'],
   703448: ['Kiev'],
   1625812: ['Solo'],
-  1850147: ['とうきょう'],
+  1850147: ['とうきょう', 'Shibuya', '渋谷', 'Shinjuku', '新宿'],
   745044: ['Kadıköy', 'Beşiktaş', 'Bakırköy', 'Fatih', 'Sarıyer', 'Beyoğlu', 'Taksim'],
   323786: ['Keçiören', 'Yenimahalle'],
   2641673: ['Newcastle'],
@@ -44,11 +44,9 @@ export const EVERYDAY_NAMES: Record<number, string[]> = {
   1676242: ['墾丁', 'Kenting'],
   1677870: ['瑞芳'],
   7552914: ['馬祖'],
-  266167433: ['日月潭', 'Sun Moon Lake'],
   8630153: ['白馬'],
   11612342: ['由布院', '湯布院', 'Yufuin'],
   1856741: ['屋久島', 'Yakushima'],
-  980550648: ['울릉도', 'Ulleungdo'],
   1270642: ['गुड़गांव'],
   1269939: ['होशंगाबाद'],
   1254657: ['कुरुक्षेत्र', 'Kurukshetra'],
@@ -57,6 +55,5 @@ export const EVERYDAY_NAMES: Record<number, string[]> = {
   2757244: ['Texel'],
   3177952: ['Cortina'],
   2844056: ['Rothenburg'],
-  102589546: ['Jericoacoara'],
   1886762: ['定海'],
 };

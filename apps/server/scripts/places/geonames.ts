@@ -32,10 +32,10 @@ export interface Dump {
   countries: Country[];
 }
 
-export const LEAST_POPULATION = 1000;
+const LEAST_POPULATION = 1000;
 const ADMINISTRATIVE_SEAT = /^PPL(A\d?|C|G)$/;
 /** Here main names carry scholars' marks that no road sign has: Hyderābād. */
-export const PLAINLY_SPELT = ['IN', 'PK', 'BD', 'NP'];
+const PLAINLY_SPELT = ['IN', 'PK', 'BD', 'NP'];
 /** Longer tags mark links, postcodes, airport codes and the like. */
 const NAME_TAG = /^([a-z]{2,3}(-\w+)?|abbr|)$/;
 

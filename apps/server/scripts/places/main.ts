@@ -14,12 +14,7 @@ await runEntry(async () => {
   await writeFoldTable(chinese);
   // Loaded only now, so that names are folded by the table that was just written.
   const { pack } = await import('./pack');
-  const { withNewerTowns } = await import('./newer-towns');
-  const { addNativeNames } = await import('./native-names');
-  const dump = await readDump(folder);
-  dump.towns = await withNewerTowns(folder, dump.towns);
-  await addNativeNames(folder, dump);
-  const list = pack(dump, chinese);
+  const list = pack(await readDump(folder), chinese);
   writeList(list);
   console.log(`Wrote ${list.towns.id.length} towns under ${list.townNames.owner.length} names.`);
 });

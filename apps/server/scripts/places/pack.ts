@@ -4,7 +4,7 @@ import { type Area, type PlaceList, Role, STEPS_PER_DEGREE } from '../../src/fea
 import type { NameColumns } from '../../src/features/places/name-index';
 import type { Chinese } from './chinese';
 import type { Country, Dump, Named, Region, Town } from './geonames';
-import { searchedNames } from './searched-names';
+import { addNeighbourNames, searchedNames } from './searched-names';
 import { asRegionName, asTownName, countryName, shownName } from './shown-names';
 
 /** Numbered districts, such as "Paris 09 Opéra" and "Sector 3", are often listed as towns. */
@@ -61,8 +61,8 @@ function createNaming(countries: Country[], chinese: Chinese) {
         const name = lang === 'en' ? area.name : shownName(area, lang, languagesOf(area)[0], chinese);
         return name && asRegionName(area, name);
       }),
-    index: (places: Named[], labels: string[]) =>
-      packNames(places.map((place, row) => searchedNames(place, cell(labels, row), languagesOf(place)))),
+    searched: (places: Named[], labels: string[]) =>
+      places.map((place, row) => searchedNames(place, cell(labels, row), languagesOf(place))),
   };
 }
 
@@ -73,6 +73,8 @@ export function pack(dump: Dump, chinese: Chinese): PlaceList {
   const naming = createNaming(dump.countries, chinese);
   const townLabels = towns.map(naming.townLabel);
   const areaLabels = areas.map(naming.areaLabel);
+  const townNames = naming.searched(towns, townLabels);
+  addNeighbourNames(towns, townNames);
   const areaRows = new Map(areas.map(({ key }, row) => [key, row]));
   const members = townsByArea(towns);
 
@@ -98,7 +100,7 @@ export function pack(dump: Dump, chinese: Chinese): PlaceList {
     },
     areas: areas.map((area, row) => packArea(area, cell(areaLabels, row), towns, members.get(area.key) ?? [])),
     zones,
-    townNames: naming.index(towns, townLabels),
-    areaNames: naming.index(areas, areaLabels),
+    townNames: packNames(townNames),
+    areaNames: packNames(naming.searched(areas, areaLabels)),
   };
 }

@@ -1,4 +1,5 @@
 import { fold } from '@weather/core/fold';
+import { cell } from '../../src/features/places/columns';
 import { readLabel } from '../../src/features/places/labels';
 import { stemOf } from '../../src/features/places/spelling';
 import { PLACE_LANGS } from '../../src/features/places/types';
@@ -6,6 +7,7 @@ import { bitOf, Use } from '../../src/features/places/use';
 import { EVERYDAY_NAMES } from './everyday-names';
 import type { Named, TaggedName, Town } from './geonames';
 import { withoutDisambiguation } from './shown-names';
+import { UNLISTED_NEIGHBOURS } from './unlisted-neighbours';
 
 const LONGEST_NAME = 80;
 /** Airport codes, and the lower-case romanisations that GeoNames makes by machine. */
@@ -86,4 +88,14 @@ export function searchedNames(place: Named & { codes?: string[] }, label: string
   else if (BEARING.test(fold(place.name).replace(AREA_RANK, '')))
     for (const name of uses.keys()) uses.set(name, Use.code);
   return uses;
+}
+
+/** Adds to each town's names those of its unlisted neighbours. Where a listed town bears one too, it is a mere alias. */
+export function addNeighbourNames(towns: Town[], names: Map<string, number>[]): void {
+  const taken = new Set(names.flatMap((uses) => [...uses.keys()].filter((name) => uses.get(name) !== Use.part)));
+  for (const [row, { id }] of towns.entries()) {
+    const uses = cell(names, row);
+    for (const form of (UNLISTED_NEIGHBOURS[id] ?? []).map(fold))
+      uses.set(form, (uses.get(form) ?? 0) | (taken.has(form) ? Use.alias : Use.second));
+  }
 }

@@ -8,7 +8,7 @@ import type { Named, TaggedName } from './geonames';
 const HAN = /^[\p{sc=Han}·・‧－-]+$/u;
 const LATIN = /^[\p{sc=Latin}\P{L}ʻʼ]+$/u;
 /** Names are often tagged with a language but spelt in Latin letters. */
-export const SCRIPTS: Partial<Record<PlaceLang, RegExp>> = {
+const SCRIPTS: Partial<Record<PlaceLang, RegExp>> = {
   ar: /^[\u0621-\u0652 -]+$/,
   hi: /^[\p{scx=Devanagari}\p{Cf} .-]+$/u,
   ja: /^[\p{scx=Han}\p{scx=Katakana}\p{sc=Hiragana}＝=]+$/u,
