@@ -22,6 +22,7 @@ const doubted = (senses: Senses): Senses =>
 
 /** Gives each unexplained word that is one slip from a listed one that word's senses. */
 export function mendTypos({ text, tokens, vocabulary }: Tokenised): Token[] {
+  if (!tokens.some(isUnexplained)) return tokens;
   return tokens.map((token) => {
     const guess = isUnexplained(token) && vocabulary.typos.guess(text.plain.slice(token.start, token.end));
     return guess ? { start: token.start, end: token.end, senses: doubted(guess) } : token;

@@ -2,12 +2,12 @@ import type { AssistantLanguage } from '@weather/languages/assistant/language';
 import type { Script } from '@weather/languages/assistant/lexicon';
 import { bridgeGaps } from './gaps';
 import { isUnspaced, LETTER, type PlainText, weightOf } from './normalise';
-import { rivalsAmong, TELLING_WORD_LETTERS } from './rivals';
+import { rivalsOf, TELLING_WORD_LETTERS } from './rivals';
 import { scan } from './scan';
 import { countScripts, type ScriptCounts } from './scripts';
 import { isStrong, namesTime } from './senses';
 import type { Token } from './token';
-import { type Vocabulary, vocabularyOf } from './vocabulary';
+import { type Vocabulary, vocabulariesOf, vocabularyOf } from './vocabulary';
 
 /** The text as one language reads it. */
 export interface Tokenised {
@@ -22,6 +22,7 @@ const DECISIVE = 20;
 /** What another language must explain beyond the conversation's, so that "no" or "ok" does not switch it. */
 const SWITCH_MARGIN = 0.45;
 
+const NO_LETTERS: string[] = [];
 const LOAN_COST = 1;
 const SHORTEST_TELLING_STEM = 4;
 
@@ -46,10 +47,8 @@ function spellingScore(vocabulary: Vocabulary, { lowered, scripts, unusual }: Sp
   return score;
 }
 
-function writesAny({ lexicon }: AssistantLanguage, scripts: ScriptCounts): boolean {
-  for (const script of lexicon.scripts) if (scripts.has(script)) return true;
-  return false;
-}
+const writesAny = (vocabulary: Vocabulary, scripts: ScriptCounts) =>
+  vocabulary.scripts.some((script) => scripts.has(script));
 
 /** A word of weather, time or another domain shows the language better than small words do, which names are full of. */
 function isTelling({ start, end, senses }: Token, { codes }: PlainText): boolean {
@@ -66,7 +65,7 @@ export function tokenise(
 ): Tokenised {
   const scripts = countScripts(text);
   const lowered = text.typed.toLowerCase();
-  const asTyped = { lowered, scripts, unusual: lowered.match(/[^ -~]/g) ?? [] };
+  const asTyped = { lowered, scripts, unusual: lowered.match(/[^ -~]/g) ?? NO_LETTERS };
   // "Weather in 東京" is English, however its town is spelt.
   const tellingWeight =
     scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_LETTERS;
@@ -86,20 +85,20 @@ export function tokenise(
   }
 
   const usual = vocabularyOf(expected);
-  const others = languages
-    .filter((language) => language !== expected && writesAny(language, scripts))
-    .map(vocabularyOf);
+  const all = languages.length > 1 ? vocabulariesOf(languages) : languages.map(vocabularyOf);
   let best = readIn(usual, spellingScore(usual, asTyped));
   best.score += SWITCH_MARGIN / 2;
-  let rivals = others.length > 0 ? rivalsAmong(others, text, best.tokens) : others;
+  let rivals = all.length > 0 ? rivalsOf(best.tokens, text, usual.bit) : 0;
   const looksAlikeInHan = scripts.has('han') && !scripts.has('traditional');
-  for (const vocabulary of others) {
+  for (const vocabulary of all) {
+    const isRival = (rivals & vocabulary.bit) !== 0;
+    if (vocabulary === usual || !(isRival || asTyped.unusual.length > 0) || !writesAny(vocabulary, scripts)) continue;
     const spelling = spellingScore(vocabulary, asTyped);
-    if (spelling <= best.spelling && ((looksAlikeInHan && spelling > 0) || !rivals.includes(vocabulary))) continue;
+    if (spelling <= best.spelling && ((looksAlikeInHan && spelling > 0) || !isRival)) continue;
     const rival = readIn(vocabulary, spelling);
     if (rival.score <= best.score + SWITCH_MARGIN / 2) continue;
     best = rival;
-    rivals = rivalsAmong(others, text, best.tokens);
+    rivals = rivalsOf(best.tokens, text, vocabulary.bit);
   }
   const { vocabulary, tokens } = best;
   return { text, vocabulary, tokens: bridgeGaps(tokens, text.plain, vocabulary.gapped) };

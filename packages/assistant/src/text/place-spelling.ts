@@ -20,7 +20,8 @@ export interface PlaceSpelling {
   /** The cue that is written as part of the name, as in "İzmir'de". */
   cueIn(name: string): Entry | undefined;
   hasSuffixCues: boolean;
-  isNickname(name: string): boolean;
+  /** The listed name that it stands for. */
+  nicknamed(name: string): string | undefined;
   /** Whether one of its words ends as no name does. */
   looksOrdinary(name: string): boolean;
 }
@@ -87,12 +88,11 @@ export function placeSpellingOf({
 
   return {
     hasSuffixCues: affixes.some(({ atEnd }) => atEnd),
-    isNickname: (name) => nicknames.has(name),
+    nicknamed: (name) => nicknames.get(name),
     looksOrdinary: (name) => endings.length > 0 && ordinary.test(name),
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
     spellingsOf(name) {
-      const listed = nicknames.get(name);
-      if (listed !== undefined || !inflection.test(name)) return [listed ?? name];
+      if (!inflection.test(name)) return [name];
       const forms = name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name);
       return forms.map((spelling) => nicknames.get(spelling) ?? spelling);
     },

@@ -1,4 +1,4 @@
-import { isDigit, isHangul, LETTER, type PlainText, SPACE, wordEnd } from './normalise';
+import { isDigit, isHangul, LETTER, normalise, type PlainText, SPACE, wordEnd } from './normalise';
 import type { Forms } from './phrases';
 import { NO_SENSES, namesTime, numeralSenses, type Senses } from './senses';
 import type { Token } from './token';
@@ -67,6 +67,8 @@ function withStep(first: Step | undefined, step: Step): Step {
 }
 
 class Scanner implements Visitor<Forms> {
+  /** With no instance alive, V8 forgets the shape at each full collection, and drops the code compiled for it. */
+  static readonly kept = new Scanner(normalise(''), {} as Vocabulary);
   private readonly best: (Step | undefined)[];
   private previous = stepOf(0, 0, NO_SENSES, NEW_WORD, 0);
   private start = 0;

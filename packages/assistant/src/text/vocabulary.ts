@@ -8,7 +8,7 @@ import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
 import { namesTime, type Senses } from './senses';
 import { Trie } from './trie';
 import { Typos } from './typos';
-import { nextLanguageBit, sketchPhrase } from './word-sketch';
+import { nextLanguageBit, sketchWord } from './word-sketch';
 
 /** A lexicon made ready for matching. */
 export interface Vocabulary extends Pick<Lexicon, 'scripts' | 'letters'> {
@@ -42,7 +42,7 @@ function compile(language: AssistantLanguage): Vocabulary {
   const typos = new Typos();
   const endings: string[] = [];
   for (const [phrase, { stem, prefix, suffix, tail }] of listed) {
-    sketchPhrase(phrase, prefix !== undefined, bit);
+    for (const word of phrase.split(' ')) sketchWord(word, prefix !== undefined, bit);
     if (suffix) suffixInitials.add(phrase.charCodeAt(0));
     const gap = phrase.indexOf(GAP);
     if (stem && gap > 0)
@@ -72,12 +72,20 @@ function compile(language: AssistantLanguage): Vocabulary {
   };
 }
 
-const compiled = new WeakMap<Lexicon, Vocabulary>();
-
-export function vocabularyOf(language: AssistantLanguage): Vocabulary {
-  const known = compiled.get(language.lexicon);
-  if (known) return known;
-  const vocabulary = compile(language);
-  compiled.set(language.lexicon, vocabulary);
-  return vocabulary;
+function remembered<Input, Result>(keyOf: (input: Input) => object, make: (input: Input) => Result) {
+  const results = new WeakMap<object, Result>();
+  return (input: Input) => {
+    const known = results.get(keyOf(input));
+    if (known) return known;
+    const result = make(input);
+    results.set(keyOf(input), result);
+    return result;
+  };
 }
+
+export const vocabularyOf = remembered(({ lexicon }: AssistantLanguage) => lexicon, compile);
+
+export const vocabulariesOf = remembered(
+  (languages: readonly AssistantLanguage[]) => languages,
+  (languages) => languages.map(vocabularyOf),
+);

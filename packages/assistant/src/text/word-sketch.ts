@@ -15,9 +15,7 @@ const slotOf = (hash: number) => hash >>> (32 - BITS);
 
 export const nextLanguageBit = () => 1 << (languagesSeen++ % 30);
 
-/** Enters its first word. */
-export function sketchPhrase(phrase: string, isPrefix: boolean, languageBit: number) {
-  const word = phrase.includes(' ') ? phrase.slice(0, phrase.indexOf(' ')) : phrase;
+export function sketchWord(word: string, isPrefix: boolean, languageBit: number) {
   let hash = 0;
   for (let index = 0; index < word.length; index++) hash = extended(hash, word.charCodeAt(index));
   const mayGoOn = isPrefix || word.length >= SHORTEST_STEM || isUnspaced(word.charCodeAt(0));

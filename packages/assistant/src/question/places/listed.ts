@@ -29,6 +29,8 @@ function nameAt(index: number, { words, tokenised, finder }: Search): Name | und
 function narrowedByArea(name: Name, index: number, { words, tokenised, finder }: Search): Name {
   const reach = Math.max(longestNameAt(words, index), words[index]?.standing === 'minor' ? 1 : 0);
   for (let length = Math.min(MOST_AREA_WORDS, reach); length > 0; length--) {
+    const { isLink } = words[index + length - 1] as Word;
+    if (isLink && length > 1) continue;
     const area = candidateOf(words.slice(index, index + length), tokenised);
     if (!(area.words.some(isOpen) || index + length === words.length || hasCapitalAt(tokenised.text, area.start)))
       continue;

@@ -25,7 +25,8 @@ export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, fi
   // A nickname is how a lexicon vouches for a name made of everyday words: 日照, "lake district".
   const isDistinct =
     candidate.words[0]?.isDense || candidate.words[0]?.standing === 'pieced' || candidate.words.length > 1;
-  const isNickname = vocabulary.placeSpelling.isNickname(candidate.name);
+  const listedAs = vocabulary.placeSpelling.nicknamed(candidate.name);
+  const isNickname = listedAs !== undefined;
   const least = isNickname && isDistinct ? 0 : leastPopulation(candidate);
   const { countries } = vocabulary.language.lexicon;
   const isCompound =
@@ -37,7 +38,7 @@ export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, fi
     (isCompound && isAtHome(match) && !match.alias && match.population >= SMALL_TOWN);
   const { start, end, cue } = candidate;
   const { length } = candidate.words;
-  const spellings = vocabulary.placeSpelling.spellingsOf(candidate.name);
+  const spellings = isNickname ? [listedAs] : vocabulary.placeSpelling.spellingsOf(candidate.name);
   if (spellings.includes('')) return { start, end, cue: 'strong', matches: [], spelling: '', length };
 
   const hasEnding = spellings.length > 1 && MARKED_ENDING.test(typedBetween(text, start, end));

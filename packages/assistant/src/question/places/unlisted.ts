@@ -119,7 +119,11 @@ export function findUnlisted(
     // Too small to be noticed unprompted, but these words are now known to be a name.
     const small = listed.length === 0 ? finder.named(name).filter(({ alias }) => !alias) : [];
     if (small.length > 0) return { start, end, cue, matches: small };
-    const mayBeMisspelt = cue && name.length >= SHORTEST_MISSPELT_NAME && name.length <= LONGEST_NAME;
+    const mayBeMisspelt =
+      cue &&
+      (cue === 'strong' || words.some(isSubject) || words.length <= MOST_WORDS_ALONE + 1) &&
+      name.length >= SHORTEST_MISSPELT_NAME &&
+      name.length <= LONGEST_NAME;
     return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
   });
 }

@@ -10,6 +10,8 @@ export const trails = (sense: { trails: boolean }) => sense.trails;
 
 /** Reads tokens from left to right. A failed read leaves it where it was. */
 export class Cursor {
+  /** Keeps its compiled code, as `Scanner.kept` does. */
+  static readonly kept = new Cursor([], '', {} as Lexicon);
   position = 0;
 
   constructor(
