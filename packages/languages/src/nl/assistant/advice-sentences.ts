@@ -89,7 +89,7 @@ const PURPOSES: Record<Activity, string> = {
   stargazing: 'om sterren te kijken',
   driving: 'voor een autorit',
   gardening: 'om buiten te werken',
-  painting: 'voor buitenwerk dat moet drogen',
+  painting: 'voor een klus waarbij het droog moet blijven',
   spraying: 'om te spuiten',
   laundry: 'om de was buiten te drogen',
   carWash: 'om de auto te wassen',

@@ -24,6 +24,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Ik kan de officiële waarschuwingen nu niet ophalen.',
   airUnavailable: 'Ik kan de luchtkwaliteit en de pollen nu niet ophalen.',
   forecastUnavailable: 'Ik krijg nu geen actuele verwachting voor die plaats. Probeer het zo opnieuw.',
+  nearestTown: 'Dat is de dichtstbijzijnde plaats die ik ken.',
   placeOffline: 'Je bent offline, dus ik ken alleen het weer van je bewaarde plaatsen.',
   dry: 'Droog.',
 };
