@@ -41,7 +41,7 @@ export const placeWords: PlaceWords = {
     (pennines|south coast|east coast|west coast|adirondacks|poconos|smokies|ozarks|western ghats)>,
     (edale|kinder scout|mam tor)>buxton, anfield>liverpool, fenway>boston, wrigley>chicago,
     (central park|yankee stadium)>new york, mcg>melbourne, park city>park city, big bear>big bear lake,
-    key west>key west, sunshine coast>sunshine coast, byron bay>byron bay, noosa>noosa heads`,
+    key west>key west, sunshine coast>sunshine coast, byron bay>byron bay, noosa>noosa heads, st ives>st ives`,
   here: `here, downtown, home, home(| )town, local(|ly), nearby, (near|around) me, where i (am|live), close by,
     (my|our|this|current|my current|the current|my present) (area|city|town|location|place|position|spot|region|neighbo(|u)rhood),
     (round|around) (here|these parts|my way), my (neck of the woods|end|postcode|zip|zip code|village|suburb),
