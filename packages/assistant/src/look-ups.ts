@@ -8,6 +8,8 @@ export interface PlaceMatch {
   population: number;
   /** The name is only a rare or former spelling. */
   alias: boolean;
+  /** The name is that of an unlisted town close to this one. */
+  standsIn?: boolean;
   countryCode?: string;
   /** It lies where the question's language is spoken. */
   isAtHome?: boolean;

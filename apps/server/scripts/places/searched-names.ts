@@ -96,6 +96,6 @@ export function addNeighbourNames(towns: Town[], names: Map<string, number>[]): 
   for (const [row, { id }] of towns.entries()) {
     const uses = cell(names, row);
     for (const form of (UNLISTED_NEIGHBOURS[id] ?? []).map(fold))
-      uses.set(form, (uses.get(form) ?? 0) | (taken.has(form) ? Use.alias : Use.second));
+      uses.set(form, (uses.get(form) ?? Use.neighbour) | (taken.has(form) ? Use.alias : Use.second));
   }
 }

@@ -20,13 +20,14 @@ import { dampSpells } from './fall';
 import { conditionsFact } from './overview';
 import { fallFact, tellsOfFall } from './rain';
 import type { Scene } from './scene';
-import { warningsDuring } from './warnings';
+import { hazardFact, warningsDuring } from './warnings';
 import { windFact } from './wind';
 
 /** When people are out, over a whole day and over a long part of one. */
 const DAY_HOURS = [8, 20] as const;
 const WAKING_HOURS = [5, 23] as const;
 const LONG_SPAN_HOURS = 6;
+const SHORT_STAY_DAYS = 3;
 const OUTING_HOURS = 3;
 const PENALTIES = { mild: 10, grave: 30 };
 const UNDER_WARNING: Hindrance = { obstacle: 'warning', isGrave: true };
@@ -39,11 +40,12 @@ interface Judged {
 }
 
 /** Of a day or a long span, only the hours in which anyone would do it are judged. */
-function usableRows(activity: Activity, { rows, shape }: Span): Hour[] {
+function usableRows(activity: Activity, { rows, shape, dates }: Span): Hour[] {
   const { needs, hours } = LIMITS[activity];
   const [first, last] = shape === 'day' ? DAY_HOURS : WAKING_HOURS;
   const isAsked = shape !== 'day' && (hoursIn(rows) < LONG_SPAN_HOURS || !!hours || activity === 'camping');
-  const isUp = (row: Hour) => isAsked || (hourOf(row.time) + row.hours > first && hourOf(row.time) < last);
+  const isUp = ({ time, hours }: Hour) =>
+    isAsked || (hourOf(time) + hours > first && hourOf(time) < last && dateOf(time) === dates[0]);
   const isEvening = (row: Hour) => shape !== 'day' || hourOf(row.time) >= 12;
   const usable = rows.filter((row) =>
     needs === 'dark' ? !row.isDay && isEvening(row) : isUp(row) && (row.isDay || !needs),
@@ -149,9 +151,10 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
     ? { say: 'goodHours', activity, hours: goodHours }
     : { say: 'activity', activity, rating: hindrance.isGrave ? 'poor' : 'fair', obstacle };
   const answer = withReasons(verdict, activity, span, scene, hindrance);
-  // Work that can wait is offered a better day.
-  const week = !goodHours && !span.days && LIMITS[activity].dryHoursAfter && resolve(THIS_WEEK, scene.calendar);
-  const better = week ? answerBestTime(activity, week, scene, false).facts.filter(({ say }) => say === 'bestTime') : [];
+  const week = !goodHours && span.shape === 'day' && hindrance.isGrave ? resolve(THIS_WEEK, scene.calendar) : undefined;
+  const better = week?.days
+    ? answerBestTime(activity, week, scene, false).facts.filter(({ say }) => say === 'bestTime')
+    : [];
   return { ...answer, extras: [...better, ...(answer.extras ?? [])] };
 }
 
@@ -177,5 +180,7 @@ export function answerBestTime(activity: Activity, span: Span, scene: Scene, isO
     figures: summarise(rows),
   };
   const verdict: Fact = { say: 'bestTime', activity, when: onDay(dateOf((rows[0] as Hour).time), chosen.name) };
-  return { ...withReasons(verdict, activity, chosen, scene), chosen };
+  const { facts } = withReasons(verdict, activity, chosen, scene);
+  // Whoever asks about a weekend may be out on both days.
+  return { facts, extras: present(span.days && span.days.length <= SHORT_STAY_DAYS && hazardFact(span)), chosen };
 }

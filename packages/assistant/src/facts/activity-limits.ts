@@ -108,13 +108,14 @@ export function hindranceIn(row: Hour, limits: Limits): Hindrance | undefined {
 }
 
 /** Ranks hours that are all within the limits: mild, bright, dry and, unless wind is wanted, still. */
-export function comfortOf(row: Hour, { celsius: [coldest, hottest], wind: [least, most] }: Limits): number {
+export function comfortOf(row: Hour, { celsius: [coldest, hottest], wind: [least, most], needs }: Limits): number {
   const ideal = coldest + (hottest - coldest) * 0.6;
   const idealForce = least > 0 ? (least + most) / 2 : 0;
   const offWind = Math.abs((beaufortOf(row.windKmh) ?? idealForce) - idealForce);
   return -(
     Math.abs((row.tempC ?? ideal) - ideal) / 2 +
     offWind +
+    (row.isDay || needs === 'dark' ? 0 : 3) +
     (row.cloudCover ?? 0) / 30 +
     (row.precipProb ?? 0) / 10
   );

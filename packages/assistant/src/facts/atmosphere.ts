@@ -1,4 +1,4 @@
-import { conditionOf, mean, spellsOf } from '@weather/core';
+import { conditionOf, isFalling, mean, spellsOf } from '@weather/core';
 import type { Calendar } from '../spans/calendar';
 import { hoursOf, longest, type Span } from '../spans/span';
 import { atMoment, type Fact, type Figure, figure } from './fact';
@@ -33,12 +33,30 @@ export function uvFact({ name: when, rows, figures: { uvMax } }: Span): Fact | u
 export const cloudCoverOf = ({ rows, figures }: Span) =>
   mean(figures.isDay ? rows.filter((row) => row.isDay) : rows, (row) => row.cloudCover);
 
+/** From so much cloud on, the sky is mainly clear, partly cloudy and overcast: weather codes 1, 2 and 3. */
+const COVER_STEPS = [20, 50, OVERCAST_PERCENT];
+
+/** A day's symbol shows its rain, but two wet hours are not what its sky looks like. */
+export function prevailingCode(span: Span): number | null {
+  const cover = cloudCoverOf(span);
+  const isMostlyFine = span.rows.filter((row) => isFalling(row.weatherCode)).length * 2 < span.rows.length;
+  if (!isFalling(span.figures.weatherCode) || !isMostlyFine || cover === null) return span.figures.weatherCode;
+  return COVER_STEPS.filter((step) => cover >= step).length;
+}
+
 export function skyFact(span: Span, calendar: Calendar): Fact | undefined {
-  const { weatherCode, isDay } = span.figures;
+  const { isDay } = span.figures;
+  const weatherCode = prevailingCode(span);
   if (weatherCode === null) return undefined;
   const clearest = longest(spellsOf(span.rows, (row) => row.isDay === isDay && isClear(row.weatherCode)));
   const hours = isClear(weatherCode) ? undefined : hoursOf(clearest, calendar);
-  return { say: 'sky', when: span.name, sky: skyOf(span), cover: figure('percent', cloudCoverOf(span)), hours };
+  return {
+    say: 'sky',
+    when: span.name,
+    sky: { as: 'sky', code: weatherCode, isDay },
+    cover: figure('percent', cloudCoverOf(span)),
+    hours,
+  };
 }
 
 /** Estimated from the cloud cover, since not every provider gives it. `undefined` if there is next to none. */

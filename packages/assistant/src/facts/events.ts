@@ -1,9 +1,9 @@
-import { familyOf, type Hour, hazardsIn, STRONG_WIND_FORCE, spellsOf } from '@weather/core';
+import { familyOf, type Hour, hazardsIn, spellsOf } from '@weather/core';
 import type { WeatherEvent } from '@weather/languages/assistant/concepts';
 import type { Calendar } from '../spans/calendar';
 import { hoursOf, longest, type Span } from '../spans/span';
 import { type Answer, type Fact, note, onDays, present } from './fact';
-import { windFact, windiestOf } from './wind';
+import { strongWindFact, windiestOf } from './wind';
 
 function rowsWith(what: WeatherEvent, rows: Hour[]): Hour[] {
   if (what === 'fog') return rows.filter((row) => familyOf(row.weatherCode) === what);
@@ -35,12 +35,10 @@ const isExpected = (fact: Fact | undefined) => fact?.say === 'event';
 /** Thunder, a gale, or the strong wind that most people would call one. */
 export function answerStorm(span: Span, calendar: Calendar): Answer {
   const [thunder, gale] = [answerEvent('thunder', span, calendar), answerEvent('gale', span, calendar)];
-  const windiest = windiestOf(span);
-  const facts = present(
-    ...[...thunder.facts, ...gale.facts].filter(isExpected),
-    (windiest.figures.beaufort ?? 0) >= STRONG_WIND_FORCE && windFact(windiest),
-  );
-  return facts.length > 0 ? { facts, chosen: thunder.chosen ?? windiest } : answerEvent('storm', span, calendar);
+  const facts = present(...[...thunder.facts, ...gale.facts].filter(isExpected), strongWindFact(span));
+  return facts.length > 0
+    ? { facts, chosen: thunder.chosen ?? windiestOf(span) }
+    : answerEvent('storm', span, calendar);
 }
 
 /** No provider forecasts hail, which falls from thunderclouds. */

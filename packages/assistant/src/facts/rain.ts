@@ -13,7 +13,7 @@ import type { Fall } from '@weather/languages/assistant/concepts';
 import type { Calendar } from '../spans/calendar';
 import { hoursOf, type Span } from '../spans/span';
 import { chartOf } from './charts';
-import { type Answer, type Fact, type Figure, figure, onDays } from './fact';
+import { type Answer, type Fact, type Figure, figure, onDays, present } from './fact';
 import { fallIn, isSnowy } from './fall';
 
 /** How wet a span is. Asked about rain, it tells of whatever falls; asked about snow, of snow alone. */
@@ -123,7 +123,7 @@ export function howMuchFalls(asked: Fall, span: Span, calendar: Calendar): Answe
   return {
     verdict: what === 'rain' && !span.days ? { say: 'rainStrength', strength: strengthOf(span.rows) } : undefined,
     facts: [{ say: 'amount', what, when: span.name, amount }],
-    extras: [fact.say === 'fall' ? { ...fact, amount: undefined } : fact],
+    extras: fact.say === 'fall' ? present<Fact>(!fact.isLikely && { ...fact, amount: undefined }) : [fact],
     chart: chartOf(
       'precipMm',
       span,

@@ -3,7 +3,7 @@ import type { Quality, Subject } from '@weather/languages/assistant/concepts';
 import { isActivity } from '../question/subjects';
 import type { Span } from '../spans/span';
 import { suitabilityOf } from './activities';
-import { cloudCoverOf } from './atmosphere';
+import { cloudCoverOf, prevailingCode } from './atmosphere';
 import { type Figure, figure } from './fact';
 import type { Side } from './scene';
 import { typicalOf } from './temperature';
@@ -28,7 +28,12 @@ function briefOf(span: Span): Figure | undefined {
   const celsius = warmthOf(span);
   return celsius === null
     ? undefined
-    : { as: 'brief', code: span.figures.weatherCode, isDay: span.figures.isDay, celsius };
+    : {
+        as: 'brief',
+        code: span.days ? prevailingCode(span) : span.figures.weatherCode,
+        isDay: span.figures.isDay,
+        celsius,
+      };
 }
 
 /** The chance only parts spans with the same amount. */

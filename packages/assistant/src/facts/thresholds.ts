@@ -2,7 +2,8 @@ import { degreesIn, type Measures, MM_PER_INCH, type Summary, speedIn } from '@w
 import type { Subject } from '@weather/languages/assistant/concepts';
 import type { Threshold } from '../question/question';
 import type { Span } from '../spans/span';
-import { type Answer, factsOr, figure, onDays, type Scalar } from './fact';
+import { type Answer, factsOr, figure, onDays, present, type Scalar } from './fact';
+import { extremeFact } from './temperature';
 
 /** Far above any rounding, so that it gives the ratio of two units. */
 const LARGE = 1e9;
@@ -72,5 +73,10 @@ export function answerThreshold(
   const utmost = Math.max(...parts.map(({ reached }) => reached * direction)) * direction;
   const isMet = passing.length > 0;
   const when = isMet && passing.length < parts.length ? onDays(...passing.flatMap(({ dates }) => dates)) : span.name;
-  return { facts: [{ say: 'threshold', isAbove, isMet, when, limit: figure(as, limit), figure: figure(as, utmost) }] };
+  // "Will it stay above 5?" is worded much like "will it get above 5?"
+  const staysThere = gauge === TEMPERATURE && passing.length === parts.length && span.rows.length > 1;
+  return {
+    facts: [{ say: 'threshold', isAbove, isMet, when, limit: figure(as, limit), figure: figure(as, utmost) }],
+    extras: present(staysThere && extremeFact(isAbove ? 'low' : 'high', span)),
+  };
 }

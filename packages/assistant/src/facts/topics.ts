@@ -1,7 +1,7 @@
-import { type ChatChart, HOUR } from '@weather/core';
+import { type ChatChart, HOUR, startOf } from '@weather/core';
 import type { Fall, Topic, WeatherEvent } from '@weather/languages/assistant/concepts';
 import type { Matter } from '../question/question';
-import type { Span } from '../spans/span';
+import { pointSpan, type Span } from '../spans/span';
 import { airFact, pollenFact } from './air';
 import {
   clearsFact,
@@ -94,7 +94,10 @@ const extreme =
     const wantsBoth =
       matter.subjects.includes('high') &&
       (matter.subjects.includes('low') || (span.shape === 'hours' && !span.figures.isDay));
-    const tell: Teller = (part) => (wantsBoth ? highLowFact(part) : extremeFact(which, part));
+    const tell: Teller = (part) => {
+      if (part.days && which === 'high') return temperatureFact(part);
+      return wantsBoth ? highLowFact(part) : extremeFact(which, part);
+    };
     return telling(tell, which === 'high' ? 'tempC' : undefined)(widened(span, scene.calendar), scene, matter);
   };
 
@@ -141,7 +144,9 @@ const sunHours: Answerer = (span, scene, matter) => {
 };
 
 const uv: Answerer = (span, scene, matter) => {
-  const answer = telling(uvFact, 'uvIndex')(span, scene, matter);
+  const peak =
+    ['most', 'when', 'turns'].includes(matter.ask) && span.rows.find((row) => row.uvIndex === span.figures.uvMax);
+  const answer = telling(uvFact, 'uvIndex')(peak ? pointSpan(scene.calendar, startOf(peak)) : span, scene, matter);
   const need = needFor('sunscreen', span);
   return need && need !== 'no' ? { ...answer, extras: [{ say: 'gear', what: 'sunscreen', need }] } : answer;
 };
@@ -161,7 +166,7 @@ export const TOPICS: Record<Topic, Answerer> = {
   thunder: happening('thunder'),
   storm: (span, { calendar }) => answerStorm(span, calendar),
   hail: (span, { calendar }) => answerHail(span, calendar),
-  heatWave: happening('heat', (span) => extremeFact('high', span)),
+  heatWave: happening('heat', (span, { calendar }) => extremeFact('high', widened(span, calendar))),
   fog: happening('fog'),
   frost: happening('frost', lowOf),
   ice: happening('ice', lowOf),
@@ -172,12 +177,15 @@ export const TOPICS: Record<Topic, Answerer> = {
   calm: wind,
   beaufort: (span, scene, matter) => ({
     ...wind(span, scene, matter),
-    extras: present(span.figures.beaufort !== null && forceFact(span.figures.beaufort)),
+    extras: present(span.shape === 'now' && span.figures.beaufort !== null && forceFact(span.figures.beaufort)),
   }),
-  gusts: (span, scene, matter) => ({
-    ...telling(gustsFact, 'windKmh')(span, scene, matter),
-    ...(!gustsFact(span) && { extras: present(windFact(span)) }),
-  }),
+  gusts: (span, scene, matter) =>
+    matter.ask === 'stops'
+      ? wind(span, scene, matter)
+      : {
+          ...telling(gustsFact, 'windKmh')(span, scene, matter),
+          ...(!gustsFact(span) && { extras: present(windFact(span)) }),
+        },
   humidity: telling(humidityFact),
   uv,
   sunrise: sunTimes('sunrise'),

@@ -3,6 +3,7 @@ import { type Calendar, localTimeAt } from '../spans/calendar';
 import type { Span } from '../spans/span';
 import { type Answer, atMoment, type Fact, names, note, onDays, present } from './fact';
 import type { Scene } from './scene';
+import { strongWindFact } from './wind';
 
 const MOST_WARNINGS = 3;
 
@@ -56,5 +57,6 @@ function withoutWarnings(span: Span, { warnings, calendar }: Scene): Fact {
 
 export function answerWarnings(span: Span, scene: Scene): Answer {
   const facts = distinctKinds(warningsDuring(span, scene)).map((warning) => warningFact(warning, scene.calendar));
-  return facts.length > 0 ? { facts } : { facts: present(withoutWarnings(span, scene), hazardFact(span)) };
+  if (facts.length > 0) return { facts };
+  return { facts: present(withoutWarnings(span, scene), hazardFact(span)), extras: present(strongWindFact(span)) };
 }

@@ -36,6 +36,9 @@ export function windFact({ name: when, rows, figures }: Span): Fact | undefined 
   };
 }
 
+export const strongWindFact = (span: Span) =>
+  (span.figures.beaufort ?? 0) >= STRONG_WIND_FORCE ? windFact(windiestOf(span)) : undefined;
+
 export function gustsFact({ name: when, figures }: Span): Fact | undefined {
   const speed = figure('speed', figures.gustMaxKmh);
   return speed && { say: 'gusts', when, speed };

@@ -1,4 +1,5 @@
 import type { DayPart } from '@weather/languages/assistant/concepts';
+import { readingsOf } from '../spans/hours';
 import type { Matter, Question } from './question';
 import { dayAhead, isOneDay, type When } from './time/when';
 
@@ -27,12 +28,21 @@ function laterThan(last: When, { minutesLater, moment }: When): When | undefined
   return last.part && NEXT_PARTS[last.part] && { ...last, part: NEXT_PARTS[last.part] };
 }
 
+/** After "at four in the afternoon", "and at six?" is not dawn. */
+function inSameHalf({ clock, part }: When, last: When): When['clock'] {
+  const [before = 0] = readingsOf(last);
+  return clock && !clock.half && !part && before >= 12 * 60 && clock.minutes < 11 * 60
+    ? { ...clock, half: 'pm' }
+    : clock;
+}
+
 /** "And at 7?" keeps the day. "And Sunday?" keeps the hours, unless they were today's, as in "tonight". */
 function completeTime(when: When, earlier: When[], keepsHours: boolean): When[] {
   const [last] = earlier;
   if (!last) return [when];
   const later = !when.days && !hasHours(when) && laterThan(last, when);
   if (later) return [later];
+  if (when.daysLater && last.days?.kind === 'weekend') return [{ days: { kind: 'weekend', week: 1 } }];
   if (when.daysLater)
     return [
       { ...(isToday(last) ? {} : last), ...when, days: last.days, daysLater: when.daysLater + (last.daysLater ?? 0) },
@@ -43,7 +53,14 @@ function completeTime(when: When, earlier: When[], keepsHours: boolean): When[] 
     return [
       when.days || when.until?.days
         ? when
-        : { ...when, days: last.days, daysLater: last.daysLater, lasting: last.lasting, chosenBy: last.chosenBy },
+        : {
+            ...when,
+            clock: inSameHalf(when, last),
+            days: last.days,
+            daysLater: last.daysLater,
+            lasting: last.lasting,
+            chosenBy: last.chosenBy,
+          },
     ];
   const kept = earlier.filter(
     (other) => hasHours(other) && (keepsHours || other.clock || !other.days || !isToday(other)) && !other.until?.days,
@@ -99,6 +116,10 @@ export function timesOf(question: Question, matter: Matter, earlier: Question, i
   );
   // "Is Wednesday any better?" sets Wednesday against the day last spoken of.
   const [rival, ...others] = earlier.whens;
-  const needsRival = question.ask === 'more' && whens.length === 1 && question.places.length === 0;
+  const needsRival =
+    question.ask === 'more' &&
+    whens.length === 1 &&
+    question.places.length === 0 &&
+    (first?.days || (rival && hasHours(rival)));
   return needsRival && rival?.days && others.length === 0 ? [...whens, rival] : whens;
 }

@@ -45,8 +45,8 @@ const seeksAdvice = (said: Senses, { ask, byDay, whens, subjects }: Question) =>
 function hasForecastForm({ tokens, said }: Utterance, { ask, quantity, whens, places, measures }: Question): boolean {
   const isMarked = quantity?.kind === 'force' || (said.above ?? said.below ?? said.more ?? said.less);
   if (quantity) return !!isMarked && tokens.filter(({ senses }) => isStrong(senses.number)).length === 1;
-  const isChoice = (ask === 'more' || ask === 'best') && Math.max(whens.length, places.length) > 1;
-  return isChoice || ask === 'byHour' || measures.units !== undefined;
+  const isChoice = (ask === 'more' || ask === 'best' || !!said.subject) && Math.max(whens.length, places.length) > 1;
+  return isChoice || ask === 'byHour' || !!(measures.units ?? measures.windUnit);
 }
 
 function isRemark(
@@ -56,6 +56,7 @@ function isRemark(
 ): boolean {
   const [subject] = question.subjects;
   const isTemperature = subject === 'temperature';
+  if (isOneWord && subject === 'weather') return strength === 'weak' && !!(said.courtesy ?? said.suitable);
   if (isOneWord)
     return (
       strength === 'weak' &&
@@ -145,6 +146,7 @@ export function decide(utterance: Utterance, text: PlainText, question: Question
   if (pointsOf(utterance, question, evidence) >= 0) return 'weather';
   if (otherDomains > 0) return 'other';
   if (isTimeOrPlaceAlone(utterance, question, evidence)) return 'weather';
-  if (isFragment(utterance, question, evidence)) return 'fragment';
+  const onlyThanks = said.courtesy?.name === 'thanks' && question.wantsReason;
+  if (!onlyThanks && isFragment(utterance, question, evidence)) return 'fragment';
   return isCourtesy(utterance, evidence) ? 'courtesy' : 'other';
 }

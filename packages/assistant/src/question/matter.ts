@@ -30,7 +30,7 @@ function speaksOfADay({ tokens, said }: Utterance): boolean {
 }
 
 const isKindOfDay = ({ subject, more, most }: Senses) =>
-  !!subject && !(more ?? most) && ['sun', 'dry', 'hot', 'rain'].includes(subject.name);
+  !!subject && !(more ?? most) && ['sun', 'dry', 'hot', 'rain', 'calm'].includes(subject.name);
 
 /** "The next sunny day", "any dry days", "two days without rain". */
 function seeksDays({ tokens, said }: Utterance): boolean {
@@ -40,7 +40,7 @@ function seeksDays({ tokens, said }: Utterance): boolean {
   if (!timeUnit) return false;
   const isOfAKind = [-1, 1].some((offset) => isKindOfDay(sensesAt(tokens, index + offset)));
   const lacksSomething = tokens.some((_, at) => isAbsentAt(tokens, at));
-  if (said.next) return (isOfAKind || (lacksSomething && !said.number)) && timeUnit.number === 0;
+  if (said.next ?? said.ordinal) return (isOfAKind || (lacksSomething && !said.number)) && timeUnit.number === 0;
   if (said.day || said.weekday || sensesAt(tokens, index - 2).hence) return false;
   return (isOfAKind && timeUnit.weak) || lacksSomething;
 }
@@ -72,7 +72,11 @@ export function matterOf(utterance: Utterance, quantity: Quantity | undefined): 
   const ask = askOf(said);
   const byDay = !!said.whichDay || (speaksOfADay(utterance) && ['best', 'most', 'more', 'when'].includes(ask));
   const subjects = subjectsOf(utterance, byDay || ask === 'best' || !!said.when);
+  // "How many knots?"
+  if (subjects.length === 0 && said.unit && subjectMeasured(said) === 'wind') subjects.push('wind');
   const [subject] = subjects;
+  if (subject === 'dry' && ask === 'howMuch')
+    return { subjects, ask: 'when', isReversed: false, byDay: true, quantity };
   const isReversed = !!(said.least ?? said.less);
   if (!byDay && awaitsTurn(ask, subject, said)) {
     const awaitsEnd = ask === 'stops' && subject !== 'weather';

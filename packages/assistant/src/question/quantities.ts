@@ -12,17 +12,20 @@ const REACH = [1, 2, 3];
 const isForce = (token: Token | undefined) => token?.senses.subject?.name === 'beaufort';
 
 function isTime(tokens: readonly Token[], index: number): boolean {
-  const { timeUnit, clock, am, pm, month, date } = sensesAt(tokens, index + 1);
+  const after = sensesAt(tokens, index + 1);
+  const { clock, am, pm, month, date } = after;
+  const timeUnit = after.this ? undefined : after.timeUnit;
   const before = sensesAt(tokens, index - 1);
   return !!((timeUnit ?? am ?? pm ?? month) || clock?.trails || date?.trails || isStrong(before.clock) || before.month);
 }
 
 /** The nearest word that sets a number as a limit. "Colder than 5" is below it. */
 function isAboveAt(tokens: readonly Token[], index: number): boolean | undefined {
+  if (REACH.some((distance) => sensesAt(tokens, index + distance).below?.trails)) return false;
   for (const distance of REACH) {
     const [before, after] = [sensesAt(tokens, index - distance), sensesAt(tokens, index + distance)];
     if (before.above?.leads || after.above?.trails) return true;
-    if (before.below?.leads || after.below?.trails || before.less) return false;
+    if (before.below?.leads || before.less) return false;
     if (before.more) return before.subject?.name !== 'cold';
   }
   return undefined;

@@ -46,7 +46,7 @@ const COVERS: Partial<Record<Subject, Subject[]>> = {
   sunglasses: ['sun', 'clothes'],
   windscreen: ['frost', 'ice', 'cold'],
   watering: ['rain', 'dry'],
-  laundry: ['dry', 'clothes', 'sun'],
+  laundry: ['dry', 'clothes', 'sun', 'hot'],
   stargazing: ['sun', 'cloud'],
   sailing: ['wind', 'calm'],
   surfing: ['wind', 'calm'],
@@ -94,9 +94,16 @@ export function subjectsOf({ tokens, said }: Utterance, isSearch: boolean): Subj
   // In "an umbrella for my walk" or "will it rain on my run", the activity is only the occasion.
   const others = left.filter((subject) => !isActivity(subject));
   const [activity] = left.filter(isActivity).sort((a, b) => Number(a === 'outdoors') - Number(b === 'outdoors'));
+  const seeksDryHours = isSearch && others.includes('dry') && !said.inARow && !said.number;
   const isJudged =
-    !others.some((subject) => isGear(subject) || subject === 'clothes' || subject === 'dry') &&
-    (said.suitable || said.best);
+    !others.some(
+      (subject) =>
+        isGear(subject) ||
+        subject === 'clothes' ||
+        ['frost', 'hail'].includes(subject) ||
+        (subject === 'dry' && !seeksDryHours),
+    ) &&
+    (said.suitable || said.best || seeksDryHours);
   if (activity && (others.length === 0 || (isJudged && activity !== 'outdoors' && !others.includes('air'))))
     return [activity];
   return others.slice(0, MOST_SUBJECTS);

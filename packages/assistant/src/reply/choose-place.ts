@@ -4,6 +4,7 @@ import { prominenceOf } from '../question/places/candidate';
 
 /** From Toronto "London" is still England's, but from Atlanta "Birmingham" is Alabama's. */
 const DISTANCE_POWER = 0.75;
+const OWN_COUNTRY_WEIGHT = 1.7;
 const NEARBY_KM = 50;
 
 /** Of the places that share a name, the one that someone at `from` most likely means. */
@@ -11,7 +12,14 @@ export function choosePlace(matches: PlaceMatch[], from: Place, finder: PlaceFin
   const weighed = matches.flatMap((match) => {
     const place = finder.byId(match.id, lang);
     return place
-      ? [{ place, weight: prominenceOf(match) / (distanceKm(from, place) + NEARBY_KM) ** DISTANCE_POWER }]
+      ? [
+          {
+            place,
+            weight:
+              (prominenceOf(match) * (place.countryCode === from.countryCode ? OWN_COUNTRY_WEIGHT : 1)) /
+              (distanceKm(from, place) + NEARBY_KM) ** DISTANCE_POWER,
+          },
+        ]
       : [];
   });
   return weighed.sort((a, b) => b.weight - a.weight)[0]?.place;

@@ -2,7 +2,7 @@ import type { ChatChart, ChatReply, LocalDate, Measures } from '@weather/core';
 import { answerActivity } from '../facts/activities';
 import { answerAbout } from '../facts/answer';
 import { compare } from '../facts/choosing';
-import { type Fact, present } from '../facts/fact';
+import { type Fact, note, present } from '../facts/fact';
 import { conditionsFact } from '../facts/overview';
 import { sourceFact } from '../facts/reference';
 import { isComparable } from '../facts/scales';
@@ -105,7 +105,13 @@ export function plan(asked: WeatherQuestion, scenes: [Scene, ...Scene[]], measur
     return { kind: 'out_of_range', passages: [{ scene, facts: [{ say: 'outOfRange', last: lastDate(scene) }] }] };
 
   const warnings = question.subjects.includes('warnings') ? [] : warningPassages(sides, scenes);
-  const closing: Passage[] = fallsShort ? [{ facts: [{ say: 'partly', last: lastDate(scene) }] }] : [];
+  const standsIn = question.places.some(
+    (place) => place.kind === 'listed' && place.matches.some((match) => match.standsIn && match.id === scene.place.id),
+  );
+  const closing = present<Fact>(
+    standsIn && note('nearestTown'),
+    fallsShort && { say: 'partly', last: lastDate(scene) },
+  ).map((fact) => ({ facts: [fact] }));
   const room = SENTENCES - warnings.length - closing.length - Number(question.wantsReason);
   const body = comparison(question, sides, measures) ?? answers(question, sides, measures, room);
   const kind = body.passages.every(({ facts }) => lacksData(facts[0])) ? 'no_data' : 'answer';

@@ -82,6 +82,6 @@ export function runningNight(calendar: Calendar, when: When): Span | undefined {
 }
 
 /** From then on, "in the morning" is tomorrow's. */
-const MID_MORNING_HOUR = 9;
+const MID_MORNING_HOUR = 10;
 export const isMostlyOver = ({ part, clock }: When, calendar: Calendar) =>
   part === 'morning' && !clock && minutesNow(calendar) >= MID_MORNING_HOUR * 60;

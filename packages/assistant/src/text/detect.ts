@@ -67,21 +67,15 @@ export function tokenise(
   const lowered = text.typed.toLowerCase();
   const asTyped = { lowered, scripts, unusual: lowered.match(/[^ -~]/g) ?? NO_LETTERS };
   // "Weather in 東京" is English, however its town is spelt.
-  const tellingWeight =
-    scripts.has('latin') && (scripts.has('han') || scripts.has('kana')) ? DECISIVE * 5 : TELLING_WORD_LETTERS;
+  const isMixed = scripts.has('latin') && (scripts.has('han') || scripts.has('kana'));
 
   function readIn(vocabulary: Vocabulary, spelling: number) {
-    const { tokens, score } = scan(text, vocabulary);
-    return {
-      vocabulary,
-      tokens,
-      spelling,
-      score:
-        score / LETTER +
-        spelling -
-        (tokens.some(({ senses }) => senses.loan) ? LOAN_COST : 0) +
-        (tokens.some((token) => isTelling(token, text)) ? tellingWeight : 0),
-    };
+    const { tokens, score: explained } = scan(text, vocabulary);
+    let score = explained / LETTER + spelling;
+    if (tokens.some(({ senses }) => senses.loan)) score -= LOAN_COST;
+    if (tokens.some((token) => isTelling(token, text))) score += TELLING_WORD_LETTERS;
+    if (isMixed && tokens.some((token) => token.senses.subject && isTelling(token, text))) score += DECISIVE * 5;
+    return { vocabulary, tokens, spelling, score };
   }
 
   const usual = vocabularyOf(expected);

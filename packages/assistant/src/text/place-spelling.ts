@@ -22,6 +22,7 @@ export interface PlaceSpelling {
   hasSuffixCues: boolean;
   /** The listed name that it stands for. */
   nicknamed(name: string): string | undefined;
+  isNearby(nickname: string): boolean;
   /** Whether one of its words ends as no name does. */
   looksOrdinary(name: string): boolean;
 }
@@ -29,7 +30,7 @@ export interface PlaceSpelling {
 const pairsOf = (words: string) =>
   itemsOf(words)
     .flatMap(alternativesOf)
-    .map((item) => item.split('>'));
+    .map((item) => item.split(/>+/));
 
 function fits(word: string, { atEnd, from }: Omit<Rewrite, 'to'>): boolean {
   return word.length - from.length >= SHORTEST_STEM && (atEnd ? word.endsWith(from) : word.startsWith(from));
@@ -57,6 +58,12 @@ export function placeSpellingOf({
   ordinaryEndings = '',
 }: Lexicon): PlaceSpelling {
   const nicknames = new Map(pairsOf(placeNicknames).map(([from = '', to = '']) => [fold(from), fold(to)]));
+  const nearby = new Set(
+    itemsOf(placeNicknames)
+      .filter((item) => item.includes('>>'))
+      .flatMap(pairsOf)
+      .map(([from = '']) => fold(from)),
+  );
   const affixes = entriesOf(placeCues)
     .filter(({ form }) => form === 'prefix' || form === 'suffix')
     .map((cue) => ({ cue, atEnd: cue.form === 'suffix', from: cue.plain, to: '' }));
@@ -89,12 +96,12 @@ export function placeSpellingOf({
   return {
     hasSuffixCues: affixes.some(({ atEnd }) => atEnd),
     nicknamed: (name) => nicknames.get(name),
+    isNearby: (nickname) => nearby.has(nickname),
     looksOrdinary: (name) => endings.length > 0 && ordinary.test(name),
     cueIn: (name) => affixes.find((affix) => fits(name, affix))?.cue,
     spellingsOf(name) {
       if (!inflection.test(name)) return [name];
-      const forms = name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name);
-      return forms.map((spelling) => nicknames.get(spelling) ?? spelling);
+      return name.includes(' ') ? formsOfPhrase(name.split(' ')) : formsOf(name);
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Place } from '@weather/core';
+import { fold } from '@weather/core/fold';
 import type { Line } from '../reply/lines';
 import { type Audience, createVoice } from './voice';
 
@@ -13,7 +14,8 @@ function areaOf(place: Place, active: Place): string | undefined {
   if (place === active) return undefined;
   const byRegion = place.countryCode === KNOWN_BY_REGION || place.countryCode === active.countryCode;
   const area = byRegion ? place.region : place.country;
-  return area && !area.includes(place.name) && !place.name.includes(area) ? area : undefined;
+  const [town, around] = [fold(place.name), fold(area ?? '')];
+  return area && !around.includes(town) && !town.includes(around) ? area : undefined;
 }
 
 /** Words the lines of a reply. `lead` runs to the end of the verdict, which only a warning comes before. */

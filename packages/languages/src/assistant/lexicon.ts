@@ -170,7 +170,10 @@ export interface PlaceWords {
   placeCues: Words;
   /** How to undo a name's inflection, at its end (`-е>а`, `-owie>ów`, `-ya>`) or its start (`d->`, `لل->ال`). */
   placeForms: Words;
-  /** Names that the place list lacks, and the listed name for each: `philly>philadelphia`. With none, an area that no town can speak for: `alps>`. */
+  /**
+   * Names that the place list lacks, and the listed name for each: `philly>philadelphia`. With `>>`, a town that only
+   * lies close by, which the reply then says. With none, a mountain or an area that no town can speak for: `alps>`.
+   */
   placeNicknames: Words;
   /** ISO codes of the countries whose towns come first among namesakes. Leave it out for a language of many. */
   countries?: string[];

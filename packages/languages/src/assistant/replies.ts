@@ -207,6 +207,8 @@ export type Note =
   | 'warningsUnavailable'
   | 'airUnavailable'
   | 'forecastUnavailable'
+  // Follows an answer for the listed town next to the one that was asked for.
+  | 'nearestTown'
   // With no connection, only saved places can be answered for.
   | 'placeOffline'
   // For a summary, in a word or two: no rain or snow.

@@ -24,7 +24,14 @@ export function createLookUp(towns: Towns, names: NameIndex, areas: Areas) {
       best.offer(town, towns.fame(town) + meritOf(use, whole, Use.everyLanguage), use);
     });
     return best.entries.map(({ town, score, use }) => {
-      return { town, score, kind: 'town' as const, population: towns.population(town), alias: !(use & PROPER_NAME) };
+      return {
+        town,
+        score,
+        kind: 'town' as const,
+        population: towns.population(town),
+        alias: !(use & PROPER_NAME),
+        use,
+      };
     });
   }
 
@@ -41,13 +48,21 @@ export function createLookUp(towns: Towns, names: NameIndex, areas: Areas) {
       .filter((area) => !within || within(area.mainTown))
       .filter((area) => !asTowns.some(({ town, alias }) => !alias && isNamesake(town, area)))
       .map(({ mainTown, kind, population }) => {
-        return { town: mainTown, score: Math.log10(population + 1) + AREA_MERIT[kind], kind, population, alias: false };
+        return {
+          town: mainTown,
+          score: Math.log10(population + 1) + AREA_MERIT[kind],
+          kind,
+          population,
+          alias: false,
+          use: 0,
+        };
       });
     return [...asTowns, ...asAreas]
       .sort((a, b) => b.score - a.score)
       .slice(0, MOST_RESULTS)
-      .map(({ town, kind, population, alias }) => {
-        return { id: towns.id(town), kind, population, alias, countryCode: towns.country(town).countryCode };
+      .map(({ town, kind, population, alias, use }) => {
+        const { countryCode } = towns.country(town);
+        return { id: towns.id(town), kind, population, alias, standsIn: !!(use & Use.neighbour), countryCode };
       });
   }
 

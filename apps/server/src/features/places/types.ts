@@ -49,6 +49,8 @@ export interface NamedPlace {
   population: number;
   /** The name is only one of GeoNames' untagged or former spellings, which are noisy. */
   alias: boolean;
+  /** The name is that of an unlisted town close to this one. */
+  standsIn: boolean;
   countryCode: string;
 }
 

@@ -13,6 +13,8 @@ export const Use = {
   code: afterLanguages(2),
   /** An untagged or former spelling. */
   alias: afterLanguages(3),
+  /** That of an unlisted town close by. */
+  neighbour: afterLanguages(4),
 } as const;
 export const PROPER_NAME = Use.everyLanguage | Use.second;
 

@@ -20,37 +20,39 @@ const AS_TYPED_WEIGHT = 20;
 /** In "Van'da" the apostrophe shows that there is an ending to undo. */
 const MARKED_ENDING = /['’](?!s\b)\p{L}{1,4}\P{L}*$/u;
 
+const isPieced = ({ words: [first, second] }: Candidate) =>
+  !second && (first?.standing === 'pieced' || first?.standing === 'compound');
+
 /** The most prominent place that these words can credibly name, under any of their spellings. */
 export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, finder: PlaceFinder): Name | undefined {
+  const { placeSpelling, language } = vocabulary;
+  const { countries } = language.lexicon;
+  const { start, end, cue, name, words } = candidate;
+  const { length } = words;
   // A nickname is how a lexicon vouches for a name made of everyday words: 日照, "lake district".
-  const isDistinct =
-    candidate.words[0]?.isDense || candidate.words[0]?.standing === 'pieced' || candidate.words.length > 1;
-  const listedAs = vocabulary.placeSpelling.nicknamed(candidate.name);
-  const isNickname = listedAs !== undefined;
-  const least = isNickname && isDistinct ? 0 : leastPopulation(candidate);
-  const { countries } = vocabulary.language.lexicon;
-  const isCompound =
-    !!countries && candidate.words.length === 1 && ['compound', 'pieced'].includes(candidate.words[0]?.standing ?? '');
-  if (least === undefined && !isCompound) return undefined;
-  const isAtHome = ({ countryCode = '' }: PlaceMatch) => countries?.includes(countryCode);
+  const isNickname = placeSpelling.nicknamed(name) !== undefined;
+  const least = isNickname && (words[0]?.isDense || length > 1 || isPieced(candidate)) ? 0 : leastPopulation(candidate);
+  const mayBeHomeTown = !!countries && isPieced(candidate);
+  if (least === undefined && !mayBeHomeTown) return undefined;
+
+  const isAtHome = ({ countryCode = '' }: PlaceMatch) => !!countries?.includes(countryCode);
   const isLikely = (match: PlaceMatch) =>
     (least !== undefined && isCredible(candidate, least, match)) ||
-    (isCompound && isAtHome(match) && !match.alias && match.population >= SMALL_TOWN);
-  const { start, end, cue } = candidate;
-  const { length } = candidate.words;
-  const spellings = isNickname ? [listedAs] : vocabulary.placeSpelling.spellingsOf(candidate.name);
-  if (spellings.includes('')) return { start, end, cue: 'strong', matches: [], spelling: '', length };
-
-  const hasEnding = spellings.length > 1 && MARKED_ENDING.test(typedBetween(text, start, end));
+    (mayBeHomeTown && isAtHome(match) && !match.alias && match.population >= SMALL_TOWN);
+  const forms = isNickname ? [name] : placeSpelling.spellingsOf(name);
+  const hasEnding = forms.length > 1 && MARKED_ENDING.test(typedBetween(text, start, end));
   let best: Name | undefined;
   let bestWeight = -1;
-  for (const spelling of spellings) {
+  for (const form of forms) {
+    const spelling = (isNickname || form !== name ? placeSpelling.nicknamed(form) : undefined) ?? form;
+    if (spelling === '') return { start, end, cue: 'strong', matches: [], spelling, length };
     const named = finder.named(spelling);
     if (named.length === 0) continue;
-    const isAsTyped = spelling === candidate.name;
+    const isAsTyped = form === name;
     // With nothing pointing to a name, undoing an ending must not reach some village.
     const matches = named
-      .filter((match) => isLikely(match) && (isAsTyped || hasEnding || isNickname || cue || isWellKnown(match)))
+      .filter((match) => isLikely(match) && (isAsTyped || hasEnding || cue || isWellKnown(match)))
+      .map((match) => (placeSpelling.isNearby(form) ? { ...match, standsIn: true } : match))
       .map((match) => (isAtHome(match) ? { isAtHome: true, ...match } : match));
     const weight = Math.max(...matches.map(prominenceOf)) * (isAsTyped === hasEnding ? 1 : AS_TYPED_WEIGHT);
     if (weight <= bestWeight) continue;

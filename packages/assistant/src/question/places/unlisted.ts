@@ -35,13 +35,15 @@ function isWholeMessage({ start, words: run }: Candidate, words: Word[]): boolea
   return start === 0 && run.length <= MOST_WORDS_ALONE && rest.length <= 1 && !isSubject(rest[0]);
 }
 
+const isFamiliar = ({ population, countryCode = '' }: PlaceMatch, { vocabulary }: Tokenised) =>
+  population >= LARGE_CITY || (vocabulary.language.lexicon.countries?.includes(countryCode) ?? true);
+
 /** "Kenwood, California" is not Los Angeles and 上高地 is not China's 高地, but "downtown Chicago" is Chicago. */
-function extendsName({ name, cue, words: [first] }: Candidate, { matches }: Found, { vocabulary }: Tokenised): boolean {
+function extendsName({ name, cue, words: [first] }: Candidate, { matches }: Found, tokenised: Tokenised): boolean {
   if (!first?.isUnspaced)
     return name.length > 2 && !matches.some(isCity) && (cue !== undefined || !!first?.isCapitalised);
   if (name.length > 1) return !matches.some(isWellKnown);
-  const isFamiliar = ({ isAtHome, population }: PlaceMatch) => isAtHome || population >= LARGE_CITY;
-  return !!vocabulary.language.lexicon.countries && !matches.some(isFamiliar);
+  return !matches.some((match) => isFamiliar(match, tokenised));
 }
 
 /** Advice is asked for all sorts of occasions: "a raincoat for delivering". */
@@ -67,7 +69,7 @@ function looksLikeName(run: Candidate, standsOut: boolean, listed: Found[], toke
   return cue === 'strong' || (cue === 'weak' && standsOut && !seeksAdvice(tokenised));
 }
 
-/** The only unknown words of a short text, at its start or end, may be a town too small to be noticed elsewhere. */
+/** A small town needs no cue if it is all that a short text leaves unknown, or lies where the language is spoken. */
 function smallTownsNamed(
   { name, start, end, words: run }: Candidate,
   words: Word[],
@@ -79,11 +81,15 @@ function smallTownsNamed(
     name.length >=
     (run[0]?.isDense ? 2 : SHORTEST_LONE_NAME - Number(run.length < words.length && others.every(isSubject)));
   const isAtEdge = start === 0 || (end === text.plain.length && others.every(isSubject));
-  if (!isAtEdge || !isLongEnough || others.length > MOST_WORDS_BESIDE_LONE_NAME) return [];
   const { countries } = vocabulary.language.lexicon;
+  const standsAlone = isAtEdge && others.length <= MOST_WORDS_BESIDE_LONE_NAME && !others.some(isUnknown);
+  const mayBeHomeTown = !!countries && !run[0]?.isUnspaced && others.some(isSubject);
+  if (!isLongEnough || !(standsAlone || mayBeHomeTown)) return [];
   const isMarked = start === 0 && OPENING_CAPITAL.test(text.typed);
   const isLikely = ({ population, countryCode = '' }: PlaceMatch) =>
-    population >= SMALL_TOWN || (countries?.includes(countryCode) ?? isMarked);
+    standsAlone
+      ? population >= SMALL_TOWN || (countries?.includes(countryCode) ?? isMarked)
+      : population >= SMALL_TOWN && countries?.includes(countryCode);
   return finder.named(name).filter((match) => !match.alias && isLikely(match));
 }
 
@@ -113,7 +119,7 @@ export function findUnlisted(
       (isWholeMessage(run, words) && OPENING_CAPITAL.test(text.typed)) ||
       looksLikeName(run, standsOut, listed, tokenised);
     if (!isName) {
-      const matches = isOnly && listed.length === 0 ? smallTownsNamed(run, words, tokenised, finder) : [];
+      const matches = listed.length === 0 ? smallTownsNamed(run, words, tokenised, finder) : [];
       return matches.length > 0 ? { start, end, cue, matches } : [];
     }
     // Too small to be noticed unprompted, but these words are now known to be a name.
@@ -124,6 +130,13 @@ export function findUnlisted(
       (cue === 'strong' || words.some(isSubject) || words.length <= MOST_WORDS_ALONE + 1) &&
       name.length >= SHORTEST_MISSPELT_NAME &&
       name.length <= LONGEST_NAME;
-    return { start, end, cue, matches: mayBeMisspelt ? finder.nearlyNamed(name).filter(isWellKnown) : [] };
+    return {
+      start,
+      end,
+      cue,
+      matches: mayBeMisspelt
+        ? finder.nearlyNamed(name).filter((match) => isWellKnown(match) && isFamiliar(match, tokenised))
+        : [],
+    };
   });
 }

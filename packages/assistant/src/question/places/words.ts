@@ -41,12 +41,12 @@ export const isOpen = ({ standing }: Word) => standing === 'unexplained' || stan
 function standingOf(tokens: Token[], first: number, last: number): Standing {
   const { senses } = tokens[first] as Token;
   if (senses === NO_SENSES) return 'unexplained';
-  if (namesTime(senses) || senses.digits) return 'time';
+  if (namesTime(senses) || senses.digits || (senses.timeUnit && sensesAt(tokens, first - 1).digits)) return 'time';
   for (let index = first; index <= last; index++) {
     const { subject, here } = sensesAt(tokens, index);
     if (subject ?? here) return last > first ? 'compound' : 'subject';
   }
-  if (last > first) return 'pieced';
+  if (last > first && !(senses.spot && last === first + 1 && sensesAt(tokens, last).placeCue)) return 'pieced';
   return isStrong(senses.offTopic) ? 'subject' : 'minor';
 }
 

@@ -17,8 +17,10 @@ type Link = (typeof LINKS)[number];
 function lengthOfTime(count: number, unit: TimeUnit, link: Link | undefined): When {
   if (link === 'last' || link === 'ago') return OUT_OF_RANGE;
   const minutes = count * MINUTES_IN[unit];
-  if (MINUTES_IN[unit] < MINUTES_IN.day) return { ahead: { from: link === 'hence' ? minutes : 0, to: minutes } };
-  const days = Math.ceil(minutes / MINUTES_IN.day);
+  if (MINUTES_IN[unit] < MINUTES_IN.day && (link === 'hence' || minutes <= MINUTES_IN.day))
+    return { ahead: { from: link === 'hence' ? minutes : 0, to: minutes } };
+  // "The next 48 hours" reach into a third day.
+  const days = Math.ceil(minutes / MINUTES_IN.day) + Number(unit === 'hour');
   return { days: link === 'hence' ? dayAhead(days) : { kind: 'ahead', first: 0, count: Math.max(1, days) } };
 }
 

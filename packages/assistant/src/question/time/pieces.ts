@@ -88,7 +88,7 @@ function roleOf(tokens: readonly Token[], pieces: Piece[], index: number, isClos
   const { start, end } = pieces[index] as Piece;
   const link = (offset: number, kind: Link) => linkOf(tokens, pieces, index + offset, kind);
   if (pieces.length > 1 && (sensesAt(tokens, start - 1).not?.leads || sensesAt(tokens, end).not?.trails)) return 'not';
-  if (isClose && (link(-1, 'between')?.leads || link(0, 'between')?.trails)) return 'until';
+  if (isClose && (link(-1, 'between')?.leads || link(0, 'between')?.trails) && !holds(tokens, 'than')) return 'until';
   // "a las" both starts a clock time and means "to".
   const from = link(-1, 'from');
   // "cumadan pazartesiye" marks only its start.

@@ -1,3 +1,4 @@
+import { type DayPart, PART_HOURS } from '@weather/languages/assistant/concepts';
 import type { Lexicon } from '@weather/languages/assistant/lexicon';
 import type { Utterance } from '../../text/token';
 import { Cursor } from './cursor';
@@ -47,6 +48,8 @@ function combine(a: When, b: When): When | undefined {
   return days && merged(a, b, { days });
 }
 
+const overlap = (a: DayPart, b: DayPart) => PART_HOURS[a][0] < PART_HOURS[b][1] && PART_HOURS[b][0] < PART_HOURS[a][1];
+
 function extend(current: When, { when, role, isAnother }: LinkedPiece): When | undefined {
   if (isAnother) return undefined;
   if (current.until || role === 'until') {
@@ -55,6 +58,8 @@ function extend(current: When, { when, role, isAnother }: LinkedPiece): When | u
   }
   // In "my night shift ends at 7 tomorrow morning", an hour has one part of the day: the last.
   if (current.clock && current.part && when.part && !when.days && !role) return merged(current, when);
+  // "In the evening on the way home" is one time.
+  if (current.part && when.part && !when.days && !role && overlap(current.part, when.part)) return current;
   const combined = combine(current, role === 'from' ? merged(when, { onwards: true }) : when);
   return combined ?? (current.onwards ? merged(current, { until: when }) : undefined);
 }
@@ -103,7 +108,9 @@ function inTense(whens: When[], { tokens, said }: Utterance): When[] {
     const looksBack = ({ days, part }: When) =>
       ((part === 'night' || part === 'lateNight') && (!days || (days.kind === 'ahead' && days.first === 0))) ||
       ((days?.kind === 'weekday' || days?.kind === 'weekend') && !days.notToday && !days.week);
-    return whens.length === 0 ? [OUT_OF_RANGE] : whens.map((when) => (looksBack(when) ? OUT_OF_RANGE : when));
+    return whens.length === 0 || whens.some(({ days }) => days?.kind === 'outOfRange')
+      ? [OUT_OF_RANGE]
+      : whens.map((when) => (looksBack(when) ? OUT_OF_RANGE : when));
   }
   const isPresent = whens.length === 0 && !!said.period && tokens.some(({ senses }) => senses.period?.name === 'now');
   return isPresent ? [{ moment: 'now', isImplied: true }] : whens;

@@ -23,6 +23,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Ich kann die amtlichen Warnungen gerade nicht abrufen.',
   airUnavailable: 'Ich kann Luftqualität und Pollenflug gerade nicht abrufen.',
   forecastUnavailable: 'Für diesen Ort bekomme ich gerade keine aktuelle Vorhersage. Versuch es gleich wieder.',
+  nearestTown: 'Das ist der nächstgelegene Ort, den ich kenne.',
   placeOffline: 'Du bist offline, daher kenne ich nur das Wetter deiner gespeicherten Orte.',
   dry: 'Trocken.',
 };

@@ -22,6 +22,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'I can’t check the official warnings at the moment.',
   airUnavailable: 'I can’t get air quality or pollen figures at the moment.',
   forecastUnavailable: 'I can’t get a current forecast for that place. Try again shortly.',
+  nearestTown: 'That’s the nearest town I have.',
   placeOffline: 'You’re offline, so I can only answer for your saved places.',
   dry: 'Dry.',
 };

@@ -24,6 +24,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Ahora mismo no puedo consultar los avisos oficiales.',
   airUnavailable: 'Ahora mismo no puedo obtener datos del aire ni del polen.',
   forecastUnavailable: 'No consigo un pronóstico actual para ese lugar. Inténtalo de nuevo en un momento.',
+  nearestTown: 'Es la localidad más cercana que tengo.',
   placeOffline: 'Sin conexión solo puedo responder sobre tus lugares guardados.',
   dry: 'Sin lluvia.',
 };

@@ -25,6 +25,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Je ne peux pas vérifier les alertes officielles pour le moment.',
   airUnavailable: 'Je n’ai pas accès à la qualité de l’air ni aux pollens pour le moment.',
   forecastUnavailable: 'Je n’arrive pas à obtenir de prévisions à jour pour ce lieu. Réessayez dans un instant.',
+  nearestTown: 'C’est la ville la plus proche que je connaisse.',
   placeOffline: 'Hors ligne, je ne peux répondre que pour vos lieux favoris.',
   dry: 'Temps sec.',
 };

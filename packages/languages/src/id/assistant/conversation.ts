@@ -24,6 +24,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Saya sedang tidak bisa memeriksa peringatan resmi.',
   airUnavailable: 'Saya sedang tidak bisa mengambil data kualitas udara atau serbuk sari.',
   forecastUnavailable: 'Saya belum bisa mengambil prakiraan terbaru untuk tempat itu. Coba sebentar lagi.',
+  nearestTown: 'Ini tempat terdekat yang ada di daftar saya.',
   placeOffline: 'Anda sedang offline, jadi saya hanya bisa menjawab untuk tempat yang tersimpan.',
   dry: 'Tidak hujan.',
 };

@@ -25,6 +25,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Al momento non riesco a controllare le allerte ufficiali.',
   airUnavailable: 'Al momento non riesco ad avere i dati su aria e pollini.',
   forecastUnavailable: 'Non riesco ad avere previsioni aggiornate per quella località. Riprova tra poco.',
+  nearestTown: 'È la località più vicina che conosco.',
   placeOffline: 'Senza connessione posso rispondere solo per le località salvate.',
   dry: 'Niente pioggia.',
 };

@@ -24,6 +24,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: '現在、警報・注意報を確認できません。',
   airUnavailable: '現在、空気質と花粉の情報を取得できません。',
   forecastUnavailable: 'その地点の最新の予報を取得できません。少し待ってからお試しください。',
+  nearestTown: 'いちばん近い地点の予報です。',
   placeOffline: 'オフラインのため、お答えできるのは登録地点の天気だけです。',
   dry: '降水なし。',
 };

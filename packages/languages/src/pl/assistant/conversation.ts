@@ -25,6 +25,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Nie mogę teraz sprawdzić oficjalnych ostrzeżeń.',
   airUnavailable: 'Nie mogę teraz pobrać danych o jakości powietrza ani pyłkach.',
   forecastUnavailable: 'Nie mogę pobrać aktualnej prognozy dla tego miejsca. Spróbuj za chwilę.',
+  nearestTown: 'To najbliższa miejscowość, jaką mam na liście.',
   placeOffline: 'Jesteś offline, więc znam pogodę tylko w zapisanych miejscach.',
   dry: 'Bez opadów.',
 };

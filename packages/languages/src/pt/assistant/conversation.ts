@@ -23,6 +23,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Não consigo verificar os alertas oficiais no momento.',
   airUnavailable: 'Não consigo obter dados do ar nem de pólen no momento.',
   forecastUnavailable: 'Não consigo obter uma previsão atual para esse local. Tente daqui a pouco.',
+  nearestTown: 'É a cidade mais próxima na minha lista.',
   placeOffline: 'Sem conexão, só posso responder sobre seus locais salvos.',
   dry: 'Sem chuva.',
 };

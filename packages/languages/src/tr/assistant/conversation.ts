@@ -25,6 +25,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Resmî uyarıları şu anda kontrol edemiyorum.',
   airUnavailable: 'Hava kalitesi ve polen verilerini şu anda alamıyorum.',
   forecastUnavailable: 'Orası için güncel tahmini alamıyorum. Birazdan tekrar deneyin.',
+  nearestTown: 'Listemdeki en yakın yer burası.',
   placeOffline: 'Çevrimdışı olduğunuz için yalnızca kayıtlı yerleriniz için yanıt verebilirim.',
   dry: 'Yağış yok.',
 };

@@ -23,6 +23,7 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: '暂时无法查询官方预警。',
   airUnavailable: '暂时无法获取空气质量和花粉数据。',
   forecastUnavailable: '暂时无法获取那里的最新预报，请稍后再试。',
+  nearestTown: '这是我能查到的离那里最近的城镇。',
   placeOffline: '当前没有网络，我只能回答已收藏地点的天气。',
   dry: '无降水。',
 };
