@@ -48,7 +48,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '開車',
   gardening: '在戶外工作',
-  painting: '做怕雨的戶外工作',
+  painting: '露天作業',
   spraying: '噴藥',
   laundry: '晾曬',
   carWash: '洗車',

@@ -52,7 +52,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: '看星星',
   driving: '开车',
   gardening: '在户外干活',
-  painting: '干怕雨的户外活',
+  painting: '露天作业',
   spraying: '打药',
   laundry: '晾晒',
   carWash: '洗车',
