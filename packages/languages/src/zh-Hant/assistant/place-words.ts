@@ -5,7 +5,6 @@ export const placeWords: PlaceWords = {
   ...shared,
   countries: ['TW', 'HK', 'MO'],
   placeCues: `喺?, <嘅?, <鄉, <(待會|今日|聽日|而家|是|空氣品質|降雨)?, ${shared.placeCues}`,
-  placeForms: `-(北|中|南|東)部>, ${shared.placeForms}`,
   // The last entry for a name decides, so the shared ones come first.
   placeNicknames: `${shared.placeNicknames}, (新莊|中和|林口|土城)>>new taipei,
     (桃園|桃園市|中壢|桃園中壢)>taoyuan city, 雲林>斗六, 澎湖>馬公, 金門>金城, (羅東|礁溪)>>宜蘭, 鹿港>>彰化,
