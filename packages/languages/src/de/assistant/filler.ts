@@ -66,4 +66,12 @@ export const filler: Words = `-e, -er, -es, -em, -n, -s, der, die, das, den, dem
   (schicht|schule|training|arbeit) (endet|beginnt|fängt), knie, stündchen, genauso, obs, blicken, fragezeichen, punkt,
   komma, aufmachen, rausstellen, reinstellen, rollo, pressen, schnitt, vorlesung, klinik, krankenhaus, haltestelle,
   tasche, rucksack, zucchini, bikini, zulassen, gar (nicht|nichts|kein), (zur|die|der) kirche, schaff(|e) ich,
-  schaffen wir, bock auf, die erle`;
+  schaffen wir, bock auf, die erle, zeitungen (aus|austragen), (post|pakete) (aus|austragen),
+  (trage|fahre) (zeitungen|pakete|post), stadt, städten, draufmachen, unterstellen, möbel, kartons, decken, dach,
+  nochmals, jedoch, trinken, mitgeben, anhaben, loswollen, losmüssen, heimkommen, rauskommen, durchkommen, hinfahren,
+  wegfahren, zurückfahren, vorbeikommen, dabeihaben, einplanen, einrichten, rechne, taugen, gucke, schaue, überlegen,
+  entscheiden, spontan, ewig, derweil, nervig, furchtbar, schrecklich, herrje, ojemine, mensch, junge, mädchen, nichte,
+  neffe, cousin, cousine, verwandte, bekannte, senioren, rentner, azubi, studenten, leut, person, personen, wohnen,
+  arbeitet, besuchen, steig, bein, rücken, ohren, hände, hals, narbe, lunge, herz, z, sau, dreck, schiet, zeigt,
+  erwischt, erwischen, benutze, erlaubt, bekannt, friedlich, beliebt, regional, vorbereiten, beinhaltet, ansprechend,
+  nett, dunkel, fangen, passe, beginnend, basierend, verspäten, erwartungen`;

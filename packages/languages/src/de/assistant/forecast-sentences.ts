@@ -27,7 +27,7 @@ const FEELS: Record<Feel, string> = {
   hot: 'heiß',
 };
 const KINDS_OF_DAY = { sunny: 'sonnig', dry: 'trocken', warm: 'warm', calm: 'windarm' };
-const STRENGTHS = { light: 'Nur leichter Regen.', moderate: 'Mäßiger Regen.', heavy: 'Kräftiger Regen.' };
+const STRENGTHS = { light: 'Es regnet nur leicht.', moderate: 'Es regnet mäßig stark.', heavy: 'Es regnet kräftig.' };
 const HUMIDITIES = { low: 'niedrig', moderate: 'normal', high: 'hoch' };
 
 const BREEZES: Record<Breeze, string> = {
@@ -77,7 +77,7 @@ export const forecastSentences: ForecastSentences = {
     const days = likely
       ? `${likely} ${verb} es wahrscheinlich${maybe`, vielleicht auch ${possible}`}`
       : `${possible} kann es ${infinitive}`;
-    return `${maybe`${when} ist ${FALLS[what].noun} in Sicht – `}${days}.`;
+    return `${when && `${when} ist ${FALLS[what].noun} in Sicht – `}${days}.`;
   },
   fallNow: ({ what, isFalling }) => `Es ${FALLS[what].verb} gerade${isFalling ? '' : ' nicht'}.`,
   amount: ({ what, when, amount }) => `${when} voraussichtlich etwa ${amount} ${FALLS[what].noun}.`,

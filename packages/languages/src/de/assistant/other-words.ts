@@ -49,7 +49,7 @@ export const otherWords: OtherWords = {
       wie weit reicht (die|deine) vorhersage, wie (funktioniert|geht) (das hier|die app|diese app), was weißt du,
       bist du (echt|real)`,
   },
-  how: 'wie, wie ist (das|der|die), wie sind die',
+  how: 'wie, wie ist (das|der|die|es), wie ists, wie sind die',
   offTopic,
   occasions,
   filler,

@@ -7,24 +7,27 @@ const TOWNS = `garmisch>garmisch-partenkirchen, (muc|minga)>münchen, kölle>kö
   (wannsee|müggelsee|tempelhofer feld|prenzlberg|alexanderplatz)>berlin, (alster|st pauli|reeperbahn)>hamburg,
   (schwabing|englischen garten|isar)>münchen, maschsee>hannover, schalke>gelsenkirchen, (prater|donauinsel)>wien,
   in gießen>gießen, baden baden>baden-baden, in zug>zug, europa(| )park>rust, phantasialand>brühl, heide(| )park>soltau,
-  legoland>günzburg, neuschwanstein>füssen`;
+  legoland>günzburg, neuschwanstein>>füssen`;
 
 /** Each goes by a town at or in it. */
 const LANDSCAPES = `(ffm|mainhattan)>frankfurt am main, hh>hamburg, nrw>düsseldorf, (ruhrgebiet|ruhrpott)>essen,
   rheinland>köln, meck pomm>schwerin, bawü>stuttgart, sylt>westerland, rügen>bergen auf rügen, usedom>heringsdorf,
-  föhr>wyk auf föhr, darß>zingst, ostfriesland>aurich, nordfriesland>husum, emsland>meppen, münsterland>münster,
-  lüneburger heide>soltau, steinhuder meer>wunstorf, harz>braunlage, brocken>braunlage, sauerland>winterberg,
-  eifel>daun, nürburgring>adenau, mosel>cochem, spreewald>lübbenau, müritz>waren, sächsische(|n) schweiz>bad schandau,
+  föhr>wyk auf föhr, darß>>zingst, ostfriesland>aurich, nordfriesland>husum, emsland>meppen, münsterland>münster,
+  lüneburger heide>soltau, steinhuder meer>>wunstorf, harz>braunlage, brocken>, sauerland>winterberg,
+  eifel>daun, nürburgring>>adenau, mosel>cochem, spreewald>lübbenau, müritz>waren, sächsische(|n) schweiz>bad schandau,
   erzgebirge>annaberg-buchholz, thüringer wald>suhl, franken>nürnberg, schwarzwald>freudenstadt,
   schwäbische(|n) alb>albstadt, bayerische(n|r) wald>zwiesel, allgäu>kempten, bodensee>konstanz,
-  chiemsee>prien am chiemsee, starnberger see>starnberg, ammersee>herrsching am ammersee, königssee>berchtesgaden,
+  chiemsee>prien am chiemsee, starnberger see>starnberg, ammersee>herrsching am ammersee, königssee>>berchtesgaden,
   wörthersee>klagenfurt, neusiedler see>neusiedl am see, salzkammergut>bad ischl, zillertal>mayrhofen, ötztal>sölden,
-  zürichsee>zürich, vierwaldstättersee>luzern, genfersee>lausanne, berner oberland>interlaken`;
+  zürichsee>zürich, vierwaldstättersee>luzern, genfersee>lausanne, berner oberland>interlaken,
+  eibsee>>garmisch-partenkirchen, weserbergland>hameln, teutoburger wald>detmold, taunus>bad homburg, rhön>fulda,
+  odenwald>michelstadt, westerwald>montabaur, vogtland>plauen, lausitz>cottbus, uckermark>prenzlau, breisgau>freiburg,
+  chiemgau>traunstein, niederrhein>wesel, alte(n|s) land>stade, wachau>krems an der donau, amrum>>wyk auf föhr`;
 
 const ABROAD = `(malle|mallorca)>palma, holland>niederlande, teneriffa>santa cruz de tenerife,
   (kanaren|gran canaria)>las palmas de gran canaria, fuerte(|ventura)>puerto del rosario, lanzarote>arrecife,
   kreta>heraklion, südtirol>bozen, toskana>florenz, gardasee>riva del garda, comer see>como, lago maggiore>locarno,
-  elsass>straßburg, algarve>faro, istrien>pula, (plattensee|balaton)>siófok`;
+  elsass>straßburg, algarve>faro, istrien>pula, bali>denpasar, (plattensee|balaton)>siófok`;
 
 const TOO_WIDE = `(küste|die berge|den bergen|alpen|zugspitze|ostsee|nordsee|dolomiten|mittelmeer|adria|karibik)>,
   (europa|asien|afrika|skandinavien)>, (nord|süd|ost|west|mittel)deutschland>, (der elbe|der donau|der weser)>`;

@@ -5,7 +5,7 @@ export const placeWords: PlaceWords = {
   placeCues: `in, und in, wie (ist es|ists) in, in (der|den)?, nähe von, im raum, rund um,
     (reise|fahre|fliege|fahren|fliegen) nach, nach?, f(ü|ue)r?, und für?, bei?, auf?, von?, im?, am?, an der?,
     was ist mit?, wetter?, <wetter?, wetter(bericht|vorhersage)?, vorhersage?, nähe, (land|)kreis, raum?, region?,
-    gegend (um|von), umgebung von, richtung?`,
+    gegend (um|von), umgebung von, richtung?, z?`,
   placeForms: '-s>, -er>, -en>e, -ner>en',
   placeNicknames,
   countries: ['DE', 'AT', 'CH', 'LI'],

@@ -54,7 +54,7 @@ const ACTIVITIES: Record<Activity, string> = {
   cycling: 'साइकिल चलाने',
   motorbike: 'बाइक चलाने',
   hiking: 'ट्रेकिंग',
-  sport: 'बाहर खेलने',
+  sport: 'बाहर खेलकूद या कसरत',
   picnic: 'पिकनिक',
   barbecue: 'बारबेक्यू',
   camping: 'कैंपिंग',

@@ -51,7 +51,11 @@ const DEVANAGARI = `-ों, -ें, का, के, की, को, में,
   (छोट(ा|ी|े)|बड़(ा|ी|े)|नय(ा|ी)|नए|खास|एकदम|बेहद|ज़ोर|जोरों|तगड़ी|ज़बरदस्त|आखिर|अचानक|वापस|वहीं|यही|वही|ऐसे ही),
   (आराम|मुश्किल|खाली|ठीक ठाक|मामूली|बिलकुल|कृप्या|ज़्यादातर),
   (बा|बाटे|होई|होखी|रहब|हमका|हमरे|बताव|बतावा|कइसन|आई का|पड़ी का|हैगा|होवेगी|आवेगी|होएगी|होयेगी), (बताईए|बताईये),
-  (बाल|सिर) (धोऊं|धो लूं), (गंद(ा|ी)|नर्सरी|झड़|मुन्ने|बाबा|अम्मा|स्कूली)`;
+  (बाल|सिर) (धोऊं|धो लूं), (गंद(ा|ी)|नर्सरी|झड़|मुन्ने|बाबा|अम्मा|स्कूली),
+  (नाहीं|नइखे|नाही|होइ|होइहै|रहिहै|अहै|हवे|बाड़े|कब्बो|तनिक|तनी|अऊर|हमनी|म्हारे|कोनी|घणी|के सै),
+  (धोकर|लेके|होकर|डालनी|इंतज़ार|साथ देगा|वगैरह|वैसे|खैर|प्रतीत|प्रमुख|दिवस|सचमुच|फटाफट|तुरंत),
+  (मौसी|बुआ|ताऊ|जीजा|साला|देवर|ननद|सास|ससुर|पड़ोसी|ट्रक|ट्रैक्टर|टेम्पो|घुटनों|दर्द|कमर|जोड़ों), चला(ता|ती|ते),
+  (मूंग|उड़द|चना|मटर|बाजरा|कपास|सोयाबीन|लीची|केला|तरबूज़)`;
 
 /** Of English it holds only the nouns that Hindi borrows, so that a question in English is still better explained as English. */
 const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, liye, lie,
@@ -88,6 +92,9 @@ const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, li
   (kadake|achanak|w(a|aa)pas|aage|waise|vaise|yahi|wahi|dono|sabhi|roz|dobara|baar|upar|niche|isliye|taki|jo),
   (mat|mt|ni|nahee|naa|kyu ki), (hga|hgi|hoyega|hoyegi|mje|mjhe|apan|apun|hm|hme|humko|tu),
   (tujhe|tumko|apko|batado|btado|ky|kyaa|ks|ksa|abe), (oye), (diya|kiya|liya|jari|jaari|andar|ho (jayega|jayegi|jaye)),
-  baal (dhou|dho lu), gand(a|i), wise`;
+  baal (dhou|dho lu), gand(a|i), wise,
+  (leke|hokar|intezar|intzar|wagairah|khair|turant|fatafat|mayke|mausi|bua|chacha|mama|padosi|truck|tractor),
+  (ghutne|ghutno|dard|odhni|odhna|lagata|lagati|rakhe|rakhein|karwani|karwaye|bataiye|batayein|dijiye|kijiye),
+  (aaygi|aayga|aygi|ayga|jaygi|jayga|pdegi|pdega|chlegi|chalani|chalata|lgegi|long)`;
 
 export const filler: Words = `${NOT_PAST}, ${HOW_LIKELY}, ${NEGATED_VERBS}, ${DEVANAGARI}, ${LATIN}`;

@@ -1,5 +1,5 @@
 import type { TimeWords } from '../../assistant/lexicon';
-import { IN } from './spellings';
+import { IN, WEATHER } from './spellings';
 
 // Each of these lies ahead or behind, as the verb says.
 const ONE_DAY_OFF = '(कल|kal|kl)';
@@ -27,7 +27,8 @@ export const timeWords: TimeWords = {
   multipliers: '100 सौ, 1000 हज़ार',
   ordinals: '1 (पहली|p(e|a)hli)?, 2 दूसरी?, 3 तीसरी?, 4 चौथी?',
   days: `0 (आज|aaj|aj|टुडे|today|tonight|टुनाइट), 1 ${ONE_DAY_OFF}, 1 (आने वाल(ा|े) कल|टुमारो|tomorrow),
-    2 ${TWO_DAYS_OFF}, 3 ${THREE_DAYS_OFF}, 0 (आजु|aaz|aajj), 2 (परसू|परसूं|prso|parsho), 1 (काल्ह|कल्ह|kall|kaal)`,
+    2 ${TWO_DAYS_OFF}, 3 ${THREE_DAYS_OFF}, 0 (आजु|aaz|aajj), 2 (परसू|परसूं|prso|parsho), 1 (काल्ह|कल्ह|kall|kaal),
+    1 (बिहान|बिहने|काल्हि|bihan)`,
   weekdays: `1 (सोमवार|सोम|मंडे|som(v|w)(a|aa)r|monday), 2 (मंगलवार|मंगल|ट्यूज़डे|mangal(v|w)(a|aa)r|tuesday),
     3 (बुधवार|बुद्धवार|बुध|वेडनसडे|budh(v|w)(a|aa)r|wednesday),
     4 (गुर(ु|ू)वार|(बृ|वृ)हस्पति(|वार)|वीरवार|जुमेरात|थर्सडे|(guru|veer|vir|brihaspati)(v|w)(a|aa)r|thursday), 4 गुरु?,
@@ -48,7 +49,7 @@ export const timeWords: TimeWords = {
     earlyHours: 'तड़के, tadke, (आधी रात|(aa|a)dhi raat) (के बाद|ke baad), सहरी',
     earlyMorning: `भोर, अलसुबह, (सुबह तड़के|तड़के सुबह), सुबह (सुबह|सवेरे|जल्दी), जल्दी सुबह, bhor,
       subah (subah|savere|jaldi), jaldi subah, early morning, स्कूल (जाते|के) (समय|वक्त|टाइम),
-      school (j(a|aa)te|ke) (time|samay|waqt), (मॉर्निंग|morning) (वॉक|walk), फ़ज्र`,
+      school (j(a|aa)te|ke) (time|samay|waqt), (मॉर्निंग|morning) (वॉक|walk)?, फ़ज्र`,
     morning: `सुबह, सवेरे, सबेरे, प्रातः, प्रातःकाल, पूर्वाह्न, नाश्ते के (समय|वक्त), मॉर्निंग, sub(ah|ha|eh|h|a|he),
       sa(v|w)ere, morning, (सुबा|सुबेरे|सुभह|sbh|subhah|sabere), (ऑफ़िस|दफ़्तर) जाते (समय|वक्त|टाइम),
       office j(a|aa)te (time|samay|waqt)`,
@@ -74,7 +75,8 @@ export const timeWords: TimeWords = {
       75 (सवा घंट(ा|े)|sa(v|w)a ghant(a|e))`,
     hour: 'घ(ं|ण्|न्)ट(ा|े|ों|ो), ghant(a|e|o|on), hour(|s)',
     day: `दिन, दिनों, दिनो, ${IN_THE_DAY}, दिवसीय, din, dino(|n), day(|s), 7 (साप्ताहिक|विस्तारित|weekly), डेज़,
-      7 (आने वाले|आगामी|आगे के|अगले) दिन(ों|ो)(| में), 7 ((aane|ane) (w|v)ale|aage ke|agle) dino(|n)(| me| mein)`,
+      7 (आने वाले|आगामी|आगे के|अगले) दिन(ों|ो)(| में), 7 ((aane|ane) (w|v)ale|aage ke|agle) dino(|n)(| me| mein),
+      7 आगे (|का )${WEATHER}, 7 aage (|ka )${WEATHER}`,
     week: `${WEEK}, ${WEEK} (भर|bhar), 2 पखवाड़(ा|े)`,
     month: 'महीन(ा|े|ों), महिन(ा|े), माह, mah(i|ee)n(a|e), month, 1 मासिक',
     year: 'साल, वर्ष, saal',
@@ -94,7 +96,8 @@ export const timeWords: TimeWords = {
     beyond: `दिवाली, दीवाली, दीपावली, होली, दशहर(ा|े), ईद, बकरीद, रमज़ान, नवरात्र(|ि), रक्षा(| )बंधन, जन्माष्टमी, छठ,
       करवा चौथ, गणेश चतुर्थी, शिवरात्रि, (गर्मियों|सर्दियों|सावन|वसंत|बसंत) में, di(w|v)ali, holi, dussehra, eid,
       navratri, (garmiyo|sardiyo)(|n) (me|mein), (इस|अबकी) बार (की |)(सर्दियां|सर्दियों|गर्मियां|गर्मियों),
-      (rakhi|raksha bandhan|chhath|bakrid|ramzan|janmashtami|sawan)`,
+      (rakhi|raksha bandhan|chhath|bakrid|ramzan|janmashtami|sawan), (इस|अबकी) बार (|की )(बरसात|मानसून),
+      (is|iss|abki) baar (|ki )(bars(a|aa)t|m(o|a)ns(oo|u)n), (इस|is) (सीज़न|season)`,
   },
   links: {
     this: 'इस, इसी, is, iss, isi, this',

@@ -25,8 +25,10 @@ import {
   WIND,
 } from './spellings';
 
-const WARMER = `((${THAN}|ज़्यादा|(z|j)yada) ${WARM}|(ज़्यादा|(z|j)yada) (गर्मी|garmi) (कहां|किसमें|kaha|kahan))`;
-const COLDER = `((${THAN}|ज़्यादा|(z|j)yada) ${COOL}|(ज़्यादा|(z|j)yada) (ठंड|thand) (कहां|किसमें|kaha|kahan))`;
+/** Taken whole, so that its से is not read as "from". */
+const MORE_THAN = '(से|ज़्यादा|से (ज़्यादा|अधिक)|se|(|se )(z|j)yada)';
+const WARMER = `(${MORE_THAN} ${WARM}|(ज़्यादा|(z|j)yada) (गर्मी|garmi) (कहां|किसमें|kaha|kahan))`;
+const COLDER = `(${MORE_THAN} ${COOL}|(ज़्यादा|(z|j)yada) (ठंड|thand) (कहां|किसमें|kaha|kahan))`;
 const CLEARS = `छंटे(ंगे|गा), छटे(ंगे|गा), chh(a|an)te(nge|ga), ${WHEN} (साफ़|खुलेगा|saaf|saf|khulega)`;
 const AT_WHAT_TIME = '(कब|कितने बजे|किस समय|kab|kitne baje)';
 const BEST_TIME = `(|सबसे )(सही|अच्छा|बढ़िया|बेस्ट|बेहतर|ठीक|उचित) (समय|वक्त|टाइम), (सही|अच्छा|सबसे अच्छा|बेस्ट) समय क्या,
@@ -36,6 +38,8 @@ const IMPROVES_WHEN = `कब (|तक |से )(ठीक|सही|अच्�
 /** Asking whether a device is needed, which is no order to it. */
 const DEVICE_NEEDED =
   '(चलाना पड़ेगा|चलाऊं|(|चलाने )की ज़रूरत|चाहिए|निकाल लें|chalana padega|chala(u|un)|chahiye|ki (z|j)ar(u|oo)rat)';
+const GOOD_DAY = `कौन(| )सा दिन (अच्छा|बढ़िया|बेहतर|सही|ठीक),
+  k(au|o)n(| )sa din (a(cch|ch|chh)a|better|sahi|th(i|ee)k)`;
 const COMPARED = 'के मुकाबले, की तुलना में, की अपेक्षा, ke mu(k|q)able';
 
 export const weatherWords: WeatherWords = {
@@ -48,14 +52,18 @@ export const weatherWords: WeatherWords = {
       (कैसा|कैसे) (होगा|रहेंगे|रही|जाएगा)?, (कइसन|कैसन) (रही|बा|होई)?,
       k(ai|e)s(a|e) (r(a|e|)hega|r(a|e|)henge|hoga|r(a|e)hne wala)?, ka (|kya )(h(aa|a)l|scene)?,
       kya (h(aa|a)l|scene) r(a|e|)hega?, (आसार|a(a|)s(aa|a)r) (क्या|kya)?, (क्या|kya) (आसार|a(a|)s(aa|a)r)?,
-      (सबसे|sabse) (अच्छा|बढ़िया|a(cch|ch|chh)a|badhiya|best) (दिन|din)?`,
+      (सबसे|sabse) (अच्छा|बढ़िया|a(cch|ch|chh)a|badhiya|best) (दिन|din)?, (da|nu|cha) (mausam|mosam),
+      (निकलूं|निकलें|जाऊं) या (रुकूं|रुक जाऊं|रुकें)?, (niklu|jau) ya (ruku|ruk jau|wait karu)?, आगे (|का )${WEATHER},
+      aage (|ka )${WEATHER}, din kaisa (hai|hoga|h)?, (ka|ki|me|mein) weather, weather (kaisa|kesa|batao|btao|kya),
+      (बाहर|bahar) (का|ka) (माहौल|mahaul|mahol|scene)`,
     temperature: `${TEMPERATURE}?, ताप?, पारा?, डिग्री?, तापक्रम?, degree?, digri?, temprature?, paara?,
       (para|tempreture|temprechar|टेम्प|टेंप|तापमन)?`,
     high: `(अधिकतम|उच्चतम|मैक्सिमम|adhiktam|maximum|max) ${TEMPERATURE},
       (अधिकतम|उच्च|मैक्सिमम|adhiktam|maximum|max|high)?, उच्चतम (क्या|कितना)?, ${MORE} ${THAN} (ज़्यादा|(z|j)yada)?`,
     low: `(न्यूनतम|निम्नतम|मिनिमम|nyuntam|minimum|min) ${TEMPERATURE}, (न्यूनतम|निम्नतम|मिनिमम|nyuntam|minimum)?,
       (कम से कम|kam se kam|lowest)?, (रज़ाई|क(ं|म्)बल|ra(z|j)ai|kambal|blanket)?, (कितना|कहां तक) (गिरेगा|लुढ़केगा)?,
-      kitna girega?, (aur|max) min?`,
+      kitna girega?, (aur|max) min?, (चादर|लिहाफ़|दोहर) (ओढ़नी|ओढ़ना|ओढ़ूं|लगेगी|चाहिए)?,
+      (chadar|chaddar|lihaf) (odhni|odhna|odhu|lagegi|chahiye)?`,
     feelsLike: `(महसूस|फ़ील) (|कितना |कैसा )(हो|होगा|होगी|होता|होने)?, फ़ील्स लाइक, हीट इंडेक्स,
       (m(e|a)hs(oo|u)s|feel) (|kitna |kaisa )(ho|hoga|hogi)?, feels like?, real feel, heat index`,
     hot: `गर्मी, गरमी, ${WARM}?, ${WARMER}?, गर्माहट?, तपिश, तपेगा, पसीना?, garmi, garami, garmee, warm?, hot?, हॉट?,
@@ -70,7 +78,12 @@ export const weatherWords: WeatherWords = {
       bh(ee|i)g(|unga|ungi|enge)?, m(o|a)ns(oo|u)n, rain, rainy, रेनी, raining, rainfall,
       (बरखा|बरषा|वर्शा|मेह|मावठ|झींसी|बारीस|barkha|barsh|baarsh|barrish|barishh|drizzle),
       (rimjhim|boonde|chh(ee|i)nte|fuhar|g(ee|i)l(a|i)|bh(ee|i)g(ne|na|ega|egi))?, baras r(a|)h(a|i|e), (बूंद|boond)?,
-      (लगातार|lagatar) ${RAIN}, (ढक|ढंक) (दूं|दें|लूं)?, dhak (du|de|lu)?, बारिश का समय`,
+      (लगातार|lagatar) ${RAIN}, (ढक|ढंक) (दूं|दें|लूं)?, dhak (du|de|lu)?, बारिश का समय,
+      पानी (|तो )(नहीं|नही) (आएगा|पड़ेगा|गिरेगा)?, p(a|aa)ni (|to )(nahi|nhi) (aayega|ayega|padega|girega)?,
+      (पानी|pani|paani) (कब|kab) (गिरेगा|पड़ेगा|girega|padega), (आंधी|बादल) पानी, (aandhi|badal) p(a|aa)ni,
+      पानी (के आसार|की संभावना)?, (तिरपाल|पन्नी|tirpal|panni)?, (पाऊस|paus|वरसाद|varsad|झड़ी लग*|बुंदाबांदी|टिप टिप),
+      (इस|अबकी) बार (|की )(बरसात|मानसून), (is|iss|abki) baar (|ki )(bars(a|aa)t|m(o|a)ns(oo|u)n),
+      पानी (पड़ी|गिरी|आई|बरसी) का`,
     dry: 'शुष्क?, सूखा?, s(u|oo)kha?, shushk?, dry?, (सूखे|s(u|oo)khe)?',
     snow: `फावड़(ा|े)?, ${SNOW}?, ${SNOW} ${FALLS}, बर्फ़(| )(ब|व)ारी, हिमपात, बर्फ़ील(ा|े) तूफ़ान, स्नो(| )फ़ॉल,
       स्नो?, bar(|a)f(| )b(a|aa)ri, himp(a|aa)t, snow, snow(| )fall, snowing`,
@@ -81,7 +94,8 @@ export const weatherWords: WeatherWords = {
     heatWave: `लू?, (लू|loo|lu) ${BLOWS}, हीट(| )वेव, उष्ण लहर, loo?, heat(| )wave,
       (लू|loo) (का|ka) (खतरा|प्रकोप|khatra)`,
     storm: `तूफ़ान, तूफ़ानी, तुफ़ान, आंधी, आन्धी, t(oo|u)(f|ph)(a|aa)n(|i), (a|aa)ndhi, storm,
-      (andhad|aandhee|aadhi toofan|अंधड़|झक्कड़), अंधड़`,
+      (andhad|aandhee|aadhi toofan|अंधड़|झक्कड़), अंधड़, (धूल|रेत) (भरी|की|वाली) आंधी, (धूल|रेत) (भरा|का) तूफ़ान,
+      dh(oo|u)l (bhari|ki|wali) (a|aa)ndhi, (dust|sand)(| )storm`,
     fog: `कोहर(ा|े), कुहर(ा|े), कुहासा, धुंध, धुन्ध, फ़ॉग, k(o|u)hr(a|e), kohara, dhundh?, dhund?, fog,
       (kuhasa|kohraa|foggy)`,
     frost: `पाल(ा|े)?, (पाला|p(a|aa)la) ${FALLS}, तुषार?, जमाव बिंदु, हिमांक, जमने?, जमेगा?, जम जाएगा?, paala?, frost,
@@ -100,11 +114,11 @@ export const weatherWords: WeatherWords = {
       ${WIND} (की|ki) (गति|रफ़्तार|दिशा|स्पीड|speed|raftar|gati|disha), हवादार?, पवन (|की )(गति|दिशा), बयार, पछुआ,
       पुरवाई, विंड?, wind?, windy, (किस|कौन सी) (दिशा|तरफ़)?, kis (disha|taraf|direction)?,
       (पुरवा|पछुवा|पुरवैया|pachua|purvai), wind (speed|direction), hwa?`,
-    gusts: `झोंक(ा|े|ों|ेदार), jhonk(a|e), jhoke, gust(|s), (तिरपाल|टीन शेड|क्रेन|मचान|tirpal|crane)?,
+    gusts: `झोंक(ा|े|ों|ेदार), jhonk(a|e), jhoke, gust(|s), (टीन शेड|क्रेन|मचान|होर्डिंग|crane)?,
       (गमले|gamle) (अंदर|andar)?`,
     calm: 'हवा शांत, hawa shant',
     humidity: `नमी, उमस, आर्द्रता, आद्रता, आर्द्र, नम?, चिपचिप*?, ह्यूमिडिटी, nami?, umas?, humid(|ity), chipchip*?,
-      (उमश|ummas|aardrata|मॉइस्चर)`,
+      (उमश|ummas|aardrata|मॉइस्चर), (हवा|ha(w|v)a) (में|me|mein) (नमी|nami)`,
     uv: `यू(| )वी, पराबैंगनी, अल्ट्रावायलेट, ${SUNSHINE} (कितनी|kitni) (तेज़|कड़ी|te(z|j)),
       ${SUNSHINE} (|बहुत |ज़्यादा |bahut |zyada )(तेज़|कड़ी|कड़क|te(z|j)|kadak), (तेज़|कड़ी|te(z|j)) ${SUNSHINE},
       (धूप|dhoop|dhup) (तेज़|tez|tej) (होगी|hogi)`,
@@ -129,7 +143,8 @@ export const weatherWords: WeatherWords = {
     warnings: `चेतावन(ी|ियां)?, अलर्ट?, (रेड|ऑरेंज|येलो) अलर्ट, चक्रवात*, साइक्लोन, बवंडर, बाढ़?, बादल फट*,
       cheta(v|w)(|a)ni?, warning?, alert?, (red|orange|yellow) alert, cyclone?, chakrav(a|aa)t, baadh?,
       (वॉर्निंग|एडवाइज़री|advisory|flood|badh aa(y|)egi|जलभराव|पानी भरेगा|pani bharega|waterlogging)?, badal (f|ph)at*,
-      (imd|आईएमडी|विभाग) (ने|ne|का|ka) (|कोई |koi )(अलर्ट|alert), (कोई|koi) (अलर्ट|alert|warning) (जारी|jari|jaari)`,
+      (imd|आईएमडी|विभाग) (ने|ne|का|ka) (|कोई |koi )(अलर्ट|alert), (कोई|koi) (अलर्ट|alert|warning) (जारी|jari|jaari),
+      (cyclone|flood|badh|baadh|बाढ़) (ka|का) (khatra|खतरा)`,
     beaufort: '(ब्यू|बो|ब्यु)फ़ोर्ट, हवा का स्तर, फ़ोर्स?, force?',
     lacking: `(मानसून|m(o|a)ns(oo|u)n) ${WHEN}, ज्वार?, ज्वार भाटा, (हाई|लो) टाइड, लहरें?, र(|े)डार?,
       वायु(| )(दाब|दबाव), हवा का दबाव, वायुमंडलीय दबाव, दृश्यता, विज़िबिलिटी, ओस?, इंद्रधनुष?, चंद्रोदय,
@@ -138,7 +153,8 @@ export const weatherWords: WeatherWords = {
       (सैटेलाइट|उपग्रह|satellite|प्रेशर|pressure|चांद|chaand|rainbow|moonrise|tide|dew)?, lehre?,
       (बादलों|बारिश|मौसम) का (नक्शा|मैप), (radar|रडार) (map|मैप|image), air pressure, (सूर्य|चंद्र)(| )ग्रहण,
       (रिकॉर्ड|record) (टूट|toot|tut)*?, (समंदर|समुद्र) के पानी?,
-      (मानसून|m(o|a)ns(oo|u)n) (कब तक|kab tak|कहां|kaha|kahan), (weather|rain|satellite) map`,
+      (मानसून|m(o|a)ns(oo|u)n) (कब तक|kab tak|कहां|kaha|kahan), (weather|rain|satellite) map,
+      (os|oas) (padegi|giregi|rahegi|hogi), जल(| )स्तर, jal(| )star, (मिट्टी|ज़मीन) (की नमी|का तापमान)`,
   },
   asks: {
     when: `${WHEN}, कितने बजे, किस (समय|वक्त|टाइम), कितनी देर (में|बाद), कब तक (आएगी|आएगा|शुरू), kitne (baje|bje),
@@ -150,15 +166,17 @@ export const weatherWords: WeatherWords = {
       (कौन(| )सा|कौन से) (समय|टाइम|वक्त), k(au|o)n(| )s(a|e) (time|samay)`,
     whichDay: `${WHICH} ${DAY}, (किस किस|किन) दिन(|ों), कौन कौन से दिन, kin (din|dino), kis kis din,
       k(au|o)n k(au|o)n se din, ${WHICH} (day|डे), (best|बेस्ट) (day|din|दिन), (कब कब|kab kab),
-      (सबसे|sabse) (अच्छा|बढ़िया|a(cch|ch|chh)a|badhiya|best) (दिन|din)`,
+      (सबसे|sabse) (अच्छा|बढ़िया|a(cch|ch|chh)a|badhiya|best) (दिन|din), ${GOOD_DAY}, जाने के लिए (कौन सा|कौनसा) दिन,
+      j(a|aa)ne ke liye k(au|o)n(| )sa din`,
     starts: `शुरू, शुरु, shuru, suru, start, (कबसे|kabse|कब से|kab se), (लौटेगी|लौटेगा|lautegi|स्टार्ट),
       (वापस|फिर से|दोबारा) (आएगी|आएगा|पड़ेगी), w(a|aa)pas aa(y|)egi, (खराब होने|बिगड़ने|बदलने) वाला,
-      (kharab hone|bigadne|badalne) wala`,
+      (kharab hone|bigadne|badalne) wala, (बदलाव|badlav|badlaav|परिवर्तन|करवट)`,
     stops: `रुक(े|ने|ेगी|ेगा|ेंगी|), रूकेगी, थम(े|ने|ेगी|ेगा|), (बंद|खत्म) (होगी|होगा|हो जाएगी), ${WHEN} (तक|tak|tk),
       कितनी देर, ${CLEARS}, ruk(|egi|ega), tham(|egi|ega), (band|khatam|khatm) hog(i|a), kitni der,
       (बंद|खत्म) (होने|होंगे|हो जाएगा), (band|khatam) (hone|ho jayegi), rukne, (कबतक|kabtak),
       (कितने|kitne) (दिन|din|घंटे|ghante) (|तक |tak )(चलेगी|रहेगी|chalegi|rahegi), (हटेगा|हटेंगे|hatega|hatenge),
-      कितने बजे तक, kitne (baje|bje) tak`,
+      कितने बजे तक, kitne (baje|bje) tak, (कब|kab) (जाएगी|जायेगी|छूटेगी|टलेगी|jayegi|jaegi|jaayegi),
+      (छुटकारा|ch(|h)utkara|निजात)`,
     byHour: `हर घंटे, घंटेवार, घंटे दर घंटे, घंटे के हिसाब से, har ghante, hourly, घंटे घंटे, ghante ghante,
       ghante ke his(a|aa)b se, hour by hour`,
     above: `<${THAN} (${MORE}|ऊपर|तेज़|upar|oopar|tez), <के (ऊपर|पार), <पार, <ke (upar|paar|par), <paar`,
@@ -167,7 +185,7 @@ export const weatherWords: WeatherWords = {
     howMuch: `${HOW_MUCH}, मात्रा, कुल, (तेज़|भारी|हल्की|ज़ोरदार) (होगी|या हल्की|या तेज़),
       (te(z|j)|bh(a|aa)ri|halki|heavy) (hogi|ya halki|ya tez), मूसलाधार, heavy`,
     best: `${MOST} (${GOOD}|बेहतर|behtar), बेस्ट, सर्वोत्तम, best, ${BEST_TIME}, (best|बेस्ट) (day|din|दिन),
-      (सबसे|sabse) (अच्छा|बढ़िया|a(cch|ch|chh)a|badhiya|best) (दिन|din)`,
+      (सबसे|sabse) (अच्छा|बढ़िया|a(cch|ch|chh)a|badhiya|best) (दिन|din), ${GOOD_DAY}`,
     most: `${MOST}, ${MOST} ${MORE}, सर्वाधिक`,
     least: `${MOST} (${LESS}|खराब|kharab)`,
     more: `${THAN} (${MORE}|तेज़|tez), ${WARMER}, ${COLDER}, (कहां|कौन|kaha|kahan) ${MORE}, बेहतर, बढ़े(गा|गी), बढ़ने,
@@ -187,7 +205,12 @@ export const weatherWords: WeatherWords = {
       (karu|karun|karein|niklu|khele|khelein|jaye|jayein|dhou|karau|karwau),
       (या|ya) (रुकूं|रुक जाऊं|रुकें|ruku|ruk jau|wait karu),
       (सूख|s(u|oo)kh) (जाएंगी|जाएगी|जाएगा|पाएंगे|jayegi|jayega|payenge), (सूखेगी|सूखेगा|s(u|oo)khega),
-      (भेज दूं|भेजूं|bhej du|bheju), (कपड़े|kapde) (डाले|फैलाए|उतार|dale|daale|utar), (धो लूं|dho lu)`,
+      (भेज दूं|भेजूं|bhej du|bheju), (कपड़े|kapde) (डाले|फैलाए|उतार|dale|daale|utar), (धो लूं|dho lu),
+      (payegi|paegi|paega|sakega|sakegi|सकेगी|पायेगा|पायेगी), (खुली|खुला) (छोड़ दूं|छोड़ूं|रहने दूं|रखें),
+      (खोल दूं|खोलूं), khuli (ch(|h)od du|rehne du|rakhe), (khol du|kholu), (क्रिकेट|फ़ुटबॉल|बैडमिंटन) खेलें,
+      (कपड़े|kapde) (डाल दूं|डालूं|फैला दूं|daal du|dal du|dalu),
+      (cancel|कैंसिल|postpone) (kar de|kare|karu|kar du|कर दें|करें|करूं),
+      (कर लें|कर लूं|kar le|kar lu|kar lein|टाल दें)`,
     outside: `${OUTSIDE}, बाहरी?, खुले में, छत पर?, outside, (khule me|open me|outdoor|आउटडोर),
       (छत पे|ch(|h)at (pe|par)|terrace|टेरेस)?`,
     without: `(बिना|बगैर|bina), <(नहीं|नही|न|ना|nahi|nahin|nhi|na), <(नहीं|नही) (है|होगी|होगा|आएगी|रहेगी|पड़ेगी|चलेगी),

@@ -88,7 +88,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'ver as estrelas',
   driving: 'dirigir',
   gardening: 'trabalhar ao ar livre',
-  painting: 'serviço externo que precisa secar',
+  painting: 'serviços que não podem pegar chuva',
   spraying: 'pulverizar',
   laundry: 'secar roupa no varal',
   carWash: 'lavar o carro',
