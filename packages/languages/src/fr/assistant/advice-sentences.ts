@@ -90,7 +90,7 @@ const ACTIVITIES: Record<Activity, string> = {
   driving: 'prendre la route',
   gardening: 'travailler dehors',
   painting: 'des travaux qui craignent la pluie',
-  spraying: 'traiter',
+  spraying: 'traiter les cultures',
   laundry: 'étendre le linge dehors',
   carWash: 'laver la voiture',
 };

@@ -75,4 +75,9 @@ export const filler: Words = `-s, l-, d-, qu-, le, la, les, un, une, des, du, de
   en (vrai|tout|tout cas|général|principe|pause|route|retard|avance|plein|vacances|famille), esque, obligé(|e),
   content(|e), prêt(|e), capable, idéalement, rassure(|-moi),
   quand (je|on) (pars|part|partirai|rentre|rentrerai|sors|sort|sortirai|serai|sera), quand j’arrive,
-  (saint|st)-jean-de-luz, laine, lourd(|e), évolution, chemise, costume`;
+  (saint|st)-jean-de-luz, laine, lourd(|e), évolution, chemise, costume, anniv, goûter, dur(|e), semé, planté, tondu,
+  lavé, étendus, installé, posé, oublié, pris, mis, (bosse|travaille|suis|poste|équipe|garde|service) de nuit, repiqué,
+  haricot, pommier, cerisier, radis, patate, concours, frisent, panneaux, je livre, crâne, dos, ventre, gorge,
+  articulation, fauteuil, obligatoire, indispensable, risquent, feu, j’ouvre, je (|me |lui |leur |te )mets, heureux,
+  heureuse, facile, difficile, intéressant(|e), triste, fatigué(|e), vieux, vieille, jeune, nouveau, personne,
+  voulez, aime, adore, déteste`;

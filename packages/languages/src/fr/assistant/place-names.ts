@@ -42,12 +42,14 @@ const TOWNS = `paname>paris, roissy>roissy-en-france, barcelonne>barcelona, (bxl
   (disney|disneyland|eurodisney|marne-la-vallée)>chessy, (montmartre|roland-garros|tour eiffel)>paris,
   la défense>courbevoie, (croix-rousse|part-dieu|tête d’or|fourvière)>lyon, calanques>cassis, (|l’)alpe d’huez>huez,
   mont-blanc>chamonix-mont-blanc, (dune du pilat|cap ferret|bassin d’arcachon)>arcachon, (|lac )léman>lausanne,
-  mont-(saint|st)-michel>pontorson, casa>casablanca, ouaga>ouagadougou, kin>kinshasa, tana>antananarivo,
+  mont-(saint|st)-michel>>pontorson, casa>casablanca, ouaga>ouagadougou, kin>kinshasa, tana>antananarivo,
   tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais, puy du fou>les epesses,
   parc astérix>plailly, futuroscope>poitiers, montpelier>montpellier, (saint|st)-jean-de-luz>saint-jean-de-luz,
-  cap d’agde>agde, hossegor>capbreton, argelès>argelès-sur-mer, cap d’antibes>antibes, juan-les-pins>antibes,
+  cap d’agde>agde, hossegor>>capbreton, argelès>argelès-sur-mer, cap d’antibes>antibes, juan-les-pins>antibes,
   canet>canet-en-roussillon, romans>romans-sur-isère, chalon>chalon-sur-saône, digne>digne-les-bains,
-  serre-chevalier>briançon, (la plagne|les arcs)>bourg-saint-maurice, avoriaz>morzine, porquerolles>hyères`;
+  serre-chevalier>briançon, (la plagne|les arcs)>bourg-saint-maurice, avoriaz>morzine, porquerolles>>hyères,
+  disneyland paris>chessy, (|mont )ventoux>>bédoin, sancy>>mont-dore, (|mont )aigoual>>le vigan,
+  pic du midi>>bagnères-de-bigorre, sainte-victoire>>aix-en-provence, chartreuse>>grenoble, queyras>>guillestre`;
 
 export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS},
   (alpes|pyrénées|cévennes|massif central|méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;

@@ -19,7 +19,7 @@ const FEELS: Record<Feel, string> = {
   freezing: 'очень холодно',
   cold: 'холодно',
   cool: 'прохладно',
-  mild: 'довольно тепло',
+  mild: 'умеренно тепло',
   warm: 'тепло',
   hot: 'жарко',
 };
@@ -43,7 +43,7 @@ const BREEZES: Record<Breeze, string> = {
 
 const WINDINESS: Record<Breeze, string> = {
   calm: 'Почти безветренно.',
-  light: 'Довольно тихо.',
+  light: 'Ветер несильный.',
   moderate: 'Довольно ветрено.',
   strong: 'Очень ветрено.',
   gale: 'Ветер опасной силы.',
@@ -84,7 +84,7 @@ export const forecastSentences: ForecastSentences = {
   rainStrength: ({ strength }) => `Дождь ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'должен' : 'может'} начаться ${when}${maybe` и закончиться ${stops}`}.`,
-  stops: ({ what, when, starts }) => `${FALL[what]} должен ${maybe`начаться ${starts} и `}закончиться ${when}.`,
+  stops: ({ what, when, starts }) => `${FALL[what]} должен закончиться ${when}${maybe` (а начнётся ${starts})`}.`,
   continues: ({ what, when }) => `${when} ${FALL[what]}, по прогнозу, не прекратится.`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, в основном ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what][1]} не ожидается.`,

@@ -13,7 +13,7 @@ export const SHALL_DO = `(yap|git|gid|çık|bin|gir|yak)${SHALL}, (biç|dik|ek|d
   (koş|yüz|gez|uçur|otur|açıl|sil)${SHALL}`;
 export const CAN_WORK =
   '(dik|ek|dök|at|kur|ser|sil|çalış)(abilir|ebilir|ılır|ulur), boya(nır|yabilir|sam|sak|yayım|yalım)';
-export const WHEN_TO_GO = '(ne zaman|kaçta|saat kaçta) dışarı çık(sam|sak|ayım|alım|malı)';
+export const WHEN_TO_GO = '(ne zaman|kaçta|saat kaçta) dışarı çık(|ar)(sam|sak|ayım|alım|malı)';
 export const DAY_TO_GO = 'hangi gün (gitsem|gitsek|gideyim|gidelim|çıksam|çıksak|çıkalım|yapsak|yapalım|yapayım)';
 
 export const adviceWords: AdviceWords = {
@@ -33,7 +33,8 @@ export const adviceWords: AdviceWords = {
     clothes: `giy(|in)(meli|mem|mek|eyim|sem|sek|sin|elim|ebilir|ilir|ecek|eceğ|er)*?, giydir*?, giysi?, kıyafet?,
       pantolon?, ayakkabı?, uzun kol(|lu)?, eşofman?, (valize|bavula) ne?, giyim?, kombin?, gömle(k|ğ)?, kot?, tayt?,
       üst baş?, yanı(ma|mıza) ne(|ler) al*?, (valiz|bavul)?, kılık?, giy(|in)(iyim|im|cem|icem|mesi|sinler)?,
-      (peki|ya) (çocuğa|bebeğe)?, (ne|nasıl) giy(|in|dir)(sem|sek|eyim|elim|meli|ilir|sin), (ne|nasıl) giy*`,
+      (peki|ya) (çocuğa|bebeğe)?, (ne|nasıl) giy(|in|dir)(sem|sek|eyim|elim|meli|ilir|sin), (ne|nasıl) giy*,
+      üst(üme|ümüze|üne) ne al*?, üzerime ne al*?`,
     sunscreen: `güneş (krem|koruyucu|losyon|yağı)*, spf, güneşte yan*, güneş yanığı, şapka?, krem sür*?,
       koruyucu (krem|sür)*, (|kaç )faktör?, yanar mıyım?, güneşten korun*`,
     sunglasses: 'güneş gözlü*, gözlük (al|tak|gerek|lazım)*?',
@@ -49,17 +50,20 @@ export const adviceWords: AdviceWords = {
       (balkonda|bahçede|terasta|dışarıda|dışarda) (kahvaltı|yemek|çay|oturmak|düğün|nişan|parti), kır düğünü,
       dış çekim, şenli(k|ğ), panayır, kermes, gez(me|elim|sek|ilir|ebilir|eceğ*), dolaş(mak|maya|sak|ılır),
       hava al(mak|maya), dışarı(|ya) çık(ılır|abilir|sak), otur(ulur|abilir), mesire, çık(sak|alım) (mı|olur mu),
-      yamaç paraşütü, balon tur*, balonlar, bahçede doğum günü`,
+      yamaç paraşütü, balon tur*, balonlar, bahçede doğum günü, gezmelik,
+      açık hava (konser|sinema|tiyatro|düğün|festival|etkinli)*, masaları dışarı (at|çıkar|koy|kur)*, balon,
+      (tekne|boğaz|vapur) turu`,
     walking: `yürüyüş, yürü(mek|meye|sem|yerek), yürü${CAN}, köpe(ği|ğimi|k) gezdir*, ${WHEN_TO_WALK}, gezinti,
       yürü(sek|yelim|yeyim|yeceğ*|cem|yüşe), yayan?, yaya, (bebek arabası|puset), gezdir*, tur at*, yürüş, köpeği`,
     running: `koşu, koş(mak|maya|sam|ayım), koş${CAN}, maraton, koş(sak|alım|acağ*|cam|ucam|uya), yarı maraton,
       jogging, tempolu`,
-    cycling: 'bisiklet, pedal, scooter, paten, bisklet, bisiklet sür(mek|meye|üşü), skuter, kaykay',
+    cycling: 'bisiklet, pedal, scooter, bisklet, bisiklet sür(mek|meye|üşü), skuter',
     motorbike: 'moto(|r)siklet, motor, motorla, motor sür(mek|meye), mobilet, atv, motorcu, moto kurye, motokurye',
     hiking: `(doğa|dağ) yürüyüşü, trekking, tırman*, dağa, dağcılı(k|ğ), zirve, yaylaya, ormana, kanyon, mantar topla*,
       hiking, treking, patika, likya yolu`,
     sport: `(futbol|tenis|golf|basketbol|voleybol), halı saha(| maçı), top oyna*, maç yap*, spor yap*, antrenman,
-      halısaha, idman, yoga, pilates, padel, kort, ata bin*, binicilik, beden (dersi|eğitimi), spora, top koştur*`,
+      halısaha, idman, yoga, pilates, padel, kort, ata bin*, binicilik, beden (dersi|eğitimi), spora, top koştur*,
+      spor yap(ılır|abilir), paten, kaykay`,
     picnic: 'pikni(k|ğ)',
     barbecue: 'mangal, barbekü, ızgara, ateş yak*, semaver, sucuk ekmek, mangal keyfi',
     camping: 'kamp, çadır, karavan, kampa, çadır kur(mak|maya)',
@@ -68,7 +72,7 @@ export const adviceWords: AdviceWords = {
       çimmek`,
     sailing: 'yelken, yelkenli, yat(|la) (gezi|tur|çık)*, seyir, yelken aç*',
     watersports: `tekne, kano, kürek, kayık, sandal, sup, denize açıl*, vapur, feribot, deniz otobüsü, ido, budo,
-      bot(la| turu), rafting, jet ski, boğaz turu`,
+      bot(la| turu), rafting, jet ski`,
     surfing: '(|rüzgâr |uçurtma )sörf, (wind|kite)surf, kite, sörf*, kiteboard*',
     fishing: 'balık (tut|av)*, balığa, olta, balık, balıkçı*, ağ at*, palamut, lüfer, istavrit, sazan',
     skiing: 'kaya(k|ğa), snowboard, kızak, kayma(k|ya), pist',
@@ -84,10 +88,11 @@ export const adviceWords: AdviceWords = {
       (zeytin|fındık|kiraz|çay|çilek) topla*, tarla(|yı) sür*, gübre*, biç(mek|meye|sem|sek|eyim|elim|eceğ*),
       çatı(|da|ya), inşaat, şantiye, (dışarıda|dışarda|tarlada) çalış*, taşın(ma|mak|acağ*|ıyor*|sak), nakliye,
       cam(|ları) sil*, tezgâh, sergi aç*, cam(|ları) … sil(eyim|sem|inir|ebilir), kovan, arıcılı(k|ğ), meraya, otlat*,
-      tarlaya gir(ilir|ebilir|mek|sek), (mısır|buğday|fasulye|patates|tohum|çim) ek(mek|meye|imi|eceğ*)`,
+      tarlaya gir(ilir|ebilir|mek|sek), (mısır|buğday|fasulye|patates|tohum|çim) ek(mek|meye|imi|eceğ*),
+      çatı (tamir|onarım|aktar|tadilat)*, oluk temizli*, baca temizli*, odun kes*, anten tak*`,
     painting: `boya, boya(ma|mak|nır|sam|sak|yayım|yalım|yabilir|yacağ*|tacağ*|cam), badana, dış cephe, beton, şap,
       sıva, çimento, harç, vernik*, mantolama, izolasyon, asfalt dök*, ot biç*, saman, balya, yonca,
-      (salça|tarhana|biber|kayısı) (kurut|ser)*`,
+      (salça|tarhana|biber|kayısı) (kurut|ser)*, sıvası`,
     spraying: 'ilaçla*, ilaç (at|sık|ver)*, zirai ilaç, ot ilacı, ilaç (at|sık)(ılır|abilir|sam|ayım)',
     laundry: `çamaşır, kurutabilir, ${WILL_DRY}, çamaşr, halı(|yı|ları) (yıka|ser|as)*, çarşaf, nevresim,
       kurut(mak|ma|sam), yün yıka*`,

@@ -20,7 +20,7 @@ const FEELS: Record<Feel, string> = {
   cold: 'soğuk',
   cool: 'serin',
   mild: 'ılık',
-  warm: 'oldukça ılık',
+  warm: 'sıcakça',
   hot: 'sıcak',
 };
 
@@ -68,13 +68,13 @@ export const forecastSentences: ForecastSentences = {
   fallDays: ({ what, when, likely, possible }) =>
     `${when}, ${[maybe`${likely} ${FALL[what]} bekleniyor`, maybe`${possible} ${FALL[what]} yağabilir`].filter(Boolean).join('; ')}.`,
   fallNow: ({ what, isFalling }) => `Şu anda ${FALL[what]} ${isFalling ? 'yağıyor' : 'yağmıyor'}.`,
-  amount: ({ what, when, amount }) => `${when} yaklaşık ${amount} ${FALL[what]} bekleniyor.`,
+  amount: ({ what, when, amount }) => `${when} yaklaşık ${amount} ${what === 'rain' ? 'yağış' : 'kar'} öngörülüyor.`,
   rainStrength: ({ strength }) => `Yağış ${RAIN_STRENGTHS[strength]} görünüyor.`,
   starts: ({ what, isLikely, when, stops }) =>
     stops
       ? `${FALL[what]} ${when} başlayıp ${stops} ${isLikely ? 'dinecek gibi görünüyor' : 'dinebilir'}.`
       : `${FALL[what]} ${when} ${isLikely ? 'başlayacak gibi görünüyor' : 'başlayabilir'}.`,
-  stops: ({ what, when, starts }) => `${FALL[what]} ${maybe`${starts} başlayıp `}${when} dinecek gibi görünüyor.`,
+  stops: ({ what, when, starts }) => `${FALL[what]} ${when} dinecek gibi görünüyor${maybe` (${starts} başlıyor)`}.`,
   continues: ({ what, when }) => `${FALL[what]} ${when} dinecek gibi görünmüyor.`,
   event: ({ what, when, mainly }) =>
     `${when} ${maybe`özellikle ${mainly} `}${EVENTS[what]} ${what === 'ice' || what === 'thunder' ? 'görülebilir' : 'bekleniyor'}.`,

@@ -70,7 +70,8 @@ export const timeWords: TimeWords = {
     dayAfter: 'ertesi gün, ertesi, bir gün sonrası, (|bir )sonraki gün',
     past: 'dün, dünkü, (evvelsi|evvelki|önceki) gün, geçenlerde, dün gece, geçen gün',
     beyond: `yazın, kışın, bu (yaz|kış), (ilk|son|)bahar, seneye, (|ramazan |kurban |şeker )bayram, ramazan, sömestr,
-      arife, kandil, yaz tatili, bu (yıl|sene) (yaz|kış), (yaz|kış) nasıl (geçecek|olacak)`,
+      arife, kandil, yaz tatili, bu (yıl|sene) (yaz|kış), (yaz|kış) nasıl (geçecek|olacak),
+      (kış (sert|soğuk|ılık)|yaz (sıcak|kurak)) (|m(ı|u) )(geçecek|olacak)`,
   },
   links: {
     this: 'bu, <içinde, <içerisinde, <boyunca, <(geri kalanı|kalanı|devamı)',
