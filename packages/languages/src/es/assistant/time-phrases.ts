@@ -12,7 +12,7 @@ const PARTS: Record<DayPart, [today: string, afterDay: string]> = {
   lateAfternoon: ['hoy a media tarde', 'a media tarde'],
   evening: ['hoy al final del día', 'al final del día'],
   night: ['esta noche', 'por la noche'],
-  lateNight: ['esta noche', 'por la noche'],
+  lateNight: ['ya entrada la noche', 'ya entrada la noche'],
   daytime: ['hoy durante el día', 'durante el día'],
 };
 
