@@ -1,19 +1,8 @@
-import {
-  dateOf,
-  endOf,
-  HOUR,
-  type Hour,
-  hourOf,
-  hoursIn,
-  rowsBetween,
-  spellsOf,
-  startOf,
-  summarise,
-} from '@weather/core';
+import { dateOf, endOf, HOUR, type Hour, hourOf, hoursIn, rowsBetween, spellsOf, startOf } from '@weather/core';
 import type { Activity } from '@weather/languages/assistant/concepts';
 import { THIS_WEEK } from '../question/time/when';
 import { resolve } from '../spans/resolve';
-import { hoursOf, type Span } from '../spans/span';
+import { hoursOf, hoursSpan, type Span } from '../spans/span';
 import { comfortOf, type Hindrance, hindranceIn, LIMITS } from './activity-limits';
 import { type Answer, type Fact, factsOr, note, onDay, present, type TimeName } from './fact';
 import { dampSpells } from './fall';
@@ -172,15 +161,15 @@ export function answerBestTime(activity: Activity, span: Span, scene: Scene, isO
   if (!choice || span.rows.length === 1 || span.figures.maxC === null) return answerActivity(activity, span, scene);
 
   const { day, rows } = choice;
-  const chosen: Span = {
-    ...day,
-    shape: 'hours',
-    name: hoursOf(rows, scene.calendar) as TimeName,
-    rows,
-    figures: summarise(rows),
-  };
-  const verdict: Fact = { say: 'bestTime', activity, when: onDay(dateOf((rows[0] as Hour).time), chosen.name) };
-  const { facts } = withReasons(verdict, activity, chosen, scene);
+  const [first, last] = [rows[0], rows.at(-1)] as [Hour, Hour];
+  const hours = hoursOf(rows, scene.calendar) as TimeName;
+  const chosen = hoursSpan(scene.calendar, startOf(first), endOf(last), onDay(dateOf(first.time), hours), day.dates);
+  const { facts } = withReasons(
+    { say: 'bestTime', activity, when: chosen.name },
+    activity,
+    { ...chosen, name: hours },
+    scene,
+  );
   // Whoever asks about a weekend may be out on both days.
   return { facts, extras: present(span.days && span.days.length <= SHORT_STAY_DAYS && hazardFact(span)), chosen };
 }

@@ -1,6 +1,6 @@
 import type { PlainText } from '../text/normalise';
 import { isStrong, opensTime, type Senses } from '../text/senses';
-import type { Utterance } from '../text/token';
+import type { Token, Utterance } from '../text/token';
 import { type Evidence, evidenceIn, type Strength } from './evidence';
 import { isCity } from './places/candidate';
 import type { Question } from './question';
@@ -34,6 +34,11 @@ export const POINTS = {
 const MOST_UNEXPLAINED_IN_FRAGMENT = 2;
 const MOST_UNEXPLAINED_IN_THANKS = 3;
 const SHORT_TOKENS = 4;
+
+/** Without a subject or one of these, only a lone time or place can open a conversation. */
+export const needsNoSubject = ({
+  senses: { outside, courtesy, byHour, more, less, than, best, unit, above, below },
+}: Token) => outside ?? courtesy ?? byHour ?? more ?? less ?? than ?? best ?? unit ?? above ?? below;
 
 const seeksAdvice = (said: Senses, { ask, byDay, whens, subjects }: Question) =>
   ask !== 'stops' &&

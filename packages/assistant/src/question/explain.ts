@@ -13,8 +13,6 @@ import type { Mention } from './question';
 const PLACE = sensesOf({ place: plainSense() });
 const DOUBTFUL_PLACE = sensesOf({ place: plainSense(0, true) });
 const SHORTEST_POSTCODE = 5;
-/** "raaaain" */
-const DRAWN_OUT = /(.)\1{2,}/;
 const MOST_PLACES = 3;
 const LONGEST_QUOTED_NAME = 60;
 
@@ -26,9 +24,7 @@ const doubted = (senses: Senses): Senses =>
 export function mendTypos({ text, tokens, vocabulary }: Tokenised): Token[] {
   if (!tokens.some(isUnexplained)) return tokens;
   return tokens.map((token) => {
-    const guess =
-      isUnexplained(token) &&
-      vocabulary.typos.guess(text.plain.slice(token.start, token.end).replace(DRAWN_OUT, '$1$1'));
+    const guess = isUnexplained(token) && vocabulary.typos.guess(text.plain.slice(token.start, token.end));
     return guess ? { start: token.start, end: token.end, senses: doubted(guess) } : token;
   });
 }

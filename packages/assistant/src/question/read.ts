@@ -4,8 +4,8 @@ import type { PlaceFinder } from '../look-ups';
 import type { Tokenised } from '../text/detect';
 import { hasCapitalAt, type PlainText } from '../text/normalise';
 import { isStrong, mergedSenses, type Senses } from '../text/senses';
-import { isUnexplained, type Token, type Utterance } from '../text/token';
-import { decide, type Standing } from './decide';
+import { isUnexplained, SPENT, type Token, type Utterance } from '../text/token';
+import { decide, needsNoSubject, type Standing } from './decide';
 import { explainPlaces, mendTypos } from './explain';
 import { matterOf } from './matter';
 import { measuresOf, takeQuantity } from './quantities';
@@ -35,13 +35,16 @@ const COURTESIES: Remark[] = ['source', 'complaint', 'help', 'farewell', 'thanks
 const MINUS_SIGNS: (string | undefined)[] = ['-', '−'];
 /** With no subject, more than this cannot be just a place's name. */
 const MOST_TOKENS_IN_A_NAME = 8;
+const MOST_FILLER_IN_A_NAME = 2;
 
 /** Most texts that are not ours are told so before any place is looked up. */
-function isPlainlyOther(tokens: readonly Token[], text: PlainText): boolean {
+function isPlainlyOther(tokens: readonly Token[], text: PlainText, isFirst: boolean): boolean {
   // One word of another domain may yet be part of a town's name, but a whole phrase is not.
   if (tokens.some(({ start, end, senses }) => isStrong(senses.offTopic) && text.plain.slice(start, end).includes(' ')))
     return true;
   if (tokens.some(({ senses }) => senses.subject)) return false;
+  const fillers = tokens.filter(({ senses }) => senses.filler && senses.kinds.length === 1 && senses !== SPENT);
+  if (isFirst && fillers.length > MOST_FILLER_IN_A_NAME && !tokens.some(needsNoSubject)) return true;
   const isSmall = ({ start }: Token) => start === 0 || !hasCapitalAt(text, start);
   return (
     tokens.some((token) => token.senses.offTopic && isSmall(token)) ||
@@ -98,11 +101,12 @@ function questionOf(utterance: Utterance, places: Mention[], { text, vocabulary 
   };
 }
 
-export function read(tokenised: Tokenised, finder: PlaceFinder): Reading {
+/** `isFirst` says that there is no conversation for a fragment to lean on. */
+export function read(tokenised: Tokenised, finder: PlaceFinder, isFirst = false): Reading {
   const { language } = tokenised.vocabulary;
   const { plain } = tokenised.text;
   const mended = mendTypos(tokenised);
-  if (isPlainlyOther(mended, tokenised.text)) return { language, standing: 'other' };
+  if (isPlainlyOther(mended, tokenised.text, isFirst)) return { language, standing: 'other' };
 
   const explained = explainPlaces(tokenised, mended, finder);
   const tokens = joinNumbers(new Cursor(explained.tokens, plain, language.lexicon), tokenised.text);

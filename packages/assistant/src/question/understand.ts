@@ -42,7 +42,7 @@ function readRatherIn(
   finder: PlaceFinder,
   isFirst: boolean,
 ): Reading {
-  const found = read(tokenised, finder);
+  const found = read(tokenised, finder, isFirst);
   if (found.language.lexicon === expected.lexicon || !sharesScript(found.language, expected)) return found;
   const asExpected = tokenise(tokenised.text, [], expected);
   const loses = (test: (token: Token) => unknown) => tokenised.tokens.some(test) && !asExpected.tokens.some(test);

@@ -38,8 +38,8 @@ interface Spelling {
 }
 
 function spellingScore(vocabulary: Vocabulary, { lowered, scripts, unusual }: Spelling): number {
-  if (unusual.length === 0) return 0;
   let score = vocabulary.ownSpellings?.test(lowered) ? OWN_LETTER_WEIGHT : 0;
+  if (unusual.length === 0) return score;
   for (const script of vocabulary.scripts)
     score += (scripts.get(script) ?? 0) * (SCRIPT_WEIGHTS[script] ?? SCRIPT_WEIGHT);
   for (const letter of unusual)

@@ -10,12 +10,12 @@ export interface GappedPhrase {
 
 export interface Gapped {
   phrases: GappedPhrase[];
-  /** Finds any of their openings, which few texts hold. */
+  /** Finds any of them roughly, which spares most texts the search. */
   openings: RegExp;
 }
 
 export function gappedOf(phrases: GappedPhrase[]): Gapped {
-  const openings = new Set(phrases.map(({ opening }) => `${opening} `));
+  const openings = new Set(phrases.map(({ opening, closing }) => `${opening} .*${closing}`));
   return { phrases, openings: new RegExp([...openings].join('|')) };
 }
 

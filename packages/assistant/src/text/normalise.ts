@@ -53,6 +53,14 @@ function isEdge(before: number, after: number): boolean {
   return isNumeric(before) !== isNumeric(after);
 }
 
+/** What the character there becomes, after the plain one `last`. */
+function lettersAt(typed: string, index: number, last: number): string {
+  const code = typed.codePointAt(index) as number;
+  const joiner = isDigit(last) && NUMBER_JOINERS[typed.charAt(index)];
+  if (joiner && isDigit(foldCharacter(typed.charAt(index + 1)).charCodeAt(0))) return joiner;
+  return code < PLAIN_ASCII.length ? (PLAIN_ASCII[code] as string) : plainOf(String.fromCodePoint(code));
+}
+
 export function normalise(text: string): PlainText {
   const typed = MAY_COMPOSE.test(text) ? text.normalize('NFC') : text;
   // Sized ahead, since growing them would take as long as filling them.
@@ -62,30 +70,23 @@ export function normalise(text: string): PlainText {
   let length = 0;
   let last = SPACE;
 
-  function append(code: number, origin: number) {
-    if (code === SPACE && last === SPACE) return;
-    codes[length] = code;
-    origins[length] = origin;
-    edges[length] = isEdge(last, code);
-    length++;
-    last = code;
-  }
-
   for (let index = 0; index < typed.length; index++) {
     const code = typed.charCodeAt(index);
-    if (isPlainAlready(code)) append(code, index);
-    else {
-      const character = String.fromCodePoint(typed.codePointAt(index) as number);
-      const joiner = isDigit(last) && NUMBER_JOINERS[character];
-      const joinsNumber = joiner && isDigit(foldCharacter(typed.charAt(index + 1)).charCodeAt(0));
-      const letters = joinsNumber ? joiner : (PLAIN_ASCII[code] ?? plainOf(character));
-      for (let at = 0; at < letters.length; at++) append(letters.charCodeAt(at), index);
-      index += character.length - 1;
+    const letters = isPlainAlready(code) ? undefined : lettersAt(typed, index, last);
+    for (let at = 0; at < (letters?.length ?? 1); at++) {
+      const next = letters ? letters.charCodeAt(at) : code;
+      if (next === SPACE && last === SPACE) continue;
+      codes[length] = next;
+      origins[length] = index;
+      edges[length++] = isEdge(last, next);
+      last = next;
     }
+    if (letters !== undefined && (typed.codePointAt(index) as number) > 0xffff) index++;
   }
   origins[length] = typed.length;
   edges[length] = true;
-  codes.length = last === SPACE ? Math.max(0, length - 1) : length;
+  if (last === SPACE && length > 0) length--;
+  if (codes.length !== length) codes.length = length;
 
   return { typed, plain: String.fromCharCode(...codes), codes, origins, edges };
 }

@@ -125,26 +125,33 @@ export const NO_SENSES = noSenses();
 /** The senses of `known`, and these. */
 export function sensesOf(added: { [K in Kind]?: Sense<K> }, known = NO_SENSES): Senses {
   const senses = mergedSenses([{ senses: known }]);
+  senses.filler = known.filler;
   const kinds = (Object.keys(added) as Kind[]).filter((kind) => added[kind] && !known[kind]);
   senses.kinds = known.kinds.concat(kinds);
   senses.isTimeWord = known.isTimeWord || kinds.some((kind) => TIME_KINDS.includes(kind));
   return Object.assign(senses, added);
 }
 
-/** The last sense of each kind that any of these words has. */
+/** The last sense of each kind that any of these words has, filler aside. */
 export function mergedSenses(words: readonly { senses: Senses }[]): Senses {
   const merged = noSenses();
   for (const { senses } of words)
-    for (const kind of senses.kinds) (merged as Record<Kind, unknown>)[kind] = senses[kind];
+    for (const kind of senses.kinds) if (kind !== 'filler') (merged as Record<Kind, unknown>)[kind] = senses[kind];
   return merged;
 }
 
 export const plainSense = (number = 0, weak = false) => ({ name: undefined, number, weak, leads: true, trails: false });
 
+const numerals = new Map<string, Senses>();
+
 /** A number as typed, which may hold punctuation. */
 export function numeralSenses(digits: string): Senses {
+  const known = numerals.get(digits);
+  if (known) return known;
   const sense = plainSense(Number(digits));
-  return sensesOf({ digits: sense, number: /^\d+$/.test(digits) ? sense : undefined });
+  const senses = sensesOf({ digits: sense, number: /^\d+$/.test(digits) ? sense : undefined });
+  if (digits.length <= 2) numerals.set(digits, senses);
+  return senses;
 }
 
 export const isStrong = (sense: { weak: boolean } | undefined) => sense !== undefined && !sense.weak;

@@ -3,6 +3,8 @@ import type { Senses } from './senses';
 const SHORTEST = 4;
 /** A word this short may only have letters swapped or doubled. */
 const SHORT = 5;
+/** "raaaain" */
+const DRAWN_OUT = /(.)\1\1+/;
 
 /** One bit for each letter that the word holds. Letters that are 32 apart share theirs. */
 function lettersOf(word: string): number {
@@ -39,17 +41,22 @@ export class Typos {
     this.groups.set(key, group);
   }
 
-  guess(typed: string): Senses | undefined {
-    if (typed.length < SHORTEST) return undefined;
+  guess(word: string): Senses | undefined {
+    if (word.length < SHORTEST) return undefined;
+    const typed = DRAWN_OUT.test(word) ? word.replace(DRAWN_OUT, '$1$1') : word;
+    const { length } = typed;
+    return this.among(length, typed) ?? this.among(length - 1, typed) ?? this.among(length + 1, typed);
+  }
+
+  private among(length: number, typed: string): Senses | undefined {
+    const group = this.groups.get(groupOf(typed, length));
+    if (!group) return undefined;
     const own = lettersOf(typed);
-    for (const length of [typed.length, typed.length - 1, typed.length + 1]) {
-      const group = this.groups.get(groupOf(typed, length));
+    for (let index = 0; index < group.letters.length; index++) {
+      const other = group.letters[index] as number;
       // One slip adds at most one letter and loses at most one, which rules out most words at once.
-      const found = group?.letters.findIndex(
-        (other, index) =>
-          isAtMostOne(own & ~other) && isAtMostOne(other & ~own) && isOneSlipFrom(group.words[index] as string, typed),
-      );
-      if (found !== undefined && found >= 0) return group?.senses[found];
+      if (isAtMostOne(own & ~other) && isAtMostOne(other & ~own) && isOneSlipFrom(group.words[index] as string, typed))
+        return group.senses[index];
     }
     return undefined;
   }

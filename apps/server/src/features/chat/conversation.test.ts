@@ -7,6 +7,7 @@ const chat = sampleChat();
 test.each([
   ['which day is the warmest > is it windy then', 'wind Sat'],
   ['which day is the warmest > is it windy then > and in the evening', 'wind Sat 18:00-00:00'],
+  ['best day for a picnic > is it windy then', 'wind Sat 08:00-20:00'],
   ['when will it get warmer > do I need sunscreen', 'sunscreen Fri'],
   ['when does the rain start tomorrow > how cold is it then', 'cold Tue 13:00'],
   ['rain at 5pm > and an hour later', 'rain Mon 18:00'],

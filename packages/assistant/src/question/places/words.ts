@@ -25,6 +25,7 @@ export interface Word {
   standing: Standing;
   /** "in", "this", "hours": no longer name ends in one. */
   isLink: boolean;
+  isTimeWord: boolean;
   isUnspaced: boolean;
   /** Two of its characters are enough for a name. */
   isDense: boolean;
@@ -107,6 +108,7 @@ export function wordsOf(tokenised: Tokenised): Word[] {
       end,
       standing: endsNumber(text, start) ? 'time' : standingOf(tokens, first, last),
       isLink: first === last && isLink(head.senses),
+      isTimeWord: head.senses.isTimeWord,
       isUnspaced: isUnspaced(code),
       isDense: weightOf(code) > LETTER,
       startsToken: head.start === start,
@@ -128,7 +130,11 @@ const MOST_KNOWN_IN_A_ROW = 3;
 export function longestNameAt(words: Word[], index: number): number {
   const [first, second] = [words[index], words[index + 1]];
   if (!first) return 0;
-  const isPointedTo = first.cueBefore ?? first.cueAfter ?? second?.cueAfter;
+  // "In two hours" and "at half past" start no name.
+  const isPointedTo =
+    (first.isTimeWord && second?.isTimeWord && second.standing !== 'time' ? undefined : first.cueBefore) ??
+    first.cueAfter ??
+    second?.cueAfter;
   const leadsUnknown = second && isOpen(second) && !isStrong(second.cueBefore);
   if (!(isOpen(first) || leadsUnknown || isPointedTo || first.isCapitalised || first.isUnspaced))
     return Number(first.standing === 'compound');
