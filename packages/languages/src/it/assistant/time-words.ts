@@ -1,7 +1,11 @@
 import type { TimeWords } from '../../assistant/lexicon';
 
+/** Putting winter clothes away turns on the whole week. */
+export const WARDROBE_CHANGE = 'cambio (dell’armadio|degli armadi|di stagione|stagione|armadio|armadi|guardaroba)';
+export const SEASON_AHEAD = '(un’|un |che )(estate|inverno|autunno|primavera) (sarà|avremo|calda|caldo|freddo|torrida)';
+
 export const timeWords: TimeWords = {
-  numbers: `0 zero, 1 uno, 1 (un|una)?, 2 due, 2 un paio (di|d), 3 tre, 3 (qualche|pochi|poche|alcuni)?, 4 quattro,
+  numbers: `0 zero, 1 (uno|un|una)?, 2 due, 2 un paio (di|d), 3 tre, 3 (qualche|pochi|poche|alcuni)?, 4 quattro,
     5 cinque, 6 sei, 7 sette, 8 otto, 9 nove, 10 dieci, 11 undici, 12 dodici, 13 tredici, 14 quattordici, 15 quindici,
     16 sedici, 17 diciassette, 18 diciotto, 19 diciannove, 20 venti, 21 ventuno, 22 ventidue, 23 ventitré,
     24 ventiquattro, 25 venticinque, 26 ventisei, 27 ventisette, 28 ventotto, 29 ventinove, 30 trenta, 31 trentuno,
@@ -13,7 +17,8 @@ export const timeWords: TimeWords = {
     1 (domani|dmn|domà|domattina), 2 dopo(| )domani,
     0 (ogg|ogi|stamatina|stase|stas|sta sera|sta notte|sta mattina|stammatina), 1 (doma|dmani|domai|dimani|domatina),
     2 (dopodmn|dopodomà), 0 (tutto il giorno|tutta la giornata|ora del giorno|momento della giornata)?,
-    0 stamattina presto, 1 domattina presto`,
+    0 stamattina presto, 1 domattina presto, 2 (doman|domani) l’altro, 2 (posdomani|dopodimane),
+    1 (dimane|dumani|doman), 0 (ogge|ancò|stasira|stamatin)`,
   weekdays: `1 (lunedì|lun), 2 (martedì|mart), 3 (mercoledì|mer|merc), 4 (giovedì|gio|giov), 5 (venerdì|ven|venrdì),
     6 (sabato|sab|sabbato), 7 (domenica|dom), 24 (|a )metà (|della )settimana`,
   months: `1 gennaio, 2 febbraio, 3 marzo, 4 aprile, 5 maggio, 6 giugno, 7 luglio, 8 agosto, 9 settembre, 10 ottobre,
@@ -46,14 +51,14 @@ export const timeWords: TimeWords = {
       notte (dopo|seguente|successiva), (la|quale) notte più, (che|quale) notte`,
     daytime: 'durante (il giorno|la giornata), di giorno',
   },
-  namedHours: '12 (mezzogiorno|mezzodì), 24 mezzanotte, 1 (all|l)(’| )una',
+  namedHours: `12 (mezzogiorno|mezzodì), 24 mezzanotte, 1 (all|l)(’| )una, 13 (al|verso il|per il) tocco`,
   clockShifts: '30 <e mezz(a|o), 15 <e un quarto, 45 <e tre quarti, -15 <meno un quarto, -15 un quarto alle',
   timeUnits: {
     second: 'secondi',
     minute: 'minut(o|i), min, 30 (|una )(mezz(| )ora|mezzoretta), 15 un quarto d’ora',
     hour: 'ora, h, 6 ore?, 1 un’(ora|oretta), 2 un paio d’ore',
     day: 'giorno, giornata, 3 (giorni|giornate|gg)?, 7 settimanal(e|i), 7 evoluzione',
-    week: 'settiman(a|e), sett, cambio (dell’armadio|degli armadi|di stagione|armadio)',
+    week: `settiman(a|e), sett, ${WARDROBE_CHANGE}`,
     month: 'mes(e|i), 1 mensil(e|i)',
     year: 'ann(o|i)',
   },
@@ -68,7 +73,7 @@ export const timeWords: TimeWords = {
     past: 'ieri, altro(| )ieri, l’altro giorno, ultimamente',
     beyond: `(in |quest’|questa |questo |d’|prossima |prossimo )(estate|inverno|autunno|primavera), carnevale,
       (l’estate|l’inverno) (sarà|prossim(a|o)), (sarà|arriva) (l’estate|l’inverno), a lungo termine,
-      giorni della merla`,
+      giorni della merla, ${SEASON_AHEAD}`,
   },
   links: {
     this: 'quest(o|a|i|e), quest-, sto, (sti|ste)',

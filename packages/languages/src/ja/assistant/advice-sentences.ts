@@ -143,7 +143,7 @@ export const adviceSentences: AdviceSentences = {
   goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}なら、${hours}がねらい目です。`,
   bestTime: ({ activity, when }) => `${ACTIVITIES[activity]}なら、${when || 'そのころ'}がいちばんのおすすめです。`,
   extreme: ({ quality, when, best, figure }) =>
-    `${when && `${when}で`}いちばん${QUALITIES[quality]}のは${best}です（${figure}）。`,
+    `${when && `${when}のうち、`}いちばん${QUALITIES[quality]}のは${best}です（${figure}）。`,
   turn: ({ quality, isFound, when }) =>
     isFound
       ? `${at(when)}${when && 'は'}${TURNS[quality]}見込みです。`

@@ -3,6 +3,8 @@ import type { TimeWords } from '../../assistant/lexicon';
 /** A day is also listed with 傘, or 今日傘 would be cut into "now" and "parasol". */
 const WEEKDAY = '曜(|日|日傘)';
 const ALL_DAY = '(|一日|1日|中|一日中|1日中)';
+/** Putting winter things away turns on the whole week. */
+export const WARDROBE_CHANGE = '(衣替え|衣がえ|ころもがえ), (冬物|冬服|こたつ|ストーブ)(|を|は)(しま(う|って)|片付け)';
 
 export const timeWords: TimeWords = {
   numbers: '0 (零|〇|ゼロ), 1 一, 2 二, 3 三, 3 (数|二三|二 三|2 3), 4 四, 5 五, 6 六, 7 七, 8 八, 9 九',
@@ -53,7 +55,8 @@ export const timeWords: TimeWords = {
     day: `日(|間|分), 2 (今日明日|今明日), 7 (一|1)週間(|分), 7 向こう(一|1)週間, 3 (ここ|この|向こう)(数日|何日か),
       3 近日(|中), 2 きょうあす`,
     week: `週(|間), (今|来|先|翌)週, こんしゅう, らいしゅう, 週(間|かん), しゅうかん, 今週(中|いっぱい|の残り),
-      しばらく, 当分, 当面, 近いうち, (今後|この先)の(天気|予報|天気予報|気温), (今後|この先)(|の)雨`,
+      しばらく, 当分, 当面, 近いうち, (今後|この先)の(天気|予報|天気予報|気温), (今後|この先)(|の)雨,
+      ${WARDROBE_CHANGE}, (今後|この先)の最(高|低)気温`,
     month: '(か|ヶ|ケ|カ|ヵ|箇)月(|間), (今|来|先)月',
     year: '年(|間)',
   },

@@ -81,8 +81,7 @@ export const forecastSentences: ForecastSentences = {
   rainStrength: ({ strength }) => `Opady raczej ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć się ${when}${maybe`, a skończyć ${stops}`}.`,
-  stops: ({ what, when, starts }) =>
-    `${FALL[what]} powinien ${starts ? `zacząć się ${starts}, a skończyć` : 'przestać padać'} ${when}.`,
+  stops: ({ what, when, starts }) => `${FALL[what]} powinien przestać padać ${when}${maybe` (zacznie ${starts})`}.`,
   continues: ({ what, when }) => `${when} ${FALL[what]} raczej nie przestanie padać.`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, głównie ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} nie powinno być ${EVENTS[what][1]}.`,
