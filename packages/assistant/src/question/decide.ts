@@ -61,7 +61,8 @@ function isRemark(
 ): boolean {
   const [subject] = question.subjects;
   const isTemperature = subject === 'temperature';
-  if (isOneWord && subject === 'weather') return strength === 'weak' && !!(said.courtesy ?? said.suitable);
+  // A word for the weather itself ("tiempo") can have a town beside it, as "nice" cannot.
+  if (isOneWord && subject === 'weather') return strength === 'weak' && !said.placeCue;
   if (isOneWord)
     return (
       strength === 'weak' &&

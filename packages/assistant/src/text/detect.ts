@@ -57,6 +57,9 @@ function isTelling({ start, end, senses }: Token, { codes }: PlainText): boolean
   return isLong && !senses.loan && (senses.subject !== undefined || isStrong(senses.offTopic) || namesTime(senses));
 }
 
+const isUnspacedWord = (token: Token, { codes }: PlainText) =>
+  token.end - token.start > 1 && isUnspaced(codes[token.start] as number);
+
 /** Reads the text in the language that explains the most of it. `expected` wins where none stands out. */
 export function tokenise(
   text: PlainText,
@@ -74,7 +77,7 @@ export function tokenise(
     let score = explained / LETTER + spelling;
     if (tokens.some(({ senses }) => senses.loan)) score -= LOAN_COST;
     if (tokens.some((token) => isTelling(token, text))) score += TELLING_WORD_LETTERS;
-    if (isMixed && tokens.some((token) => token.senses.subject && isTelling(token, text))) score += DECISIVE * 5;
+    if (isMixed && tokens.some((token) => isTelling(token, text) || isUnspacedWord(token, text))) score += DECISIVE * 5;
     return { vocabulary, tokens, spelling, score };
   }
 

@@ -5,7 +5,7 @@ import { type Gapped, type GappedPhrase, gappedOf } from './gaps';
 import { ANY_ENDING, GAP, itemsOf } from './notation';
 import { type Forms, phrasesOf } from './phrases';
 import { type PlaceSpelling, placeSpellingOf } from './place-spelling';
-import { namesTime, type Senses } from './senses';
+import { isStrong, namesTime, type Senses } from './senses';
 import { Trie } from './trie';
 import { Typos } from './typos';
 import { nextLanguageBit, sketchWord } from './word-sketch';
@@ -29,6 +29,7 @@ export interface Vocabulary extends Pick<Lexicon, 'scripts' | 'letters'> {
 /** A short word with other uses is one slip away from too many words that are no slips. */
 const SHORTEST_WEAK_GUESS = 7;
 const isWorthGuessing = (word: string, senses: Senses) =>
+  isStrong(senses.outside) ||
   (namesTime(senses) && senses.period?.name !== 'beyond') ||
   (senses.subject &&
     (word.length >= SHORTEST_WEAK_GUESS ||

@@ -216,9 +216,9 @@ test.each(['in Xq ', '上海雨', 'بفلان ', 'from 1 to 2 ', 'ﷺ'])(
         languages: [en, zh, ar],
         findPlaces: { named: counted(named), nearlyNamed: counted(nearlyNamed), byId },
       });
-      chat.assistant.understand(chat.requestOf([`weather in Oslo ${piece.repeat(length)}`.slice(0, length)]));
+      chat.assistant.understand(chat.requestOf([`weather in Oslo ${piece.repeat(length / piece.length)}`]));
       return count;
     };
-    expect(lookUpsFor(500)).toBeLessThanOrEqual(lookUpsFor(125) * 5 + 10);
+    expect(lookUpsFor(480)).toBeLessThanOrEqual(lookUpsFor(120) * 5 + 10);
   },
 );

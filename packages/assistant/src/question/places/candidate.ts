@@ -46,7 +46,8 @@ function leastPopulationAmongKnownWords({ words, cue, name, standsLast }: Candid
     return words[0].startsToken && words.every(({ standing }) => standing === 'minor') ? LARGE_CITY : undefined;
   // "En la noche" is not Los Angeles.
   if (name.length <= LONGEST_ARTICLE && /^[a-z]/.test(name) && !standsLast) return undefined;
-  return cue === 'strong' || (cue && isLong) ? CITY : undefined;
+  if (cue && isLong) return standsLast ? SMALL_TOWN : CITY;
+  return cue === 'strong' ? CITY : undefined;
 }
 
 /** How large a place must be for these words to be taken as its name. `undefined` if none is large enough. */

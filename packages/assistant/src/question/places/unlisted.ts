@@ -80,7 +80,7 @@ function smallTownsNamed(
   const isLongEnough =
     name.length >=
     (run[0]?.isDense ? 2 : SHORTEST_LONE_NAME - Number(run.length < words.length && others.every(isSubject)));
-  const isAtEdge = start === 0 || (end === text.plain.length && others.every(isSubject));
+  const isAtEdge = others.every((word) => word.start > start) || (end === text.plain.length && others.every(isSubject));
   const { countries } = vocabulary.language.lexicon;
   const standsAlone = isAtEdge && others.length <= MOST_WORDS_BESIDE_LONE_NAME && !others.some(isUnknown);
   const mayBeHomeTown = !!countries && !run[0]?.isUnspaced && others.some(isSubject);

@@ -25,7 +25,8 @@ export interface Word {
   standing: Standing;
   /** "in", "this", "hours": no longer name ends in one. */
   isLink: boolean;
-  isTimeWord: boolean;
+  /** Of the token that it starts in. */
+  senses: Senses;
   isUnspaced: boolean;
   /** Two of its characters are enough for a name. */
   isDense: boolean;
@@ -78,8 +79,11 @@ function capitalTest({ text, vocabulary }: Tokenised) {
   };
 }
 
-/** A weak cue reaches over a time, as in "wetter morgen tübingen". */
+const SHORT_TOKENS = 4;
+
+/** A weak cue reaches over a time, as in "wetter morgen tübingen", and "long beach tomorrow" needs none. */
 function cueBefore(tokens: Token[], index: number) {
+  if (index === 0 && tokens.length <= SHORT_TOKENS && namesTime(sensesAt(tokens, tokens.length - 1))) return FAINT_CUE;
   let at = index - 1;
   while (isUnexplained(tokens[index] as Token) && namesTime(sensesAt(tokens, at))) at--;
   const { placeCue, subject, and } = sensesAt(tokens, at);
@@ -108,7 +112,7 @@ export function wordsOf(tokenised: Tokenised): Word[] {
       end,
       standing: endsNumber(text, start) ? 'time' : standingOf(tokens, first, last),
       isLink: first === last && isLink(head.senses),
-      isTimeWord: head.senses.isTimeWord,
+      senses: head.senses,
       isUnspaced: isUnspaced(code),
       isDense: weightOf(code) > LETTER,
       startsToken: head.start === start,
@@ -128,22 +132,27 @@ const MOST_KNOWN_IN_A_ROW = 3;
 
 /** How many words from there could be one name. This keeps look-ups few. */
 export function longestNameAt(words: Word[], index: number): number {
-  const [first, second] = [words[index], words[index + 1]];
+  const first = words[index];
+  const second = index + 1 < words.length ? words[index + 1] : undefined;
   if (!first) return 0;
-  // "In two hours" and "at half past" start no name.
-  const isPointedTo =
-    (first.isTimeWord && second?.isTimeWord && second.standing !== 'time' ? undefined : first.cueBefore) ??
-    first.cueAfter ??
-    second?.cueAfter;
+  // "In two hours" starts no name.
+  const isCount = first.senses.isTimeWord && second?.senses.isTimeWord && second.standing !== 'time';
+  const isPointedTo = (!isCount && first.cueBefore) || first.cueAfter || second?.cueAfter;
   const leadsUnknown = second && isOpen(second) && !isStrong(second.cueBefore);
   if (!(isOpen(first) || leadsUnknown || isPointedTo || first.isCapitalised || first.isUnspaced))
     return Number(first.standing === 'compound');
 
   let length = 0;
-  for (let known = 0; length < (first.isUnspaced ? MOST_CHARACTERS : MOST_WORDS); length++) {
-    const word = words[index + length];
-    known = word && isOpen(word) ? 0 : known + 1;
-    if (!word || known > MOST_KNOWN_IN_A_ROW || (word.standing === 'time' && !word.isCapitalised)) break;
+  for (
+    let known = 0;
+    length < (first.isUnspaced ? MOST_CHARACTERS : MOST_WORDS) && index + length < words.length;
+    length++
+  ) {
+    const word = words[index + length] as Word;
+    // "Santo Domingo"
+    const mayHoldTime = word.isCapitalised || (length === 1 && known === 0 && word.senses.weekday && !word.isUnspaced);
+    known = isOpen(word) ? 0 : known + 1;
+    if (known > MOST_KNOWN_IN_A_ROW || (word.standing === 'time' && !mayHoldTime)) break;
   }
   return length;
 }

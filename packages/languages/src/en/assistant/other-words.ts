@@ -53,7 +53,7 @@ export const otherWords: OtherWords = {
     ice cream?, hot (dog|chocolate|tub), sunny side up, snow white, purple rain, rain man, rain(| )forest,
     under the weather, climate change, global warming, (body|room|cpu|engine|normal body) temperature,
     (blood|tire|tyre) pressure, fever, (have|got|caught|catch) a cold, tire?, oil?, engine?, inside?, indoor?, room?,
-    time is it?, (whats|what is|tell me) the (|current )(time|date)?, current time?, time(| )zone, date?,
+    (|what )time is it?, (whats|what is|tell me) the (|current )(time|date)?, current time?, time(| )zone, date?,
     day of the week?, daylight saving, translate, how do (you|i) say, spell, defin(e|ition), synonym, calculate, who?,
     capital?, population, president, how (far|old|tall|big|high is)?, how (do i|to)?, what causes,
     why (is the sky|does it|do)?, horoscope, cloud (storage|computing), wind (turbine|farm|energy),

@@ -205,11 +205,11 @@ export const weatherWords: WeatherWords = {
       (midges|mosquitoes|mozzies)?`,
   },
   asks: {
-    when: `when, (what|which) (time|hour), how soon, how long (until|till|before), whens, what times,
+    when: `what time is it, when, (what|which) (time|hour), how soon, how long (until|till|before), whens, what times,
       (best|good|ideal) (time|hour|window), (wen|whn|wot time|wat time|what hours|which hours|around when),
       (best|good) (slot|part of the day),
       how long (have i got|have we got|do i have|do we have) (before|until|till|til)`,
-    whatTime: '(what|which) (time|hour), what times, (wot|wat) time, (what|which) hours',
+    whatTime: 'what time is it, (what|which) (time|hour), what times, (wot|wat) time, (what|which) hours',
     whichDay: `(which|what) day(|s), (best|better|worst|nicest) day, pick (a|me a) day, which of (the|those) days,
       wich day, (good|nice|decent|better) days, first (dry|sunny|warm) day`,
     starts: `start(|ing), begin(|ning), arrive, on (the|its) way, ever, coming, roll(|ing) in, set in, kick in,

@@ -9,7 +9,7 @@ export const otherWords: OtherWords = {
     o alarme, o podcast, liga o, liga a, abre o, abrir o, toca o, inicia o, iniciar o, apagar o, apaga o, abrir a,
     abre a, elimina a, repetir a, cancela o, cancelar a, marcar o, quão, mostra me, mostra-me, dá me, dá-me,
     para o, forma o, preciso de`,
-  loanWords: 'forecast',
+  loanWords: 'weather, forecast',
   courtesies: {
     greeting: `olá, oi, oie, opa, alô, e aí, bom dia, boa (tarde|noite), tudo (bem|bom), como (vai você|estás),
       (oii|oiii|oiê|olaa|eai|eae|iae|salve|coé|fala aí),
