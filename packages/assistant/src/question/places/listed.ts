@@ -2,7 +2,7 @@ import type { PlaceFinder } from '../../look-ups';
 import type { Tokenised } from '../../text/detect';
 import { hasCapitalAt } from '../../text/normalise';
 import { candidateOf } from './candidate';
-import { type Found, lookUp, type Name } from './name';
+import { type Found, lookUp, MOST_NAMES, type Name } from './name';
 import { isOpen, longestNameAt, type Word } from './words';
 
 const MOST_AREA_WORDS = 3;
@@ -69,7 +69,7 @@ function withoutStrays(found: Found[], { tokens }: Tokenised): Found[] {
 export function findListed(words: Word[], tokenised: Tokenised, finder: PlaceFinder): Found[] {
   const search = { words, tokenised, finder };
   const found: Name[] = [];
-  for (let index = 0; index < words.length;) {
+  for (let index = 0; index < words.length && found.length < MOST_NAMES;) {
     const bare = nameAt(index, search);
     const name = bare && narrowedByArea(bare, index + bare.length, search);
     index += name?.length ?? 1;

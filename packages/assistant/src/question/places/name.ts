@@ -15,6 +15,9 @@ export interface Name extends Found {
   length: number;
 }
 
+/** Far more than are answered for. Each name is held against the whole text, so their number must be bounded. */
+export const MOST_NAMES = 8;
+
 /** A name with its ending undone wins only over one this many times smaller: "w Opolu" is Opole, not Opol. */
 const AS_TYPED_WEIGHT = 20;
 /** In "Van'da" the apostrophe shows that there is an ending to undo. */

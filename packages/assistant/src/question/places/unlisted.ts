@@ -4,7 +4,7 @@ import type { Tokenised } from '../../text/detect';
 import { typedBetween } from '../../text/normalise';
 import { isActivity, isGear } from '../subjects';
 import { type Candidate, candidateOf, isCity, isUnknown, isWellKnown, LARGE_CITY, SMALL_TOWN } from './candidate';
-import type { Found } from './name';
+import { type Found, MOST_NAMES } from './name';
 import { FAINT_CUE, isSubject, type Word } from './words';
 
 const SHORTEST_MISSPELT_NAME = 6;
@@ -110,6 +110,7 @@ export function findUnlisted(
     .filter((run) =>
       run.some((word) => isUnknown(word) || opensName(word) || (word.standing === 'pieced' && hasApostrophe(word))),
     )
+    .slice(0, MOST_NAMES)
     .map((run) => candidateOf(run, tokenised));
   const isOnly = runs.length === 1;
   return runs.flatMap((run) => {
