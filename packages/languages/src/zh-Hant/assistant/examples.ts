@@ -57,6 +57,9 @@ export const examples: Examples = {
   幾時先好天: 'sun:when Mon-Sun',
   要出門了需要多帶一件嗎: 'coat Mon',
   本週有無劇烈天氣: 'warnings Mon-Sun',
+  明天陣風幾級: 'wind Tue',
+  松山明天天氣: 'weather Tue @Taipei',
+  週末哪天適合去動物園: 'outdoors:when Sat-Sun',
   太陽餅哪家好: 'declined',
   近視幾度: 'declined',
 };

@@ -50,7 +50,8 @@ export const forecastSentences: ForecastSentences = {
   low: ({ when, temperature }) => `${when}最低溫${temperature}。`,
   feelsLike: ({ when, feelsLike, temperature }) => `${when}體感溫度${feelsLike}，實際氣溫${temperature}。`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when}${isLikely ? '很可能' : '有機會'}下${FALLS[what]}${maybe`（機率${chance}）`}${maybe`，集中在${hours}`}${maybe`，${FALLS[what]}量約${amount}`}。`,
+    `${when}${isLikely ? '很可能' : '有機會'}下${FALLS[what]}${maybe`（機率${chance}）`}` +
+    `${maybe`，集中在${hours}`}${maybe`，${FALLS[what]}量約${amount}`}。`,
   noFall: ({ what, when, chance }) => `${when}應該不會下${FALLS[what]}${maybe`（機率${chance}）`}。`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when}${maybe`，${likely}很可能下${FALLS[what]}`}${maybe`，${possible}有機會下${FALLS[what]}`}。`,
@@ -71,7 +72,8 @@ export const forecastSentences: ForecastSentences = {
     `${when}${isMet ? '會' : '不會'}${isAbove ? `超過${limit}，最高` : `低於${limit}，最低`}${figure}。`,
   breeze: ({ breeze }) => `${BREEZES[breeze]}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}風力${force}級（${name}），風速${speed}${maybe`，陣風${gusts}`}。`,
+    `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}風力${force}級（${name}），` +
+    `風速${speed}${maybe`，陣風${gusts}`}。`,
   windDrops: ({ when, force }) => `預估${when}風力會減弱到${force}級。`,
   gusts: ({ when, speed }) => `${when}陣風可達${speed}。`,
   humidity: ({ when, isNow, percent, level }) => `${when}${LEVELS[level]}，相對濕度${isNow ? '' : '約'}${percent}。`,

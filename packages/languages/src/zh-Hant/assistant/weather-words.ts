@@ -8,7 +8,7 @@ const MONSOON_COMES = '東北季風(還會|會|要|什麼時候|何時)(來|報�
 
 export const weatherWords: WeatherWords = {
   topics: addedTo(shared.topics, {
-    weather: '氣象(報告|署), 天文台?, 預測?, 天氣概況, 天時?, 最好天, 好返(|天), 好啲?, 好天?',
+    weather: '氣象(報告|署), 天文台?, 預測?, 天氣概況, 天時?, 最好天, 好返(|天), 好啲?, 好天?, 好唔好天',
     temperature: '氣溫幾多',
     low: '下探(|到)(幾|多少)度, 最低幾多度, (冚|蓋)被, 電毯?, (要|使)開電毯',
     hot: `熱唔熱, ${WARMER}, 使唔使開冷氣, (熱|暖)過`,
@@ -19,7 +19,7 @@ export const weatherWords: WeatherWords = {
     snow: '落緊雪',
     thunder: '行雷',
     frost: '寒害',
-    sun: '(大|好)太陽, 出日頭, 露臉?, 好唔好天, (先|會|先會)好天',
+    sun: '(大|好)太陽, 出日頭, 露臉?, (先|會|先會)好天',
     cloud: '密雲, 陰陰',
     wind: '季候風, 風勢, 風有幾級, 焚風, 落山風, 颳(|大)風, 大唔大風, 翻風',
     humidity: `(濕|溼)(度|氣|熱), 反潮, 焗?, 除濕?, 抽濕?, 濕黏, 黏黏?, 濕唔濕, 焗唔焗, 使唔使開抽濕機,
@@ -43,7 +43,7 @@ export const weatherWords: WeatherWords = {
     stops: '幾耐, 到幾時, 趨緩, 落幾耐',
     byHour: '逐時, 每個鐘',
     howMuch: '幾(大|多雨|公分|毫米), 累積, 大唔大',
-    more: `${WARMER}, ${COOLER}, 好啲, 邊(個|度), 較, 好返(|天), (凍|熱|暖|好)過`,
+    more: `${WARMER}, ${COOLER}, 好啲, 邊(個|度), 較, 好返(|天), (凍|熱|暖|好)過, ${MONSOON_COMES}`,
     suitable: `看得(到|見), 睇(唔睇|)到, 去(唔去|)得, 啱, 得唔得, 可唔可以, 適唔適合, 好唔好, 使唔使, 曬(唔曬|)到衫,
       睇(唔睇|)到星`,
     outside: '出(面|邊), 街外, 外口',
@@ -54,7 +54,7 @@ export const weatherWords: WeatherWords = {
     best: '最好天',
     than: '(凍|熱|暖|好)過',
     whatTime: '咩時間',
-    starts: `${MONSOON_COMES}, 報到`,
+    starts: '報到',
   }),
   units: addedTo(shared.units, { ms: '公尺(|每秒)', millimetres: '公(分|釐)', inches: '(|英)吋', mph: '英哩' }),
 };

@@ -52,7 +52,8 @@ export const forecastSentences: ForecastSentences = {
   low: ({ when, temperature }) => `${when}最低气温${temperature}。`,
   feelsLike: ({ when, feelsLike, temperature }) => `${when}体感温度${feelsLike}，实际气温${temperature}。`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when}${isLikely ? '很可能' : '可能会'}下${FALLS[what]}${maybe`（概率${chance}）`}${maybe`，主要在${hours}`}${maybe`，${FALLS[what]}量约${amount}`}。`,
+    `${when}${isLikely ? '很可能' : '可能会'}下${FALLS[what]}${maybe`（概率${chance}）`}` +
+    `${maybe`，主要在${hours}`}${maybe`，${FALLS[what]}量约${amount}`}。`,
   noFall: ({ what, when, chance }) => `${when}应该不会下${FALLS[what]}${maybe`（概率${chance}）`}。`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when}${maybe`，${likely}很可能下${FALLS[what]}`}${maybe`，${possible}可能有${FALLS[what]}`}。`,
@@ -73,7 +74,8 @@ export const forecastSentences: ForecastSentences = {
     `${when}${isMet ? '会' : '不会'}${isAbove ? `超过${limit}，最高` : `低于${limit}，最低`}${figure}。`,
   breeze: ({ breeze }) => `${WINDINESS[breeze]}。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}风力${force}级（${name}），风速${speed}${maybe`，阵风${gusts}`}。`,
+    `${when}${maybe`吹${direction}，`}${isPeak ? '最大' : ''}风力${force}级（${name}），` +
+    `风速${speed}${maybe`，阵风${gusts}`}。`,
   windDrops: ({ when, force }) => `预计${when}风力减弱到${force}级。`,
   gusts: ({ when, speed }) => `${when}阵风可达${speed}。`,
   humidity: ({ when, isNow, percent, level }) => `${when}${LEVELS[level]}，相对湿度${isNow ? '' : '约'}${percent}。`,
