@@ -37,7 +37,7 @@ const localeOf = ({ appName, location, microphone, speechRecognition }: SystemPh
 const config: ExpoConfig = {
   name: prompts.appName,
   slug: 'weather',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(LANGS.map((lang) => [systemTag(lang), localeOf(phrasesIn(lang))])),
