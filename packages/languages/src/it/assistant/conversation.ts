@@ -8,10 +8,13 @@ const NOTES: Record<Note, string> = {
   thanks: 'Figurati!',
   farewell: 'A presto!',
   agreement: 'Vuoi sapere altro sul meteo?',
-  help: 'Chiedimi di pioggia, temperatura, vento, sole, qualità dell’aria o allerte, qui o in qualsiasi città, fino a 7 giorni. Posso anche dirti come vestirti e quando conviene uscire.',
+  help:
+    'Chiedimi di pioggia, temperatura, vento, sole, qualità dell’aria o allerte, qui o in qualsiasi città, ' +
+    'fino a 7 giorni. Posso anche dirti come vestirti e quando conviene uscire.',
   declined: 'Mi dispiace, posso aiutarti solo con il meteo.',
   lacking:
-    'Mi dispiace, non ho questo dato. Posso parlarti di pioggia, temperatura, vento, sole, qualità dell’aria e allerte.',
+    'Mi dispiace, non ho questo dato. ' +
+    'Posso parlarti di pioggia, temperatura, vento, sole, qualità dell’aria e allerte.',
   complaint: 'Mi dispiace. Le previsioni possono sbagliare, e anch’io: prova a chiederlo in un altro modo.',
   accuracy: 'Sono più affidabili per i prossimi due o tre giorni.',
   someSun: 'Un po’ di sole.',
@@ -26,6 +29,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Al momento non riesco ad avere i dati su aria e pollini.',
   forecastUnavailable: 'Non riesco ad avere previsioni aggiornate per quella località. Riprova tra poco.',
   nearestTown: 'È la località più vicina che conosco.',
+  townsOnly: 'Ho le previsioni per i centri abitati, ma non per montagne o zone estese. Prova con una località vicina.',
   placeOffline: 'Senza connessione posso rispondere solo per le località salvate.',
   dry: 'Niente pioggia.',
 };
@@ -38,7 +42,7 @@ export const conversationSentences: ConversationSentences = {
   outOfRange: ({ last }) => `Le previsioni coprono solo 7 giorni, da adesso ${untilDate(last)}.`,
   partly: ({ last }) => `Oltre non arrivo: le previsioni coprono solo 7 giorni, ${untilDate(last)}.`,
   missing: ({ when }) => `Le previsioni non riportano questo dato ${when}.`,
-  unknownPlace: ({ name }) => `Non conosco una località chiamata «${name}». Prova con un centro vicino più grande.`,
+  unknownPlace: ({ name }) => `Non ho previsioni per «${name}». Prova con il nome di una città vicina.`,
   source: ({ name, updated }) => `Mi baso sulle previsioni${maybe` di ${name},`} aggiornate ${updated}.`,
   otherLanguage: ({ languages }) => `Scusa, non ho capito. Rispondo sul meteo in queste lingue: ${languages}.`,
   offline: ({ when }) => `Non c’è connessione, quindi uso le previsioni salvate ${when}.`,

@@ -60,6 +60,7 @@ export const examples: Examples = {
   'si vede la luna venerdì sera?': 'stargazing Fri 18:00-00:00',
   'escursione termica domani': 'temperature Tue',
   'ho la pressione bassa, domani fa caldo?': 'hot Tue',
+  'meteo e temperatura di domani': 'weather Tue',
   'metti un avviso alle sette': 'declined',
   'a che temperatura si cuoce il salmone': 'declined',
 };

@@ -53,7 +53,8 @@ function skyPhrase(sky: string): string {
 
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
-    `In questo momento ${skyPhrase(sky)} e ${temperature}${maybe` (percepiti ${feelsLike})`}${withWind(breeze, force)}.`,
+    `In questo momento ${skyPhrase(sky)} e ${temperature}${maybe` (percepiti ${feelsLike})`}` +
+    `${withWind(breeze, force)}.`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
     sky
       ? `${when} ${skyPhrase(sky)}${isDry ? ' e niente pioggia' : ''}, ${temperature}${withWind(breeze, force)}.`
@@ -65,13 +66,16 @@ export const forecastSentences: ForecastSentences = {
   highLow: ({ when, high, low }) => `${when} la massima è di ${high} e la minima di ${low}.`,
   low: ({ when, temperature }) => `${when} la minima è di ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
-    `${when} la temperatura percepita ${isNow ? 'è' : 'sarà'} ${ofDegrees(feelsLike)}, quella reale ${ofDegrees(temperature)}.`,
+    `${when} la temperatura percepita ${isNow ? 'è' : 'sarà'} ${ofDegrees(feelsLike)}, ` +
+    `quella reale ${ofDegrees(temperature)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${FALLS[what]} ${isLikely ? 'probabile' : 'possibile'} ${when}${maybe` (${chance})`}${maybe`, soprattutto ${hours}`}${maybe`, con circa ${amount}`}.`,
+    `${FALLS[what]} ${isLikely ? 'probabile' : 'possibile'} ${when}${maybe` (${chance})`}` +
+    `${maybe`, soprattutto ${hours}`}${maybe`, con circa ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `${when} la ${FALLS[what]} è poco probabile (${chance}).` : `${when} non è prevista ${FALLS[what]}.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when} la ${FALLS[what]} è ${[maybe`probabile ${likely}`, maybe`possibile ${possible}`].filter(Boolean).join(', e ')}.`,
+    `${when} la ${FALLS[what]} è ` +
+    `${[maybe`probabile ${likely}`, maybe`possibile ${possible}`].filter(Boolean).join(', e ')}.`,
   fallNow: ({ what, isFalling }) => `In questo momento ${isFalling ? '' : 'non '}sta ${FALLING[what]}.`,
   amount: ({ what, when, amount }) => `${when} è previsto un accumulo di circa ${amount} di ${FALLS[what]}.`,
   rainStrength: ({ strength }) => RAIN_STRENGTHS[strength],
@@ -96,7 +100,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} il vento ${isPeak ? 'arriva' : 'soffia'} a forza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con raffiche di ${gusts}`}.`,
+    `${when} il vento ${isPeak ? 'arriva' : 'soffia'} a forza ${force} (${lower(name)}): ` +
+    `${speed}${maybe` ${direction}`}${maybe`, con raffiche di ${gusts}`}.`,
   windDrops: ({ when, force }) => `Il vento dovrebbe calare a forza ${force} ${when}.`,
   gusts: ({ when, speed }) => `${when} le raffiche arrivano a ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

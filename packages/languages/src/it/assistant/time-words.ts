@@ -67,7 +67,7 @@ export const timeWords: TimeWords = {
       (piove|piovendo|nevica|nevicando)?, (mo|adess|ades|proprio ora|a quest’ora|in questo istante)`,
     soon: '(tra|fra) (poco|un po), a (breve|momenti), sta per, presto?',
     later: 'più tardi, dopo?, poi?, (e dopo|e poi|più avanti|in seguito|sul tardi)',
-    weekend: 'fine(| | della )settimana, week(| )end, (wend|weekend|uikend|weeke|fine sett)',
+    weekend: 'fine(| | della )settimana, week(| )end, (wend|uikend|weeke|fine sett)',
     workweek: 'settimana lavorativa, giorni feriali, (settimana scolastica|infrasettimanale)',
     dayAfter: 'giorno (dopo|seguente|successivo), indomani, notte (dopo|seguente|successiva)',
     past: 'ieri, altro(| )ieri, l’altro giorno, ultimamente',

@@ -6,9 +6,15 @@ import { SEASON_AHEAD, WARDROBE_CHANGE } from './time-words';
 const MAKES = '(fa|farà|fare|faccia)';
 const QUITE = '(|molto |tanto |troppo |abbastanza |un |un gran |un po’ |proprio |ancora )';
 const RISES =
-  '((sale|salirà|aumenta|aumenterà|si alza) la temperatura|(salgono|saliranno|aumentano|si alzano) le temperature|temperature (salgono|aumentano|si alzano|saliranno|aumenteranno|in aumento))';
+  '((sale|salirà|aumenta|aumenterà|si alza) la temperatura|(salgono|saliranno|aumentano|si alzano) le temperature|' +
+  'temperature (salgono|aumentano|si alzano|saliranno|aumenteranno|in aumento))';
 const FALLS =
-  '((scende|scenderà|cala|calerà|si abbassa) la temperatura|(scendono|scenderanno|calano|si abbassano) le temperature|temperature (scendono|calano|si abbassano|scenderanno|caleranno|in calo))';
+  '((scende|scenderà|cala|calerà|si abbassa) la temperatura|' +
+  '(scendono|scenderanno|calano|si abbassano) le temperature|' +
+  'temperature (scendono|calano|si abbassano|scenderanno|caleranno|in calo))';
+const COOLERS = '(il condizionatore|il clima|l’aria condizionata|il ventilatore)';
+const HEATERS = '(il riscaldamento|i termosifoni|la stufa)';
+const TENDER_PLANTS = '(le piante|le piantine|i vasi|i gerani|l’orto|i pomodori|il limone|i limoni)';
 const COOLING = 'rinfresc(a|are|herà)';
 const IMPROVING = 'miglior(a|are|erà|amento)';
 const WORSENING = '(peggior(a|are|erà|amento)|si (guasta|guasterà|rovina))';
@@ -23,10 +29,10 @@ export const weatherWords: WeatherWords = {
       del tempo, (com’è|com è|come è|sarà|qual è|qual’è|dimmi|dammi|controlla|mostrami) il tempo, prevision(e|i)?,
       le previsioni, bollettino?, clima, climatic(he|a), condizioni?, ${MAKES} (bello|brutto),
       (sarà|è|essere) (bello|brutto)?, (sarà|è) una (bella|brutta) (giornata|serata)?, più bell(o|a)?,
-      come (sarà|si mette|si prospetta)?, giorno (migliore|peggiore)?, che giornata (è|sarà|fa|farà|ci aspetta)?,
+      come si prospetta?, giorno (migliore|peggiore)?, che giornata (è|sarà|fa|farà|ci aspetta)?,
       tempaccio, tempo da (lupi|cani), tempo (regge|reggerà|tiene|terrà|cambia|cambierà),
       (regge|reggerà|tiene|cambia|cambierà) il tempo, ${IMPROVING}?, ${WORSENING}?, anticiclone,
-      (alta|bassa) pressione, instabil(e|ità)?, variabile?, come (siamo messi|si presenta)?,
+      (alta|bassa) pressione, instabil(e|ità)?, variabile?, come si presenta?,
       che (aria tira|si dice del tempo)?, (mette|mettono|danno) (bello|brutto), meteo (a|ad|di|per),
       (meto|meteoo|weather|forecast|3bmeteo|ilmeteo),
       che tempo (c’è|ci sarà|trovo|troverò|troviamo|avremo|danno|mette),
@@ -41,8 +47,10 @@ export const weatherWords: WeatherWords = {
       (riassunto|tendenza) (della|del|per)?, (è|sarà|fa|farà) (bella|brutta) giornata?,
       (continua|continuerà|resta|resterà|rimane|rimarrà|sarà|va avanti) così?, com’è la situazione?,
       (dura|durerà|finisce) il (bello|brutto), ${SEASON_AHEAD},
-      (chi|che|ce|cce) (tempu|tiempo|tiempu|tiemp|temp) (fa|face|faci|c’è), (metei|metep|mteo|meteio|neteo|mereo),
-      (fa|farà) (|più )schifo?, come (evolve|evolverà|cambia|cambierà|si mette|va) il tempo, tempo da?`,
+      (chi|che|ce|cce) (tempu|tiempo|tiempu|tiemp) (fa|face|faci|c’è), (chi|ce|cce) temp (fa|face|faci|c’è),
+      che temp (face|faci|c’è), (metei|metep|mteo|meteio|neteo|mereo),
+      (fa|farà) (|più )schifo?, come (evolve|evolverà|cambia|cambierà|si mette|va) il tempo, tempo da?,
+      (meteo|tempo|previsioni) e (|la |le )temperatur(a|e), temperatur(a|e) e (|il )(meteo|tempo)`,
     temperature: `temperatur(a|e)?, grad(o|i)?, quanti gradi?, (quanti gradi|che temperatura) ${MAKES}, termometro?,
       temperatura (a|ad)?, temp?, quanti gradi (ci sono|ci saranno|abbiamo|sono|fanno), (quanto|qnt) (segna|farà)?,
       a quanto (siamo|stiamo)?, (min e max|max e min|min max|max min),
@@ -56,7 +64,8 @@ export const weatherWords: WeatherWords = {
       (a|fino a) quant(o|i) (|gradi )(scende|scenderà|scendiamo|si scende|cala)?,
       (coperta|coperte|piumone|trapunta|plaid|sacco a pelo)?, (lasciare|lascio) il (cane|gatto) fuori?,
       quanto (scende|scenderà|cala)?,
-      (lasciare|lascio|tenere|tengo) (il cane|il gatto|i cavalli) (in giardino|sul balcone|all’aperto)?`,
+      (lasciare|lascio|tenere|tengo) (il cane|il gatto|i cavalli) (in giardino|sul balcone|all’aperto)?,
+      (lasciare|lascio|tenere|tengo) (le piante|i gerani|i limoni) (fuori|sul balcone|sul terrazzo|all’aperto)?`,
     feelsLike: 'percepit(a|i|e)?, temperatura percepita, indice di calore',
     hot: `cald(o|a|i|e)?, ${MAKES} ${QUITE}caldo, caldissimo, calore?, calura, torrid(o|a), mite?, ${RISES}?,
       si (muore|crepa|schiatta) (di|dal) caldo, si (soffoca|suda|boccheggia)?, calduccio, caldo (boia|africano),
@@ -64,24 +73,24 @@ export const weatherWords: WeatherWords = {
       (rialzo|aumento) (termico|delle temperature|di temperatura), (si scalda|scalderà)?, temperatura (sale|salirà),
       (caldino|caldazza|caldone|callo|rovente|bollente|tepore)?, (avrò|avremo|soffrire il|patire il) caldo,
       si (schiatta|bolle|scoppia)?,
-      (accendo|devo accendere|tocca accendere|serve|servirà|dovrò accendere) (il condizionatore|il clima|l’aria condizionata|il ventilatore)?,
+      (accendo|devo accendere|tocca accendere|serve|servirà|dovrò accendere) ${COOLERS}?,
       se more de callo, se more de caldo`,
-    cold: `fredd(o|a|i|e)?, ${MAKES} ${QUITE}(freddo|fresco), freddissimo, freddino, fresc(o|a)?, freschetto,
+    cold: `fredd(o|a|i|e)?, ${MAKES} ${QUITE}(freddo|fresco), freddissimo, fresc(o|a)?,
       gelid(o|a), ondata di (freddo|gelo), freddo cane, ${COOLING}?, ${FALLS}?, si (muore|crepa) (di|dal) freddo,
-      si (gela|congela), freddo (boia|polare), frescolino, frescura, rigido?,
+      si (gela|congela), freddo (boia|polare), frescura, rigido?,
       temperatur(a|e) (|è |sono |saranno )in (calo|diminuzione|discesa),
       (calo|crollo) (termico|delle temperature|di temperatura), (si raffredda|raffredderà)?,
       temperatura (scende|scenderà|cala|calerà),
       (|fa |farà )(freschino|freschetto|freddino|frescolino|fredduccio|fredo|friddo),
       (avrò|avremo|patire il|sentire) freddo, si (battono i denti|trema|barbella)?,
-      (accendo|riaccendo|spengo|serve|servirà|accendiamo) (il riscaldamento|i termosifoni|la stufa|il camino|la caldaia)?,
-      (devo|tocca|dovrò|bisogna|conviene|posso) (accendere|riaccendere|spegnere) (il riscaldamento|i termosifoni|la stufa)?,
+      (accendo|riaccendo|spengo|serve|servirà|accendiamo) (${HEATERS}|il camino|la caldaia)?,
+      (devo|tocca|dovrò|bisogna|conviene|posso) (accendere|riaccendere|spegnere) ${HEATERS}?,
       (soffr(e|ono|iranno)|patisc(e|ono)|temono) il freddo, se more de freddo`,
     rain: `piogg*, piov(e|a|ano|uto|uta), (piobe|pioce|piive|pove|piovd), piover*, piovendo, piovesse, pioveva,
       piovos*, piovig*, piovasc*, rovesci(|o), acquazzon(e|i), precipitazion(e|i), diluvi*, nubifragi(|o),
-      spiov(e|ere), scrosci(|o), (due|quattro) gocce, (bagnarmi|bagnerò|mi bagno|bagnato)?,
+      spiov(e|ere), scrosci(|o), (due|quattro) gocce, (bagnarmi|bagnerò|bagnato)?,
       (viene|verrà|mette|danno) (|giù )acqua, bomb(a|e) d’acqua, (tanta|molta|un po’) (|di |d’)acqua?,
-      (fa|farà|prendo|prendiamo|prenderò|mettono|arriva) (|l’)acqua?, (si bagna|ci bagniamo|ci bagneremo|inzupp*)?,
+      (fa|farà|prendo|prendiamo|prenderò|mettono|arriva) (|l’)acqua?, (si bagna|ci bagneremo|inzupp*)?,
       goccia?, gocciol*?, sgrullone, pioviccica,
       (chiove|piovè|piovera|pioverà|pioverebbe|piovono|piovi|piogia|pioggie|acquata|acquerugiola|scravasso|slavazzo),
       quanti (mm|millimetri), (viene|verrà|vien) giù?,
@@ -106,8 +115,8 @@ export const weatherWords: WeatherWords = {
       (buriana|fortunale|tormenta di vento)`,
     fog: 'nebbi*, foschia, si alza la nebbia, caligine, banchi di nebbia, (nebia|scighera|caligo|bruma)',
     frost: `gelo, gelat(a|e), gel(are|erà), gela?, brin(a|ata|ate), sotto(| | lo )zero, sopra lo zero,
-      (coprire|copro|riparare|ritirare|ritiro|proteggere|mettere dentro|portare dentro) (le piante|i vasi|i limoni),
-      (copro|coprire|ritiro|ritirare|riparo|proteggo|proteggere|metto dentro|porto dentro) (le piante|i gerani|l’orto|i pomodori|le piantine|il limone),
+      (coprire|riparare|ritirare|proteggere|mettere dentro|portare dentro) ${TENDER_PLANTS},
+      (copro|riparo|ritiro|proteggo|metto dentro|porto dentro) ${TENDER_PLANTS},
       (gelano|geleranno|galaverna|gelate tardive), temperature negative`,
     ice: `ghiacci(o|a|are|erà|ata|ate)?, gelicidio, scivolos(o|a|e|i)?, strad(a|e) ghiacciat(a|e),
       (gomme|pneumatici) (invernali|termiche|da neve), (servono|serviranno|montare) le catene,
@@ -165,7 +174,7 @@ export const weatherWords: WeatherWords = {
       (per|in) (il|questo) periodo dell’anno, per la stagione, la luna?`,
   },
   asks: {
-    when: `quando, (a|verso) che ora, in (che|quale) momento, (tra|fra) quanto(| tempo), prossima volta, quand’è, qnd,
+    when: `quando, in (che|quale) momento, (tra|fra) quanto(| tempo), prossima volta, quand’è, qnd,
       (a|verso|da|per) (ke|k|quale|che) (ora|ore|orario), in (che|quale|quali) (orario|orari|ore|fascia|fascia oraria),
       (qndo|qd|quand), (orario|ora|l’ora|l’orario|momento|fascia|ore) (migliore|ideale|migliori),
       miglior(|e) (orario|ora|momento), (quando|a che ora) (è meglio|conviene|mi conviene|mi consigli), una finestra,

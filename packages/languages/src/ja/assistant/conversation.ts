@@ -4,11 +4,13 @@ import { at, of } from '../grammar';
 import { FALLS } from './forecast-sentences';
 
 const NOTES: Record<Note, string> = {
-  greeting: 'お声がけありがとうございます！天気について、何をお調べしましょうか？',
+  greeting: 'はい、天気のアシスタントです！何をお調べしましょうか？',
   thanks: 'どういたしまして！',
   farewell: 'またいつでもどうぞ！',
   agreement: 'ほかにも天気について知りたいことはありますか？',
-  help: '天気のアシスタントです。この地点やほかの街の雨、気温、風、日差し、空気質、警報について、7日分の予報からお答えします。服装や、お出かけによい時間もご案内できます。',
+  help:
+    '天気のアシスタントです。この地点やほかの街の雨、気温、風、日差し、空気質、警報について、' +
+    '7日分の予報からお答えします。服装や、お出かけによい時間もご案内できます。',
   declined: 'すみません、お答えできるのは天気のことだけです。',
   lacking: 'すみません、その情報はありません。雨、気温、風、日差し、空気質、警報ならお答えできます。',
   complaint: '申し訳ありません。予報が外れたり、質問を取り違えたりすることがあります。別の言い方でお試しください。',
@@ -25,6 +27,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: '現在、空気質と花粉の情報を取得できません。',
   forecastUnavailable: 'その地点の最新の予報を取得できません。少し待ってからお試しください。',
   nearestTown: 'いちばん近い地点の予報です。',
+  townsOnly: '山や広い地域の予報はありません。近くの市や町でお試しください。',
   placeOffline: 'オフラインのため、お答えできるのは登録地点の天気だけです。',
   dry: '降水なし。',
 };
@@ -34,7 +37,7 @@ export const conversationSentences: ConversationSentences = {
   outOfRange: ({ last }) => `予報でわかるのは、今から${last}までの7日間だけです。`,
   partly: ({ last }) => `予報は${last}までの7日間なので、お答えできるのはここまでです。`,
   missing: ({ when }) => `${of(when)}予報には、その情報がありません。`,
-  unknownPlace: ({ name }) => `「${name}」という地点は見つかりませんでした。近くの大きな街でお試しください。`,
+  unknownPlace: ({ name }) => `「${name}」の予報は見つかりませんでした。近くの市や町の名前でお試しください。`,
   source: ({ name, updated }) => `${at(updated)}更新された${maybe`${name}の`}予報をもとにしています。`,
   otherLanguage: ({ languages }) =>
     `すみません、よくわかりませんでした。天気の質問には、${languages}でお答えできます。`,

@@ -73,6 +73,8 @@ export const examples: Examples = {
   今週いちばん暑いのはいつ: 'hot:most Mon-Sun',
   '新聞配達で明日の朝4時降ってる？': 'rain Tue 04:00',
   '今日は暖かくして出かけたほうがいい？': 'coat Mon',
+  明日の天気と気温: 'weather Tue',
+  '木曜、霜は降りますか': 'frost Thu',
   もっと涼しくして: 'declined',
   雨宮さんと明日会う: 'declined',
 };

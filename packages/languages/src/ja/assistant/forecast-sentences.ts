@@ -45,7 +45,8 @@ export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `現在は${sky}で、気温は${temperature}${maybe`、体感は${feelsLike}`}${endWithWind('です', breeze, force)}`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${asFor(when)}${maybe`${sky}で、`}${isDry ? '雨の心配はなく、' : ''}気温は${temperature}${endWithWind('でしょう', breeze, force)}`,
+    `${asFor(when)}${maybe`${sky}で、`}${isDry ? '雨の心配はなく、' : ''}` +
+    `気温は${temperature}${endWithWind('でしょう', breeze, force)}`,
   days: ({ when, highs, low }) => `${of(when)}最高気温は${highs}で、最低気温は${low}まで下がるでしょう。`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${of(when)}気温は${temperature}${maybe`、体感は${feelsLike}`}で、${FEELS[feel]}${is(isNow)}。`,
@@ -55,18 +56,22 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${of(when)}体感温度は${feelsLike}、実際の気温は${temperature}${is(isNow)}。`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${asFor(when)}${maybe`${hours}を中心に`}${FALLS[what]}が${isLikely ? '降りそうです' : '降るかもしれません'}${maybe`（降水確率${chance}）`}。${maybe`${AMOUNTS[what]}は約${amount}の見込みです。`}`,
+    `${asFor(when)}${maybe`${hours}を中心に`}${FALLS[what]}が` +
+    `${isLikely ? '降りそうです' : '降るかもしれません'}${maybe`（降水確率${chance}）`}。` +
+    `${maybe`${AMOUNTS[what]}は約${amount}の見込みです。`}`,
   noFall: ({ what, when, chance }) =>
     chance
       ? `${asFor(when)}${FALLS[what]}の可能性は低いでしょう（降水確率${chance}）。`
       : `${asFor(when)}${FALLS[what]}の予報はありません。`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when && `${when}の予報では、`}${maybe`${likely}は${FALLS[what]}になりそうです。`}${maybe`${possible}${likely ? 'も' : 'は'}${FALLS[what]}の可能性があります。`}`,
+    `${when && `${when}の予報では、`}${maybe`${likely}は${FALLS[what]}になりそうです。`}` +
+    `${maybe`${possible}${likely ? 'も' : 'は'}${FALLS[what]}の可能性があります。`}`,
   fallNow: ({ what, isFalling }) => `現在、${FALLS[what]}${isFalling ? 'が降っています' : 'は降っていません'}。`,
   amount: ({ what, when, amount }) => `${of(when)}${AMOUNTS[what]}は約${amount}の見込みです。`,
   rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
-    `${FALLS[what]}は${at(when)}降り始める${isLikely ? '見込みです' : 'かもしれません'}。${maybe`やむのは${stops}でしょう。`}`,
+    `${FALLS[what]}は${at(when)}降り始める${isLikely ? '見込みです' : 'かもしれません'}。` +
+    `${maybe`やむのは${stops}でしょう。`}`,
   stops: ({ what, when, starts }) =>
     `${FALLS[what]}は${at(when)}やむ見込みです。${maybe`降り始めは${starts}でしょう。`}`,
   continues: ({ what, when }) => `${asFor(when)}${FALLS[what]}が降り続く見込みです。`,
@@ -87,7 +92,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => `風は${BREEZES[breeze]}です。`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${asFor(when)}${maybe`${direction}で、`}風速は${isPeak ? '最大' : ''}${speed}（風力${force}・${name}）${maybe`、最大瞬間風速は${gusts}`}です。`,
+    `${asFor(when)}${maybe`${direction}で、`}風速は${isPeak ? '最大' : ''}${speed}` +
+    `（風力${force}・${name}）${maybe`、最大瞬間風速は${gusts}`}です。`,
   windDrops: ({ when, force }) => `風は${at(when)}風力${force}まで弱まる見込みです。`,
   gusts: ({ when, speed }) => `${of(when)}最大瞬間風速は${speed}です。`,
   humidity: ({ when, isNow, percent, level }) =>
