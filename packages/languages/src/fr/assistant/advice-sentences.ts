@@ -142,7 +142,10 @@ const RATINGS = {
 /** `first` and `second` are the two times or places, as adverbials. */
 function compared({ quality, gap, figure, otherFigure }: Comparison, first: string, second: string): string {
   if (!quality) return `il y a peu de différence\u00a0: ${figure} ${first} et ${otherFigure} ${second}.`;
-  return `${QUALITIES[quality][0]} ${first}\u00a0: ${figure} contre ${otherFigure} ${second}${maybe`, soit ${gap} d’écart`}.`;
+  return (
+    `${QUALITIES[quality][0]} ${first}\u00a0: ${figure} contre ${otherFigure} ${second}` +
+    `${maybe`, soit ${gap} d’écart`}.`
+  );
 }
 
 export const adviceSentences: AdviceSentences = {

@@ -7,7 +7,7 @@ export const SHALL_WE = {
     j’étends (le|mon|la|ma) (linge|lessive)`,
   cycle: '(je prends|on prend) (le|mon) vélo, (j’y vais|on y va) (à|en) vélo',
   openWindows: '(je laisse|j’ouvre|je ferme|on laisse) (la|les|ma|mes) fenêtre(|s)',
-  washCar: 'je lave (la|ma) voiture',
+  washCar: '(je|on) (lave|nettoie) (la|ma) (voiture|bagnole|caisse|moto), je lave mon (auto|char|camion)',
 };
 
 export const adviceWords: AdviceWords = {
@@ -37,7 +37,7 @@ export const adviceWords: AdviceWords = {
       (prends|emporte|j’emporte|j’emmène|prévois) quoi?, qu’est-ce qu(e je|’on) (met|emporte|prends|lui mets)?,
       quoi me mettre?, (m’habille|s’habille|l’habille) comment, comment (m’habiller|s’habiller|je m’habille),
       (m’|s’)équip(e|er)?, (quel|quelle|comme) (équipement|tenue)?, (m’|s’)équip(e|er) comment,
-      je (|me |lui |leur |te )mets quoi?`,
+      je (|me |lui |leur |te )mets quoi?, j(|’)(met|mets|porte) quoi?, (jm’habille|j’m’habille|jme sape) comment`,
     sunscreen: `(crème|écran|protection|lotion|lait) solaire, coup(|s) de soleil, bronz(er|age), chapeau?, casquette?,
       (spf|écran total|insolation), crémer?, indice (30|50), indice de (crème|protection),
       (mettre|mets|faut) de la crème?, je (|me |lui |leur |te )mets de la crème(| solaire)`,
@@ -114,6 +114,6 @@ export const adviceWords: AdviceWords = {
       (étendre|étendage|étendoir|tancarville|draps|corde à linge), (faire|lancer) une (machine|lessive|brassée),
       (sécher|aérer|étendre|laver) (la|ma|les|mes|le|mon) (couette|couvertures|serviettes|tapis|matelas), faire sécher`,
     carWash: `(laver|lave|nettoyer) (la|ma|mon|l’)(| )(voiture|auto|char), ${SHALL_WE.washCar}, lave-auto,
-      lavage (auto|de la voiture), laver (la bagnole|la caisse|la moto)`,
+      lavage (auto|de la voiture), laver (la|ma) (bagnole|caisse|moto)`,
   },
 };

@@ -8,10 +8,14 @@ const NOTES: Record<Note, string> = {
   thanks: 'Avec plaisir\u00a0!',
   farewell: 'À bientôt\u00a0!',
   agreement: 'Une autre question sur la météo\u00a0?',
-  help: 'Interrogez-moi sur la pluie, la température, le vent, le soleil, la qualité de l’air ou les alertes, ici ou dans toute autre ville, jusqu’à 7 jours à l’avance. Je peux aussi vous dire comment vous habiller et quand sortir.',
+  help:
+    'Je suis un assistant météo. Interrogez-moi sur la pluie, la température, le vent, le soleil, ' +
+    'la qualité de l’air ou les alertes, ici ou dans toute autre ville, jusqu’à 7 jours à l’avance. ' +
+    'Je peux aussi vous dire comment vous habiller et quand sortir.',
   declined: 'Désolé, je ne réponds qu’aux questions sur la météo.',
   lacking:
-    'Désolé, je n’ai pas cette information. Je peux vous renseigner sur la pluie, la température, le vent, le soleil, la qualité de l’air et les alertes.',
+    'Désolé, je n’ai pas cette information. Je peux vous renseigner sur la pluie, la température, le vent, ' +
+    'le soleil, la qualité de l’air et les alertes.',
   complaint: 'Désolé. Les prévisions peuvent se tromper, et moi aussi. Essayez de reformuler.',
   accuracy: 'Elles sont surtout fiables à deux ou trois jours.',
   someSun: 'Un peu de soleil.',
@@ -26,6 +30,9 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Je n’ai pas accès à la qualité de l’air ni aux pollens pour le moment.',
   forecastUnavailable: 'Je n’arrive pas à obtenir de prévisions à jour pour ce lieu. Réessayez dans un instant.',
   nearestTown: 'C’est la ville la plus proche que je connaisse.',
+  townsOnly:
+    'J’ai des prévisions pour les villes, mais pas pour les montagnes ni les grandes régions. ' +
+    'Essayez une ville proche.',
   placeOffline: 'Hors ligne, je ne peux répondre que pour vos lieux favoris.',
   dry: 'Temps sec.',
 };

@@ -62,6 +62,11 @@ export const examples: Examples = {
   'visibilité demain matin sur la route': 'fog Tue 06:00-12:00',
   'on peut aller au parc après le goûter': 'outdoors Mon 15:00-19:00',
   'je mets un pull demain ?': 'coat Tue',
+  'est-ce qu’il y a une vigilance orange demain ?': 'warnings Tue',
+  'jmet quoi demain': 'clothes Tue',
+  'température max demain > et la min': 'low Tue',
+  'je lave ma caisse demain ou j’attends': 'carWash Tue',
+  'il faut des bottes mercredi pour le centre aéré ?': 'boots Wed',
   'mets au minimum': 'declined',
   'un repas chaud ce soir': 'declined',
 };

@@ -80,4 +80,4 @@ export const filler: Words = `-s, l-, d-, qu-, le, la, les, un, une, des, du, de
   haricot, pommier, cerisier, radis, patate, concours, frisent, panneaux, je livre, crâne, dos, ventre, gorge,
   articulation, fauteuil, obligatoire, indispensable, risquent, feu, j’ouvre, je (|me |lui |leur |te )mets, heureux,
   heureuse, facile, difficile, intéressant(|e), triste, fatigué(|e), vieux, vieille, jeune, nouveau, personne,
-  voulez, aime, adore, déteste`;
+  voulez, aime, adore, déteste, centre aéré, est-ce qu’il y a`;

@@ -57,18 +57,22 @@ export const forecastSentences: ForecastSentences = {
   days: ({ when, highs, low }) =>
     `${when}, les maximales seront ${ofDegrees(highs)} et les minimales descendront à ${low}.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
-    `${when}, il ${isNow ? 'fait' : 'fera'} ${FEELS[feel]}\u00a0: ${temperature}${maybe`, avec un ressenti ${feelsLike && ofDegrees(feelsLike)}`}.`,
+    `${when}, il ${isNow ? 'fait' : 'fera'} ${FEELS[feel]}\u00a0: ${temperature}` +
+    `${maybe`, avec un ressenti ${feelsLike && ofDegrees(feelsLike)}`}.`,
   high: ({ when, temperature }) => `${when}, la maximale est de ${temperature}.`,
   highLow: ({ when, high, low }) => `${when}, la maximale est de ${high} et la minimale de ${low}.`,
   low: ({ when, temperature }) => `${when}, la minimale est de ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
-    `${when}, le ressenti ${isNow ? 'est' : 'sera'} ${ofDegrees(feelsLike)}, pour une température ${ofDegrees(temperature)}.`,
+    `${when}, le ressenti ${isNow ? 'est' : 'sera'} ${ofDegrees(feelsLike)}, pour une température ` +
+    `${ofDegrees(temperature)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${FALLS[what]} ${isLikely ? 'probable' : 'possible'} ${when}${maybe` (${chance})`}${maybe`, surtout ${hours}`}${maybe`, pour un cumul d’environ ${amount}`}.`,
+    `${FALLS[what]} ${isLikely ? 'probable' : 'possible'} ${when}${maybe` (${chance})`}` +
+    `${maybe`, surtout ${hours}`}${maybe`, pour un cumul d’environ ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `Faible risque de ${FALLS[what]} ${when} (${chance}).` : `Pas de ${FALLS[what]} prévue ${when}.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when}, la ${FALLS[what]} est ${[maybe`probable ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', et ')}.`,
+    `${when}, la ${FALLS[what]} est ` +
+    `${[maybe`probable ${likely}`, maybe`possible ${possible}`].filter(Boolean).join(', et ')}.`,
   fallNow: ({ what, isFalling }) => `Il ${isFalling ? FALLING[what] : `ne ${FALLING[what]} pas`} en ce moment.`,
   amount: ({ what, when, amount }) => `On attend environ ${amount} de ${FALLS[what]} ${when}.`,
   rainStrength: ({ strength }) => STRENGTHS[strength],
@@ -95,7 +99,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WIND_VERDICTS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when}, le vent${maybe` ${direction}`} ${isPeak ? 'atteint la' : 'est de'} force ${force} (${lower(name)}), soit ${speed}${maybe`, avec des rafales à ${gusts}`}.`,
+    `${when}, le vent${maybe` ${direction}`} ${isPeak ? 'atteint la' : 'est de'} force ${force} ` +
+    `(${lower(name)}), soit ${speed}${maybe`, avec des rafales à ${gusts}`}.`,
   windDrops: ({ when, force }) => `Le vent devrait retomber à force ${force} ${when}.`,
   gusts: ({ when, speed }) => `Les rafales atteignent ${speed} ${when}.`,
   humidity: ({ when, isNow, percent, level }) =>
@@ -112,10 +117,12 @@ export const forecastSentences: ForecastSentences = {
   pollen: ({ when, levels }) =>
     levels ? `${when}, côté pollens\u00a0: ${lower(levels)}.` : `Il n’y a presque pas de pollen dans l’air ${when}.`,
   beaufort: ({ force, name, from, to }) =>
-    `Sur l’échelle de Beaufort, la force ${force} («\u00a0${lower(name)}\u00a0») est un vent de ${from} ${to ? `à ${to}` : 'ou plus'}.`,
+    `Sur l’échelle de Beaufort, la force ${force} («\u00a0${lower(name)}\u00a0») est un vent de ${from} ` +
+    `${to ? `à ${to}` : 'ou plus'}.`,
   conversion: ({ from, to }) => `${from}, cela fait ${to}.`,
   warning: ({ kind, issuer, starts, ends }) =>
-    `${kind} émise par ${issuer}\u00a0: elle ${starts ? `débute ${starts}` : 'est en cours'}${maybe` et prend fin ${ends}`}.`,
+    `${kind} émise par ${issuer}\u00a0: elle ${starts ? `débute ${starts}` : 'est en cours'}` +
+    `${maybe` et prend fin ${ends}`}.`,
   noWarnings: ({ when }) => `Pour l’instant, aucune alerte officielle ${when}.`,
   hazard: ({ when, hazards }) =>
     `${lower(hazards)} à surveiller ${when}, d’après les prévisions (ce n’est pas une alerte officielle).`,

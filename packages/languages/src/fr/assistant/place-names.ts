@@ -39,17 +39,23 @@ const TOWNS = `paname>paris, roissy>roissy-en-france, barcelonne>barcelona, (bxl
   stras>strasbourg, (montpel|mtp)>montpellier, tlse>toulouse, bdx>bordeaux, (saint|st)-trop>saint-tropez,
   cham>chamonix-mont-blanc, boulogne>boulogne-billancourt, brive>brive-la-gaillarde, charleville>charleville-mézières,
   cherbourg>cherbourg-en-cotentin, évian>évian-les-bains, thonon>thonon-les-bains, (|la )baule>la baule-escoublac,
-  (disney|disneyland|eurodisney|marne-la-vallée)>chessy, (montmartre|roland-garros|tour eiffel)>paris,
-  la défense>courbevoie, (croix-rousse|part-dieu|tête d’or|fourvière)>lyon, calanques>cassis, (|l’)alpe d’huez>huez,
-  mont-blanc>chamonix-mont-blanc, (dune du pilat|cap ferret|bassin d’arcachon)>arcachon, (|lac )léman>lausanne,
-  mont-(saint|st)-michel>>pontorson, casa>casablanca, ouaga>ouagadougou, kin>kinshasa, tana>antananarivo,
-  tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais, puy du fou>les epesses,
-  parc astérix>plailly, futuroscope>poitiers, montpelier>montpellier, (saint|st)-jean-de-luz>saint-jean-de-luz,
-  cap d’agde>agde, hossegor>>capbreton, argelès>argelès-sur-mer, cap d’antibes>antibes, juan-les-pins>antibes,
-  canet>canet-en-roussillon, romans>romans-sur-isère, chalon>chalon-sur-saône, digne>digne-les-bains,
-  serre-chevalier>briançon, (la plagne|les arcs)>bourg-saint-maurice, avoriaz>morzine, porquerolles>>hyères,
-  disneyland paris>chessy, (|mont )ventoux>>bédoin, sancy>>mont-dore, (|mont )aigoual>>le vigan,
-  pic du midi>>bagnères-de-bigorre, sainte-victoire>>aix-en-provence, chartreuse>>grenoble, queyras>>guillestre`;
+  (montmartre|roland-garros|tour eiffel)>paris, la défense>courbevoie,
+  (croix-rousse|part-dieu|tête d’or|fourvière)>lyon, casa>casablanca, ouaga>ouagadougou, kin>kinshasa,
+  tana>antananarivo, tremblant>mont-tremblant, noirmoutier>noirmoutier-en-l’île, belle-île>le palais,
+  puy du fou>les epesses, parc astérix>plailly, montpelier>montpellier, (saint|st)-jean-de-luz>saint-jean-de-luz,
+  cap d’agde>agde, argelès>argelès-sur-mer, cap d’antibes>antibes, juan-les-pins>antibes, canet>canet-en-roussillon,
+  romans>romans-sur-isère, chalon>chalon-sur-saône, digne>digne-les-bains, marne-la-vallée>serris,
+  bassin d’arcachon>arcachon`;
 
-export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS},
-  (alpes|pyrénées|cévennes|massif central|méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;
+const NEAR_A_TOWN = `(disney|disneyland|disneyland paris|eurodisney)>>serris, calanques>>cassis, (|l’)alpe d’huez>>huez,
+  (dune du pilat|cap ferret)>>arcachon, (|lac )léman>>lausanne, futuroscope>>poitiers, serre-chevalier>>briançon,
+  mont-(saint|st)-michel>>pontorson, hossegor>>capbreton, porquerolles>>hyères, sainte-victoire>>aix-en-provence,
+  queyras>>guillestre, lac du bourget>>aix-les-bains, (|lac de )serre-ponçon>>embrun`;
+
+/** The towns at their feet are too much warmer to speak for them. */
+const HEIGHTS = `mont-blanc>, aiguille du midi>, (|mont )ventoux>, (|puy de )sancy>, (|mont )aigoual>, pic du midi>,
+  (|col du )(galibier|tourmalet|lautaret)>, (canigou|vanoise|mercantour|écrins|chartreuse|belledonne)>,
+  (la plagne|les arcs|avoriaz)>, (alpes|pyrénées|cévennes|massif central)>`;
+
+export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS}, ${NEAR_A_TOWN}, ${HEIGHTS},
+  (méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;

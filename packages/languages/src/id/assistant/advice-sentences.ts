@@ -130,11 +130,14 @@ export const adviceSentences: AdviceSentences = {
     `Cuacanya ${RATINGS[rating]} untuk ${ACTIVITIES[activity]}${maybe`: ${obstacle && OBSTACLES[obstacle]}`}.`,
   goodHours: ({ activity, hours }) => `Untuk ${ACTIVITIES[activity]}, sebaiknya ${hours}.`,
   bestTime: ({ activity, when }) => `Waktu terbaik untuk ${ACTIVITIES[activity]} adalah ${when}.`,
-  extreme: ({ quality, when, best, figure }) => `${when}, yang paling ${QUALITIES[quality]} adalah ${best}: ${figure}.`,
+  extreme: ({ quality, when, best, figure }) =>
+    `${when}, yang paling ${QUALITIES[quality]} adalah ${best} (${figure}).`,
   turn: ({ quality, isFound, when }) =>
-    `${when} cuaca diperkirakan ${isFound ? 'mulai' : 'belum akan'} ${TURNS[quality] ?? `lebih ${QUALITIES[quality]}`}.`,
+    `${when} cuaca diperkirakan ${isFound ? 'mulai' : 'belum akan'} ` +
+    `${TURNS[quality] ?? `lebih ${QUALITIES[quality]}`}.`,
   compareTimes: (sides) =>
     `${sides.when} ${more(sides)}: ${sides.figure}, sedangkan ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
-    `${sides.when} ${sides.place} ${more(sides)} ${sides.quality ? 'daripada' : 'dengan'} ${sides.other}: masing-masing ${sides.figure} dan ${sides.otherFigure}.`,
+    `${sides.when} ${sides.place} ${more(sides)} ${sides.quality ? 'daripada' : 'dengan'} ${sides.other}: ` +
+    `masing-masing ${sides.figure} dan ${sides.otherFigure}.`,
 };

@@ -31,7 +31,7 @@ export const adviceWords: AdviceWords = {
       (pakai|pake) sepatu, (sepatu|pakai|pake|perlu) (bot|boot|boots), boots?`,
   },
   activities: {
-    outdoors: `keluar rumah,
+    outdoors: `keluar rumah, makan (siang|malam) (di luar|diluar|outdoor),
       (main|bermain|makan|duduk|aktivitas|beraktivitas|kegiatan|acara) (di luar|diluar|outdoor|luar ruangan), nongkrong,
       (|ber)wisata, tamasya, ke taman, kebun binatang, hajatan, kondangan, (ke|di) taman (bermain|hiburan),
       car free day, cfd, ngabuburit, prewed(|ding), (main|bermain) (ke|di) (taman|lapangan|halaman), outbound, outing,

@@ -6,10 +6,14 @@ const NOTES: Record<Note, string> = {
   thanks: 'Sama-sama!',
   farewell: 'Sampai jumpa!',
   agreement: 'Ada pertanyaan lain soal cuaca?',
-  help: 'Saya asisten cuaca. Tanyakan soal hujan, suhu, angin, matahari, kualitas udara, atau peringatan, di sini atau di kota mana pun, hingga 7 hari ke depan. Saya juga bisa menyarankan pakaian dan waktu terbaik untuk keluar.',
+  help:
+    'Saya asisten cuaca. Tanyakan soal hujan, suhu, angin, matahari, kualitas udara, atau peringatan, ' +
+    'di sini atau di kota mana pun, hingga 7 hari ke depan. ' +
+    'Saya juga bisa menyarankan pakaian dan waktu terbaik untuk keluar.',
   declined: 'Maaf, saya hanya bisa membantu soal cuaca.',
   lacking:
-    'Maaf, saya tidak punya data itu. Saya bisa menjawab soal hujan, suhu, angin, matahari, kualitas udara, dan peringatan.',
+    'Maaf, saya tidak punya data itu. Saya bisa menjawab soal hujan, suhu, angin, matahari, kualitas udara, ' +
+    'dan peringatan.',
   complaint: 'Mohon maaf. Prakiraan bisa meleset, saya pun begitu. Coba tanyakan dengan cara lain.',
   accuracy: 'Prakiraan paling andal untuk dua atau tiga hari ke depan.',
   someSun: 'Sesekali ada sinar matahari.',
@@ -19,12 +23,14 @@ const NOTES: Record<Note, string> = {
   noHail: 'Kecil kemungkinan turun hujan es.',
   maybeHail: 'Hujan es bisa saja terjadi.',
   warningsNotCovered:
-    'Saya tidak punya akses ke peringatan resmi untuk tempat ini. Silakan cek informasi dari badan meteorologi setempat.',
+    'Saya tidak punya akses ke peringatan resmi untuk tempat ini. ' +
+    'Silakan cek informasi dari badan meteorologi setempat.',
   pollenNotCovered: 'Saya tidak punya prakiraan serbuk sari untuk tempat ini.',
   warningsUnavailable: 'Saya sedang tidak bisa memeriksa peringatan resmi.',
   airUnavailable: 'Saya sedang tidak bisa mengambil data kualitas udara atau serbuk sari.',
   forecastUnavailable: 'Saya belum bisa mengambil prakiraan terbaru untuk tempat itu. Coba sebentar lagi.',
   nearestTown: 'Ini tempat terdekat yang ada di daftar saya.',
+  townsOnly: 'Saya punya prakiraan untuk kota, tetapi tidak untuk gunung atau wilayah luas. Coba kota di dekatnya.',
   placeOffline: 'Anda sedang offline, jadi saya hanya bisa menjawab untuk tempat yang tersimpan.',
   dry: 'Tidak hujan.',
 };
@@ -43,7 +49,8 @@ export const conversationSentences: ConversationSentences = {
   summaryWarning: ({ kinds }) => `${lower(kinds)}.`,
   summarySky: ({ sky, temperature }) => `${sky}, ${temperature}.`,
   summaryFall: ({ what, isLikely, hours, chance }) =>
-    `${isLikely ? 'Diperkirakan' : 'Berpotensi'} ${what === 'rain' ? 'hujan' : 'bersalju'}${maybe` ${hours}`}${maybe` (${chance})`}.`,
+    `${isLikely ? 'Diperkirakan' : 'Berpotensi'} ${what === 'rain' ? 'hujan' : 'bersalju'}${maybe` ${hours}`}` +
+    `${maybe` (${chance})`}.`,
   summaryWind: ({ force, speed }) => `Angin skala ${force} (${speed}).`,
 };
 

@@ -58,6 +58,8 @@ export const examples: Examples = {
   'menjelang magrib mendung ga': 'cloud Mon 15:00-19:00',
   'ciwidey besok dingin ga': 'cold Tue @Soreang',
   'teh ari sore ieu hujan teu': 'rain Mon 15:00-19:00',
+  'makan siang di luar oke ga besok': 'outdoors Tue 11:00-14:00',
+  'jarak pandang besok gimana': 'fog Tue',
   'prediksi persib besok': 'declined',
   'hatiku mendung': 'declined',
   'ban kurang angin': 'declined',

@@ -57,7 +57,8 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} udara ${isNow ? '' : 'akan '}terasa seperti ${feelsLike}, dengan suhu sebenarnya ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when} ${isLikely ? 'kemungkinan besar' : 'berpotensi'} turun ${FALLS[what]}${maybe` (${chance})`}${maybe`, terutama ${hours}`}${maybe`, sekitar ${amount}`}.`,
+    `${when} ${isLikely ? 'kemungkinan besar' : 'berpotensi'} turun ${FALLS[what]}${maybe` (${chance})`}` +
+    `${maybe`, terutama ${hours}`}${maybe`, sekitar ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance
       ? `${when} kecil kemungkinan turun ${FALLS[what]} (${chance}).`
@@ -90,7 +91,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => `Anginnya ${WINDINESS[breeze]}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} angin ${isPeak ? 'mencapai' : 'bertiup pada'} skala ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, dengan embusan hingga ${gusts}`}.`,
+    `${when} angin ${isPeak ? 'mencapai' : 'bertiup pada'} skala ${force} (${lower(name)}): ${speed}` +
+    `${maybe` ${direction}`}${maybe`, dengan embusan hingga ${gusts}`}.`,
   windDrops: ({ when, force }) => `Angin diperkirakan mereda ke skala ${force} ${when}.`,
   gusts: ({ when, speed }) => `${when} embusan angin mencapai ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>
