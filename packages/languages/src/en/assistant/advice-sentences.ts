@@ -129,8 +129,10 @@ export const adviceSentences: AdviceSentences = {
     `It ${isFound ? 'turns' : 'doesn’t get much'} ${QUALITIES[quality][0]} ${when}.`,
   compareTimes: (sides) =>
     `It’s ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} ${sides.other}.`,
-  comparePlaces: (sides) =>
-    sides.quality
-      ? `${sides.place} is ${more(sides)} ${sides.when}: ${sides.figure}, against ${sides.otherFigure} in ${sides.other}.`
-      : `It’s ${more(sides)} ${sides.when}: ${sides.figure} in ${sides.place}, and ${sides.otherFigure} in ${sides.other}.`,
+  comparePlaces: (sides) => {
+    const { quality, when, place, figure, other, otherFigure } = sides;
+    return quality
+      ? `${place} is ${more(sides)} ${when}: ${figure}, against ${otherFigure} in ${other}.`
+      : `It’s ${more(sides)} ${when}: ${figure} in ${place}, and ${otherFigure} in ${other}.`;
+  },
 };

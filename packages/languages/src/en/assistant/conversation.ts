@@ -6,7 +6,9 @@ const NOTES: Record<Note, string> = {
   thanks: 'You’re welcome!',
   farewell: 'Bye for now!',
   agreement: 'Anything else about the weather?',
-  help: 'Ask me about rain, temperature, wind, sun, air quality or warnings, here or in any town, up to 7 days ahead. I can also tell you what to wear, and the best time to go out.',
+  help:
+    'Ask me about rain, temperature, wind, sun, air quality or warnings, here or in any town, up to 7 days ahead. ' +
+    'I can also tell you what to wear, and the best time to go out.',
   declined: 'Sorry, I can only help with the weather.',
   lacking: 'Sorry, I don’t have that. I can tell you about rain, temperature, wind, sun, air quality and warnings.',
   complaint: 'Sorry about that. Forecasts can miss, and so can I: try asking another way.',
@@ -23,6 +25,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'I can’t get air quality or pollen figures at the moment.',
   forecastUnavailable: 'I can’t get a current forecast for that place. Try again shortly.',
   nearestTown: 'That’s the nearest town I have.',
+  townsOnly: 'I have forecasts for towns, but not for mountains or wide areas. Try a town nearby.',
   placeOffline: 'You’re offline, so I can only answer for your saved places.',
   dry: 'Dry.',
 };

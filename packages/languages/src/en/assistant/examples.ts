@@ -96,6 +96,7 @@ export const examples: Examples = {
   'rain on Friday > and that evening?': 'rain Fri 18:00-00:00',
   'air temp on Friday': 'temperature Fri',
   'when does it improve': 'weather:turns Mon-Sun',
+  'is Thursday nice': 'weather Thu',
   'thunderstorm sounds for sleep': 'declined',
   'how does my day look': 'declined',
   'is the heating on': 'declined',

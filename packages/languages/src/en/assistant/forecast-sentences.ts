@@ -46,7 +46,8 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `It ${isNow ? 'feels' : 'will feel'} like ${feelsLike} ${when}, with the air at ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${what} is ${isLikely ? 'likely' : 'possible'} ${when}${maybe` (${chance})`}${maybe`, mainly ${hours}`}${maybe`, about ${amount}`}.`,
+    `${what} is ${isLikely ? 'likely' : 'possible'} ${when}${maybe` (${chance})`}` +
+    `${maybe`, mainly ${hours}`}${maybe`, about ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `${what} is unlikely ${when} (${chance}).` : `No ${what} is expected ${when}.`,
   fallDays: ({ what, when, likely, possible }) =>
@@ -74,7 +75,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,
+    `The wind ${when} ${isPeak ? 'reaches' : 'is'} force ${force} (${lower(name)}), ` +
+    `${speed}${maybe` ${direction}`}${maybe`, with gusts of ${gusts}`}.`,
   windDrops: ({ when, force }) => `The wind should ease to force ${force} ${when}.`,
   gusts: ({ when, speed }) => `Gusts reach ${speed} ${when}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -1,5 +1,8 @@
 import type { TimeWords } from '../../assistant/lexicon';
 
+/** Alone, these are praise, so they are listed with the day that they ask about. */
+export const NICE = '(nice|lovely|pleasant|miserable)';
+
 export const timeWords: TimeWords = {
   numbers: `0 zero, 0 oh?, 1 one, 1 (a|an)?, 2 two, 2 (|a )couple(| of), 3 three, 3 (|a )few, 4 four, 4 several, 5 five,
     6 six, 7 seven, 8 eight, 9 nine, 10 ten, 11 eleven, 12 twelve, 13 thirteen, 14 fourteen, 15 fifteen, 16 sixteen,
@@ -12,10 +15,13 @@ export const timeWords: TimeWords = {
   days: `0 (today|2day|tonight|tonite|for the day|rest of the day), 1 (tomorrow|tommorow|tmr|tmrw|tmw|2moro|tomoz),
     2 (day after tomorrow|overmorrow), 0 (tdy|2nite|tonigt), 1 (tomo|tomoro|tomorow|tmoro|2morrow|2mrw|tomm),
     0 (all day|whole day|part of the day|time of (|the )day|hour of the day)?, 2 day after (tmrw|tmr|tomoz|tomorow),
-    0 (2dy|tday|tnite|tonyt|2night), 1 (the morra|morra|tomorra|tmrow|tmrrw|tmro|tommorrow|2mor|2moz|tmoz|2mro|tomz)`,
+    0 (2dy|tday|tnite|tonyt|2night), 1 (the morra|morra|tomorra|tmrow|tmrrw|tmro|tommorrow|2mor|2moz|tmoz|2mro|tomz),
+    1 is tomorrow ${NICE}`,
   weekdays: `1 (monday|mon), 2 (tuesday|tue|tues), 3 (wednesday|wed|weds), 4 (thursday|thu|thur|thurs), 5 (friday|fri),
     6 (saturday|sat), 7 (sunday|on sun), 4 thrusday, 6 (park(| )run|saterday), 3 (wensday|wendsday),
-    24 (mid(| )week|middle of the week), 47 later (in the|this|on in the) week, 47 second half of the week`,
+    24 (mid(| )week|middle of the week), 47 later (in the|this|on in the) week, 47 second half of the week,
+    1 is monday ${NICE}, 2 is tuesday ${NICE}, 3 is wednesday ${NICE}, 4 is thursday ${NICE},
+    5 is friday ${NICE}, 6 is saturday ${NICE}, 7 is sunday ${NICE}`,
   months: `1 (january|jan), 2 (february|feb), 3 march, 3 mar?, 4 (april|apr), 5 may?, 6 (june|jun), 7 (july|jul),
     8 (august|aug), 9 (september|sep|sept), 10 (october|oct), 11 (november|nov), 12 (december|dec)`,
   holidays: `101 new year(|s)(| day), 214 valentine(|s)(| day), 317 (st|saint) patricks day, 704 independence day,
@@ -75,7 +81,8 @@ export const timeWords: TimeWords = {
       imminent`,
     later: 'later, later on, after that, afterwards, l8r, in a few hours',
     weekend: `week(| )end, end of (the|this) week, wknd, wkend, wkd, weeknd, w e, sat (|and |or |n )sun,
-      (back end|end) of the week`,
+      (back end|end) of the week,
+      is the weekend ${NICE}`,
     workweek: '(work|working|school)(| )week, weekdays',
     dayAfter: '(|the )day after(| that), following day, (|the )night after, the next day',
     past: `yesterday, day before yesterday, the other day, recently, lately, historical(|ly),

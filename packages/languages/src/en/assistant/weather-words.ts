@@ -1,4 +1,5 @@
 import type { WeatherWords } from '../../assistant/lexicon';
+import { NICE } from './time-words';
 
 const IT_IS = '(is it|it be|it get|itll be|it (going to|gonna) (be|get))';
 /** Alone, "wetter" is German for weather. */
@@ -46,10 +47,12 @@ export const weatherWords: WeatherWords = {
       whats the picture for?, a (hot|wet|dry|good|cold|mild|harsh|bad|snowy) (summer|winter)?,
       what (does|will) … (bring|hold)?, (whats|wats) it sayin?,
       when (does|will) it (improve|pick up|get better|get nicer|cheer up)?, (whats|what is|wats) the … (doing|doin)?,
-      (whats|what is) the (damage|verdict)?`,
+      (whats|what is) the (damage|verdict)?,
+      is ((mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|the weekend) ${NICE}?`,
     temperature: `temperature?, temp?, degrees?, thermometer?, how many degrees?, mercury (hit|reach|drop|rise)?,
       how much degree?, (tempreture|temprature|temperture|tempature|tempurature|temparature|tempeture|tmp)?,
-      (need|want|put|have|leave|keep|run|use) the (heating|heater|furnace|ac|a c|aircon|air con|air conditioning|air conditioner|fan)(| on)?,
+      (need|want|put|have|leave|keep|run|use) the (heating|heater|furnace|ac|a c)(| on)?,
+      (need|want|put|have|leave|keep|run|use) the (aircon|air con|air conditioning|air conditioner|fan)(| on)?,
       light the (fire|stove|wood burner|log burner)?, the mercury?, (air|outside|outdoor) temp(|erature),
       (need|want) (ac|aircon|air con|air conditioning|heating|a fan|a heater)?, (heating|heater|aircon|ac) on or off?,
       temp(|erature) (outside|outdoors)`,
@@ -107,7 +110,7 @@ export const weatherWords: WeatherWords = {
       (to|gonna) (chuck|tip) it, (a full days|any) play?, we get a game?, wet (play|break|playtime), indoor recess,
       (showers|drizzle) or (proper|steady|heavy) rain, (going to|gonna) stop?,
       (what|whats the) (percent|percentage) chance?, (percent|percentage) chance?, how heavy (will it|is it)?,
-      how many (mm|mils|millimetres|millimeters) (are we|will we|will fall|due|expected)?`,
+      how many (mm|mils|millimetres|millimeters)(| are we| will we| will fall| due| expected)?`,
     dry: `dry?, drier?, driest, rain free, without rain, dry (spell|stretch|window|patch|slot),
       (break|gap) in the (rain|showers), (stay|staying|stays|keep|keeping|remain) dry,
       (is it|it be|going to be|gonna be) dry, dry (up|out)?, drying (up|out)?,
@@ -131,7 +134,8 @@ export const weatherWords: WeatherWords = {
     frost: `frost(|y), (is it|it be) freezing, freez(e|ing)?, (below|above|under) (freezing|zero), sub(| )zero,
       (cover|cover up|protect|bring in|bring|wrap) (my|the|our) (plant|tomatoes|seedling|flower|geranium|roses|citrus),
       pipes (|going to |gonna )(freeze|burst), (hard|deep|big) freeze, first frost,
-      (cover|cover up|protect|bring in|fleece|wrap) (my|the|our) (veg|veggies|potatoes|spuds|dahlias|beans|peppers|garden|pots|herbs),
+      (cover|cover up|protect|bring in|fleece|wrap) (my|the|our) (veg|veggies|potatoes|spuds|dahlias),
+      (cover|cover up|protect|bring in|fleece|wrap) (my|the|our) (beans|peppers|garden|pots|herbs),
       (plants|seedlings|tomatoes|geraniums|dahlias) (in|inside|indoors)?,
       (drip|cover|wrap) (my|the) (faucet|pipe|tap|spigot), (bedding|tender) plants?, harden(|ing) off?,
       (ground|air|late|last|killing) frost, frost free,

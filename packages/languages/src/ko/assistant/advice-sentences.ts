@@ -139,10 +139,12 @@ export const adviceSentences: AdviceSentences = {
   goodHours: ({ activity, hours }) => `${ACTIVITIES[activity]}에는 ${hours}가 좋겠습니다.`,
   bestTime: ({ activity, when }) => `${ACTIVITIES[activity]}에 가장 좋은 때는 ${when || '그때'}입니다.`,
   extreme: ({ quality, when, best, figure }) =>
-    `${asFor(when)} ${best} ${QUALITIES[quality].join(' 가장 ')}(${figure}).`,
+    `${asFor(when)} ${best} ${QUALITIES[quality].join(' 가장 ')}. 예보는 ${figure}입니다.`,
   turn: ({ quality, isFound, when }) => `${asFor(when)} ${TURNS[quality]}${isFound ? '' : '지 않'}겠습니다.`,
   compareTimes: (sides) =>
-    `${verdict(sides, sides.when)}. ${asFor(sides.when)} ${sides.figure}, ${asFor(sides.other)} ${sides.otherFigure}입니다.`,
+    `${verdict(sides, sides.when)}. ` +
+    `${asFor(sides.when)} ${sides.figure}, ${asFor(sides.other)} ${sides.otherFigure}입니다.`,
   comparePlaces: (sides) =>
-    `${asFor(sides.when)} ${verdict(sides, `${sides.place} 쪽이`)}. ${sides.place} ${sides.figure}, ${sides.other} ${sides.otherFigure}입니다.`,
+    `${asFor(sides.when)} ${verdict(sides, `${sides.place} 쪽이`)}. ` +
+    `${sides.place} ${sides.figure}, ${sides.other} ${sides.otherFigure}입니다.`,
 };

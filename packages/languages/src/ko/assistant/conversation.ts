@@ -25,6 +25,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: '지금은 대기질과 꽃가루 정보를 가져올 수 없습니다.',
   forecastUnavailable: '그 지역의 최신 예보를 가져올 수 없습니다. 잠시 후 다시 시도하세요.',
   nearestTown: '찾으신 곳에서 가장 가까운 지역의 예보입니다.',
+  townsOnly: '산이나 넓은 지역의 예보는 없습니다. 가까운 도시로 물어봐 주세요.',
   placeOffline: '오프라인 상태여서 관심 지역의 날씨만 알려 드릴 수 있습니다.',
   dry: '강수 없음.',
 };

@@ -53,7 +53,8 @@ export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `현재 ${skyAnd(sky)} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}${endWithWind('now', breeze, force)}`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${when} ${sky ? `${skyAnd(sky)} ` : ''}${isDry ? '비 소식 없이 ' : ''}기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
+    `${when} ${sky ? `${skyAnd(sky)} ` : ''}${isDry ? '비 소식 없이 ' : ''}` +
+    `기온은 ${temperature}${endWithWind('ahead', breeze, force)}`,
   days: ({ when, highs, low }) => `${when} 최고 기온은 ${highs}이고, 최저 기온은 ${low}까지 내려가겠습니다.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} 기온은 ${temperature}${maybe`, 체감 온도는 ${feelsLike}`}로 ${FEELS[feel][isNow ? 'now' : 'ahead']}.`,
@@ -63,7 +64,8 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} 체감 온도는 ${feelsLike}, 실제 기온은 ${temperature}${isNow ? '입니다' : '로 예상됩니다'}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${asFor(when)} ${maybe`주로 ${hours} `}${FALLING[what]} ${isLikely ? '오겠습니다' : '올 수 있습니다'}${maybe`(강수확률 ${chance})`}.${maybe` 예상 ${AMOUNTS[what]}은 약 ${amount}입니다.`}`,
+    `${asFor(when)} ${maybe`주로 ${hours} `}${FALLING[what]} ${isLikely ? '오겠습니다' : '올 수 있습니다'}` +
+    `${maybe`(강수확률 ${chance})`}.${maybe` 예상 ${AMOUNTS[what]}은 약 ${amount}입니다.`}`,
   noFall: ({ what, when, chance }) =>
     chance
       ? `${asFor(when)} ${FALLING[what]} 올 가능성이 낮습니다(강수확률 ${chance}).`
@@ -98,7 +100,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => `바람이 ${BREEZES[breeze].now}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} ${maybe`풍향은 ${direction}, `}풍속은 ${isPeak ? '최대 ' : ''}${speed}(풍력 ${force}, ${name})${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
+    `${when} ${maybe`풍향은 ${direction}, `}풍속은 ${isPeak ? '최대 ' : ''}${speed}` +
+    `(풍력 ${force}, ${name})${maybe`, 최대 순간 풍속은 ${gusts}`}입니다.`,
   windDrops: ({ when, force }) => `${at(when)} 바람이 풍력 ${force}까지 약해지겠습니다.`,
   gusts: ({ when, speed }) => `${when} 최대 순간 풍속은 ${speed}입니다.`,
   humidity: ({ when, isNow, percent, level }) =>
