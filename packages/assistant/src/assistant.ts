@@ -41,7 +41,10 @@ export function createAssistant<Asker = void>({ languages, findPlaces, offline, 
     if (unknown)
       return offline
         ? saying('no_data', note('placeOffline'))
-        : saying('unknown_place', { say: 'unknownPlace', name: names(unknown.name) });
+        : saying(
+            'unknown_place',
+            unknown.isNoTown ? note('townsOnly') : { say: 'unknownPlace', name: names(unknown.name) },
+          );
 
     const places = placesOf(question, request.place, findPlaces, lang);
     const [scene, ...others] = await Promise.all(

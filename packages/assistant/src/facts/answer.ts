@@ -4,10 +4,11 @@ import { isActivity, isGear } from '../question/subjects';
 import type { Span } from '../spans/span';
 import { answerActivity, answerBestTime } from './activities';
 import { answerDaysThatAre, answerExtreme, answerTurn } from './choosing';
-import type { Answer } from './fact';
+import { type Answer, present } from './fact';
 import { answerClothes, answerGear } from './gear';
 import { isComparable } from './scales';
 import type { Scene } from './scene';
+import { temperatureFact } from './temperature';
 import { TOPICS } from './topics';
 
 const KINDS_OF_DAY: Partial<Record<Topic, KindOfDay>> = { sun: 'sunny', dry: 'dry', hot: 'warm', calm: 'calm' };
@@ -56,6 +57,8 @@ export function answerAbout(asked: Subject, span: Span, scene: Scene, matter: Qu
       ? answerBestTime(subject, span, scene, !byDay && whens.length === 0)
       : answerActivity(subject, span, scene);
   }
+  if (subject === 'shorts' && span.days)
+    return { ...answerDaysThatAre('warm', span), extras: present(temperatureFact(span)) };
   if (isGear(subject)) return answerGear(subject, span, scene.calendar);
   return subject === 'clothes' ? answerClothes(span) : answerTopic(subject, span, scene, matter);
 }

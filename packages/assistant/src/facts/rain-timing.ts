@@ -1,9 +1,20 @@
-import { dateOf, endOf, isFalling, type LocalTime, rainLikelihood, rainSoon, startOf, summarise } from '@weather/core';
+import {
+  dateOf,
+  endOf,
+  HOUR,
+  type Hour,
+  isFalling,
+  type LocalTime,
+  rainLikelihood,
+  rainSoon,
+  startOf,
+  summarise,
+} from '@weather/core';
 import type { Fall } from '@weather/languages/assistant/concepts';
-import { localTimeAt } from '../spans/calendar';
-import { pointSpan, type Span } from '../spans/span';
+import { type Calendar, localTimeAt } from '../spans/calendar';
+import { daySpan, hoursOf, pointSpan, type Span } from '../spans/span';
 import { nowcastChart } from './charts';
-import { type Answer, atMoment, type Fact, present, type TimeName } from './fact';
+import { type Answer, atMoment, type Fact, figure, present, type TimeName } from './fact';
 import { dampSpells, fallIn, isSnowy } from './fall';
 import { fallChart, wetnessOf, whetherItFalls } from './rain';
 import type { Scene } from './scene';
@@ -74,6 +85,21 @@ export function whenItFalls(asked: Fall, span: Span, scene: Scene, wantsEnd: boo
     chart,
     chosen: pointSpan(calendar, startOf(first)),
   };
+}
+
+/** A dry afternoon is little use to know of if the rain starts as it ends. */
+export function fallJustAfter(asked: Fall, { shape, to, dates }: Span, calendar: Calendar): Fact | undefined {
+  const day = (shape === 'hours' || shape === 'point') && calendar.days.find(({ date }) => date === dates[0]);
+  if (!day) return undefined;
+  const isJustAfter = (row: Hour) => startOf(row) >= to && startOf(row) < to + HOUR;
+  const spell = dampSpells(wetnessOf(asked, daySpan(calendar, day)).rows).find(
+    ([first]) => first && isJustAfter(first),
+  );
+  const hours = spell && hoursOf(spell, calendar);
+  if (!spell || !hours) return undefined;
+  const { precipProbMax, precipMm } = summarise(spell);
+  const isLikely = rainLikelihood(precipProbMax, precipMm) === 'likely';
+  return { say: 'fall', what: fallIn(spell), isLikely, when: hours, chance: figure('percent', precipProbMax) };
 }
 
 export function whetherItFallsNow(asked: Fall, span: Span): Fact {

@@ -20,7 +20,7 @@ import { type Answer, type Fact, factsOr, note, present } from './fact';
 import { needFor } from './gear';
 import { answerByHour, answerWeather, toldApart, widened } from './overview';
 import { fallFact, howMuchFalls, whetherItFalls } from './rain';
-import { fallingSoon, whenItFalls, whetherItFallsNow } from './rain-timing';
+import { fallingSoon, fallJustAfter, whenItFalls, whetherItFallsNow } from './rain-timing';
 import { forceFact } from './reference';
 import type { Scene } from './scene';
 import { sunFact } from './sun';
@@ -62,7 +62,9 @@ const falling =
     if (soon && (span.name.as === 'nextHours' || span.shape === 'point') && span.to <= calendar.now + NOWCAST_MS)
       return soon;
     const answer = whetherItFalls(what, span, calendar);
-    return soon?.chart && !span.days ? { ...answer, extras: soon.facts } : answer;
+    if (soon?.chart && !span.days) return { ...answer, extras: soon.facts };
+    const after = answer.facts[0]?.say === 'noFall' && fallJustAfter(what, span, calendar);
+    return after ? { ...answer, extras: [after] } : answer;
   };
 
 const happening =
@@ -95,7 +97,7 @@ const extreme =
       matter.subjects.includes('high') &&
       (matter.subjects.includes('low') || (span.shape === 'hours' && !span.figures.isDay));
     const tell: Teller = (part) => {
-      if (part.days && which === 'high') return temperatureFact(part);
+      if (part.days && matter.subjects.includes('high')) return temperatureFact(part);
       return wantsBoth ? highLowFact(part) : extremeFact(which, part);
     };
     return telling(tell, which === 'high' ? 'tempC' : undefined)(widened(span, scene.calendar), scene, matter);

@@ -15,8 +15,10 @@ function completed({ question, standing, isFollowUp }: Asking, earlier: Question
   return question.subjects.length > 0 ? question : { ...question, subjects: ['weather'] };
 }
 
-/** What "warmer" or "better" asks, once it is known that the conversation holds no second time or place. */
-function askWithoutRival({ ask, subjects, whens: [when, second], places }: Question): Ask {
+/** Whether it is a comparison, once it is known which times and places the conversation holds. */
+function settledAsk({ ask, subjects, whens: [when, second], places }: Question): Ask {
+  // "A barbecue on Saturday or Sunday?"
+  if (ask === 'whether' && when?.days && second?.days && !when.clock && subjects.some(isActivity)) return 'more';
   if (ask !== 'more' || second || places.length > 1) return ask;
   if (subjects.some(isActivity)) return when ? 'whether' : 'best';
   if (!when) return places.length === 0 ? 'turns' : ask;
@@ -25,7 +27,7 @@ function askWithoutRival({ ask, subjects, whens: [when, second], places }: Quest
 }
 
 function settled(question: Question): Question {
-  const ask = askWithoutRival(question);
+  const ask = settledAsk(question);
   const isHere = question.namesSpot && question.places.length === 0;
   return ask === question.ask && !isHere
     ? question

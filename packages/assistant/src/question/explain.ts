@@ -31,10 +31,10 @@ export function mendTypos({ text, tokens, vocabulary }: Tokenised): Token[] {
 
 const overlaps = (a: { start: number; end: number }, b: Found) => a.start < b.end && a.end > b.start;
 
-function mentionOf({ start, end, matches }: Found, { text }: Tokenised): Mention {
+function mentionOf({ start, end, matches, isNoTown }: Found, { text }: Tokenised): Mention {
   if (matches.length > 0) return { kind: 'listed', matches };
   const typed = typedBetween(text, start, end).slice(0, LONGEST_QUOTED_NAME);
-  return { kind: 'unknown', name: typed.replace(/[^\p{L}\p{M}\p{N}]+$/u, '') };
+  return { kind: 'unknown', name: typed.replace(/[^\p{L}\p{M}\p{N}]+$/u, ''), isNoTown };
 }
 
 /** An unknown name takes in a listed one beside it, which is then not answered for. */

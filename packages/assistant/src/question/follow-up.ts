@@ -57,6 +57,8 @@ export function completeFrom(earlier: Question, question: Question, isFollowUp: 
   const asksWhich = question.ask === 'more' && question.whens.length + question.places.length === 0;
   if (asksWhich && places[0]?.kind === 'listed') return { ...filled, places: [places[0], ...filled.places] };
   if (asksWhich && whens[0]) return { ...filled, whens: [whens[0], ...filled.whens] };
+  if (asksWhich && earlier.places.length < 2 && earlier.whens.some((when) => when.days?.kind === 'weekend'))
+    return { ...filled, ask: 'most', byDay: true };
   const both = [...whens, ...earlier.whens];
   const picksOfTwo = question.byDay && question.isComparative && question.whens.length === 0 && both.length === 2;
   return picksOfTwo && both.every((when) => when.days && isOneDay(when)) ? { ...filled, whens: both } : filled;

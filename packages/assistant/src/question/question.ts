@@ -3,7 +3,8 @@ import type { Subject } from '@weather/languages/assistant/concepts';
 import type { PlaceMatch } from '../look-ups';
 import type { When } from './time/when';
 
-export type Mention = { kind: 'here' } | { kind: 'listed'; matches: PlaceMatch[] } | { kind: 'unknown'; name: string };
+export type Mention =
+  { kind: 'here' } | { kind: 'listed'; matches: PlaceMatch[] } | { kind: 'unknown'; name: string; isNoTown?: boolean };
 
 /**
  * What is wanted about the subjects. `most` picks an extreme, `more` sets days or places side by side, and `turns`

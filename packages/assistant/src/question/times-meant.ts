@@ -7,7 +7,9 @@ const OUTING_MINUTES = 3 * 60;
 const LATEST_DAWN_MINUTES = 8 * 60;
 
 /** "When will it stop raining?" and "the next sunny day" look on from now, and name no time. */
-function isOutlook({ ask, byDay }: Matter, { moment, days, daysLater, isLength }: When): boolean {
+function isOutlook({ ask, byDay, subjects }: Matter, { moment, days, daysLater, isLength }: When): boolean {
+  // Whether to water tonight hangs on tomorrow's rain too.
+  if (subjects[0] === 'watering') return !days || (days.kind === 'ahead' && days.first + days.count === 1);
   if (isLength) return ask === 'when' || ask === 'best';
   return (
     ['when', 'stops', 'most', 'best', 'turns'].includes(ask) &&

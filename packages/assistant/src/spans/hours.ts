@@ -37,6 +37,7 @@ export function readingsOf({ clock, part, until }: When): number[] {
   if (near) {
     const readings =
       known === undefined ? [onDial, onDial + DIAL_MINUTES, onDial + DAY_MINUTES] : [known, known + DAY_MINUTES];
+    if (!part) readings.length = Math.min(readings.length, 2);
     const distance = (minutes: number) => Math.abs(minutes - CENTRE_HOURS[near] * 60);
     return readings.sort((a, b) => distance(a) - distance(b)).slice(0, 1);
   }

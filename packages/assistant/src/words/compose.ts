@@ -5,13 +5,15 @@ import { type Audience, createVoice } from './voice';
 
 /** Its towns are known by their state. */
 const KNOWN_BY_REGION = 'US';
+/** Its country is disputed, and it needs none to be known. */
+const JERUSALEM = '281184';
 
 /** The first clause that is long enough to be a verdict, as "Mañana," is not. */
 const FIRST_CLAUSE = /^.{18,}?(?=[,،:] | \()|^.{5,}?(?=[，（：])/;
 
 /** Enough to tell a place from its namesakes: the region at home, and the country abroad. */
 function areaOf(place: Place, active: Place): string | undefined {
-  if (place === active) return undefined;
+  if (place === active || place.id === JERUSALEM) return undefined;
   const byRegion = place.countryCode === KNOWN_BY_REGION || place.countryCode === active.countryCode;
   const area = byRegion ? place.region : place.country;
   const [town, around] = [fold(place.name), fold(area ?? '')];

@@ -133,7 +133,7 @@ const VALUES = {
   source: { name: optional(proper), updated: when.slice(-1) },
   note: {
     note: words(
-      'greeting thanks farewell agreement help declined lacking complaint someSun noSun overLand noSnowDepth noHail maybeHail accuracy warningsNotCovered pollenNotCovered warningsUnavailable airUnavailable forecastUnavailable nearestTown placeOffline dry',
+      'greeting thanks farewell agreement help declined lacking complaint someSun noSun overLand noSnowDepth noHail maybeHail accuracy warningsNotCovered pollenNotCovered warningsUnavailable airUnavailable forecastUnavailable nearestTown townsOnly placeOffline dry',
     ),
   },
   outOfRange: { last },

@@ -209,6 +209,8 @@ export type Note =
   | 'forecastUnavailable'
   // Follows an answer for the listed town next to the one that was asked for.
   | 'nearestTown'
+  // A mountain or a wide area has no forecast.
+  | 'townsOnly'
   // With no connection, only saved places can be answered for.
   | 'placeOffline'
   // For a summary, in a word or two: no rain or snow.

@@ -81,3 +81,20 @@ test.each(['2027-03-28', '2028-04-16', '2030-04-21', '2038-04-25', '2049-04-18',
     expect((await sampleChat({ now }).ask('weather on Easter Sunday')).dates).toEqual([date]);
   },
 );
+
+test('a dry span tells of rain that starts as it ends, and of no later rain', async () => {
+  expect(await textOf('rain this afternoon?')).toBe(
+    'Rain is unlikely this afternoon (10%). Rain is possible from 18:00 to 21:00 (40%).',
+  );
+  expect(await textOf('rain this morning?')).toBe('Rain is unlikely this morning (10%).');
+});
+
+test('watering tonight heeds tomorrow’s rain', async () => {
+  expect(await textOf('should I water the garden tonight')).toMatch(/^Leave the watering to the rain\./);
+});
+
+test('a bad day gets a verdict even when the forecast has no other day to offer', async () => {
+  const { forecast } = sampleChat({ change: () => ({ windKmh: 90 }) });
+  const lastDay = { ...forecast, daily: forecast.daily.slice(0, 1), hourly: forecast.hourly.slice(0, 24) };
+  expect(await textOf('can I cycle today', { forecast: lastDay })).toMatch(/^It doesn’t look good for a ride\./);
+});

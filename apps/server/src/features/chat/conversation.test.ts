@@ -16,6 +16,9 @@ test.each([
   ['low on Friday night > and the night after', 'low Sat 18:00-06:00'],
   ['wind tomorrow > is Wednesday any better', 'wind:more Wed, Tue'],
   ['weather on Friday > and Sunday > which day is warmer', 'hot:most Fri, Sun'],
+  ['sunny this weekend? > which is warmer', 'hot:most Sat-Sun'],
+  ['can we barbecue on Saturday or Sunday', 'barbecue:more Sat, Sun'],
+  ['rain from 4 to 9 tonight', 'rain Mon 16:00-21:00'],
   ['do I need a coat at the pool', 'coat Mon @Amsterdam'],
   ['weather in Rome > do I need a coat at the pool', 'coat Mon @Rome'],
   ['rain tomorrow > when is my meeting', 'declined'],
@@ -55,4 +58,13 @@ test('a language that we lack is told so in that of the interface', async () => 
 test('part of a longer name is not taken for the town that has that name', async () => {
   expect(await chat.readingOf('rain tomorrow in Point Reyes')).not.toContain('@Reyes');
   expect(await chat.readingOf('wetter wiesbaden morgen')).toBe('weather Tue @Wiesbaden');
+});
+
+test('a town that stands in for another says so, and a mountain gets no valley’s figures', async () => {
+  expect((await chat.ask('rain in Gramado?')).text).toMatch(/^Canela, Brazil: .* That’s the nearest town I have\.$/);
+  expect((await chat.ask('rain in Canela?')).text).not.toContain('nearest');
+  expect(await chat.ask('rain in the Alps?')).toMatchObject({
+    kind: 'unknown_place',
+    text: expect.stringContaining('mountains'),
+  });
 });

@@ -6,6 +6,8 @@ import { type Candidate, isCredible, isWellKnown, leastPopulation, prominenceOf,
 /** A stretch of the text that names a place. With no matches, it is one that we do not have. */
 export interface Found extends Pick<Candidate, 'start' | 'end' | 'cue'> {
   matches: PlaceMatch[];
+  /** It is known as a mountain or a wide area. */
+  isNoTown?: boolean;
 }
 
 export interface Name extends Found {
@@ -48,7 +50,7 @@ export function lookUp(candidate: Candidate, { text, vocabulary }: Tokenised, fi
   let bestWeight = -1;
   for (const form of forms) {
     const spelling = (isNickname || form !== name ? placeSpelling.nicknamed(form) : undefined) ?? form;
-    if (spelling === '') return { start, end, cue: 'strong', matches: [], spelling, length };
+    if (spelling === '') return { start, end, cue: 'strong', matches: [], isNoTown: true, spelling, length };
     const named = finder.named(spelling);
     if (named.length === 0) continue;
     const isAsTyped = form === name;

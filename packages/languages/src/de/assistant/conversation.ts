@@ -6,7 +6,10 @@ const NOTES: Record<Note, string> = {
   thanks: 'Gern geschehen!',
   farewell: 'Bis bald!',
   agreement: 'Alles klar. Frag gern, wenn du noch etwas zum Wetter wissen willst.',
-  help: 'Frag mich nach Regen, Temperatur, Wind, Sonne, Luftqualität oder Warnungen, hier oder anderswo, bis zu 7 Tage im Voraus. Ich sage dir auch, was du anziehen kannst und wann du am besten rausgehst.',
+  help:
+    'Ich bin ein automatischer Wetterassistent. Frag mich nach Regen, Temperatur, Wind, Sonne, Luftqualität oder ' +
+    'Warnungen, hier oder anderswo, bis zu 7 Tage im Voraus. ' +
+    'Ich sage dir auch, was du anziehen kannst und wann du am besten rausgehst.',
   declined: 'Tut mir leid, ich kann nur beim Wetter helfen.',
   lacking: 'Dazu habe ich leider keine Daten. Ich kenne Regen, Temperatur, Wind, Sonne, Luftqualität und Warnungen.',
   complaint: 'Das tut mir leid. Vorhersagen liegen mal daneben, und ich auch. Frag gern noch einmal anders.',
@@ -24,6 +27,8 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Ich kann Luftqualität und Pollenflug gerade nicht abrufen.',
   forecastUnavailable: 'Für diesen Ort bekomme ich gerade keine aktuelle Vorhersage. Versuch es gleich wieder.',
   nearestTown: 'Das ist der nächstgelegene Ort, den ich kenne.',
+  townsOnly:
+    'Ich habe Vorhersagen für Orte, aber nicht für Berge oder große Gebiete. Versuch es mit einem Ort in der Nähe.',
   placeOffline: 'Du bist offline, daher kenne ich nur das Wetter deiner gespeicherten Orte.',
   dry: 'Trocken.',
 };
@@ -42,8 +47,10 @@ export const conversationSentences: ConversationSentences = {
   summaryTitle: ({ weekday, place }) => `${place} am ${weekday}`,
   summaryWarning: ({ kinds }) => `${kinds}.`,
   summarySky: ({ sky, temperature }) => `${sky}, ${temperature}.`,
-  summaryFall: ({ what, isLikely, hours, chance }) =>
-    `${what === 'rain' ? 'Regen' : 'Schnee'}${maybe` ${hours}`} ${isLikely ? 'erwartet' : 'möglich'}${maybe` (${chance})`}.`,
+  summaryFall: ({ what, isLikely, hours, chance }) => {
+    const fall = what === 'rain' ? 'Regen' : 'Schnee';
+    return `${fall}${maybe` ${hours}`} ${isLikely ? 'erwartet' : 'möglich'}${maybe` (${chance})`}.`;
+  },
   summaryWind: ({ force, speed }) => `Windstärke ${force} (${speed}).`,
 };
 

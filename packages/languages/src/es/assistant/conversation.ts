@@ -7,7 +7,9 @@ const NOTES: Record<Note, string> = {
   thanks: '¡De nada!',
   farewell: '¡Hasta pronto!',
   agreement: '¿Algo más sobre el tiempo?',
-  help: 'Pregúntame por la lluvia, la temperatura, el viento, el sol, la calidad del aire o los avisos, aquí o en cualquier ciudad, para los próximos 7 días. También te digo qué ponerte y cuándo es mejor salir.',
+  help:
+    'Pregúntame por la lluvia, la temperatura, el viento, el sol, la calidad del aire o los avisos, aquí o en ' +
+    'cualquier ciudad, para los próximos 7 días. También te digo qué ponerte y cuándo es mejor salir.',
   declined: 'Lo siento, solo puedo ayudarte con el tiempo.',
   lacking:
     'Lo siento, no tengo ese dato. Puedo hablarte de lluvia, temperatura, viento, sol, calidad del aire y avisos.',
@@ -25,6 +27,8 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Ahora mismo no puedo obtener datos del aire ni del polen.',
   forecastUnavailable: 'No consigo un pronóstico actual para ese lugar. Inténtalo de nuevo en un momento.',
   nearestTown: 'Es la localidad más cercana que tengo.',
+  townsOnly:
+    'Tengo pronósticos de localidades, pero no de montañas ni de zonas amplias. Prueba con una localidad cercana.',
   placeOffline: 'Sin conexión solo puedo responder sobre tus lugares guardados.',
   dry: 'Sin lluvia.',
 };
@@ -34,7 +38,7 @@ export const conversationSentences: ConversationSentences = {
   outOfRange: ({ last }) => `El pronóstico solo cubre 7 días, desde ahora hasta el ${last}.`,
   partly: ({ last }) => `No veo más allá: el pronóstico solo cubre 7 días, hasta el ${last}.`,
   missing: ({ when }) => `El pronóstico no incluye ese dato ${when}.`,
-  unknownPlace: ({ name }) => `No conozco ningún lugar llamado «${name}». Prueba con una ciudad cercana más grande.`,
+  unknownPlace: ({ name }) => `No tengo pronóstico para «${name}». Prueba con una ciudad cercana más grande.`,
   source: ({ name, updated }) => `Me baso en el pronóstico${maybe` de ${name}`}, actualizado ${updated}.`,
   otherLanguage: ({ languages }) => `Lo siento, no te he entendido. Respondo sobre el tiempo en ${languages}.`,
   offline: ({ when }) => `No hay conexión, así que uso el pronóstico guardado ${when}.`,

@@ -25,6 +25,8 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Ik kan de luchtkwaliteit en de pollen nu niet ophalen.',
   forecastUnavailable: 'Ik krijg nu geen actuele verwachting voor die plaats. Probeer het zo opnieuw.',
   nearestTown: 'Dat is de dichtstbijzijnde plaats die ik ken.',
+  townsOnly:
+    'Ik heb verwachtingen voor plaatsen, maar niet voor bergen of grote gebieden. Probeer een plaats in de buurt.',
   placeOffline: 'Je bent offline, dus ik ken alleen het weer van je bewaarde plaatsen.',
   dry: 'Droog.',
 };

@@ -7,10 +7,13 @@ const NOTES: Record<Note, string> = {
   thanks: 'Nie ma za co!',
   farewell: 'Do usłyszenia!',
   agreement: 'Coś jeszcze o pogodzie?',
-  help: 'Zapytaj mnie o deszcz, temperaturę, wiatr, słońce, jakość powietrza lub ostrzeżenia – tutaj albo w dowolnym mieście, do 7 dni naprzód. Podpowiem też, jak się ubrać i kiedy najlepiej wyjść.',
+  help:
+    'Zapytaj mnie o deszcz, temperaturę, wiatr, słońce, jakość powietrza lub ostrzeżenia – tutaj albo ' +
+    'w dowolnym mieście, do 7 dni naprzód. Podpowiem też, jak się ubrać i kiedy najlepiej wyjść.',
   declined: 'Przepraszam, odpowiadam tylko na pytania o pogodę.',
   lacking:
-    'Niestety nie mam takich danych. Mogę opowiedzieć o opadach, temperaturze, wietrze, słońcu, jakości powietrza i ostrzeżeniach.',
+    'Niestety nie mam takich danych. ' +
+    'Mogę opowiedzieć o opadach, temperaturze, wietrze, słońcu, jakości powietrza i ostrzeżeniach.',
   complaint: 'Przepraszam. Prognozy czasem się mylą, ja też. Spróbuj zapytać inaczej.',
   accuracy: 'Najpewniejsza jest na dwa, trzy najbliższe dni.',
   someSun: 'Trochę słońca.',
@@ -26,6 +29,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Nie mogę teraz pobrać danych o jakości powietrza ani pyłkach.',
   forecastUnavailable: 'Nie mogę pobrać aktualnej prognozy dla tego miejsca. Spróbuj za chwilę.',
   nearestTown: 'To najbliższa miejscowość, jaką mam na liście.',
+  townsOnly: 'Mam prognozy dla miejscowości, ale nie dla gór ani rozległych obszarów. Podaj pobliską miejscowość.',
   placeOffline: 'Jesteś offline, więc znam pogodę tylko w zapisanych miejscach.',
   dry: 'Bez opadów.',
 };

@@ -14,7 +14,7 @@ const NOTES: Record<Note, string> = {
   accuracy: 'Ela é mais confiável para os próximos dois ou três dias.',
   someSun: 'O sol aparece um pouco.',
   noSun: 'Pouco ou nenhum sol.',
-  overLand: 'Só tenho dados do vento em terra, não das ondas.',
+  overLand: 'Para mar ou lago, só tenho o vento em terra, sem dados de ondas.',
   noSnowDepth: 'Não sei quanta neve há nas pistas.',
   noHail: 'Não deve cair granizo.',
   maybeHail: 'Pode cair granizo.',
@@ -23,7 +23,8 @@ const NOTES: Record<Note, string> = {
   warningsUnavailable: 'Não consigo verificar os alertas oficiais no momento.',
   airUnavailable: 'Não consigo obter dados do ar nem de pólen no momento.',
   forecastUnavailable: 'Não consigo obter uma previsão atual para esse local. Tente daqui a pouco.',
-  nearestTown: 'É a cidade mais próxima na minha lista.',
+  nearestTown: 'Usei a cidade da minha lista mais próxima do lugar que você pediu.',
+  townsOnly: 'Tenho previsão para cidades, mas não para montanhas nem regiões amplas. Tente uma cidade próxima.',
   placeOffline: 'Sem conexão, só posso responder sobre seus locais salvos.',
   dry: 'Sem chuva.',
 };

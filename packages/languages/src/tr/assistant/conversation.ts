@@ -8,10 +8,13 @@ const NOTES: Record<Note, string> = {
   thanks: 'Rica ederim!',
   farewell: 'Görüşmek üzere!',
   agreement: 'Havayla ilgili başka bir sorunuz var mı?',
-  help: 'Burası ya da başka bir şehir için 7 güne kadar yağmuru, sıcaklığı, rüzgârı, güneşi, hava kalitesini ve uyarıları sorabilirsiniz. Ne giyeceğinizi ve dışarı çıkmak için en iyi zamanı da söyleyebilirim.',
+  help:
+    'Burası ya da başka bir şehir için 7 güne kadar yağmuru, sıcaklığı, rüzgârı, güneşi, hava kalitesini ve ' +
+    'uyarıları sorabilirsiniz. Ne giyeceğinizi ve dışarı çıkmak için en iyi zamanı da söyleyebilirim.',
   declined: 'Üzgünüm, yalnızca hava durumu konusunda yardımcı olabilirim.',
   lacking:
-    'Maalesef bu bilgi bende yok. Yağış, sıcaklık, rüzgâr, güneş, hava kalitesi ve uyarılar hakkında bilgi verebilirim.',
+    'Maalesef bu bilgi bende yok. Yağış, sıcaklık, rüzgâr, güneş, hava kalitesi ve uyarılar ' +
+    'hakkında bilgi verebilirim.',
   complaint: 'Kusura bakmayın. Tahminler yanılabilir, ben de öyle. Başka türlü sormayı deneyin.',
   accuracy: 'Tahmin en çok ilk iki üç gün için güvenilirdir.',
   someSun: 'Zaman zaman güneşli.',
@@ -26,6 +29,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: 'Hava kalitesi ve polen verilerini şu anda alamıyorum.',
   forecastUnavailable: 'Orası için güncel tahmini alamıyorum. Birazdan tekrar deneyin.',
   nearestTown: 'Listemdeki en yakın yer burası.',
+  townsOnly: 'Yerleşim yerleri için tahminim var, dağlar ve geniş bölgeler için yok. Yakındaki bir yeri deneyin.',
   placeOffline: 'Çevrimdışı olduğunuz için yalnızca kayıtlı yerleriniz için yanıt verebilirim.',
   dry: 'Yağış yok.',
 };
@@ -37,7 +41,7 @@ export const conversationSentences: ConversationSentences = {
   missing: ({ when }) => `Tahmin, bunun ${when} nasıl olacağını belirtmiyor.`,
   // An apostrophe parts a name from its suffix.
   unknownPlace: ({ name }) =>
-    `“${name.replace(/['’][a-zçğıöşü]+$/, '')}” diye bir yer bilmiyorum. Yakındaki daha büyük bir yeri deneyin.`,
+    `“${name.replace(/['’][a-zçğıöşü]+$/, '')}” için tahminim yok. Yakındaki daha büyük bir yeri deneyin.`,
   source: ({ name, updated }) => `${updated} güncellenen ${name ?? 'hava'} tahminini esas alıyorum.`,
   otherLanguage: ({ languages }) =>
     `Üzgünüm, anlayamadım. Hava durumu sorularını şu dillerde yanıtlıyorum: ${languages}.`,

@@ -26,6 +26,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: '目前無法取得空氣品質和花粉資料。',
   forecastUnavailable: '目前無法取得那裡的最新預報，請稍後再試。',
   nearestTown: '這是我查得到的離那裡最近的城鎮。',
+  townsOnly: '我只有城鎮的預報，沒有高山或大範圍地區的。請試試附近的城鎮。',
   placeOffline: '目前沒有網路，我只能回答已收藏地點的天氣。',
   dry: '無降雨。',
 };

@@ -26,6 +26,7 @@ const NOTES: Record<Note, string> = {
   airUnavailable: '暂时无法获取空气质量和花粉数据。',
   forecastUnavailable: '暂时无法获取那里的最新预报，请稍后再试。',
   nearestTown: '这是我能查到的离那里最近的城镇。',
+  townsOnly: '我只有城镇的预报，没有高山或大片地区的。请试试附近的城镇。',
   placeOffline: '当前没有网络，我只能回答已收藏地点的天气。',
   dry: '无降水。',
 };
