@@ -153,6 +153,7 @@ export const adviceSentences: AdviceSentences = {
     `${sides.when} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} ${sides.other}.`,
   comparePlaces: (sides) =>
     sides.quality
-      ? `${sides.when} en ${sides.place} ${more(sides)}: ${sides.figure}, frente a ${sides.otherFigure} en ${sides.other}.`
-      : `${sides.when} ${more(sides)}: ${sides.figure} en ${sides.place}, y ${sides.otherFigure} en ${sides.other}.`,
+      ? `${sides.when} en ${sides.place} ${more(sides)}: ${sides.figure}, ` +
+        `frente a ${sides.otherFigure} en ${sides.other}.`
+      : `${sides.when} ${more(sides)}: ${sides.figure} en ${sides.place} y ${sides.otherFigure} en ${sides.other}.`,
 };

@@ -1,5 +1,9 @@
 import type { AdviceWords } from '../../assistant/lexicon';
 
+/** Told to learn whether the weather suits it, so it is both an activity and `asks.suitable`. */
+export const GOING_OUT = '(salgo|salimos) de (fiesta|marcha|juerga|parranda|rumba|carrete|copas|tapas|cañas)';
+const GATHERING = '(boda|fiesta|cumple|cumpleaños|comunión|bautizo|evento|concierto|cena|comida)';
+
 export const adviceWords: AdviceWords = {
   gear: {
     umbrella: 'paraguas, sombrilla?, (paragua|paraguitas|paragüas|paraguero)',
@@ -47,9 +51,9 @@ export const adviceWords: AdviceWords = {
   },
   activities: {
     outdoors: `al aire libre, salir, terraza, (ir|niños) al parque, (comer|cenar|almorzar|jugar) (fuera|afuera),
-      terracita, hacer turismo, (cumple|cumpleaños|fiesta|comer|cenar|comida|cena) en el (jardín|patio), escapada,
+      terracita, hacer turismo, (comer|cenar) en el (jardín|patio), escapada,
       estar (fuera|afuera), (plan|planes) (fuera|afuera|de exterior),
-      (boda|fiesta|cumple|cumpleaños|comunión|bautizo|evento|concierto|cena|comida) (al aire libre|en el jardín|en la terraza|en el patio),
+      ${GATHERING} (al aire libre|en el jardín|en la terraza|en el patio),
       (boda|comunión|bautizo|verbena|romería|procesión|desfile|cabalgata),
       (botellón|tardeo|kermés|zoo|zoológico|columpios|turistear), (sesión de|hacer|sacar|tomar) fotos,
       parque de (atracciones|diversiones), (al|en el) parque, a la plaza, tomar (algo|unas cañas|mate|el fresco),
@@ -57,9 +61,9 @@ export const adviceWords: AdviceWords = {
       en el (jardín|patio),
       (monto|montamos|saco|sacamos|abro|abrimos|pongo|ponemos) (la terraza|las mesas|los veladores),
       (comemos|cenamos|almorzamos|desayunamos) (fuera|afuera|en la terraza|en el patio|en el jardín),
-      (cañas|cervezas|vermut|café|mates) al sol,
+      (cañas|cervezas|vermut|vermú|café|mates) al sol, tomar (el|un) (vermut|vermú|aperitivo), ${GOING_OUT},
       (terraceo|terracear|chiringuito|mirador|paseo marítimo|malecón|costanera)`,
-    walking: `pase(o|ar), camin(ar|ata), andar, dar una vuelta, sacar al perro,
+    walking: `pase(o|ar), camin(ar|ata), andar, dar una vuelta,
       (sacar|saco|pasear|paseo) (al|el|a la) perr(o|a|ito),
       (andando|caminando|a pie) o (|en )(metro|bus|autobús|coche|carro|auto|taxi), a pie, andando, caminando,
       (paseíto|paseamos|pasearlo|pasearla|caminamos|caminatas), dar un (paseo|garbeo|voltio),
@@ -120,9 +124,9 @@ export const adviceWords: AdviceWords = {
     spraying: `(fumig*|sulfat*|pulveriz*|herbicida|fungicida|insecticida|glifosato|fitosanitario|asperjar),
       (curar|tratar) (la viña|los olivos|los frutales|los árboles)`,
     laundry: `(tender|secar|colgar|lavar|tiendo|secará|seca) (|la |mi )ropa, tender, tendedero, colada, lavadora,
-      (pongo|poner) (una|la) lavadora, tiendo, (cuelgo|lavo) (|la )ropa,
+      tiendo, (cuelgo|lavo) (|la )ropa,
       se (|me )(secará|seca|va a secar) la (ropa|colada), (tender|tiendo|hacer|hago) la colada,
-      (secar|tender|lavar) las (sábanas|toallas|cobijas|mantas), para lavar,
+      (secar|tender|lavar) las (toallas|cobijas|mantas), para lavar,
       (pongo|poner|hago|hacer) (|la |una )(lavadora|lavadoras|lavada),
       (lavar|lavo|tiendo|tender|secar) (el edredón|el nórdico|el acolchado|las sábanas|las cortinas|las frazadas),
       ropa (tendida|colgada|afuera|fuera), (recojo|recoger|meto|entro|quito|destiendo) la ropa,
@@ -130,7 +134,7 @@ export const adviceWords: AdviceWords = {
       (dejo|dejar) la ropa (tendida|colgada|afuera|fuera),
       (lavar|lavo|tender|secar) (cobijas|sábanas|mantas|toallas|cortinas|frazadas|edredones)`,
     carWash: `lav(ar|o) (el|mi) (coche|carro|auto),
-      (lavar|lavo|limpiar|limpio) (la moto|la camioneta|la furgoneta|la troca|el coche),
+      (lavar|lavo|limpiar|limpio) (la moto|la camioneta|la furgoneta|la troca), (limpiar|limpio) el coche,
       (autolavado|lavadero de coches), (coche|carro|auto) a lavar`,
   },
 };

@@ -57,13 +57,17 @@ export const forecastSentences: ForecastSentences = {
   highLow: ({ when, high, low }) => `${when}, la máxima es de ${high} y la mínima de ${low}.`,
   low: ({ when, temperature }) => `${when}, la mínima es de ${temperature}.`,
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
-    `${when} la sensación térmica ${isNow ? 'es' : 'será'} de ${feelsLike}, con una temperatura real de ${temperature}.`,
+    `${when} la sensación térmica ${isNow ? 'es' : 'será'} de ${feelsLike}, ` +
+    `con una temperatura real de ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${isLikely ? 'Es probable' : 'Puede'} que ${MAY_FALL[what]} ${when}${maybe` (${chance})`}${maybe`, sobre todo ${hours}`}${maybe`: alrededor de ${amount}`}.`,
+    `${isLikely ? 'Es probable' : 'Puede'} que ${MAY_FALL[what]} ${when}${maybe` (${chance})`}` +
+    `${maybe`, sobre todo ${hours}`}${maybe`: alrededor de ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     `${when} no se espera ${FALLS[what]}${maybe` (solo un ${chance} de probabilidad)`}.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when}, ${[maybe`es probable que ${MAY_FALL[what]} ${likely}`, maybe`puede que ${likely ? 'también' : MAY_FALL[what]} ${possible}`].filter(Boolean).join(', y ')}.`,
+    likely
+      ? `${when}, es probable que ${MAY_FALL[what]} ${likely}${maybe`, y puede que también ${possible}`}.`
+      : `${when}, puede que ${MAY_FALL[what]} ${possible}.`,
   fallNow: ({ what, isFalling }) => `Ahora mismo ${isFalling ? '' : 'no '}está ${FALLING[what]}.`,
   amount: ({ what, when, amount }) => `${when} se esperan cerca de ${amount} de ${FALLS[what]}.`,
   rainStrength: ({ strength }) => RAIN_STRENGTHS[strength],
@@ -87,7 +91,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
+    `${when} el viento ${isPeak ? 'llega a' : 'es de'} fuerza ${force} (${lower(name)}): ` +
+    `${speed}${maybe` ${direction}`}${maybe`, con rachas de ${gusts}`}.`,
   windDrops: ({ when, force }) => `Se espera que el viento amaine a fuerza ${force} ${when}.`,
   gusts: ({ when, speed }) => `${when} las rachas llegan a ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

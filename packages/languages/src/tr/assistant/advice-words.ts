@@ -14,6 +14,7 @@ export const SHALL_DO = `(yap|git|gid|çık|bin|gir|yak)${SHALL}, (biç|dik|ek|d
 export const CAN_WORK =
   '(dik|ek|dök|at|kur|ser|sil|çalış)(abilir|ebilir|ılır|ulur), boya(nır|yabilir|sam|sak|yayım|yalım)';
 export const WHEN_TO_GO = '(ne zaman|kaçta|saat kaçta) dışarı çık(|ar)(sam|sak|ayım|alım|malı)';
+export const TABLES_OUT = '(masaları|masalarını|sandalyeleri) … (at|çıkar|koy|kur)(alım|sak|ayım|sam)';
 export const DAY_TO_GO = 'hangi gün (gitsem|gitsek|gideyim|gidelim|çıksam|çıksak|çıkalım|yapsak|yapalım|yapayım)';
 
 export const adviceWords: AdviceWords = {
@@ -31,7 +32,7 @@ export const adviceWords: AdviceWords = {
     shorts: `şort?, sandalet?, tişört?, t(| )shirt?, kısa kol(|lu)?, terlik?, etek?, elbise?, askılı?, ete(ği|kle)?,
       atlet?, kapri?, (ince|yazlık|hafif) giy*, yazlıklar*?, parmak arası?, tşört?, mayo?, bikini?`,
     clothes: `giy(|in)(meli|mem|mek|eyim|sem|sek|sin|elim|ebilir|ilir|ecek|eceğ|er)*?, giydir*?, giysi?, kıyafet?,
-      pantolon?, ayakkabı?, uzun kol(|lu)?, eşofman?, (valize|bavula) ne?, giyim?, kombin?, gömle(k|ğ)?, kot?, tayt?,
+      pantolon?, ayakkabı?, uzun kol(|lu)?, eşofman?, (valize|bavula) ne?, kombin?, gömle(k|ğ)?, kot?, tayt?,
       üst baş?, yanı(ma|mıza) ne(|ler) al*?, (valiz|bavul)?, kılık?, giy(|in)(iyim|im|cem|icem|mesi|sinler)?,
       (peki|ya) (çocuğa|bebeğe)?, (ne|nasıl) giy(|in|dir)(sem|sek|eyim|elim|meli|ilir|sin), (ne|nasıl) giy*,
       üst(üme|ümüze|üne) ne al*?, üzerime ne al*?`,
@@ -52,6 +53,7 @@ export const adviceWords: AdviceWords = {
       hava al(mak|maya), dışarı(|ya) çık(ılır|abilir|sak), otur(ulur|abilir), mesire, çık(sak|alım) (mı|olur mu),
       yamaç paraşütü, balon tur*, balonlar, bahçede doğum günü, gezmelik,
       açık hava (konser|sinema|tiyatro|düğün|festival|etkinli)*, masaları dışarı (at|çıkar|koy|kur)*, balon,
+      ${TABLES_OUT}, salınca(k|ğ),
       (tekne|boğaz|vapur) turu`,
     walking: `yürüyüş, yürü(mek|meye|sem|yerek), yürü${CAN}, köpe(ği|ğimi|k) gezdir*, ${WHEN_TO_WALK}, gezinti,
       yürü(sek|yelim|yeyim|yeceğ*|cem|yüşe), yayan?, yaya, (bebek arabası|puset), gezdir*, tur at*, yürüş, köpeği`,

@@ -20,7 +20,7 @@ const FEELS: Record<Feel, string> = {
   cold: 'soğuk',
   cool: 'serin',
   mild: 'ılık',
-  warm: 'sıcakça',
+  warm: 'hafif sıcak',
   hot: 'sıcak',
 };
 
@@ -52,7 +52,8 @@ export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
     `Şu anda hava ${lower(sky)}, sıcaklık ${temperature}${maybe`, hissedilen ${feelsLike}`}${withWind(breeze, force)}.`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) =>
-    `${when} ${maybe`hava ${sky && lower(sky)}${isDry ? ' ve yağışsız' : ''}, `}sıcaklık ${temperature}${withWind(breeze, force)}.`,
+    `${when} ${maybe`hava ${sky && lower(sky)}${isDry ? ' ve yağışsız' : ''}, `}` +
+    `sıcaklık ${temperature}${withWind(breeze, force)}.`,
   days: ({ when, highs, low }) => `${when} gündüz sıcaklıkları ${highs}, en düşük sıcaklık ise ${low} olacak.`,
   temperature: ({ when, isNow, feel, temperature, feelsLike }) =>
     `${when} hava ${FEELS[feel]}${willBe(isNow)}: ${temperature}${maybe`, hissedilen ${feelsLike}`}.`,
@@ -62,11 +63,13 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} hissedilen sıcaklık ${feelsLike}, hava sıcaklığı ise ${temperature}${willBe(isNow)}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when} ${FALL[what]} ${isLikely ? 'bekleniyor' : 'yağabilir'}${maybe` (olasılık ${chance})`}${maybe`, özellikle ${hours}`}${maybe`, yaklaşık ${amount}`}.`,
+    `${when} ${FALL[what]} ${isLikely ? 'bekleniyor' : 'yağabilir'}${maybe` (olasılık ${chance})`}` +
+    `${maybe`, özellikle ${hours}`}${maybe`, yaklaşık ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     `${when} ${FALL[what]} ${chance ? `olasılığı düşük (${chance})` : 'beklenmiyor'}.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when}, ${[maybe`${likely} ${FALL[what]} bekleniyor`, maybe`${possible} ${FALL[what]} yağabilir`].filter(Boolean).join('; ')}.`,
+    `${when}, ${maybe`${likely} ${FALL[what]} bekleniyor`}${likely && possible ? '; ' : ''}` +
+    `${maybe`${possible} ${FALL[what]} yağabilir`}.`,
   fallNow: ({ what, isFalling }) => `Şu anda ${FALL[what]} ${isFalling ? 'yağıyor' : 'yağmıyor'}.`,
   amount: ({ what, when, amount }) => `${when} yaklaşık ${amount} ${what === 'rain' ? 'yağış' : 'kar'} öngörülüyor.`,
   rainStrength: ({ strength }) => `Yağış ${RAIN_STRENGTHS[strength]} görünüyor.`,
@@ -77,7 +80,8 @@ export const forecastSentences: ForecastSentences = {
   stops: ({ what, when, starts }) => `${FALL[what]} ${when} dinecek gibi görünüyor${maybe` (${starts} başlıyor)`}.`,
   continues: ({ what, when }) => `${FALL[what]} ${when} dinecek gibi görünmüyor.`,
   event: ({ what, when, mainly }) =>
-    `${when} ${maybe`özellikle ${mainly} `}${EVENTS[what]} ${what === 'ice' || what === 'thunder' ? 'görülebilir' : 'bekleniyor'}.`,
+    `${when} ${maybe`özellikle ${mainly} `}${EVENTS[what]} ` +
+    `${what === 'ice' || what === 'thunder' ? 'görülebilir' : 'bekleniyor'}.`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what]} beklenmiyor.`,
   sky: ({ when, sky, cover, hours }) =>
     `${when} hava ${lower(sky)}${maybe`, bulut oranı ${cover}`}${maybe`; en açık zaman ${hours}`}.`,
@@ -91,7 +95,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${speed} hızında (${force} bofor, ${lower(name)})${maybe`, ani esintilerde ${gusts}`}.`,
+    `${when} rüzgâr ${maybe`${direction} `}${isPeak ? 'en çok ' : ''}${speed} hızında ` +
+    `(${force} bofor, ${lower(name)})${maybe`, ani esintilerde ${gusts}`}.`,
   windDrops: ({ when, force }) => `Rüzgârın ${when} hafifleyip ${force} bofora inmesi bekleniyor.`,
   gusts: ({ when, speed }) => `${when} rüzgâr zaman zaman ${speed} hıza ulaşıyor.`,
   humidity: ({ when, isNow, percent, level }) =>
