@@ -110,7 +110,7 @@ const OBSTACLES: Record<Obstacle, string> = {
   cloud: 'Es ist zu bewölkt',
   dark: 'Es ist dann dunkel',
   light: 'Es ist dann zu hell',
-  rainAfter: 'Bald danach kann es regnen',
+  rainAfter: 'Es bleibt wohl nicht lange genug trocken',
 };
 
 const QUALITIES: Record<Quality, [more: string, most: string]> = {

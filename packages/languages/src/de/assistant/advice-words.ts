@@ -1,10 +1,12 @@
 import type { AdviceWords } from '../../assistant/lexicon';
 
+const TAKE = '(mitnehmen|einpacken|einstecken|dabeihaben|dabei haben|nötig)';
 const NEED = '(brauch|brauche|benötige) ich (|eine |einen |ne |nen |meine |meinen )';
 
 export const adviceWords: AdviceWords = {
   gear: {
-    umbrella: `regenschirm, schirm?, knirps?, ${NEED}schirm, regenschrim, taschenschirm, regenverdeck`,
+    umbrella: `regenschirm, schirm?, knirps?, ${NEED}schirm, regenschrim, taschenschirm, regenverdeck,
+      (schirm|knirps) ${TAKE}`,
     raincoat: `regen(jacke|mantel|hose|zeug|sachen|kleidung|klamotten|cape|poncho|schutz|ausrüstung|kombi|decke|hülle),
       (matsch|buddel|gatsch)(hose|sachen), wasserdicht?, friesennerz, ölzeug, poncho?`,
     boots: `(gummi|regen|winter|schnee)stiefel, (winter|schnee)schuh, *stiefel?, schuhwerk?, sneaker?, stiefelette?,
@@ -12,7 +14,7 @@ export const adviceWords: AdviceWords = {
     coat: `*jacke?, *mantel?, winter(jacke|mantel), pull(i|over)?, hoodie?, sweatshirt?, fleece?, parka?, anorak,
       weste?, warm anziehen, warme (kleidung|sachen|klamotten), ${NEED}(jacke|mantel|pulli|pullover),
       sakko?, blazer?, jackett?, cardigan?, jäckchen?, janker?, softshell?, windbreaker?, trenchcoat?, sweater?,
-      strickjacke?, jacket?, rollkragen?,
+      strickjacke?, jacket?, rollkragen?, (jacke|mantel|pulli|pullover) ${TAKE},
       (übergangs|daunen|wind)jacke, (was|etwas) (zum (drüber|über)ziehen|warmes)?, dick (anziehen|einpacken)?,
       hundemantel, (was|etwas) (überziehen|drüberziehen|drüber ziehen)?, warm einpacken`,
     gloves: `handschuh?, fäustling?, *mütze?, schal?, lange unterhose, thermounterwäsche,

@@ -64,6 +64,7 @@ export const filler: Words = `-e, -er, -es, -em, -n, -s, der, die, das, den, dem
   vorher, mittlerweile, inzwischen, plötzlich, langsam, sogar, selbst, zumal, dahinter, irgendwie, überall, nirgends,
   im (radio|fernsehen) (hieß|sagen|sagten|haben|kam|war), laut (radio|tagesschau|zeitung|nachrichten), hieß,
   (schicht|schule|training|arbeit) (endet|beginnt|fängt), knie, stündchen, genauso, obs, blicken, fragezeichen, punkt,
+  lassen, raussetzen, rausbringen, wie (sieht|schaut) (der|die|das) aus,
   komma, aufmachen, rausstellen, reinstellen, rollo, pressen, schnitt, vorlesung, klinik, krankenhaus, haltestelle,
   tasche, rucksack, zucchini, bikini, zulassen, gar (nicht|nichts|kein), (zur|die|der) kirche, schaff(|e) ich,
   schaffen wir, bock auf, die erle, zeitungen (aus|austragen), (post|pakete) (aus|austragen),

@@ -83,7 +83,8 @@ export const forecastSentences: ForecastSentences = {
   amount: ({ what, when, amount }) => `${when} voraussichtlich etwa ${amount} ${FALLS[what].noun}.`,
   rainStrength: ({ strength }) => STRENGTHS[strength],
   starts: ({ what, isLikely, when, stops }) =>
-    `Es ${isLikely ? 'dürfte' : 'könnte'} ${when} zu ${FALLS[what].infinitive} beginnen${maybe` und ${stops} wieder aufhören`}.`,
+    `Es ${isLikely ? 'dürfte' : 'könnte'} ${when} zu ${FALLS[what].infinitive} beginnen` +
+    `${maybe` und ${stops} wieder aufhören`}.`,
   stops: ({ what, when, starts }) =>
     `${FALLS[what].spell} dürfte ${when} aufhören.${maybe` Er beginnt voraussichtlich ${starts}.`}`,
   continues: ({ what, when }) => `${FALLS[what].spell} hört ${when} voraussichtlich nicht auf.`,
@@ -104,7 +105,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WIND_VERDICTS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${clause(when, isPeak ? 'erreicht' : 'weht', 'der Wind')} ${isPeak ? '' : 'mit '}Stärke ${force} (${inSentence(name)}): ${speed}${maybe` ${direction}`}${maybe`, in Böen ${gusts}`}.`,
+    `${clause(when, isPeak ? 'erreicht' : 'weht', 'der Wind')} ${isPeak ? '' : 'mit '}Stärke ${force} ` +
+    `(${inSentence(name)}): ${speed}${maybe` ${direction}`}${maybe`, in Böen ${gusts}`}.`,
   windDrops: ({ when, force }) => `Der Wind dürfte ${when} auf Stärke ${force} abflauen.`,
   gusts: ({ when, speed }) => `${clause(when, 'erreichen', 'die Böen')} ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -13,23 +13,28 @@ const TOWNS = `garmisch>garmisch-partenkirchen, (muc|minga)>münchen, kölle>kö
 const LANDSCAPES = `(ffm|mainhattan)>frankfurt am main, hh>hamburg, nrw>düsseldorf, (ruhrgebiet|ruhrpott)>essen,
   rheinland>köln, meck pomm>schwerin, bawü>stuttgart, sylt>westerland, rügen>bergen auf rügen, usedom>heringsdorf,
   föhr>wyk auf föhr, darß>>zingst, ostfriesland>aurich, nordfriesland>husum, emsland>meppen, münsterland>münster,
-  lüneburger heide>soltau, steinhuder meer>>wunstorf, harz>braunlage, brocken>, sauerland>winterberg,
-  eifel>daun, nürburgring>>adenau, mosel>cochem, spreewald>lübbenau, müritz>waren, sächsische(|n) schweiz>bad schandau,
+  lüneburger heide>soltau, steinhuder meer>>wunstorf, harz>braunlage, sauerland>winterberg,
+  eifel>daun, nürburgring>>adenau, mosel>cochem, spreewald>lübbenau, müritz>>waren, sächsische(|n) schweiz>bad schandau,
   erzgebirge>annaberg-buchholz, thüringer wald>suhl, franken>nürnberg, schwarzwald>freudenstadt,
-  schwäbische(|n) alb>albstadt, bayerische(n|r) wald>zwiesel, allgäu>kempten, bodensee>konstanz,
-  chiemsee>prien am chiemsee, starnberger see>starnberg, ammersee>herrsching am ammersee, königssee>>berchtesgaden,
-  wörthersee>klagenfurt, neusiedler see>neusiedl am see, salzkammergut>bad ischl, zillertal>mayrhofen, ötztal>sölden,
-  zürichsee>zürich, vierwaldstättersee>luzern, genfersee>lausanne, berner oberland>interlaken,
-  eibsee>>garmisch-partenkirchen, weserbergland>hameln, teutoburger wald>detmold, taunus>bad homburg, rhön>fulda,
+  schwäbische(|n) alb>albstadt, bayerische(n|r) wald>zwiesel, allgäu>kempten, bodensee>>konstanz,
+  chiemsee>>prien am chiemsee, starnberger see>>starnberg, ammersee>>herrsching am ammersee, königssee>>berchtesgaden,
+  wörthersee>>klagenfurt, neusiedler see>>neusiedl am see, salzkammergut>bad ischl, zillertal>mayrhofen, ötztal>sölden,
+  zürichsee>>zürich, vierwaldstättersee>>luzern, genfersee>>lausanne, berner oberland>interlaken,
+  eibsee>>garmisch-partenkirchen, weserbergland>hameln, teutoburger wald>>detmold, taunus>>bad homburg,
+  rhön>gersfeld,
   odenwald>michelstadt, westerwald>montabaur, vogtland>plauen, lausitz>cottbus, uckermark>prenzlau, breisgau>freiburg,
   chiemgau>traunstein, niederrhein>wesel, alte(n|s) land>stade, wachau>krems an der donau, amrum>>wyk auf föhr`;
 
 const ABROAD = `(malle|mallorca)>palma, holland>niederlande, teneriffa>santa cruz de tenerife,
   (kanaren|gran canaria)>las palmas de gran canaria, fuerte(|ventura)>puerto del rosario, lanzarote>arrecife,
-  kreta>heraklion, südtirol>bozen, toskana>florenz, gardasee>riva del garda, comer see>como, lago maggiore>locarno,
-  elsass>straßburg, algarve>faro, istrien>pula, bali>denpasar, (plattensee|balaton)>siófok`;
+  kreta>heraklion, südtirol>bozen, toskana>florenz, gardasee>>riva del garda, comer see>>como, lago maggiore>>locarno,
+  elsass>straßburg, algarve>faro, istrien>pula, bali>denpasar, (plattensee|balaton)>>siófok`;
 
-const TOO_WIDE = `(küste|die berge|den bergen|alpen|zugspitze|ostsee|nordsee|dolomiten|mittelmeer|adria|karibik)>,
+const TOO_WIDE = `(küste|die berge|den bergen|alpen|ostsee|nordsee|dolomiten|mittelmeer|adria|karibik)>,
   (europa|asien|afrika|skandinavien)>, (nord|süd|ost|west|mittel)deutschland>, (der elbe|der donau|der weser)>`;
 
-export const placeNicknames: Words = `${TOWNS}, ${LANDSCAPES}, ${ABROAD}, ${TOO_WIDE}`;
+/** The towns at their feet have quite other weather. */
+const SUMMITS = `(zugspitze|brocken|wasserkuppe|watzmann|nebelhorn|großglockner|dachstein|matterhorn|jungfraujoch)>,
+  (säntis|rigi|pilatus|titlis)>, (am|dem) (feldberg|fichtelberg|wendelstein|arber)>`;
+
+export const placeNicknames: Words = `${TOWNS}, ${LANDSCAPES}, ${ABROAD}, ${TOO_WIDE}, ${SUMMITS}`;

@@ -10,6 +10,7 @@ const EASING = '(abflauen|flaut|abflaut)';
 const IMPROVING = '(bessert|besserung|wetterbesserung)';
 const LOOKS = 'wie (siehts|sieht es|schauts|schaut es)(| aus| … aus)';
 const PLANTS = '(pflanzen|tomaten|geranien|kübelpflanzen|oleander|zitronenbaum|blumen|setzlinge|gurken|dahlien)';
+const MOVED = '(rausstellen|reinstellen|raussetzen|rausbringen)';
 const BREWING = '(zieht (|da |noch |heute )(was|etwas) (auf|rüber|ran)|braut sich (|da )(was|etwas) zusammen)';
 const HOW_HARD = 'wie (doll|dolle|heftig|arg|kräftig)';
 
@@ -36,7 +37,8 @@ export const weatherWords: WeatherWords = {
       (wirds|wird es|wird das|ist es|ists) (wieder|endlich|irgendwann|bald|mal|noch|wieder mal) besser?,
       (wirds|wird es) (besser|schlechter)?, wirds?, (7|10|14|16) tage trend, wie (ist es|ists) (da|dort|dann|am|um)?,
       (wirds|wird es) … (besser|schlechter)?, wie (ist es|ists)?, (die werte|die daten) für?, was zu befürchten?,
-      was für ein tag wird?, wie (ist|wird) die lage?`,
+      was für ein tag wird?, wie (ist|wird) die lage?,
+      wie (sieht|schaut) (der|die|das) … aus?, wie (sehen|schauen) … aus?`,
     temperature: `temperatur?, temperaturen, außentemperatur, lufttemperatur, temp?, grad?, gradzahl,
       wie(| )viel(|e) grad, thermometer?, temperatur(trend|verlauf|kurve), wie(| )viel(|e) grad (hat es|hats),
       w(ie|)v(|l) grad, heizen?, durchheizen?, (muss|soll|kann) (|ich |man )die heizung(| an| aus)?,
@@ -110,7 +112,8 @@ export const weatherWords: WeatherWords = {
       (abdecken|zudecken|reinholen|hereinholen|vlies|auspflanzen|rauspflanzen)?,
       ${PLANTS} (|schon )(raus|nach draußen|ins freie)?,
       eisheiligen (dieses|diesen|in diesem) jahr, (ins|im) minus(|bereich), unter den gefrierpunkt,
-      ${PLANTS} (|… )(rausstellen|reinstellen|raussetzen)?, ${PLANTS} (|schon |… )draußen (lassen|bleiben)?`,
+      ${PLANTS} ${MOVED}?, ${PLANTS} schon ${MOVED}?, ${PLANTS} … ${MOVED}?,
+      ${PLANTS} (|schon |… )draußen (lassen|bleiben)?, ${PLANTS} … (lassen|bleiben)?`,
     ice: `glatt?, glatteis, gl(ä|ae)tte, (straßen|eis|schnee|reif)glätte, spiegelglatt, blitzeis, eisregen,
       gefrierende(r|n) regen, rutschig, vereist?, streuen?, winterreifen?, straßen(zustand|bedingungen), streusalz?,
       überfrierende nässe, (straßen|straße) frei?, sommerreifen?, eisglatt, eis auf?,

@@ -144,5 +144,6 @@ export const adviceSentences: AdviceSentences = {
   comparePlaces: (sides) =>
     sides.quality
       ? `${sides.when} ${sides.place} में ${more(sides)}: ${sides.figure}, जबकि ${sides.other} में ${sides.otherFigure}।`
-      : `${sides.when} दोनों जगह ${more(sides)}: ${sides.place} में ${sides.figure} और ${sides.other} में ${sides.otherFigure}।`,
+      : `${sides.when} दोनों जगह ${more(sides)}: ` +
+        `${sides.place} में ${sides.figure} और ${sides.other} में ${sides.otherFigure}।`,
 };

@@ -1,11 +1,15 @@
 import type { AdviceWords } from '../../assistant/lexicon';
 import { CLOTHES, GOOD, OUTSIDE, WARM } from './spellings';
 
-/** The subjunctive asks "shall I?", and these futures "will it work?", so each names an activity and asks if it suits. */
+/** The subjunctive asks "shall I?", and these futures "will it work?": each names an activity and asks if it suits. */
 export const SHALL_I = {
   goOut: `${OUTSIDE} (जाऊं|जाएं|निकलूं|निकलें|j(a|aa)(u|un|ye)|nikl(u|un|e)), (पार्क|park) (|ले |le )(जाऊं|जाएं|jau|jaun|jaye)`,
-  dryClothes: `(|${CLOTHES} )(|बाहर |bahar )(सूखेंगे|सूख जाएंगे|सुखाऊं|सुखा (दूं|लूं|दें)|s(u|oo)khenge|s(u|oo)kh jayenge|sukhau|sukha (d|l)(u|un|oon)),
+  dryClothes: `(|${CLOTHES} )(|बाहर |bahar )(सूखेंगे|सूख जाएंगे|सुखाऊं|सुखा (दूं|लूं|दें)),
+    (|${CLOTHES} )(|बाहर |bahar )(s(u|oo)khenge|s(u|oo)kh jayenge|sukhau|sukha (d|l)(u|un|oon)),
     ${CLOTHES} (धोऊं|dhou|(बाहर|छत पर) डाल(ूं| दूं)|bahar d(a|aa)l(u| du))`,
+  washClothes: 'कपड़े … (धुलवा|धो) (लूं|लें|दूं), kapde … (dhulwa|dho) (lu|le|du)',
+  washCar: `(गाड़ी|कार|बाइक|स्कूटी) … (धुलवा|धो) (लूं|लें|दूं),
+    (gadi|gaadi|car|bike|scooty) … (dhulwa|dhulva|dho) (lu|le|du)`,
   seeStars: '(तारे|सितारे|t(a|aa)re) (दिखेंगे|dikhenge)',
 };
 const NEEDED = '(चाहिए|की ज़रूरत|की आवश्यकता|पहन(ना|नी|ने|ूं)|ले (जाऊं|जाना|जानी|जाने)|लूं|chahiye|p(e|a)hnu)';
@@ -47,13 +51,13 @@ export const adviceWords: AdviceWords = {
     outdoors: `${SHALL_I.goOut}, ${OUTSIDE} (जा|निकल|बैठ)(|ना|ने), ${OUTSIDE} (ja|jaa|nikal|baith)(|na|ne),
       (park) (|ले |le )(जा|जाने|ja|jane), (जाना|j(a|aa)na) ${GOOD}, घूम*, आउटिंग, सैर सपाटा, gh(oo|u)m(|ne|na), outing,
       (पार्क|फ़ोटो(| )शूट|photo(| )shoot|शूटिंग|shoot|फ़ंक्शन|function|चिड़ियाघर|zoo|भंडारा|जागरण), sightseeing,
-      छत (पर|पे) (सो|सोना|सोने|सोऊं|बैठ|बैठना), ch(|h)at (pe|par) (so|sona|sone|sou|baith),
-      (बाहर|bahar) (सो|सोना|so|sona|ले जा|ले जाना|le ja|le jana), gh(oo|u)m(e|ein|u|ane|ana),
+      छत (पर|पे) (बैठ|बैठना), ch(|h)at (pe|par) baith,
+      (बाहर|bahar) (ले जा|ले जाना|le ja|le jana), gh(oo|u)m(e|ein|u|ane|ana),
       (निकलूं|निकलें|niklu|niklun), (खुले में|khule me) (खाना|khana|पार्टी|party), (छत पर|छत पे|बाहर|लॉन में) पार्टी,
       (ch(|h)at pe|terrace|terrace pe|outdoor|bahar) party, (शादी|सगाई|बारात|shaadi|shadi|wedding) (के लिए|ke liye),
       (पार्क|park) (के लिए|ke liye), (बालकनी|आंगन|लॉन) में (बैठ|बैठना),
       (balcony|lawn|garden) (me|mein) (baith|baithna), (पार्क|park) … (जाऊं|जाएं|jau|jaun|jaye),
-      (बाहर|bahar) (सोने|sone), (pre(| )wedding|प्री(| )वेडिंग)(| shoot| शूट),
+      (pre(| )wedding|प्री(| )वेडिंग)(| shoot| शूट),
       (फ़ोटोग्राफ़ी|photography|शूट|vlog|परिक्रमा|parikrama|जुलूस|juloos), (ठेला|रेहड़ी|स्टॉल|फड़) (लगाना|लगाने|लगाऊं),
       (thela|rehdi|stall) (lagana|lagane|lagau), (लॉन|आंगन|खुले|मैदान) में (कर|करें|करना|रख|रखें|रखना),
       (lawn|garden|open|khule) (me|mein) (kar|kare|karna|rakh|rakhe), (मेला|मेले) (देखने|जाना|जाने),
@@ -106,8 +110,9 @@ export const adviceWords: AdviceWords = {
       (सूख|s(u|oo)kh) (जाएंगी|जाएगी|जाएगा|jayegi|jayega), (सूखेगी|सूखेगा|s(u|oo)khega),
       (कपड़े|kapde) (डाले|फैलाए|उतार|dale|daale|utar), (धोऊं|धो लूं|dhou|dhoun|dho lu),
       (रज़ाई|गद्दे|बिस्तर|कंबल) (|को )धूप, (razai|gadde|bistar|kambal) (|ko )dh(oo|u)p,
-      (कपड़े|kapde) (डाल दूं|डालूं|फैला दूं|daal du|dal du|dalu)`,
+      (कपड़े|kapde) (डाल दूं|डालूं|फैला दूं|daal du|dal du|dalu), ${SHALL_I.washClothes}`,
     carWash: `(गाड़ी|कार) (धो|धुल|वॉश)*, (gadi|gaadi|car) (dho|dhul|wash)*, (बाइक|स्कूटी) (धो|धुल)*,
-      (bike|scooty) (dho|dhul|wash)*, (गाड़ी|कार) कब (धो|धुल)*, (gadi|gaadi|car) kab (dho|dhul|wash)*`,
+      (bike|scooty) (dho|dhul|wash)*, (गाड़ी|कार) कब (धो|धुल)*, (gadi|gaadi|car) kab (dho|dhul|wash)*,
+      ${SHALL_I.washCar}`,
   },
 };

@@ -1,7 +1,11 @@
 import type { Words } from '../../assistant/lexicon';
 
+const VERB_FORMS = '(|ा|ी|े|ो|ूं|ना|नी|ने|ता|ती|ते|ेगा|ेगी|ेंगे|ेंगी|ूंगा|ूंगी|कर|के|िए)';
+const LATIN_VERB_FORMS = '(|a|i|e|o|u|un|na|ni|ne|ta|ti|te|ega|egi|enge|ke)';
+
 /** Past forms that do not put कल behind us: "I wanted to know", "if it rained", "it is overcast". */
-const NOT_PAST = `(जानना|पूछना|जाना|करना|चाहता|चाहती|चाहते|सोच रहा|सोच रही|सोच रहे|प्लान) (था|थी|थे), (हुई|हुआ|पड़ी|गिरी) (है|तो),
+const NOT_PAST = `(जानना|पूछना|जाना|करना|चाहता|चाहती|चाहते|सोच रहा|सोच रही|सोच रहे|प्लान) (था|थी|थे),
+  (हुई|हुआ|पड़ी|गिरी) (है|तो),
   (j(a|aa)nna|p(u|oo)chna|j(a|aa)na|karna|chaht(a|i)|soch r(a|)h(a|i)|plan) (tha|thi), (hui|hua) (hai|h|to|toh)`;
 
 /** These ask how likely it is, and not how much falls. */
@@ -22,7 +26,8 @@ const DEVANAGARI = `-ों, -ें, का, के, की, को, में,
   सिर्फ़, केवल, शायद, ज़रूर, सच, सच में, वाकई, वास्तव में, बिल्कुल, लगभग, करीब, ज़रा, जल्दी, देर, लगातार, रुक रुक कर,
   है, हैं, हूं, हू, हुं, हे, हो, हों, हो(गा|गी|ंगे|ंगी|ना|नी|ने|ता|ती|ते), हुए, वाल(ा|ी|े), आने वाल(ा|ी), चाहिए,
   चाहिये, ग(या|ई|ए|यी), (कि|दि|लि)या, (की|दी|ली)जि(ए|ये), (बता|दिखा|दे|कर|सुना) दो, (बता|दिखा|दे|खोज|ढूंढ) सक(ते|ती),
-  (रह|कर|पड़|लग|चल|निकल|गिर|रख|देख|दिख|मिल|जान|चाह|पूछ|सोच|बोल|कह|पहुंच|खिल|बच|खोज|जांच|खोल|छोड़|चढ़|चमक|लौट|खुल|बन|डाल)(|ा|ी|े|ो|ूं|ना|नी|ने|ता|ती|ते|ेगा|ेगी|ेंगे|ेंगी|ूंगा|ूंगी|कर|के|िए),
+  (रह|कर|पड़|लग|चल|निकल|गिर|रख|देख|दिख|मिल|जान|चाह|पूछ|सोच|बोल|कह)${VERB_FORMS},
+  (पहुंच|खिल|बच|खोज|जांच|खोल|छोड़|चढ़|चमक|लौट|खुल|बन|डाल)${VERB_FORMS},
   (जा|आ|ला|बता|दिखा|लगा|छा|सुना|उड़ा)(|ओ|ए|एं|ये|यें|ई|या|ऊं|ना|नी|ने|ता|ती|ते|एगा|एगी|येगा|येगी|एंगे|ऊंगा|ऊंगी|कर|इए|इये),
   चला(|ना|ने|ऊं), (ले|दे)(|ं|ना|नी|ने|ता|ती|ते|कर|के), लो, लूं, दूं, बदल(|ेगा|ने), सुनो, सुनिए, कृपया, कृपा, प्लीज़,
   अरे, यार, भाई, भैया, दोस्त, एलेक्सा, अलेक्सा, ओली, ऑली, गूगल, सिरी, चेक, पता, मालूम, प्राप्त, प्रदर्शित, प्रदान,
@@ -57,7 +62,7 @@ const DEVANAGARI = `-ों, -ें, का, के, की, को, में,
   (मौसी|बुआ|ताऊ|जीजा|साला|देवर|ननद|सास|ससुर|पड़ोसी|ट्रक|ट्रैक्टर|टेम्पो|घुटनों|दर्द|कमर|जोड़ों), चला(ता|ती|ते),
   (मूंग|उड़द|चना|मटर|बाजरा|कपास|सोयाबीन|लीची|केला|तरबूज़)`;
 
-/** Of English it holds only the nouns that Hindi borrows, so that a question in English is still better explained as English. */
+/** Of English it holds only the nouns that Hindi borrows, so that English still explains an English question better. */
 const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, liye, lie,
   (ke|k) (liye|lie|b(a|aa)re (me|mein)), s(aa|a)th(| me| mein), p(aa|a)s, bina, taraf, bhar, main, mai, mujh(e|ko),
   muj(e|he), mer(a|i|e|eko), hum, ham(|e|ein), hume(|in), (ha|hu)mar(a|i|e), aap(|ko|ka), ap, tum(|he|hara|ne),
@@ -68,7 +73,7 @@ const LATIN = `ka, ke, ki, k, ko, me, mein, mei, m, se, par, pe, pr, tak, ne, li
   (z|j)ara, jaldi, der, hai, hain, h, he, hei, hu, hun, hoon, ho, ho(ga|gi|nge|ngi|na|ni|ne|ta|ti|te|gaa|gee|egi), hue,
   (w|v)(a|aa)l(a|i|e), chahi(ye|e), chaiye, chahye, ga(ya|yi|i|ye), (bata|bta|dikha|de|kar) do,
   (bata|dikha) sak(te|ti), badal (gaya|gayi|jayega|raha hai),
-  (rah|reh|rh|kar|kr|pad|lag|chal|nikal|nikl|gir|rakh|dekh|dikh|mil|jaan|chah|puch|soch|bol|khul)(|a|i|e|o|u|un|na|ni|ne|ta|ti|te|ega|egi|enge|ke),
+  (rah|reh|rh|kar|kr|pad|lag|chal|nikal|nikl|gir|rakh|dekh|dikh|mil|jaan|chah|puch|soch|bol|khul)${LATIN_VERB_FORMS},
   (ja|jaa|aa|bata|bta|dikha|laga|chha|uda)(|o|ye|yi|ya|u|un|na|ni|ne|ta|ti|ega|egi|yega|yegi|enge|yenge|unga|ungi|iye),
   a(y|)eg(a|i), chala(na|ne|u), chaye, (le|de)(|na|ni|ne|kar|ke), lu, lun, loon, du, dun, doon, suno, kr(i|u)p(|a)ya,
   please, pl(z|s), ar(|r)e, y(aa|a|)r, bhai(|ya), bro, check, pata, pta, sambha(v|w)(|a)na, (aa|a)s(aa|a)r, umm(i|ee)d,

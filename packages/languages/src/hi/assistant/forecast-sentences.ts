@@ -65,7 +65,8 @@ const peaksOrIs = (isPeak: boolean, when: string) => (isPeak ? 'तक पहु
 
 export const forecastSentences: ForecastSentences = {
   now: ({ sky, temperature, feelsLike, breeze, force }) =>
-    `अभी ${skyClause(sky, true)} और तापमान ${temperature} है${maybe`, जो ${feelsLike} जैसा लग रहा है`}।${maybe` हवा ${breeze && BREEZES[breeze]} है (स्तर ${force})।`}`,
+    `अभी ${skyClause(sky, true)} और तापमान ${temperature} है${maybe`, जो ${feelsLike} जैसा लग रहा है`}।` +
+    maybe` हवा ${breeze && BREEZES[breeze]} है (स्तर ${force})।`,
   conditions: ({ when, sky, isDry, temperature, breeze, force }) => {
     const figures = `तापमान ${temperature} रहेगा${maybe` और हवा ${breeze && BREEZES[breeze]} रहेगी (स्तर ${force})`}।`;
     if (!sky) return `${when} ${figures}`;
@@ -84,7 +85,8 @@ export const forecastSentences: ForecastSentences = {
       ? `${when} ${feelsLike} जैसा महसूस हो रहा है, असल तापमान ${temperature} है।`
       : `${when} ${feelsLike} जैसा महसूस होगा, असल तापमान ${temperature} रहेगा।`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when} ${FALLS[what]} ${isLikely ? 'की काफ़ी संभावना है' : 'हो सकती है'}${maybe` (${chance})`}${maybe`, खासकर ${hours}`}${maybe`, करीब ${amount}`}।`,
+    `${when} ${FALLS[what]} ${isLikely ? 'की काफ़ी संभावना है' : 'हो सकती है'}` +
+    `${maybe` (${chance})`}${maybe`, खासकर ${hours}`}${maybe`, करीब ${amount}`}।`,
   noFall: ({ what, when, chance }) =>
     chance ? `${when} ${FALLS[what]} की संभावना कम है (${chance})।` : `${when} ${FALLS[what]} के आसार नहीं हैं।`,
   fallDays: ({ what, when, likely, possible }) =>
@@ -103,7 +105,8 @@ export const forecastSentences: ForecastSentences = {
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what]} के आसार हैं${maybe`, खासकर ${mainly}`}।`,
   noEvent: ({ what, when }) => `${when} ${EVENTS[what]} के आसार नहीं हैं।`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${skyClause(sky, when === time.now)}${maybe` (आसमान में ${cover} बादल)`}।${maybe` आसमान ${hours} सबसे साफ़ रहेगा।`}`,
+    `${when} ${skyClause(sky, when === time.now)}${maybe` (आसमान में ${cover} बादल)`}।` +
+    maybe` आसमान ${hours} सबसे साफ़ रहेगा।`,
   sunHours: ({ when, length }) => `${when} करीब ${length} धूप रहने का अनुमान है।`,
   clears: ({ isClearing, when }) => `${when} आसमान साफ़ होने के आसार ${isClearing ? '' : 'नहीं '}हैं।`,
   daysThatAre: ({ kind, isFound, when }) =>
@@ -115,7 +118,8 @@ export const forecastSentences: ForecastSentences = {
   breeze: ({ breeze }) => `${BREEZES[breeze]} हवा का अनुमान है।`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) => {
     const blows = when === time.now ? 'चल रही है' : 'चलेगी';
-    return `${when} हवा ${maybe`${direction} `}${speed} ${isPeak ? 'तक ' : ''}की रफ़्तार से ${blows}, यानी ब्यूफ़ोर्ट स्तर ${force} (${name})।${maybe` झोंके ${gusts} तक पहुँच सकते हैं।`}`;
+    const wind = `हवा ${maybe`${direction} `}${speed} ${isPeak ? 'तक ' : ''}की रफ़्तार से ${blows}`;
+    return `${when} ${wind}, यानी ब्यूफ़ोर्ट स्तर ${force} (${name})।${maybe` झोंके ${gusts} तक पहुँच सकते हैं।`}`;
   },
   windDrops: ({ when, force }) => `हवा ${when} धीमी होकर स्तर ${force} पर आने के आसार हैं।`,
   gusts: ({ when, speed }) => `${when} हवा के झोंके ${speed} तक पहुँच सकते हैं।`,

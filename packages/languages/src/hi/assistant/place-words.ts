@@ -1,10 +1,11 @@
 import type { PlaceWords } from '../../assistant/lexicon';
 import { placeNicknames } from './place-names';
+import { OF_OR_IN } from './spellings';
 
 export const placeWords: PlaceWords = {
   placeCues: `<(में|मे|mein|mei), <(शहर|ज़िले|गांव) (में|का|के), <के (पास|आसपास|आस पास)?,
     <(का|के|की|के लिए|का क्या|जाना|जाने|जा)?, <(me|mai|main|m|ka|ke|ki|ke liye|ka kya|jana|jaana|ja|jaa)?,
-    <(ka|ki|me|mein) weather?`,
+    <${OF_OR_IN} (weather|forecast|temperature|rain|humidity)?`,
   placeForms: '',
   placeNicknames,
   countries: ['IN'],

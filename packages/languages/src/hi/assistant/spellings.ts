@@ -12,6 +12,8 @@ export const WARM = '(गर्म|गरम|garam|garm)';
 export const COOL = '(ठंडा|ठण्डा|ठंडी|thand(a|i))';
 
 export const IN = '(में|मे|mein|me|mei)';
+/** Before an English word, these are the only sign of Hindi in "jaipur ka temperature". */
+export const OF_OR_IN = '(ka|ki|me|mein)';
 export const THAN = '(से|se)';
 export const MORE = '(ज़्यादा|ज़ादा|अधिक|(z|j)(y|iy|)(a|aa)da|adhik)';
 export const LESS = '(कम|kam)';
