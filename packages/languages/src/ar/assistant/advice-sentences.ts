@@ -22,7 +22,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   watering: { yes: 'اسقِ النباتات إن كانت التربة جافة.', maybe: 'يكفي ريّ خفيف.', no: 'لا حاجة إلى الريّ، فالمطر يكفي.' },
   windows: {
     yes: 'الأفضل أن تُبقي النوافذ مغلقة.',
-    maybe: 'يمكنك فتح النوافذ، وأغلقها قبل أن تخرج.',
+    maybe: 'يمكنك فتح النوافذ، لكن أغلقها قبل الخروج أو النوم.',
     no: 'يمكنك ترك النوافذ مفتوحة.',
   },
   windscreen: {
@@ -140,6 +140,7 @@ export const adviceSentences: AdviceSentences = {
       : `لا فرق يُذكر: ${sides.when} ${sides.figure}، و${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
     sides.quality
-      ? `الطقس في ${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}، مقابل ${sides.otherFigure} في ${sides.other}.`
+      ? `الطقس في ${sides.place} ${sides.when} ${more(sides)}: ${sides.figure}، ` +
+        `مقابل ${sides.otherFigure} في ${sides.other}.`
       : `الطقس ${sides.when} متقارب: ${sides.figure} في ${sides.place}، و${sides.otherFigure} في ${sides.other}.`,
 };

@@ -62,4 +62,8 @@ export const examples: Examples = {
   'ينفع أنشر بكرة > أمال إمتى': 'laundry:when Mon-Sun',
   'الأرصاد محذرة من حاجة؟': 'warnings Mon-Sun',
   'متى موعد اللقاح': 'declined',
+  'ماتش الزمالك الساعة كام': 'declined',
+  'الحرارة من الجمعة للأحد': 'temperature Fri-Sun',
+  'كيراه الحال اليوم': 'weather Mon',
+  'بغسل سيارتي بكرا ولا بستنى': 'carWash Tue',
 };

@@ -50,7 +50,8 @@ export const forecastSentences: ForecastSentences = {
   low: ({ when, temperature }) => `الحرارة الصغرى ${when} ${temperature}.`,
   feelsLike: ({ when, feelsLike, temperature }) => `الحرارة المحسوسة ${when} ${feelsLike}، والفعلية ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${isLikely ? 'من المرجح' : 'من المحتمل'} ${SOME_FALLING[what]} ${when}${maybe` (${chance})`}${maybe`، خاصةً ${hours}`}${maybe`، بكمية تقارب ${amount}`}.`,
+    `${isLikely ? 'من المرجح' : 'من المحتمل'} ${SOME_FALLING[what]} ${when}${maybe` (${chance})`}` +
+    `${maybe`، خاصةً ${hours}`}${maybe`، بكمية تقارب ${amount}`}.`,
   noFall: ({ what, when, chance }) => `لا يُتوقع ${SOME_FALLING[what]} ${when}${maybe` (الاحتمال ${chance})`}.`,
   fallDays: ({ what, when, likely, possible }) =>
     `${when}، ${FALLING[what]} ${[maybe`مرجح ${likely}`, maybe`محتمل ${possible}`].filter(Boolean).join('، و')}.`,
@@ -74,7 +75,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => `الرياح ${BREEZES[breeze]}.`,
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `تهب الرياح ${when}${maybe` ${direction}`} بسرعة ${isPeak ? 'تصل إلى ' : ''}${speed} (${force} بوفورت، ${name})${maybe`، مع هبّات تبلغ ${gusts}`}.`,
+    `تهب الرياح ${when}${maybe` ${direction}`} بسرعة ${isPeak ? 'تصل إلى ' : ''}${speed} ` +
+    `(${force} بوفورت، ${name})${maybe`، مع هبّات تبلغ ${gusts}`}.`,
   windDrops: ({ when, force }) => `يُتوقع أن تهدأ الرياح إلى ${force} بوفورت ${when}.`,
   gusts: ({ when, speed }) => `تصل هبّات الرياح ${when} إلى ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

@@ -70,7 +70,7 @@ const ACTIVITIES: Record<Activity, string> = {
   outdoors: 'spędzanie czasu na dworze',
   walking: 'spacer',
   running: 'bieganie',
-  cycling: 'rower czy hulajnogę',
+  cycling: 'przejażdżkę',
   motorbike: 'motocykl',
   hiking: 'wędrówkę',
   sport: 'sport na dworze',
@@ -89,7 +89,7 @@ const ACTIVITIES: Record<Activity, string> = {
   stargazing: 'oglądanie gwiazd',
   driving: 'jazdę samochodem',
   gardening: 'prace na zewnątrz',
-  painting: 'prace wymagające schnięcia',
+  painting: 'takie prace',
   spraying: 'oprysk',
   laundry: 'suszenie prania na dworze',
   carWash: 'mycie samochodu',
@@ -149,6 +149,7 @@ export const adviceSentences: AdviceSentences = {
   compareTimes: (sides) => `${sides.when} ${more(sides)}: ${sides.figure}, a ${sides.other} ${sides.otherFigure}.`,
   comparePlaces: (sides) =>
     sides.quality
-      ? `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. Dla porównania ${sides.other}: ${sides.otherFigure}.`
+      ? `${sides.place}: ${sides.when} ${more(sides)}, ${sides.figure}. ` +
+        `Dla porównania ${sides.other}: ${sides.otherFigure}.`
       : `${sides.when} prawie nie ma różnicy: ${sides.place} – ${sides.figure}, ${sides.other} – ${sides.otherFigure}.`,
 };

@@ -71,22 +71,25 @@ export const forecastSentences: ForecastSentences = {
   feelsLike: ({ when, isNow, feelsLike, temperature }) =>
     `${when} temperatura odczuwalna ${isNow ? 'wynosi' : 'wyniesie'} ${feelsLike}, a rzeczywista ${temperature}.`,
   fall: ({ what, isLikely, when, chance, hours, amount }) =>
-    `${when} ${isLikely ? 'prawdopodobnie będzie' : 'może'} padać ${FALL[what]}${maybe` (${chance})`}${maybe`, głównie ${hours}`}${maybe`, mniej więcej ${amount}`}.`,
+    `${when} ${isLikely ? 'prawdopodobnie będzie' : 'może'} padać ${FALL[what]}${maybe` (${chance})`}` +
+    `${maybe`, głównie ${hours}`}${maybe`, mniej więcej ${amount}`}.`,
   noFall: ({ what, when, chance }) =>
     chance ? `${when} ${FALL[what]} jest mało prawdopodobny (${chance}).` : `${when} nie powinno być ${OF_FALL[what]}.`,
   fallDays: ({ what, when, likely, possible }) =>
-    `${when} ${FALL[what]} jest ${[maybe`prawdopodobny ${likely}`, maybe`możliwy ${possible}`].filter(Boolean).join(', a ')}.`,
+    `${when} ${FALL[what]} jest ` +
+    `${[maybe`prawdopodobny ${likely}`, maybe`możliwy ${possible}`].filter(Boolean).join(', a ')}.`,
   fallNow: ({ what, isFalling }) => `W tej chwili ${isFalling ? `pada ${FALL[what]}` : `${FALL[what]} nie pada`}.`,
   amount: ({ what, when, amount }) => `${when} prognoza przewiduje mniej więcej ${amount} ${OF_FALL[what]}.`,
   rainStrength: ({ strength }) => `Opady raczej ${RAIN_STRENGTHS[strength]}.`,
   starts: ({ what, isLikely, when, stops }) =>
     `${FALL[what]} ${isLikely ? 'powinien' : 'może'} zacząć się ${when}${maybe`, a skończyć ${stops}`}.`,
-  stops: ({ what, when, starts }) => `${FALL[what]} powinien przestać padać ${when}${maybe` (zacznie ${starts})`}.`,
+  stops: ({ what, when, starts }) => `${FALL[what]} powinien ustać ${when}${maybe` (zacznie padać ${starts})`}.`,
   continues: ({ what, when }) => `${when} ${FALL[what]} raczej nie przestanie padać.`,
   event: ({ what, when, mainly }) => `${when} ${EVENTS[what][0]}${maybe`, głównie ${mainly}`}.`,
   noEvent: ({ what, when }) => `${when} nie powinno być ${EVENTS[what][1]}.`,
   sky: ({ when, sky, cover, hours }) =>
-    `${when} ${lower(sky)}${/zachmurz/i.test(sky) ? maybe` (${cover})` : maybe`, zachmurzenie ${cover}`}${maybe`, najpogodniej ${hours}`}.`,
+    `${when} ${lower(sky)}${/zachmurz/i.test(sky) ? maybe` (${cover})` : maybe`, zachmurzenie ${cover}`}` +
+    `${maybe`, najpogodniej ${hours}`}.`,
   sunHours: ({ when, length }) => `${when} mniej więcej ${length} słońca.`,
   clears: ({ isClearing, when }) =>
     isClearing ? `Powinno się przejaśnić ${when}.` : `${when} raczej się nie przejaśni.`,
@@ -98,7 +101,8 @@ export const forecastSentences: ForecastSentences = {
   },
   breeze: ({ breeze }) => WINDINESS[breeze],
   wind: ({ when, isPeak, name, force, speed, direction, gusts }) =>
-    `${when} wiatr${maybe` ${direction}`} ${isPeak ? 'osiągnie' : 'ma prędkość'} ${speed} (${force} w skali Beauforta, ${lower(name)})${maybe`, w porywach ${gusts}`}.`,
+    `${when} wiatr${maybe` ${direction}`} ${isPeak ? 'osiągnie' : 'ma prędkość'} ${speed} ` +
+    `(${force} w skali Beauforta, ${lower(name)})${maybe`, w porywach ${gusts}`}.`,
   windDrops: ({ when, force }) => `${when} wiatr powinien osłabnąć do ${force} w skali Beauforta.`,
   gusts: ({ when, speed }) => `Najsilniejsze porywy ${when} to ${speed}.`,
   humidity: ({ when, isNow, percent, level }) =>

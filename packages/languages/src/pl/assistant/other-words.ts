@@ -100,6 +100,7 @@ export const otherWords: OtherWords = {
     koncert*, mecz(|u), imprez*, urlop*, urodzin*, randk*, aplikacj*, (za|)grać, prom(|u|em|ie), statek`,
   filler: `-(a|e|i|o|u|y|em|om|ów|ie|ach|ami|ej|ego|ym|im|ych|ich), ${FALLS}, ja, mi, mnie, mną, my, nam, nas, ty, ci,
     cię, ciebie, on, ona, ono, oni, go, mu, jej, jego, ich, się, sobie, siebie, sobą, mój, moj(a|e|ej|ego), moi(m|ch),
+    gra(m|ją), zagra(m|my),
     swój, swoj*, nasz, twój, twoim, to, te, tych, tam, tak, taki, cał(y|a|e|ej|ym|ego), każd*, wszystk*, inn(y|a|e|ym),
     jak, jaka, jaki, jaki(e|ej|m|ch|ego), jak(iś|aś|ieś|iegoś|ichś), jakikolwiek, co, coś, czego, czegoś, czym, czy,
     czyli, gdzie, skąd, któr*, nie, no, że, żeby, aby, by, bo, ale, więc, jeśli, jeżeli, gdy, gdyby, zanim, wtedy,
