@@ -64,4 +64,5 @@ export const examples: Examples = {
   'Moet vanavond de kachel aan?': 'temperature Mon 18:00-00:00',
   'Verwarming uit': 'declined',
   'Ik heb een slechte bui': 'declined',
+  'Wat voor winter krijgen we?': 'out_of_range',
 };

@@ -94,7 +94,8 @@ export const timeWords: TimeWords = {
     beyond: `(de|deze|komende|volgende|mooie|hete|natte|strenge|zachte) (lente|zomer|herfst|winter), (voor|na)jaar,
       moederdag, vaderdag, (zomer|herfst|mei|paas)vakantie, (voorjaars|krokus|kerst)vakantie, bouwvak, vierdaagse,
       prinsjesdag, suikerfeest, offerfeest, ramadan, lange termijn, grote vakantie,
-      (warme|droge|koude|goede|slechte) (zomer|winter)`,
+      (warme|droge|koude|goede|slechte) (zomer|winter),
+      wat (|wordt het |krijgen we )voor (|een )(lente|zomer|herfst|winter)`,
   },
   links: {
     this: 'deze, dit, (|aan)komend(|e), aanstaande, <aanstaande, a s, eerstkomende, huidige, (dees|komde)',

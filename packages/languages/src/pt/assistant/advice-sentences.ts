@@ -27,7 +27,7 @@ const GEAR: Record<Gear, { yes: string; maybe: string; no: string }> = {
   shorts: {
     yes: 'Dá para usar roupa de verão.',
     maybe: 'Dá para usar roupa de verão, com um casaquinho à mão.',
-    no: 'Está fresco demais para roupa de verão.',
+    no: 'Não faz calor suficiente para roupa de verão.',
   },
   sunscreen: {
     yes: 'Passe protetor solar.',

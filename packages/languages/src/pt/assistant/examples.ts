@@ -64,4 +64,6 @@ export const examples: Examples = {
   'como vai ser a primavera': 'out_of_range',
   'coloca garota de ipanema': 'declined',
   'tô de ressaca': 'declined',
+  'qual é o horário mais quente do dia?': 'hot:most Mon',
+  'como vai amanhecer na quinta?': 'weather Thu 05:00-09:00',
 };

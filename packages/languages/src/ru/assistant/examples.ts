@@ -75,4 +75,6 @@ export const examples: Examples = {
   'шум дождя для сна': 'declined',
   'при какой температуре стирать шерсть': 'declined',
   'во сколько завтра футбол': 'declined',
+  'порывы завтра до скольки?': 'gusts:howMuch Tue',
+  'окна в пятницу помыть?': 'gardening Fri',
 };
