@@ -121,7 +121,7 @@ function goodHoursOf(activity: Activity, hours: Judged[], { calendar }: Scene): 
 }
 
 /** Whether a span suits an activity. A day that is only partly good is answered with its good hours. */
-export function answerActivity(activity: Activity, span: Span, scene: Scene): Answer {
+export function answerActivity(activity: Activity, span: Span, scene: Scene, seeksTime = false): Answer {
   const hours = (span.days ?? [span]).flatMap((day) => judge(activity, day, scene));
   if (hours.length === 0 || span.figures.maxC === null) return { facts: factsOr(undefined, span.name) };
   const hindrance = warningsDuring(span, scene).length > 0 ? UNDER_WARNING : mainHindrance(hours);
@@ -140,7 +140,10 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene): An
     ? { say: 'goodHours', activity, hours: goodHours }
     : { say: 'activity', activity, rating: hindrance.isGrave ? 'poor' : 'fair', obstacle };
   const answer = withReasons(verdict, activity, span, scene, hindrance);
-  const week = !goodHours && span.shape === 'day' && hindrance.isGrave ? resolve(THIS_WEEK, scene.calendar) : undefined;
+  const week =
+    !goodHours && span.shape === 'day' && (hindrance.isGrave || seeksTime)
+      ? resolve(THIS_WEEK, scene.calendar)
+      : undefined;
   const better = week?.days
     ? answerBestTime(activity, week, scene, false).facts.filter(({ say }) => say === 'bestTime')
     : [];
@@ -158,7 +161,8 @@ export function answerBestTime(activity: Activity, span: Span, scene: Scene, isO
     return [{ day, rows: spell || window, score: meanScore(hours) }];
   });
   const [choice] = wantsSoonest ? choices : choices.sort((a, b) => b.score - a.score);
-  if (!choice || span.rows.length === 1 || span.figures.maxC === null) return answerActivity(activity, span, scene);
+  if (!choice || span.rows.length === 1 || span.figures.maxC === null)
+    return answerActivity(activity, span, scene, true);
 
   const { day, rows } = choice;
   const [first, last] = [rows[0], rows.at(-1)] as [Hour, Hour];

@@ -24,11 +24,11 @@ const SOUGHT_AS: Partial<Record<Subject, Subject>> = {
 /** "When is it windy?" picks the windiest time. Rain and sun have answers of their own for when they start and stop. */
 function picksOne(topic: Topic, span: Span, { ask, byDay }: Matter): boolean {
   if (!isComparable(topic) || (span.rows.length <= 1 && !span.days)) return false;
-  if (ask === 'most' || ask === 'turns') return !['high', 'gusts'].includes(topic) || byDay || !!span.days;
+  if (ask === 'most' || ask === 'turns') return topic !== 'high' || byDay || !!span.days;
   return ask === 'when' && !['rain', 'dry', 'sun', 'weather'].includes(topic);
 }
 
-function answerTopic(topic: Topic, span: Span, scene: Scene, matter: Matter): Answer {
+function answerTopic(topic: Topic, span: Span, scene: Scene, matter: Question): Answer {
   const { ask, byDay, isReversed } = matter;
   if (ask === 'turns' && span.days && isComparable(topic)) return answerTurn(topic, isReversed, { span, scene });
   const kind = KINDS_OF_DAY[topic];

@@ -7,6 +7,7 @@ import {
   type LocalTime,
   rainLikelihood,
   rainSoon,
+  rowsAhead,
   startOf,
   summarise,
 } from '@weather/core';
@@ -38,24 +39,33 @@ export function fallingSoon(asked: Fall, { nowcast, calendar }: Scene): Answer |
   };
 }
 
+/** The span's first wet spell, which may go on past its end. */
+function firstSpell(asked: Fall, span: Span, { hourly }: Calendar): Hour[] {
+  const spellsIn = (rows: Hour[]) => dampSpells(wetnessOf(asked, { ...span, rows }).rows);
+  const [spell = []] = spellsIn(span.rows);
+  const last = spell.at(-1);
+  if (!last || last.time !== span.rows.at(-1)?.time) return spell;
+  const [rest = []] = spellsIn(rowsAhead(hourly, endOf(last)));
+  return rest[0] && startOf(rest[0]) === endOf(last) ? [...spell, ...rest] : spell;
+}
+
 /** When the span's first wet spell starts and stops. What was asked for comes first. */
 export function whenItFalls(asked: Fall, span: Span, scene: Scene, wantsEnd: boolean): Answer {
   const { calendar } = scene;
   const soon = span.from <= calendar.now ? fallingSoon(asked, scene) : undefined;
   if (soon?.facts[0]?.say === (wantsEnd ? 'stops' : 'starts')) return soon;
 
-  const { rows } = wetnessOf(asked, span);
-  const [spell = []] = dampSpells(rows);
+  const spell = firstSpell(asked, span, calendar);
   const [first] = spell;
   const last = spell.at(-1);
-  if (!first || !last || rows.length === 1) return whetherItFalls(asked, span, calendar);
+  if (!first || !last || span.rows.length === 1) return whetherItFalls(asked, span, calendar);
 
   const day = span.days?.find((candidate) => candidate.rows.some((row) => row.time === first.time));
   const chart = fallChart(asked, day ?? span, calendar);
   const what = asked === 'snow' ? asked : fallIn(spell);
   const { precipProbMax, precipMm } = summarise(spell);
   const isLikely = rainLikelihood(precipProbMax, precipMm) === 'likely';
-  const ends = last === rows.at(-1) ? undefined : localTimeAt(calendar, endOf(last));
+  const ends = last.time === calendar.hourly.at(-1)?.time ? undefined : localTimeAt(calendar, endOf(last));
 
   if (startOf(first) <= calendar.now) {
     const end: Fact = ends ? { say: 'stops', what, when: atMoment(ends) } : { say: 'continues', what, when: span.name };

@@ -1,6 +1,6 @@
 import { type ChatChart, HOUR, startOf } from '@weather/core';
 import type { Fall, Topic, WeatherEvent } from '@weather/languages/assistant/concepts';
-import type { Matter } from '../question/question';
+import type { Question } from '../question/question';
 import { pointSpan, type Span } from '../spans/span';
 import { airFact, pollenFact } from './air';
 import {
@@ -28,7 +28,7 @@ import { extremeFact, feelsLikeFact, highLowFact, temperatureFact } from './temp
 import { answerWarnings } from './warnings';
 import { breezeOf, gustsFact, windDropsFact, windFact } from './wind';
 
-type Answerer = (span: Span, scene: Scene, matter: Matter) => Answer;
+type Answerer = (span: Span, scene: Scene, matter: Question) => Answer;
 type Teller = (span: Span, scene: Scene) => Fact | undefined;
 
 const NOWCAST_MS = 2 * HOUR;
@@ -43,11 +43,14 @@ const telling =
 
 const falling =
   (what: Fall): Answerer =>
-  (span, scene, { ask, byDay }) => {
+  (span, scene, { ask, byDay, whens }) => {
     const { calendar } = scene;
     if (ask === 'howMuch') return howMuchFalls(what, widened(span, calendar), calendar);
-    if (ask === 'stops' || (ask === 'when' && !byDay))
-      return whenItFalls(what, widened(span, calendar), scene, ask === 'stops');
+    if (ask === 'stops' || (ask === 'when' && !byDay)) {
+      const timing = whenItFalls(what, widened(span, calendar), scene, ask === 'stops');
+      const wantsAll = span.days && whens.length > 0 && timing.chosen;
+      return wantsAll ? { ...timing, extras: [fallFact(what, span, calendar)] } : timing;
+    }
     const isImminent = span.from <= calendar.now || span.to <= calendar.now + NOWCAST_MS;
     const soon = isImminent ? fallingSoon(what, scene) : undefined;
     if (span.shape === 'now') {

@@ -6,6 +6,9 @@ import { isOneDay } from './time/when';
 function matterOf(question: Question, earlier: Question, isFollowUp: boolean): Matter {
   const isPlain = question.ask === 'whether';
   const [subject] = question.subjects;
+  // "Will it last long?" after "when does it rain?"
+  if (subject === 'weather' && question.ask === 'turns' && earlier.subjects[0] === 'rain' && !question.isComparative)
+    return { ...earlier, ask: 'stops' };
   if (subject && !(subject === 'weather' && question.ask === 'more')) {
     const keepsChoosing = isFollowUp && isPlain && earlier.ask === 'best' && isActivity(subject);
     return keepsChoosing ? { ...question, ask: earlier.ask, byDay: earlier.byDay } : question;

@@ -1,4 +1,4 @@
-import { type DayPart, PART_HOURS } from '@weather/languages/assistant/concepts';
+import { type DayPart, PART_HOURS, type PartHours } from '@weather/languages/assistant/concepts';
 import type { When } from '../question/time/when';
 
 export const DAY_MINUTES = 1440;
@@ -23,7 +23,8 @@ const CENTRE_HOURS: Record<DayPart, number> = {
 
 export const isNight = (part: DayPart | undefined) => part === 'night' || part === 'lateNight';
 
-export const minutesOfPart = (part: DayPart) => PART_HOURS[part].map((hour) => hour * 60) as [from: number, to: number];
+export const minutesOfPart = (part: DayPart, own?: PartHours) =>
+  (own?.[part] ?? PART_HOURS[part]).map((hour) => hour * 60) as [from: number, to: number];
 
 /** What a clock time may mean, in minutes from the start of its day, the likeliest first. */
 export function readingsOf({ clock, part, until }: When): number[] {

@@ -48,7 +48,7 @@ export function hoursOn(calendar: Calendar, date: LocalDate, when: When): Span |
   const { part, clock, onwards } = when;
   const until = (when.until?.clock ?? when.until?.part) && when.until;
   const elapsed = date === calendar.today ? minutesNow(calendar) : 0;
-  const [partStart, partEnd] = part ? minutesOfPart(part) : [elapsed || startOfDay(when), DAY_MINUTES];
+  const [partStart, partEnd] = part ? minutesOfPart(part, when.partHours) : [elapsed || startOfDay(when), DAY_MINUTES];
   const readings = readingsOf(when);
   const isLive = (minutes: number) =>
     until ? endAfter(minutes, until, false) > elapsed : minutes + GRACE_MINUTES >= elapsed;

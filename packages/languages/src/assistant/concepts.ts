@@ -104,6 +104,7 @@ export const PART_HOURS = {
   daytime: [6, 18],
 } as const;
 export type DayPart = keyof typeof PART_HOURS;
+export type PartHours = Partial<Record<DayPart, readonly [from: number, to: number]>>;
 
 export type Courtesy = 'greeting' | 'thanks' | 'farewell' | 'agreement' | 'complaint' | 'help';
 

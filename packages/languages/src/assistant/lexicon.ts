@@ -1,5 +1,5 @@
 import type { Units, WindUnit } from '@weather/core';
-import type { Activity, Courtesy, DayPart, Gear, Topic } from './concepts';
+import type { Activity, Courtesy, DayPart, Gear, PartHours, Topic } from './concepts';
 
 /**
  * Words and phrases, parted by commas. Case, accents and apostrophes do not matter.
@@ -107,6 +107,8 @@ export interface TimeWords {
   dateOrder: 'dayFirst' | 'monthFirst';
   /** A weak one counts straight after a day or `this`, so "mañana" and "Morgen" go under `days` and here. */
   parts: Record<DayPart, Words>;
+  /** Where speakers mean other hours than `PART_HOURS`: the Spanish "tarde" lasts until dark. */
+  partHours?: PartHours;
   /** Numbered: `24 midnight`. A weak one needs a part of the day beside it. */
   namedHours: Words;
   /** Numbered by minutes from the hour that they name: `30 half past`, `-30 halb`, `30 <y media`. */

@@ -98,3 +98,12 @@ test('a bad day gets a verdict even when the forecast has no other day to offer'
   const lastDay = { ...forecast, daily: forecast.daily.slice(0, 1), hourly: forecast.hourly.slice(0, 24) };
   expect(await textOf('can I cycle today', { forecast: lastDay })).toMatch(/^It doesn’t look good for a ride\./);
 });
+
+test('rain that outlasts the asked hours is given its real end', async () => {
+  expect(await textOf('rain on Wednesday morning > when does it stop')).toMatch(/at 09:00 and stop at 13:00\.$/);
+});
+
+test('a part of the day has the hours that its language gives it', async () => {
+  expect(await textOf('¿va a llover esta tarde?')).toContain('(40%)');
+  expect(await sampleChat().readingOf('lluvia mañana por la tarde > and on Friday?')).toBe('rain Fri 13:00-21:00');
+});

@@ -94,7 +94,7 @@ export function joinNumbers(cursor: Cursor, text: PlainText): Token[] {
     const senses = isWord && (cursor.attempt(readYearByDigits) ?? cursor.attempt(readSpokenNumber));
     if (senses) joined.push({ start: token.start, end: (cursor.tokens[cursor.position - 1] as Token).end, senses });
     else {
-      const range = digits && !cursor.peek(-1).date?.leads && splitRange(token, cursor.plain);
+      const range = digits && (!cursor.peek(-1).date?.leads || cursor.peek(1).month) && splitRange(token, cursor.plain);
       if (followsDash(token, cursor.peek(-1), text))
         joined.push({ start: token.start, end: token.start, senses: UNTIL });
       if (range) joined.push(...range);

@@ -121,6 +121,9 @@ export function readTimes(utterance: Utterance, plain: string, lexicon: Lexicon)
   const pieces = linkedPieces(new Cursor(utterance.tokens, plain, lexicon), utterance.said)
     .map(settle)
     .filter((piece) => piece !== undefined);
-  const whens = group(withoutLengths(pieces));
+  const { partHours } = lexicon;
+  const whens = group(withoutLengths(pieces)).map((when) =>
+    partHours && when.part ? merged(when, { partHours }) : when,
+  );
   return inTense(whens.length > 1 ? whens.slice(0, MOST_TIMES).map(share) : whens, utterance);
 }

@@ -1,4 +1,4 @@
-import type { DayPart } from '@weather/languages/assistant/concepts';
+import type { DayPart, PartHours } from '@weather/languages/assistant/concepts';
 import type { Question } from '../question';
 
 /** `week` counts calendar weeks from this one. Without it, the coming weekday or weekend is meant. */
@@ -37,6 +37,8 @@ export interface When {
   /** "the day after" */
   daysLater?: number;
   part?: DayPart;
+  /** The hours that the asker's language gives the parts of the day. */
+  partHours?: PartHours;
   clock?: Clock;
   moment?: 'now' | 'soon' | 'later';
   /** Only a tense said so, or a word such as "all day". */

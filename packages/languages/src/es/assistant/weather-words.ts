@@ -143,7 +143,7 @@ export const weatherWords: WeatherWords = {
       (gris|tapado|cerrado el cielo|plomizo|nuves)?, (amanece|amanecerá|amanecer) (nublado|cubierto)`,
     wind: `viento, ventos(o|a), brisa, vendaval, ventarrón, (hace|hará|hacer) aire, cierzo, tramontana,
       ventolera, (sopla|soplará|hace|hay|habrá) (levante|poniente|norte), (zonda|pampero|terral|galerna|alisios),
-      (corre|correrá|sopla) (|el |mucho )aire, airecito, sopla(|r|rá|ndo)?,
+      (corre|correrá|sopla) (|el |mucho )aire, y aire, airecito, sopla(|r|rá|ndo)?,
       (biento|vientos|vientito|vientecillo|ventisquero|ventolina|ventoleras),
       (airazo|airón|mistral|nordés|puelche|ventea),
       (hace|hará|hacer|haciendo|hay|habrá) (demasiado|tanto|bastante|mucho|más|menos|poco) aire, (habrá|haber) aire,

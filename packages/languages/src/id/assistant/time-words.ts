@@ -51,6 +51,7 @@ export const timeWords: TimeWords = {
       (pas|waktu|saat|jam) (pulang|balik)(|nya), pulangnya, (menjelang|jelang|sebelum) (magrib|maghrib)`,
     lateNight: `larut ${NIGHT}, (pas|saat|waktu) tidur`,
   },
+  partHours: { lateAfternoon: [15, 18] },
   namedHours: '24 tengah malam',
   clockShifts: '-30 (setengah|stengah|stgh), 15 <(lewat|lebih) seperempat, -15 <kurang seperempat',
   timeUnits: {

@@ -41,7 +41,7 @@ export const examples: Examples = {
   明天會下與嗎: 'rain Tue',
   明天適合穿白鞋嗎: 'boots Tue',
   '台南明天幾度 > 高雄勒': 'temperature Tue @Kaohsiung',
-  放工嗰陣有冇雨: 'rain Mon 15:00-19:00',
+  放工嗰陣有冇雨: 'rain Mon 17:00-20:00',
   呢幾日天氣點呀: 'weather Mon-Wed',
   '聽日凍過今日?': 'cold:more Tue, Mon',
   今晚使唔使冚被: 'low Mon 18:00-06:00',

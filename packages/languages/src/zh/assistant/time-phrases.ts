@@ -9,7 +9,7 @@ const PARTS: Record<DayPart, string> = {
   morning: '上午',
   midday: '中午',
   afternoon: '下午',
-  lateAfternoon: '下午到傍晚',
+  lateAfternoon: '傍晚',
   evening: '晚上',
   night: '晚上',
   lateNight: '夜里',

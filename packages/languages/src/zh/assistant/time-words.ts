@@ -37,6 +37,7 @@ export const timeWords: TimeWords = {
       (回|返)程(呢|的时候), 放学(|后|时|的时候), (放学|下课)时间`,
     lateNight: '夜里, 半夜, 深夜, 夜深, 通宵',
   },
+  partHours: { lateAfternoon: [17, 20] },
   namedHours: '24 午夜, 1 一点?, 11 十一点, 21 二十一点',
   clockShifts: '30 <半(|下班|放学), 15 <一刻, 45 <三刻',
   timeUnits: {
