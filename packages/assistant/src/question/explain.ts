@@ -69,10 +69,16 @@ function findPlaces(words: Word[], tokenised: Tokenised, mended: Token[], finder
 export function explainPlaces(tokenised: Tokenised, mended: Token[], finder: PlaceFinder) {
   const words = wordsOf(tokenised);
   const found = findPlaces(words, tokenised, mended, finder);
+  // In "tell John it's cold", one capital alone makes no town.
   const isSure = (place: Found) =>
     place.matches.length > 0 ||
     place.cue === 'strong' ||
-    words.some((word) => word.isCapitalised && overlaps(word, place));
+    words.some(
+      (word) =>
+        word.isCapitalised &&
+        overlaps(word, place) &&
+        (place.cue || word.end < place.end || place.end === tokenised.text.plain.length),
+    );
 
   const tokens: Token[] = [];
   for (const token of mended) {

@@ -37,4 +37,5 @@ const TOO_WIDE = `(küste|die berge|den bergen|alpen|ostsee|nordsee|dolomiten|mi
 const SUMMITS = `(zugspitze|brocken|wasserkuppe|watzmann|nebelhorn|großglockner|dachstein|matterhorn|jungfraujoch)>,
   (säntis|rigi|pilatus|titlis)>, (am|dem) (feldberg|fichtelberg|wendelstein|arber)>`;
 
-export const placeNicknames: Words = `${TOWNS}, ${LANDSCAPES}, ${ABROAD}, ${TOO_WIDE}, ${SUMMITS}`;
+export const placeNicknames: Words = `${TOWNS}, ${LANDSCAPES}, ${ABROAD}, ${TOO_WIDE}, ${SUMMITS},
+  (postleitzahl|plz)>`;

@@ -58,4 +58,5 @@ const HEIGHTS = `mont-blanc>, aiguille du midi>, (|mont )ventoux>, (|puy de )san
   (la plagne|les arcs|avoriaz)>, (alpes|pyrénées|cévennes|massif central)>`;
 
 export const placeNicknames: Words = `${DEPARTMENTS}, ${PROVINCES}, ${TOWNS}, ${NEAR_A_TOWN}, ${HEIGHTS},
-  (méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>`;
+  (méditerranée|atlantique|antilles|caraïbes|europe|asie|afrique|antarctique)>,
+  code postal>`;

@@ -61,4 +61,5 @@ export const placeNicknames: Words = `(dilli|dehli|एनसीआर|दिल�
   ilahabad>prayagraj, (dehradoon|ddn)>dehradun, (masuri|mussorie|masoori)>mussoorie, (nenital|nanital)>nainital,
   (chandigadh|chd)>chandigarh, (gwaliar|gwaliyar)>gwalior, (ayodya|ayodhaya)>ayodhya, jehanabad>jahanabad,
   baramulla>baramula, (khandala|खंडाला)>>lonavla, मलिहाबाद>malihabad, काकोरी>kakori, संडीला>sandila,
-  (मोहनलालगंज|mohanlalganj|बख्शी का तालाब|chinhat|चिनहट)>>lucknow, रींगस>ringas`;
+  (मोहनलालगंज|mohanlalganj|बख्शी का तालाब|chinhat|चिनहट)>>lucknow, रींगस>ringas,
+  (ज़िप|पिन) कोड>`;

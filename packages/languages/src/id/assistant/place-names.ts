@@ -36,4 +36,5 @@ const HEIGHTS = `${MOUNT}(bromo|semeru|rinjani|merapi|merbabu|papandayan|pangran
   gede pangrango>, kawah (putih|ijen)>, (dieng|ranca upas|guci|tawangmangu)>, (|telaga )sarangan>`;
 
 export const placeNicknames: Words = `${TOWNS}, ${NEAR_A_TOWN}, ${HEIGHTS},
-  (jawa|sumatra|sumatera|kalimantan|sulawesi|eropa|asia|afrika)>`;
+  (jawa|sumatra|sumatera|kalimantan|sulawesi|eropa|asia|afrika)>,
+  kode pos>`;

@@ -47,7 +47,8 @@ export const placeWords: PlaceWords = {
   spots: `basen*, klub(|u|ie), biur(a|ze|o), park(|u), stadion*, na działce, za miastem, (w|na) mieście,
     w (lesie|górach|ogrodzie|terenie),
     na (wsi|wybrzeżu|rynku|starówce|osiedlu|przedmieściach|cmentarzu|uczelni|dworcu),
-    nad (morzem|morze|jeziorem|jezioro|rzeką|rzekę|wodą|wodę|zalewem|zalew|wartą|odrą), lotnisk*`,
+    nad (morzem|morze|jeziorem|jezioro|rzeką|rzekę|wodą|wodę|zalewem|zalew|wartą|odrą), lotnisk*,
+    klub* golfow*, pol(e|u) golfow*, na (terenie|plaży|boisku|budowie), w (pracy|szkole|centrum|dolinie|porcie)`,
   ordinaryEndings: `ować, ywać, nąć, ujemy, uję, ujesz, amy, emy, imy, asz, esz, łem, łam, liśmy, ają, ują, eniu, enia,
     ości, ość, ację, acji, łbym, łabym`,
 };
