@@ -43,12 +43,12 @@ function usableRows(activity: Activity, { rows, shape, dates }: Span): Hour[] {
 }
 
 function hindranceTo(activity: Activity, row: Hour, scene: Scene): Hindrance | undefined {
-  const to = endOf(row);
-  if (scene.warnings?.warnings.length && warningsDuring({ from: startOf(row), to }, scene).length > 0)
+  if (scene.warnings?.warnings.length && warningsDuring({ from: startOf(row), to: endOf(row) }, scene).length > 0)
     return UNDER_WARNING;
   const { dryHoursAfter } = LIMITS[activity];
   const own = hindranceIn(row, LIMITS[activity]);
   if (!dryHoursAfter || own?.isGrave) return own;
+  const to = endOf(row);
   return dampSpells(rowsBetween(scene.calendar.hourly, to, to + dryHoursAfter * HOUR)).length > 0 ? BEFORE_RAIN : own;
 }
 
@@ -81,10 +81,12 @@ function bestWindow(activity: Activity, hours: Judged[]): Hour[] | undefined {
 
 /** The gravest, and of those the most lasting. */
 function mainHindrance(hours: Judged[]): Hindrance | undefined {
-  const all = hours.flatMap(({ hindrance }) => hindrance ?? []);
-  const weight = ({ obstacle, isGrave }: Hindrance) =>
-    all.filter((other) => other.obstacle === obstacle).length + (isGrave ? hours.length : 0);
-  return all.find((hindrance) => hindrance === UNDER_WARNING) ?? all.sort((a, b) => weight(b) - weight(a))[0];
+  const all = hours.map(({ hindrance }) => hindrance).filter((hindrance) => hindrance !== undefined);
+  if (all.includes(UNDER_WARNING)) return UNDER_WARNING;
+  const counts = new Map<Hindrance['obstacle'], number>();
+  for (const { obstacle } of all) counts.set(obstacle, (counts.get(obstacle) ?? 0) + 1);
+  const weight = ({ obstacle, isGrave }: Hindrance) => (counts.get(obstacle) ?? 0) + (isGrave ? hours.length : 0);
+  return all.sort((a, b) => weight(b) - weight(a))[0];
 }
 
 /** The figures behind a verdict. Where wind matters they give the gusts, and what we cannot know is said. */
@@ -140,8 +142,9 @@ export function answerActivity(activity: Activity, span: Span, scene: Scene, see
     ? { say: 'goodHours', activity, hours: goodHours }
     : { say: 'activity', activity, rating: hindrance.isGrave ? 'poor' : 'fair', obstacle };
   const answer = withReasons(verdict, activity, span, scene, hindrance);
+  // Work that can wait, and whoever asked for a time, is offered a better day.
   const week =
-    !goodHours && span.shape === 'day' && (hindrance.isGrave || seeksTime)
+    !goodHours && span.shape === 'day' && (seeksTime || LIMITS[activity].dryHoursAfter)
       ? resolve(THIS_WEEK, scene.calendar)
       : undefined;
   const better = week?.days

@@ -16,8 +16,8 @@ function areaOf(place: Place, active: Place): string | undefined {
   if (place === active || place.id === JERUSALEM) return undefined;
   const byRegion = place.countryCode === KNOWN_BY_REGION || place.countryCode === active.countryCode;
   const area = byRegion ? place.region : place.country;
-  const [town, around] = [fold(place.name), fold(area ?? '')];
-  return area && !around.includes(town) && !town.includes(around) ? area : undefined;
+  if (!area || area.includes(place.name) || place.name.includes(area)) return undefined;
+  return area.length === place.name.length && fold(area) === fold(place.name) ? undefined : area;
 }
 
 /** Words the lines of a reply. `lead` runs to the end of the verdict, which only a warning comes before. */

@@ -7,9 +7,12 @@ type Read = (row: Hour) => number | null | undefined;
 /** With less of a span known, its figure would mislead: the night's UV of 0 is not the day's highest. */
 const LEAST_KNOWN_SHARE = 2 / 3;
 
-/** Combines the known values. With too few known the figure is `null`, never 0. */
-const combining = (combine: (a: number, b: number) => number) => (rows: readonly Hour[], read: Read) => {
-  let figure: number | null = null;
+/** Sums up the known values. With too few known there is no figure, which must never be shown as 0. */
+function tally(rows: readonly Hour[], read: Read) {
+  let least = Infinity;
+  let most = -Infinity;
+  let sum = 0;
+  let weightedSum = 0;
   let knownHours = 0;
   let allHours = 0;
   for (const row of rows) {
@@ -17,26 +20,29 @@ const combining = (combine: (a: number, b: number) => number) => (rows: readonly
     allHours += row.hours;
     if (typeof value !== 'number') continue;
     knownHours += row.hours;
-    figure = figure === null ? value : combine(figure, value);
+    least = Math.min(least, value);
+    most = Math.max(most, value);
+    sum += value;
+    weightedSum += value * row.hours;
   }
-  return knownHours >= allHours * LEAST_KNOWN_SHARE ? figure : null;
-};
+  const isKnown = knownHours > 0 && knownHours >= allHours * LEAST_KNOWN_SHARE;
+  return isKnown ? { least, most, sum, mean: weightedSum / knownHours } : null;
+}
 
-export const highest = combining(Math.max);
-export const lowest = combining(Math.min);
-const sum = combining((a, b) => a + b);
+export const highest = (rows: readonly Hour[], read: Read) => tally(rows, read)?.most ?? null;
+export const lowest = (rows: readonly Hour[], read: Read) => tally(rows, read)?.least ?? null;
+const sum = (rows: readonly Hour[], read: Read) => tally(rows, read)?.sum ?? null;
 
-export const hoursIn = (rows: readonly Hour[]) => sum(rows, (row) => row.hours) ?? 0;
+export const hoursIn = (rows: readonly Hour[]) => rows.reduce((hours, row) => hours + row.hours, 0);
 
 export function total(rows: readonly Hour[], read: Read): number | null {
-  const amount = sum(rows, read);
-  return amount === null ? null : roundTo(amount, 1);
+  const known = tally(rows, read);
+  return known && roundTo(known.sum, 1);
 }
 
 export function mean(rows: readonly Hour[], read: Read): number | null {
-  const knownHours = sum(rows, (row) => (typeof read(row) === 'number' ? row.hours : null));
-  const weighted = sum(rows, (row) => (read(row) ?? 0) * row.hours);
-  return knownHours === null || weighted === null ? null : roundTo(weighted / knownHours);
+  const known = tally(rows, read);
+  return known && roundTo(known.mean);
 }
 
 /** The direction of the summed wind, so that 350° and 10° make north and a calm counts for little. */
