@@ -36,9 +36,8 @@ const isExpected = (fact: Fact | undefined) => fact?.say === 'event';
 export function answerStorm(span: Span, calendar: Calendar): Answer {
   const [thunder, gale] = [answerEvent('thunder', span, calendar), answerEvent('gale', span, calendar)];
   const facts = present(...[...thunder.facts, ...gale.facts].filter(isExpected), strongWindFact(span));
-  return facts.length > 0
-    ? { facts, chosen: thunder.chosen ?? windiestOf(span) }
-    : answerEvent('storm', span, calendar);
+  if (facts.length === 0) return answerEvent('storm', span, calendar);
+  return { facts, extras: thunder.chosen ? [] : thunder.facts, chosen: thunder.chosen ?? windiestOf(span) };
 }
 
 /** No provider forecasts hail, which falls from thunderclouds. */

@@ -40,6 +40,7 @@ function isTimeOrPlaceAlone({ tokens, said }: Utterance, { places, whens }: Ques
   );
   const mostFiller = [
     isTown && hasTime,
+    looksAhead && (said.how ?? said.followUp),
     looksAhead && (isTown || strength !== 'none' || whens.some((when) => !isOneDay(when))),
   ].filter(Boolean).length;
   return others.length <= mostFiller && others.every(({ senses }) => senses.filler);

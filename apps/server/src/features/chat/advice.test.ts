@@ -28,6 +28,10 @@ test('each part of a storm is given with its own day', async () => {
   );
 });
 
+test('a windy day without thunder says that it has none', async () => {
+  expect(await textOf('any storms tomorrow?')).toMatch(/force 7.* No thunderstorms are forecast\.$/);
+});
+
 test('hail and heat waves are answered by name', async () => {
   expect(await textOf('any hail tomorrow?')).toMatch(/^Hail is unlikely\./);
   expect(await textOf('any hail on Sunday?')).toMatch(/^Hail can’t be ruled out\./);

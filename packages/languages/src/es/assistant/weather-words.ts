@@ -9,7 +9,8 @@ const PLANTS = '(las plantas|los tomates|los geranios|el limonero|el huerto|los 
 
 export const weatherWords: WeatherWords = {
   topics: {
-    weather: `tiempo?, del tiempo, qué tiempo?, (buen|mal) tiempo, qué tiempo (hace|hará|va a hacer),
+    weather: `cómo van a estar los?,
+      tiempo?, del tiempo, qué tiempo?, (buen|mal) tiempo, qué tiempo (hace|hará|va a hacer),
       qué tiempo (tienen|tenéis|tendré|tendrá|tendremos|tendrán|hay|habrá|dan|nos espera|tiene allí|tiene allá),
       hace (buena|mala|linda)?,
       (está|estará|estar|será|es|tal|dime|chequea|comprueba) el tiempo, tiempo (hace|hará|hacía), clima,
@@ -141,7 +142,7 @@ export const weatherWords: WeatherWords = {
     cloud: `(se despeja|despejar|despejará)?, nube?, nubl*, nubos*, encapotado, cubierto?,
       cuándo (despeja|abre el día|aclara)?, nubarr(ón|ones), (abrirá|va a abrir|aclarará)?,
       (gris|tapado|cerrado el cielo|plomizo|nuves)?, (amanece|amanecerá|amanecer) (nublado|cubierto)`,
-    wind: `viento, ventos(o|a), brisa, vendaval, ventarrón, (hace|hará|hacer) aire, cierzo, tramontana,
+    wind: `viento, ventos(o|a), brisa, vendaval, ventarrón, (hace|hará|hacer|haga) aire, cierzo, tramontana,
       ventolera, (sopla|soplará|hace|hay|habrá) (levante|poniente|norte), (zonda|pampero|terral|galerna|alisios),
       (corre|correrá|sopla) (|el |mucho )aire, y aire, airecito, sopla(|r|rá|ndo)?,
       (biento|vientos|vientito|vientecillo|ventisquero|ventolina|ventoleras),
