@@ -1,12 +1,10 @@
 import type { DayPart } from '@weather/languages/assistant/concepts';
 import { readingsOf } from '../spans/hours';
 import type { Matter, Question } from './question';
-import { dayAhead, isOneDay, type When } from './time/when';
+import { dayAhead, hasHours, isOneDay, type When } from './time/when';
 
 const isToday = ({ days, daysLater, chosenBy }: When) =>
   !daysLater && !chosenBy && (!days || (days.kind === 'ahead' && days.first === 0));
-
-const hasHours = ({ part, clock, until }: When) => (part ?? clock ?? until?.clock ?? until?.part) !== undefined;
 
 const NEXT_PARTS: Partial<Record<DayPart, DayPart>> = {
   earlyHours: 'morning',

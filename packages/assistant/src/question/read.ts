@@ -37,14 +37,16 @@ const MINUS_SIGNS: (string | undefined)[] = ['-', '−'];
 const MOST_TOKENS_IN_A_NAME = 8;
 const MOST_FILLER_IN_A_NAME = 2;
 
+const isMereFiller = ({ senses }: Token) => senses.filler && senses.kinds.length === 1 && senses !== SPENT;
+
 /** Most texts that are not ours are told so before any place is looked up. */
 function isPlainlyOther(tokens: readonly Token[], text: PlainText, isFirst: boolean): boolean {
   // One word of another domain may yet be part of a town's name, but a whole phrase is not.
   if (tokens.some(({ start, end, senses }) => isStrong(senses.offTopic) && text.plain.slice(start, end).includes(' ')))
     return true;
   if (tokens.some(({ senses }) => senses.subject)) return false;
-  const fillers = tokens.filter(({ senses }) => senses.filler && senses.kinds.length === 1 && senses !== SPENT);
-  if (isFirst && fillers.length > MOST_FILLER_IN_A_NAME && !tokens.some(needsNoSubject)) return true;
+  if (isFirst && tokens.filter(isMereFiller).length > MOST_FILLER_IN_A_NAME && !tokens.some(needsNoSubject))
+    return true;
   const isSmall = ({ start }: Token) => start === 0 || !hasCapitalAt(text, start);
   return (
     tokens.some((token) => token.senses.offTopic && isSmall(token)) ||

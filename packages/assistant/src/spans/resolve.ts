@@ -1,13 +1,11 @@
 import type { Day } from '@weather/core';
 import type { TimeName } from '../facts/fact';
-import { dayAhead, type When } from '../question/time/when';
+import { dayAhead, hasHours, namesHours, type When } from '../question/time/when';
 import { type Calendar, localTimeAt } from './calendar';
 import { type DayRun, runOf } from './dates';
 import { DAY_MINUTES, endAfter, isNight, readingsOf } from './hours';
 import { daySpan, daysSpan, type Span } from './span';
 import { aheadSpan, hoursOn, isMostlyOver, momentSpan, runningNight } from './within-a-day';
-
-const namesHours = (when: When | undefined) => (when?.part ?? when?.clock) !== undefined;
 
 function daysAsked(when: When, calendar: Calendar): DayRun {
   const { days, until, daysLater = 0, onwards, lasting } = when;
@@ -56,14 +54,14 @@ export function resolve(when: When, calendar: Calendar): Span | undefined {
   if (when.ahead && !when.days) return aheadSpan(calendar, when.ahead);
   const { first, count } = daysAsked(when, calendar);
   const isToday = first === 0 && count === 1;
-  const hasHours = (namesHours(when) || namesHours(when.until)) && !(when.until?.days && count > 1);
+  const isByHours = hasHours(when) && !(when.until?.days && count > 1);
   if (isToday && when.ahead) return aheadSpan(calendar, when.ahead);
-  if (isToday && when.moment && !hasHours) return momentSpan(calendar, when.moment);
+  if (isToday && when.moment && !isByHours) return momentSpan(calendar, when.moment);
   const night = isToday ? runningNight(calendar, when) : undefined;
   if (night) return night;
 
   const spanOn = (day: Day | undefined) =>
-    day && (hasHours ? hoursOn(calendar, day.date, when) : daySpan(calendar, day));
+    day && (isByHours ? hoursOn(calendar, day.date, when) : daySpan(calendar, day));
   const mayBeTomorrow = isToday && (!(when.days ?? when.until?.days) || when.part === 'earlyHours');
   if (mayBeTomorrow)
     return (isMostlyOver(when, calendar) ? undefined : spanOn(calendar.days[0])) ?? spanOn(calendar.days[1]);

@@ -11,17 +11,17 @@ export interface GappedPhrase {
 export interface Gapped {
   phrases: GappedPhrase[];
   /** Finds any of them roughly, which spares most texts the search. */
-  openings: RegExp;
+  anyPhrase: RegExp;
 }
 
 export function gappedOf(phrases: GappedPhrase[]): Gapped {
-  const openings = new Set(phrases.map(({ opening, closing }) => `${opening} .*${closing}`));
-  return { phrases, openings: new RegExp([...openings].join('|')) };
+  const patterns = new Set(phrases.map(({ opening, closing }) => `${opening} .*${closing}`));
+  return { phrases, anyPhrase: new RegExp([...patterns].join('|')) };
 }
 
 /** Gives the opening of such a phrase its senses, where its closing word ends the clause. */
-export function bridgeGaps(tokens: Token[], plain: string, { phrases, openings }: Gapped): Token[] {
-  if (!openings.test(plain)) return tokens;
+export function bridgeGaps(tokens: Token[], plain: string, { phrases, anyPhrase }: Gapped): Token[] {
+  if (!anyPhrase.test(plain)) return tokens;
   for (const { opening, closing, senses } of phrases) {
     const start = plain.indexOf(opening);
     if (start < 0 || !tokens.some((token) => token.start === start) || plain[start + opening.length] !== ' ') continue;

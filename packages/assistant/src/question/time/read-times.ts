@@ -1,5 +1,6 @@
 import { type DayPart, PART_HOURS } from '@weather/languages/assistant/concepts';
 import type { Lexicon } from '@weather/languages/assistant/lexicon';
+import { isNight } from '../../spans/hours';
 import type { Utterance } from '../../text/token';
 import { Cursor } from './cursor';
 import { type LinkedPiece, linkedPieces } from './pieces';
@@ -106,7 +107,7 @@ function share(when: When, index: number, whens: When[]): When {
 function inTense(whens: When[], { tokens, said }: Utterance): When[] {
   if (said.pastTense) {
     const looksBack = ({ days, part }: When) =>
-      ((part === 'night' || part === 'lateNight') && (!days || (days.kind === 'ahead' && days.first === 0))) ||
+      (isNight(part) && (!days || (days.kind === 'ahead' && days.first === 0))) ||
       ((days?.kind === 'weekday' || days?.kind === 'weekend') && !days.notToday && !days.week);
     return whens.length === 0 || whens.some(({ days }) => days?.kind === 'outOfRange')
       ? [OUT_OF_RANGE]

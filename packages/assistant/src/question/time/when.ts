@@ -59,6 +59,8 @@ export interface When {
 }
 
 export const dayAhead = (first: number): Days => ({ kind: 'ahead', first, count: 1 });
+export const namesHours = (when: When | undefined) => (when?.part ?? when?.clock) !== undefined;
+export const hasHours = (when: When) => namesHours(when) || namesHours(when.until);
 export const isOneDay = ({ days, until, lasting }: When) =>
   !days ||
   (!until?.days &&
