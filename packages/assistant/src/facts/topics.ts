@@ -95,6 +95,7 @@ const temperature: Answerer = (span, scene, matter) => ({
 const extreme =
   (which: 'high' | 'low'): Answerer =>
   (span, scene, matter) => {
+    if (span.shape === 'point') return temperature(span, scene, matter);
     // "And at night?" after the day's high does not want the night's.
     const wantsBoth =
       matter.subjects.includes('high') &&

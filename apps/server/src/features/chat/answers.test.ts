@@ -133,6 +133,11 @@ test('temperatures follow the units, a difference gets no offset, and zero has n
   expect(await textOf({ change: () => ({ tempC: -17.9 }) }, 'high today', imperial)).toBe('The high today is 0°.');
 });
 
+test.each(['how warm will it get', 'high', 'low'])('"%s" at one clock time gets its temperature', async (opening) => {
+  const steady = { change: () => ({ tempC: 18, feelsLikeC: 18 }) };
+  expect(await textOf(steady, `${opening} tomorrow at 3pm`)).toBe('It will be mild tomorrow at 15:00, 18°.');
+});
+
 test('wind is given in the chosen unit, unless the question names another', async () => {
   expect(await textOf({}, 'gusts tomorrow', { windUnit: 'ms' })).toBe('Gusts reach 20 m/s tomorrow.');
   expect(await textOf({}, 'gusts tomorrow in knots', { windUnit: 'ms' })).toBe('Gusts reach 39 kn tomorrow.');
