@@ -26,6 +26,27 @@ test('a conversation by keyboard, from a starter to follow-ups in other language
   await expect(arabic).toBeInViewport();
 });
 
+test.describe('beside the button for the listening language', () => {
+  test.use({ siteOptions: { adapters: { transcriber: undefined } } });
+
+  test('the longest hint is never cut off in the question field', async ({ page }) => {
+    await openApp(page, { path: '/chat', lang: 'ru' });
+    await expect(page.getByText('RU', { exact: true })).toBeVisible();
+    const spareRoom = () =>
+      page.getByRole('textbox').evaluate((input) => {
+        const { font, paddingLeft } = getComputedStyle(input);
+        const pen = Object.assign(document.createElement('canvas').getContext('2d'), { font });
+        return input.clientWidth - 2 * Number.parseFloat(paddingLeft) - pen.measureText(input.placeholder).width;
+      });
+    for (const width of [320, 360, 368]) {
+      await page.setViewportSize({ width, height: 700 });
+      await expect.poll(spareRoom).toBeGreaterThanOrEqual(0);
+    }
+    await expect(page.getByPlaceholder('Спросите на своём языке')).toBeVisible();
+    expect(await spareRoom()).toBeGreaterThanOrEqual(0);
+  });
+});
+
 for (const isOffline of [false, true]) {
   test(`answers about warnings, rain soon and air ${isOffline ? 'offline' : 'online'}`, async ({
     page,

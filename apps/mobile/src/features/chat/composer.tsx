@@ -1,7 +1,7 @@
 import { CHAT_LIMITS } from '@weather/core';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactNode, useRef, useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { draftChanged } from '../../state/chat';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../state/hooks';
 import { usePhrases } from '../../state/language';
@@ -9,7 +9,7 @@ import type { RootState } from '../../state/types';
 import { selectIsListening, voiceChanged } from '../../state/voice';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { useFont } from '../../ui/text-scale';
+import { useFont, useTextScale } from '../../ui/text-scale';
 import { makeStyles, space, TOUCH_SIZE, TYPE_SIZES, useTheme } from '../../ui/theme';
 import { useDirection } from '../../ui/ui-context';
 import { useHasLargeText } from '../../ui/use-layout';
@@ -20,6 +20,8 @@ import { ListeningStatus } from './voice/listening-status';
 import { MicrophoneButton } from './voice/microphone-button';
 
 const COUNTED_FROM = 0.8 * CHAT_LIMITS.characters;
+/** The window's width from which every language's hint fits beside two buttons. */
+const FULL_HINT_FROM = 368;
 
 const cameToType = (state: RootState) =>
   !selectIsListening(state) && !state.voice.notice && selectExchanges(state).at(-1)?.inputMode !== 'voice';
@@ -37,7 +39,8 @@ export function Composer({ besideMicrophone }: { besideMicrophone: ReactNode }) 
   const [isFocused, setFocused] = useState(false);
   const input = useRef<TextInput>(null);
   const textAlign = useDirection() === 'rtl' ? 'right' : undefined;
-  const placeholder = useHasLargeText() ? chat.title : chat.placeholder;
+  const isNarrow = useWindowDimensions().width < FULL_HINT_FROM * Math.max(useTextScale(), 1);
+  const placeholder = useHasLargeText() || isNarrow ? chat.title : chat.placeholder;
   const canSend = draft.trim() !== '' && !isListening;
 
   function send() {
